@@ -1,0 +1,6 @@
+export * from "./catalogue";
+export * from "./ingredient";
+export * from "./keys";
+export * from "./lessons";
+export * from "./parts";
+export * from "./recipe";

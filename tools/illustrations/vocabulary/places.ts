@@ -1,0 +1,24 @@
+/** What holds or carries the subject. "moule" is the tin that suits the subject's form. */
+export const PLACES = [
+  "cul-de-poule",
+  "bol",
+  "casserole",
+  "poêle",
+  "robot",
+  "mixeur",
+  "pichet",
+  "bocal",
+  "plat",
+  "plan de travail",
+  "planche",
+  "marbre",
+  "plaque",
+  "grille",
+  "assiette",
+  "papier",
+  "cercle",
+  "cadre",
+  "moule",
+] as const;
+
+export type Place = (typeof PLACES)[number];
