@@ -1,0 +1,46 @@
+import type { Preparation } from "@mitron/domain/catalogue";
+import { formatDuration } from "./durations";
+import type { Line } from "./lines";
+import { type SourceRecipe, type SourceStep, timesOf, utensilNamesOf } from "./source-recipe";
+import type { Tables } from "./tables";
+
+const YIELD_WORDS = { persons: "personnes", cakes: "gâteaux", pieces: "pièces" };
+const INDENT = " ".repeat(7);
+
+/** A recipe as a cook reads it, for its writer to check. */
+export function proofOf({ facts, steps }: SourceRecipe, tables: Tables): string {
+  const { prepMinutes, bakeMinutes, restMinutes } = timesOf(steps);
+  const time = (minutes: number) => (minutes ? formatDuration(minutes * 60) : "–");
+  return [
+    `# ${facts.title}`,
+    facts.description,
+    `${facts.baseYield} ${YIELD_WORDS[facts.yieldUnit]} · difficulté ${facts.difficulty} · ${facts.dishType}`,
+    `Préparation ${time(prepMinutes)} · cuisson ${time(bakeMinutes)} · repos ${time(restMinutes)}`,
+    `Ustensiles : ${utensilNamesOf(steps).join(", ")}`,
+    ...steps.flatMap((step, index) => [
+      ...(step.preparation === steps[index - 1]?.preparation ? [] : [headingOf(step.preparation)]),
+      `${String(index + 1).padStart(3)}. ${step.text}`,
+      ...detailsOf(step, tables).map((detail) => INDENT + detail),
+    ]),
+    "",
+  ].join("\n");
+}
+
+function headingOf({ title, handsOnMinutes, base }: Preparation): string {
+  return `\n= ${base ? `${base.title} : ` : ""}${title} (${handsOnMinutes} min)`;
+}
+
+function detailsOf({ lines, tip, rescue, techniqueId }: SourceStep, tables: Tables): string[] {
+  return [
+    lines.map((line) => `[${describeLine(line, tables)}]`).join(" "),
+    tip ? `Astuce : ${tip}` : "",
+    rescue ? `Rattrapage : ${rescue}` : "",
+    techniqueId ? `Geste : ${tables.techniques.find(techniqueId).title}` : "",
+  ].filter(Boolean);
+}
+
+function describeLine(line: Line, tables: Tables): string {
+  const { name } = tables.ingredients.find(line.ingredientId);
+  const note = line.preparation ? ` (${line.preparation})` : "";
+  return `${name} : ${line.quantity ?? ""} ${line.unit}${note}`;
+}
