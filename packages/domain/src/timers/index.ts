@@ -1,0 +1,4 @@
+export * from "./actions";
+export * from "./format";
+export * from "./settle";
+export * from "./timer";
