@@ -1,0 +1,47 @@
+/** What each `<name>` of a phrase stands for, in the notation of `phrases.ts`. */
+export const VOCABULARY: Record<string, string> = {
+  please: "s'il (te|vous) plaît | stp | svp | merci [beaucoup] | mitron | maintenant",
+  leadIn: `<please> | ok | okay | oui | ouais | non | d'accord | alors | donc | et | puis | bon
+    | ben | bah | [très] bien | parfait | super | voilà | hop | hé | eh | hey | dis | allez | vas-y
+    | pardon | c'est (bon|fait) | veuillez | je (veux|voudrais) | j'aimerais
+    | [est-ce que] (tu (peux|pourrais) | vous (pouvez|pourriez)) [me|m']
+    | (peux-tu | pourrais-tu | pouvez-vous | pourriez-vous) [me|m']`,
+
+  the: "le | la | l' | les | mon | ma | mes | ce | cette",
+  of: "(de|d') [<the>] | du | des",
+  on: "(à|sur|dans|pour|de) [<the>] | au | aux | du",
+  go: "[on] (passe|va) | passons | aller | allons | avance",
+  goBack: "retour | [on] (revient|retourne) | reviens | revenez | revenir | revenons",
+  tell: `(lis|lit|lisez|lire|relis|relisez|relire|dis|dites|dire|redis|redites|redire
+    |donne|montre|affiche|rappelle|répète) [moi|nous]`,
+  here: "(de|pour|à|dans) (cette|l') étape | ici",
+  needed: `faut-il | il [me|nous] faut | [est-ce qu'] il faut | me faut-il
+    | (dois-je | je dois | faut-il | il faut) (mettre|ajouter|peser)
+    | [est-ce que] (je mets | j'ajoute) | [est-ce qu'] on (met|ajoute) | déjà`,
+  howMuch: `[<tell>] (combien | [quelle est] la quantité | quelle quantité | quel poids)
+    [de (grammes|millilitres|litres|cuillères|pincées|sachets|feuilles|gousses)]`,
+  howLong: `[<tell>] ([il] [me|nous] reste [encore] combien [de (temps|minutes)]
+    | combien [de (temps|minutes)] (reste-t-il | [est-ce qu'] il [me|nous] reste | reste | restant)
+    | encore combien de (temps|minutes) | [quel est] [le] temps (restant | qu'il reste))`,
+
+  // "Mais", "mes" and "pose" are what a recogniser may write for "mets" and "pause".
+  put: "mets | mettez | mettre | mais | mes",
+  putAgain: "remets | remettez | remettre | relance | redémarre",
+  pause: "pause | pose",
+  suspend: "[<put>] [en|sur] <pause> | suspends | suspendre | interromps | interrompre",
+  resume: "reprends | reprenez | reprendre | reprise | continue | réactive | <putAgain>",
+  stop: `stop | stoppe | arrête | annule | supprime | efface | enlève | retire | coupe | désactive
+    | éteins | éteint | éteignez | éteindre | termine | ferme`,
+  start: `[on] (<put> | lance | démarre | crée | créer | créez | programme | règle | active
+    | déclenche | enclenche | commence | fais | faites | faire | <put> en (route|marche)) [moi|nous]`,
+  add: "ajoute | rajoute",
+
+  timer: `minuteur | minuterie | minutage | minute heure | chrono | chronomètre | timer | timeur
+    | (compte|conte) à rebours | décompte | compteur`,
+  newTimer: `[<start> | <add> | <putAgain>] (un|une|1) [autre|nouveau|nouvelle|petit|deuxième|troisième]
+    (<timer>|alarme) | [<start> [<the>] | nouveau | nouvelle] <timer>`,
+  lasting: "de | d' | pour | sur | à | pendant | dans | d'une durée (de|d') | [d'] environ",
+  called: "appelé | nommé | intitulé | qui s'appelle | pour [<the>] | <of>",
+  which: "[numéro|n|no] {timerNumber} | [de|d'] {timerDuration} | [<called>] {timerName}",
+  someTimer: "{all} <timer> | [<the>] (<timer> [<which> | en cours] | {nthTimer} <timer>)",
+};

@@ -1,0 +1,46 @@
+import type { Command, TimerTarget } from "./command";
+import { readPhrase } from "./grammar/match";
+import { isFood } from "./grammar/pantry";
+import type { Slots } from "./grammar/slots";
+import { splitWords, type Word } from "./grammar/words";
+import { PHRASES, TIMER_ANSWER } from "./phrases";
+
+const MAX_UTTERANCE_LENGTH = 200;
+const LEAD_INS = "[<leadIn> [<leadIn> [<leadIn> [<leadIn>]]]]";
+const POLITE_ENDING = "[<please> [<please>]]";
+
+/**
+ * The command that the whole utterance is, lead-ins and polite words aside, or null.
+ * "Combien de…" knows the staples of pastry; `ingredientNames` adds those of the open recipe.
+ */
+export function parseCommand(
+  utterance: string,
+  { ingredientNames = [] }: { ingredientNames?: string[] } = {},
+): Command | null {
+  const starts = possibleStarts(utterance);
+  for (const [type, phrase] of PHRASES) {
+    const slots = readWhole(phrase, starts);
+    if (!slots) continue;
+    if (slots.ingredient && !isFood(slots.ingredient, ingredientNames)) continue;
+    // Each row holds the slots that its type needs, which the compiler cannot see in a string.
+    return { type, ...slots } as Command;
+  }
+  return null;
+}
+
+/** The timer named in answer to "Quel minuteur ?": "le deux", "celui du four", "tous". */
+export function parseTimerAnswer(utterance: string): TimerTarget | null {
+  return readWhole(TIMER_ANSWER, possibleStarts(utterance))?.target ?? null;
+}
+
+/** The words with and without their lead-ins, since "allez" may be either one or a verb. */
+function possibleStarts(utterance: string): Word[][] {
+  if (utterance.length > MAX_UTTERANCE_LENGTH) return [];
+  return readPhrase(LEAD_INS, splitWords(utterance)).map((reading) => reading.rest);
+}
+
+function readWhole(phrase: string, starts: Word[][]): Slots | undefined {
+  return starts
+    .flatMap((words) => readPhrase(`(${phrase}) ${POLITE_ENDING}`, words))
+    .find((reading) => reading.rest.length === 0)?.slots;
+}
