@@ -1,0 +1,4 @@
+export { buildSearchIndex, type SearchIndex, searchIndexSchema } from "./search-index";
+export { EMPTY_QUERY, type SearchQuery, searchRecipes } from "./search-recipes";
+export { suggestIngredients } from "./suggest-ingredients";
+export { compareTitles, sortByTitle } from "./titles";

@@ -1,0 +1,66 @@
+import type { Allergen, Difficulty } from "../catalogue";
+import { withoutPlural } from "../text";
+import type { IndexedRecipe, SearchIndex } from "./search-index";
+import { hasTerm, termsOf } from "./terms";
+import { spaced, typedWordsOf } from "./words";
+
+export type SearchQuery = {
+  text: string;
+  /** Any of them. Every other filter has to hold. */
+  categoryIds: string[];
+  /** The chips' texts. */
+  ingredients: string[];
+  difficulty: Difficulty | null;
+  /** Preparation, baking and rest together. */
+  maxMinutes: number | null;
+  withoutAllergens: Allergen[];
+};
+
+export const EMPTY_QUERY: SearchQuery = {
+  text: "",
+  categoryIds: [],
+  ingredients: [],
+  difficulty: null,
+  maxMinutes: null,
+  withoutAllergens: [],
+};
+
+/** Recipe ids: those whose title holds every word, then the others, each in title order. */
+export function searchRecipes(index: SearchIndex, query: SearchQuery): string[] {
+  const terms = termsOf(query.text, index.vocabulary);
+  let found = applyFilters(index.recipes, query);
+  for (const term of terms) {
+    found = found.filter(
+      (recipe) => hasTerm(recipe.titleWords, term) || hasTerm(recipe.ingredientWords, term),
+    );
+  }
+
+  const byTitle: string[] = [];
+  const byIngredient: string[] = [];
+  for (const { id, titleWords } of found) {
+    const rank = terms.every((term) => hasTerm(titleWords, term)) ? byTitle : byIngredient;
+    rank.push(id);
+  }
+  return [...byTitle, ...byIngredient];
+}
+
+function applyFilters(recipes: IndexedRecipe[], query: SearchQuery): IndexedRecipe[] {
+  const { categoryIds, difficulty, maxMinutes } = query;
+  let kept = recipes;
+  if (categoryIds.length > 0)
+    kept = kept.filter(({ categoryId }) => categoryIds.includes(categoryId));
+  if (difficulty !== null) kept = kept.filter((recipe) => recipe.difficulty === difficulty);
+  if (maxMinutes !== null) kept = kept.filter(({ minutes }) => minutes <= maxMinutes);
+  for (const allergen of query.withoutAllergens) {
+    kept = kept.filter(({ allergens }) => !allergens.includes(allergen));
+  }
+  for (const chip of query.ingredients.map(chipPattern)) {
+    kept = kept.filter(({ ingredientWords }) => chip.test(ingredientWords));
+  }
+  return kept;
+}
+
+/** Whole words, singular or plural. Folded words hold nothing that needs escaping. */
+function chipPattern(chip: string): RegExp {
+  return new RegExp(spaced(typedWordsOf(chip).map((word) => `${withoutPlural(word)}[sx]?`)));
+}
