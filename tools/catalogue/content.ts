@@ -2,24 +2,24 @@ import { existsSync, readdirSync } from "node:fs";
 import { basename, join, resolve } from "node:path";
 import { attempt, Fault, type Report, within } from "./faults";
 import { shown } from "./files";
-import type { Folders } from "./folders";
+import type { Paths } from "./paths";
 import { categoryIdOf, readRecipeFile, recipeIdOf } from "./recipe-file";
 import type { SourceRecipe } from "./source-recipe";
 import { readTables, type Tables } from "./tables";
 
 export type Content = { tables: Tables; recipes: SourceRecipe[] };
 
-export function listRecipeFiles(folders: Folders): string[] {
-  return readdirSync(folders.recipes, { recursive: true, encoding: "utf8" })
+export function listRecipeFiles(paths: Paths): string[] {
+  return readdirSync(paths.recipes, { recursive: true, encoding: "utf8" })
     .filter((path) => /^[^.].*\.cook$/i.test(basename(path)))
-    .map((path) => join(folders.recipes, path))
+    .map((path) => join(paths.recipes, path))
     .sort((a, b) => recipeIdOf(a).localeCompare(recipeIdOf(b), "en"));
 }
 
 /** Reads the tables, then the chosen recipe files (all by default) and the bases that they name. */
-export function readContent(folders: Folders, report: Report, chosenFiles?: string[]): Content {
-  const tables = readTables(folders.content, report);
-  const allFiles = listRecipeFiles(folders);
+export function readContent(paths: Paths, report: Report, chosenFiles?: string[]): Content {
+  const tables = readTables(paths.content, report);
+  const allFiles = listRecipeFiles(paths);
   const filesById = new Map<string, string[]>();
   for (const file of allFiles) {
     filesById.set(recipeIdOf(file), [...namesakesOf(file), file]);

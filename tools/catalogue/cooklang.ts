@@ -84,7 +84,7 @@ function errorsIn(report: string): string[] {
     .replace(/<[^>]+>/g, "")
     .replaceAll("&#39;", "'")
     .replaceAll("&quot;", '"');
-  const found = text.matchAll(/^(?:Error: |Warning: (?=Invalid YAML))(.+)[^]*?^ *\d+ │(.*)/gm);
+  const found = text.matchAll(/^(?:Error: |Warning: (?=Invalid YAML))(.+)[\s\S]*?^ *\d+ │(.*)/gm);
   return [...found].map(([, cause, line = ""]) => `${cause}, in "${line.trim()}"`);
 }
 

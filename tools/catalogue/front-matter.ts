@@ -1,4 +1,5 @@
 import type { Difficulty, Mould, Recipe, YieldUnit } from "@mitron/domain/catalogue";
+import { YIELD_LIMITS } from "@mitron/domain/quantities";
 import { parseDuration, wholeMinutes } from "./durations";
 import { attempt, Fault, type Report } from "./faults";
 import { bySpelling, nameKey } from "./names";
@@ -11,8 +12,6 @@ export type Facts = Yield &
 
 /** `facts` is null when a required field is missing or wrong. */
 export type FrontMatter = { facts: Facts | null; prepMinutes: number | null };
-
-const MAX_YIELD: Record<YieldUnit, number> = { persons: 24, cakes: 10, pieces: 200 };
 
 const YIELD_UNITS = bySpelling<YieldUnit>([
   ["persons", ["personnes", "pers.", "parts", "portions"]],
@@ -70,9 +69,9 @@ function readYield(servings: string, unitField: string | undefined): Yield {
     throw new Fault(`servings "${servings}" and unit "${unitField}" disagree`);
   }
   const baseYield = Number(count);
-  const most = MAX_YIELD[yieldUnit];
-  if (baseYield >= 1 && baseYield <= most) return { baseYield, yieldUnit };
-  throw new Fault(`servings is "${servings}", but must be a whole number from 1 to ${most}`);
+  const { min, max } = YIELD_LIMITS[yieldUnit];
+  if (baseYield >= min && baseYield <= max) return { baseYield, yieldUnit };
+  throw new Fault(`servings is "${servings}", but must be a whole number from ${min} to ${max}`);
 }
 
 function readYieldUnit(name: string): YieldUnit {
@@ -82,7 +81,9 @@ function readYieldUnit(name: string): YieldUnit {
 }
 
 function readMould(text: string): Mould {
-  const shape = nameKey(text).split(" ")[0];
+  const shape = nameKey(text)
+    .replace("cercle", "rond")
+    .match(/rond|carre|rectangle/)?.[0];
   const [first, second, third] = (text.match(/\d+([.,]\d+)?/g) ?? []).map(toNumber);
   if (first && !third) {
     if (shape === "rond" && !second) return { shape: "round", diameterCm: first };

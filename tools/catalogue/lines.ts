@@ -1,4 +1,5 @@
 import type { Ingredient, IngredientLine, Unit } from "@mitron/domain/catalogue";
+import { withoutFloatNoise } from "@mitron/domain/quantities";
 import type { Amount } from "./cooklang";
 import { Fault } from "./faults";
 import { bySpelling, nameKey } from "./names";
@@ -36,12 +37,12 @@ export function readLine(ingredient: Ingredient, amount: Amount | null, note: st
   }
   const { unit, factor } = measureOf(amount.unit, ingredient);
   const scalable = !amount.isFixed && unit !== "pinch";
-  return { ...line, quantity: multiply(amount.value, factor), unit, scalable };
+  return { ...line, quantity: withoutFloatNoise(amount.value * factor), unit, scalable };
 }
 
 export function fractionOfLine(line: Line, fraction: number): Line {
   if (!line.scalable || line.quantity === null) return line;
-  return { ...line, quantity: multiply(line.quantity, fraction) };
+  return { ...line, quantity: withoutFloatNoise(line.quantity * fraction) };
 }
 
 function measureOf(written: string, { name, plural, piece }: Ingredient): Measure {
@@ -58,9 +59,4 @@ function spoonsOf(sizes: string[]): string[] {
   return ["c.", "cuil.", "cuill.", "cuiller", "cuillère", "cuillerée"].flatMap((spoon) =>
     sizes.flatMap((size) => [`${spoon} à ${size}`, `${spoon} ${size}`]),
   );
-}
-
-/** Without float noise, so that 1,1 dl and 110 ml are the same row. */
-function multiply(quantity: number, factor: number): number {
-  return Number((quantity * factor).toPrecision(14));
 }

@@ -1,17 +1,24 @@
 import { parseArgs } from "node:util";
 import { readContent } from "./content";
 import { collectFaults, Fault, runCommand } from "./faults";
-import { PROJECT_FOLDERS } from "./folders";
+import { PROJECT_PATHS } from "./paths";
 import { proofOf } from "./proof";
 
-function check(paths: string[]): void {
-  const files = paths.length > 0 ? paths : undefined;
+function check(named: string[]): void {
+  const files = named.length > 0 ? named : undefined;
   const count = collectFaults((report) => {
-    const { tables, recipes } = readContent(PROJECT_FOLDERS, report, files);
+    const { tables, recipes } = readContent(PROJECT_PATHS, report, files);
     if (files) for (const recipe of recipes) console.log(proofOf(recipe, tables));
     return recipes.length;
   });
   console.log(`No fault in ${count} ${count === 1 ? "recipe" : "recipes"}.`);
+}
+
+async function build(): Promise<void> {
+  // Loaded here, so that checking a recipe needs none of the drawing code.
+  const { buildCatalogue } = await import("./build");
+  const { version, recipes } = await buildCatalogue(PROJECT_PATHS);
+  console.log(`Built catalogue ${version}: ${recipes.length} recipes.`);
 }
 
 await runCommand(async () => {
@@ -20,5 +27,6 @@ await runCommand(async () => {
     allowPositionals: true,
   });
   if (values.check) return check(positionals);
-  throw new Fault("Usage: npm run catalogue -- --check [FILE...]");
+  if (positionals.length > 0) throw new Fault("Usage: npm run catalogue [-- --check [FILE...]]");
+  await build();
 });

@@ -1,10 +1,11 @@
 import type { Preparation } from "@mitron/domain/catalogue";
+import { describeLine } from "@mitron/domain/quantities";
 import { formatDuration } from "./durations";
 import type { Line } from "./lines";
 import { type SourceRecipe, type SourceStep, timesOf, utensilNamesOf } from "./source-recipe";
 import type { Tables } from "./tables";
 
-const YIELD_WORDS = { persons: "personnes", cakes: "gâteaux", pieces: "pièces" };
+const YIELD_WORDS = { persons: "personne(s)", cakes: "gâteau(x)", pieces: "pièce(s)" };
 const INDENT = " ".repeat(7);
 
 /** A recipe as a cook reads it, for its writer to check. */
@@ -32,15 +33,15 @@ function headingOf({ title, handsOnMinutes, base }: Preparation): string {
 
 function detailsOf({ lines, tip, rescue, techniqueId }: SourceStep, tables: Tables): string[] {
   return [
-    lines.map((line) => `[${describeLine(line, tables)}]`).join(" "),
+    lines.map((line) => `[${lineText(line, tables)}]`).join(" "),
     tip ? `Astuce : ${tip}` : "",
     rescue ? `Rattrapage : ${rescue}` : "",
     techniqueId ? `Geste : ${tables.techniques.find(techniqueId).title}` : "",
   ].filter(Boolean);
 }
 
-function describeLine(line: Line, tables: Tables): string {
-  const { name } = tables.ingredients.find(line.ingredientId);
+function lineText(line: Line, tables: Tables): string {
+  const ingredient = tables.ingredients.find(line.ingredientId);
   const note = line.preparation ? ` (${line.preparation})` : "";
-  return `${name} : ${line.quantity ?? ""} ${line.unit}${note}`;
+  return describeLine(line, ingredient, "fr") + note;
 }

@@ -10,8 +10,10 @@ import { typesetSentence } from "./typography";
 /** "work" is hands-on time, which the step's heading already counts. */
 export type Timer = Span & { kind: "bake" | "rest" | "work" };
 
+type MarkedUtensil = Pick<Utensil, "id" | "name">;
+
 /** A step's text, and all that is marked in it. */
-export type Sentence = { text: string; lines: Line[]; utensils: Utensil[]; timers: Timer[] };
+export type Sentence = { text: string; lines: Line[]; utensils: MarkedUtensil[]; timers: Timer[] };
 
 export type SentenceToken = Exclude<Token, { type: "base" }>;
 
@@ -23,6 +25,7 @@ const TIMER_KINDS = bySpelling<Timer["kind"]>([
 
 /** The end of "cercle de 22 cm" or "cadre 30 x 20 cm". */
 const UTENSIL_SIZE = /\s+(de\s+|ø\s*)?\d[\d\s.,x×]*([cm]m\b.*)?$/i;
+const UTENSIL_FAMILIES = ["cercle", "moule"];
 
 export function readSentence(tokens: SentenceToken[], tables: Tables, report: Report): Sentence {
   const marked: Omit<Sentence, "text"> = { lines: [], utensils: [], timers: [] };
@@ -33,7 +36,7 @@ export function readSentence(tokens: SentenceToken[], tables: Tables, report: Re
         marked.lines.push(readLine(tables.ingredients.find(token.name), token.amount, token.note));
         return token.words;
       case "utensil":
-        marked.utensils.push(tables.utensils.find(token.name.replace(UTENSIL_SIZE, "")));
+        marked.utensils.push(readUtensil(token.name, tables));
         return token.words;
       case "timer": {
         const timer = readTimer(token.name, token.amount);
@@ -48,6 +51,13 @@ export function readSentence(tokens: SentenceToken[], tables: Tables, report: Re
 
   const words = tokens.map((token) => attempt(report, () => read(token)));
   return { text: typesetSentence(words.join("")), ...marked };
+}
+
+/** A bare "cercle" or "moule" stays so: choosing one of the guide's kinds would be a guess. */
+function readUtensil(written: string, { utensils }: Tables): MarkedUtensil {
+  const name = written.replace(UTENSIL_SIZE, "");
+  const family = UTENSIL_FAMILIES.find((word) => word === nameKey(name));
+  return family ? { id: family, name: family } : utensils.find(name);
 }
 
 function readTimer(name: string, amount: Amount | null): Timer {

@@ -1,7 +1,7 @@
 import type { Picture } from "../illustrations/picture";
 import { listRecipeFiles, readContent } from "./content";
 import { collectFaults, Fault } from "./faults";
-import { PROJECT_FOLDERS } from "./folders";
+import { PROJECT_PATHS } from "./paths";
 import { recipeIdOf } from "./recipe-file";
 import { OPENING_TEXT, openingPictureOf } from "./source-recipe";
 
@@ -9,8 +9,8 @@ import { OPENING_TEXT, openingPictureOf } from "./source-recipe";
 export async function storyboardOf(
   recipeId: string,
 ): Promise<{ text: string; picture: Picture }[]> {
-  const files = listRecipeFiles(PROJECT_FOLDERS).filter((file) => recipeIdOf(file) === recipeId);
-  const [recipe] = collectFaults((report) => readContent(PROJECT_FOLDERS, report, files)).recipes;
+  const files = listRecipeFiles(PROJECT_PATHS).filter((file) => recipeIdOf(file) === recipeId);
+  const [recipe] = collectFaults((report) => readContent(PROJECT_PATHS, report, files)).recipes;
   if (!recipe) throw new Fault(`No recipe has the id "${recipeId}"`);
   return [
     { text: OPENING_TEXT, picture: openingPictureOf(recipe) },

@@ -1,9 +1,14 @@
 import { join } from "node:path";
-import type { Ingredient, Technique, Utensil } from "@mitron/domain/catalogue";
+import {
+  AISLES,
+  allergenSchema,
+  type Ingredient,
+  idSchema,
+  type Technique,
+  type Utensil,
+} from "@mitron/domain/catalogue";
 import { parseDocument } from "yaml";
 import { z } from "zod";
-import { AISLES, allergenSchema } from "../../packages/domain/src/catalogue/ingredient";
-import { idSchema } from "../../packages/domain/src/catalogue/keys";
 import { Fault, type Report, within } from "./faults";
 import { readText, shown } from "./files";
 import { idOf, nameKey } from "./names";

@@ -1,0 +1,49 @@
+import { type Catalogue, parseCatalogue } from "@mitron/domain/catalogue";
+import { buildSearchIndex } from "@mitron/domain/search";
+import { readContent } from "./content";
+import { collectFaults } from "./faults";
+import { shown } from "./files";
+import { createMediaPlan } from "./media-plan";
+import type { Original } from "./originals";
+import type { Paths } from "./paths";
+import { toRecipeRow } from "./recipe-row";
+
+/** A catalogue with no media sizes yet, and what each of its media keys is to be made from. */
+export type Edition = { catalogue: Catalogue; originals: Map<string, Original> };
+
+/** Reads and checks all the content. It writes nothing, so a fault leaves the last good output. */
+export async function assemble(paths: Paths): Promise<Edition> {
+  const { tables, recipes: sources } = collectFaults((report) => readContent(paths, report));
+  const media = createMediaPlan(paths);
+
+  const recipes: Catalogue["recipes"] = [];
+  for (const source of sources) {
+    try {
+      recipes.push(await toRecipeRow(source, tables, media));
+    } catch (cause) {
+      throw new Error(`${shown(source.file)}: one of its pictures cannot be drawn`, { cause });
+    }
+  }
+  const categories = [...tables.categories].map(async ([id, name], sortOrder) => ({
+    id,
+    name,
+    sortOrder,
+    coverImageKey: await media.cover(id),
+  }));
+  const techniques = tables.techniques.rows.map(async (technique) => ({
+    ...technique,
+    video: await media.lesson(technique.id),
+  }));
+
+  const catalogue = parseCatalogue({
+    version: tables.version,
+    categories: await Promise.all(categories),
+    ingredients: tables.ingredients.rows,
+    recipes,
+    techniques: await Promise.all(techniques),
+    utensils: tables.utensils.rows,
+    searchIndex: buildSearchIndex(recipes, tables.ingredients.rows),
+    mediaSizes: {},
+  } satisfies Catalogue);
+  return { catalogue, originals: media.originals };
+}

@@ -1,0 +1,47 @@
+import type { Layer, Picture, StepPicture, Subject } from "../illustrations/picture";
+import { nounPhraseOf, PLACE_WORDS, SCENE_WORDS } from "./picture-words";
+import type { Tables } from "./tables";
+import { typesetSentence } from "./typography";
+
+const MOST_INGREDIENTS_NAMED = 6;
+const frenchList = new Intl.ListFormat("fr");
+
+/** What a screen reader says of a step's picture: "Un fouet bat une mousse dans un cul-de-poule." */
+export function pictureAltOf(picture: Picture, tables: Tables): string {
+  if (picture.kind === "hero" || picture.kind === "cover") return `${SCENE_WORDS.présenter}.`;
+
+  const ingredients = listIngredients(picture.ingredientIds, tables);
+  if (picture.kind === "ingredients") {
+    return typesetSentence(`Les ingrédients sur le plan de travail : ${ingredients}.`);
+  }
+  return typesetSentence(`${describeScene(picture, ingredients)}.`);
+}
+
+function describeScene(
+  { scene, subject, place, celsius }: StepPicture,
+  ingredients: string,
+): string {
+  const fallback = ingredients ? `les ingrédients (${ingredients})` : "la préparation";
+  const action = SCENE_WORDS[scene].replace("…", subject ? describeSubject(subject) : fallback);
+  const isOven = scene === "préchauffer" || scene === "enfourner";
+  const where = place && scene !== "démouler" ? ` ${PLACE_WORDS[place]}` : "";
+  const heat = celsius !== null && (isOven || scene === "mesurer") ? `, à ${celsius} °C` : "";
+  return action + where + heat;
+}
+
+/** Colours are left out: their names tell the painter a shade, not the cook an ingredient. */
+function describeSubject({ form, layers }: Subject): string {
+  const toppings = frenchList.format(new Set(layers.flatMap(describeTopping)));
+  if (!toppings) return nounPhraseOf(form);
+  return form === "vrac" || form === "fruits" ? toppings : `${nounPhraseOf(form)} avec ${toppings}`;
+}
+
+function describeTopping(layer: Layer): string[] {
+  return layer.kind === "topping" ? [nounPhraseOf(layer.name)] : [];
+}
+
+function listIngredients(ids: string[], tables: Tables): string {
+  const names = ids.map(tables.ingredients.find).map(({ name, plural }) => plural ?? name);
+  const others = names.length > MOST_INGREDIENTS_NAMED ? ["d'autres encore"] : [];
+  return frenchList.format([...names.slice(0, MOST_INGREDIENTS_NAMED), ...others]);
+}

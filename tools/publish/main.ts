@@ -1,0 +1,12 @@
+import { runCommand } from "../catalogue/faults";
+import { PROJECT_PATHS } from "../catalogue/paths";
+import { publish } from "./publish";
+
+await runCommand(async () => {
+  const { version, recipes, mediaSizes } = await publish(PROJECT_PATHS);
+  const sizes = Object.values(mediaSizes);
+  const megabytes = Math.round(sizes.reduce((total, bytes) => total + bytes, 0) / 1_000_000);
+  console.log(
+    `Catalogue ${version} is in dist: ${recipes.length} recipes, ${sizes.length} media files, ${megabytes} MB.`,
+  );
+});
