@@ -1,0 +1,35 @@
+import type { Span } from "./spans";
+
+export const NIGHT_STARTS_HOUR = 22;
+export const NIGHT_ENDS_HOUR = 6;
+
+/**
+ * The waking hours of each day from the eve of `from` to the morrow of `to`. They are read off the
+ * local calendar, since a night lasts an hour more or less when the clocks change.
+ */
+export function daytimesAround(from: number, to: number): Span[] {
+  const first = new Date(from);
+  const momentAt = (day: number, hour: number): number =>
+    new Date(first.getFullYear(), first.getMonth(), first.getDate() + day, hour).getTime();
+
+  const daytimes: Span[] = [];
+  for (let day = -1; momentAt(day - 1, 0) <= to; day += 1) {
+    daytimes.push({ from: momentAt(day, NIGHT_ENDS_HOUR), to: momentAt(day, NIGHT_STARTS_HOUR) });
+  }
+  return daytimes;
+}
+
+/** When something that lasts `durationMs` can start and be over by nightfall. */
+export function daytimeStarts(daytimes: Span[], durationMs: number): Span[] {
+  return daytimes
+    .map(({ from, to }) => ({ from, to: to - durationMs }))
+    .filter(({ from, to }) => from <= to);
+}
+
+/** How much earlier the cook must get up, or later go to bed, to be there. Zero by day. */
+export function sleepLost(daytimes: Span[], start: number, durationMs: number): number {
+  const end = start + durationMs;
+  return Math.min(
+    ...daytimes.map(({ from, to }) => Math.max(0, from - start) + Math.max(0, end - to)),
+  );
+}
