@@ -5,7 +5,7 @@ const ELIDES = /^(?!haricot|houx)[aeiouh]/;
 
 /** What a kitchen counts is feminine when it ends in -e, but for these. */
 const FEMININE_WITHOUT_E = ["fleur", "noix"];
-const MASCULINE_WITH_E = ["pétale", "zeste", "sucre", "pamplemousse", "cube", "disque", "verre"];
+const MASCULINE_WITH_E = ["jaune", "pétale", "zeste", "sucre", "pamplemousse", "cube", "disque"];
 
 /** The plural starts at two: "1½ œuf". */
 export function isPlural(quantity: number): boolean {

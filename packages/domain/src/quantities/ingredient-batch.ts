@@ -2,6 +2,7 @@ import type { Ingredient, IngredientLine, Recipe } from "../catalogue";
 import { type Amount, scaleLine, scales } from "./amount";
 import { BATCH_LIMITS, type Batch, isWithinLimits, type OutOfRange } from "./batch";
 import { amountOf, measureOf, sharedUnit, totalSize, type UnitFamily } from "./measure";
+import { roundAmount } from "./rounding";
 import { parseAmount } from "./typed-amount";
 import type { TypingRefusal } from "./typed-number";
 
@@ -52,11 +53,12 @@ export function batchForAmount(recipe: Recipe, basis: IngredientBasis): Ingredie
   const newYield = (recipe.baseYield * (available.size - fixedSize)) / scalingSize;
   if (isWithinLimits(recipe, newYield)) return { ok: true, batch: { yield: newYield, basis } };
 
+  // Rounded inwards, so that typing either end as it is shown is accepted.
   return {
     ok: false,
     reason: "outOfRange",
-    min: totalAt(recipe, ingredient, recipe.baseYield * BATCH_LIMITS.min),
-    max: totalAt(recipe, ingredient, recipe.baseYield * BATCH_LIMITS.max),
+    min: roundAmount(totalAt(recipe, ingredient, recipe.baseYield * BATCH_LIMITS.min), Math.ceil),
+    max: roundAmount(totalAt(recipe, ingredient, recipe.baseYield * BATCH_LIMITS.max), Math.floor),
   };
 }
 

@@ -12,37 +12,35 @@ export function withoutFloatNoise(value: number): number {
   return Math.round(value * PRECISION) / PRECISION;
 }
 
-/** The amount as the cook reads it. */
-export function roundAmount({ quantity, unit }: Amount): Amount {
-  if (unit === "pinch") return { quantity: quantity ?? 1, unit };
+type Round = (value: number) => number;
+
+/** The amount as the cook reads it: pieces go up and the rest to the nearest, unless `round` says. */
+export function roundAmount({ quantity, unit }: Amount, round?: Round): Amount {
+  if (unit === "pinch") return { quantity: roundToParts(quantity ?? 1, 2), unit };
   if (quantity === null || unit === "to_taste") return { quantity: null, unit: "to_taste" };
 
   switch (unit) {
     case "g":
     case "kg":
-      return roundMetric(quantity * UNITS[unit].size, "g", "kg");
+      return roundMetric(quantity * UNITS[unit].size, "g", "kg", round);
     case "ml":
     case "l":
-      return roundMetric(quantity * UNITS[unit].size, "ml", "l");
+      return roundMetric(quantity * UNITS[unit].size, "ml", "l", round);
     case "tsp":
     case "tbsp":
-      return { quantity: roundToParts(quantity, 4), unit };
+      return { quantity: roundToParts(quantity, 4, round), unit };
     case "piece":
-      return { quantity: roundToParts(quantity, 2, Math.ceil), unit };
+      return { quantity: roundToParts(quantity, 2, round ?? Math.ceil), unit };
   }
 }
 
 /** To halves for 2 parts, tenths for 10. Never to zero: a small amount must not vanish. */
-export function roundToParts(
-  value: number,
-  parts: number,
-  round: (value: number) => number = Math.round,
-): number {
+export function roundToParts(value: number, parts: number, round: Round = Math.round): number {
   return Math.max(1, round(withoutFloatNoise(value * parts))) / parts;
 }
 
-function roundMetric(size: number, small: Unit, large: Unit): Amount {
-  const rounded = roundToParts(size, size < WHOLE_NUMBERS_FROM ? 10 : 1);
+function roundMetric(size: number, small: Unit, large: Unit, round?: Round): Amount {
+  const rounded = roundToParts(size, size < WHOLE_NUMBERS_FROM ? 10 : 1, round);
   if (rounded < UNITS[large].size) return { quantity: rounded, unit: small };
-  return { quantity: roundToParts(rounded / UNITS[large].size, 100), unit: large };
+  return { quantity: roundToParts(rounded / UNITS[large].size, 100, round), unit: large };
 }

@@ -37,6 +37,9 @@ export function deleteLine(
 
   const need = openNeeds(list).get(lineKey);
   if (!need) return { list, deletion: null };
+  const chips = list.recipes.filter((chip) =>
+    chipNeeds(chip, list).some(({ key }) => key === lineKey),
+  );
   // The deletion takes the line's tick with it, and gives it back when undone.
   const deletion = newItem({
     ...item,
@@ -44,13 +47,14 @@ export function deleteLine(
     lineKey,
     ingredientId: need.ingredient.id,
     manualOverride: true,
-    hiddenChipIds: list.recipes.map((chip) => chip.id),
+    hiddenChipIds: chips.map((chip) => chip.id),
   });
   return { list: withItem(rest, deletion), deletion };
 }
 
 /** Brings back that one line, and keeps whatever else has changed since. */
-export function undoDeletion(list: ShoppingList, deletion: ShoppingItem): ShoppingList {
+export function undoDeletion(list: ShoppingList, deletion: ShoppingItem | null): ShoppingList {
+  if (!deletion) return list;
   const isListed = list.items.some((item) => item.id === deletion.id);
   if (isFreeItem(deletion)) return isListed ? list : withItem(list, deletion);
   if (!isListed) return list;
