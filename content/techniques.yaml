@@ -428,8 +428,8 @@ tempérer:
   summary: Guider la cristallisation du beurre de cacao, pour un chocolat brillant, cassant et facile à démouler.
   method:
     - Fondez le chocolat au bain-marie, entre 50 et 55 °C pour le noir, à 45 °C pour le lait et le blanc.
-    - Refroidissez-le en remuant, jusqu'à 28 à 29 °C pour le noir, 27 à 28 °C pour le lait, 26 à 27 °C pour le blanc.
-    - Réchauffez-le par touches, jusqu'à 31 à 32 °C pour le noir, 29 à 30 °C pour le lait, 28 à 29 °C pour le blanc. Si l'emballage donne d'autres chiffres, suivez-les.
+    - Refroidissez-le en remuant, jusqu'à 28 ou 29 °C pour le noir, 27 ou 28 °C pour le lait, 26 ou 27 °C pour le blanc.
+    - Réchauffez-le par touches, jusqu'à 31 ou 32 °C pour le noir, 29 ou 30 °C pour le lait, 28 ou 29 °C pour le blanc. Si l'emballage donne d'autres chiffres, suivez-les.
     - Trempez-y une lame et laissez-la dans une pièce à 20 °C.
   success: L'essai fige en moins de cinq minutes, satiné, sans marbrure.
   mistake: Dépasser la température de travail, ou laisser tomber une goutte d'eau dans le chocolat.
