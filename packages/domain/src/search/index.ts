@@ -2,3 +2,4 @@ export { buildSearchIndex, type SearchIndex, searchIndexSchema } from "./search-
 export { EMPTY_QUERY, type SearchQuery, searchRecipes } from "./search-recipes";
 export { suggestIngredients } from "./suggest-ingredients";
 export { compareTitles, sortByTitle } from "./titles";
+export { keywordsOf } from "./words";

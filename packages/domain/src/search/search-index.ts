@@ -16,6 +16,7 @@ const indexedRecipeSchema = z.object({
   allergens: z.array(allergenSchema),
   titleWords: z.string(),
   ingredientWords: z.string(),
+  dishWords: z.string(),
 });
 export type IndexedRecipe = z.infer<typeof indexedRecipeSchema>;
 
@@ -33,6 +34,7 @@ export function buildSearchIndex(recipes: Recipe[], ingredients: Ingredient[]): 
   const used = mostUsedFirst(ingredients, recipes);
   const vocabulary = new Set([
     ...recipes.flatMap(titleWordsOf),
+    ...recipes.flatMap(({ dishType }) => keywordsOf(dishType)),
     ...used.flatMap(({ name }) => keywordsOf(name)),
   ]);
   return {
@@ -54,6 +56,7 @@ function indexRecipe(recipe: Recipe, ingredients: Ingredient[]): IndexedRecipe {
       .filter((ingredient) => uses(recipe, ingredient))
       .map(({ name }) => spaced(keywordsOf(name)))
       .join(NAME_SEPARATOR),
+    dishWords: spaced(keywordsOf(recipe.dishType)),
   };
 }
 

@@ -29,7 +29,8 @@ const BOOK: [title: string, ingredients: string[], fields?: Partial<Recipe>][] =
   ["Quatre-quarts", ["farine"]],
   ["Macarons à la framboise", ["framboise", "pâte de pistache"]],
   ["Mendiants", ["chocolat noir", "pistache"]],
-  ["Brownies", ["cerneau de noix", "chocolat blanc"]],
+  ["Brownies", ["cerneau de noix", "chocolat blanc"], { dishType: "gâteau" }],
+  ["Butterbredele", ["farine"]],
 ];
 
 const index = buildSearchIndex(
@@ -78,6 +79,8 @@ describe("text", () => {
     ["4 quarts", "quatre-quarts"],
     ["pâte s", "pate-sablee"],
     ["noix", "brownies"],
+    ["gâteau au chocolat", "brownies"],
+    ["bredeles", "butterbredele"],
   ])("%s finds only %s", (text, id) => {
     expect(search({ text })).toEqual([id]);
   });

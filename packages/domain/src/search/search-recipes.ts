@@ -1,7 +1,7 @@
 import type { Allergen, Difficulty } from "../catalogue";
 import { withoutPlural } from "../text";
 import type { IndexedRecipe, SearchIndex } from "./search-index";
-import { hasTerm, termsOf } from "./terms";
+import { hasTerm, type Term, termsOf } from "./terms";
 import { spaced, typedWordsOf } from "./words";
 
 export type SearchQuery = {
@@ -28,13 +28,32 @@ export const EMPTY_QUERY: SearchQuery = {
 /** Recipe ids: those whose title holds every word, then the others, each in title order. */
 export function searchRecipes(index: SearchIndex, query: SearchQuery): string[] {
   const terms = termsOf(query.text, index.vocabulary);
-  let found = applyFilters(index.recipes, query);
-  for (const term of terms) {
-    found = found.filter(
-      (recipe) => hasTerm(recipe.titleWords, term) || hasTerm(recipe.ingredientWords, term),
-    );
-  }
+  const candidates = applyFilters(index.recipes, query);
+  const found = withEveryTerm(candidates, terms, mentions);
+  // No title says "gâteau au chocolat", yet several recipes are one.
+  return titlesFirst(
+    found.length > 0 ? found : withEveryTerm(candidates, terms, mentionsOrIs),
+    terms,
+  );
+}
 
+function withEveryTerm(
+  recipes: IndexedRecipe[],
+  terms: Term[],
+  matches: (recipe: IndexedRecipe, term: Term) => boolean,
+): IndexedRecipe[] {
+  return terms.reduce((kept, term) => kept.filter((recipe) => matches(recipe, term)), recipes);
+}
+
+function mentions(recipe: IndexedRecipe, term: Term): boolean {
+  return hasTerm(recipe.titleWords, term) || hasTerm(recipe.ingredientWords, term);
+}
+
+function mentionsOrIs(recipe: IndexedRecipe, term: Term): boolean {
+  return mentions(recipe, term) || hasTerm(recipe.dishWords, term);
+}
+
+function titlesFirst(found: IndexedRecipe[], terms: Term[]): string[] {
   const byTitle: string[] = [];
   const byIngredient: string[] = [];
   for (const { id, titleWords } of found) {

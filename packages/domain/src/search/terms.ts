@@ -2,13 +2,16 @@ import { withoutPlural } from "../text";
 import { correctionsOf } from "./typos";
 import { typedWordsOf } from "./words";
 
+const MIN_ENDING_LENGTH = 6;
+
 /** What one typed word may look like in spaced text. Empty when no recipe has such a word. */
 export type Term = string[];
 
 export function termsOf(typed: string, vocabulary: string): Term[] {
   return joinSplitWords(typedWordsOf(typed), vocabulary).map((word) => {
     const forms = knownFormsOf(word, vocabulary);
-    return forms.length > 0 ? forms : correctedFormsOf(word, vocabulary);
+    if (forms.length > 0) return forms;
+    return [...endingsOf(word, vocabulary), ...correctedFormsOf(word, vocabulary)];
   });
 }
 
@@ -21,6 +24,13 @@ function knownFormsOf(word: string, vocabulary: string): Term {
   const singular = withoutPlural(word);
   const forms = singular === word ? [` ${word}`] : [` ${word}`, ` ${singular} `];
   return forms.filter((form) => vocabulary.includes(form));
+}
+
+/** "bredele" is only ever the end of a word: Butterbredele, Anisbredele. */
+function endingsOf(word: string, vocabulary: string): Term {
+  const ending = withoutPlural(word);
+  const form = `${ending} `;
+  return ending.length >= MIN_ENDING_LENGTH && vocabulary.includes(form) ? [form] : [];
 }
 
 function correctedFormsOf(word: string, vocabulary: string): Term {
