@@ -57,7 +57,7 @@ test.each<[string, number | null, Unit, Ingredient]>([
   ["3~citrons", 3, "piece", lemon],
   ["3~feuilles de gélatine", 3, "piece", gelatine],
   ["1~pincée de sel", 1, "pinch", salt],
-  ["sel, selon le goût", null, "to_taste", salt],
+  ["sel, selon besoin", null, "to_taste", salt],
 ])("a line reads %s", (expected, quantity, unit, ingredient) => {
   expect(visible(describeLine({ quantity, unit }, ingredient, "fr"))).toBe(expected);
 });

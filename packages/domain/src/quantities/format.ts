@@ -14,7 +14,8 @@ const WORDS = {
     tbsp: "c. à soupe",
     pinch: "pincée",
     pinches: "pincées",
-    toTaste: "selon le goût",
+    // Such lines are mostly flour or icing sugar for dusting, which nobody tastes.
+    toTaste: "selon besoin",
   },
   en: {
     space: " ",

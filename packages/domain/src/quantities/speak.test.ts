@@ -31,7 +31,7 @@ test.each<[string, number | null, Unit, Ingredient]>([
   ["trois quarts de cuillère à café de sel", 0.75, "tsp", salt],
   ["une cuillère à soupe et demie de rhum", 1.5, "tbsp", rum],
   ["une pincée de sel", 1, "pinch", salt],
-  ["sel, selon le goût", null, "to_taste", salt],
+  ["sel, selon besoin", null, "to_taste", salt],
 ])("a line is spoken as %s", (expected, quantity, unit, ingredient) => {
   expect(speakLine({ quantity, unit }, ingredient)).toBe(expected);
 });
