@@ -2,7 +2,7 @@ import { Resvg } from "@resvg/resvg-js";
 import sharp, { type Sharp } from "sharp";
 import { WIDTH } from "./kit/svg";
 
-const WEBP_QUALITY = 80;
+const WEBP_QUALITY = 70;
 
 /** resvg measures a texture's slopes in output pixels, so a small render would look rougher. */
 function scaleRelief(svg: string, zoom: number): string {

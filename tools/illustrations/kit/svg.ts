@@ -6,15 +6,21 @@ export const WIDTH = 1080;
 export const HEIGHT = 810;
 
 const LONG_NUMBER = /\d+(?:\.\d+)?e-\d+|\d+\.\d{4,}/g;
-const REFERENCE = /#(_[0-9a-f]{10})/g;
+/** Preact writes an empty attribute as HTML does, with no value, which SVG refuses. */
+const EMPTY_PATH = / d(?=[ >])/g;
+const REFERENCE = /#_[0-9a-f]{12}/g;
 
-const definitions = new Map<string, string>();
+const definitions = new Map<string, { markup: string; references: string[] }>();
+
+function referencesIn(markup: string): string[] {
+  return markup.match(REFERENCE) ?? [];
+}
 
 /** The last digits of a sine differ between machines, and a picture's key is a hash of its markup. */
 function markupOf(art: VNode): string {
-  return renderToString(art).replace(LONG_NUMBER, (digits) =>
-    String(Math.round(Number(digits) * 1000) / 1000),
-  );
+  return renderToString(art)
+    .replace(EMPTY_PATH, "")
+    .replace(LONG_NUMBER, (digits) => String(Math.round(Number(digits) * 1000) / 1000));
 }
 
 /**
@@ -22,24 +28,22 @@ function markupOf(art: VNode): string {
  * that mentions the name gets the definition, once, so this may be called anywhere.
  */
 export function define(element: VNode): string {
-  const markup = markupOf(element);
-  const id = `_${createHash("sha1").update(markup).digest("hex").slice(0, 10)}`;
-  if (!definitions.has(id)) definitions.set(id, markup.replace(/^<\w+/, `$& id="${id}"`));
+  const content = markupOf(element);
+  const id = `_${createHash("sha1").update(content).digest("hex").slice(0, 12)}`;
+  const markup = content.replace(/^<\w+/, `$& id="${id}"`);
+  definitions.set(`#${id}`, { markup, references: referencesIn(content) });
   return `#${id}`;
-}
-
-function collectDefinitions(markup: string, found: Map<string, string>): Map<string, string> {
-  for (const [, id = ""] of markup.matchAll(REFERENCE)) {
-    const definition = definitions.get(id);
-    if (definition === undefined || found.has(id)) continue;
-    found.set(id, definition);
-    collectDefinitions(definition, found);
-  }
-  return found;
 }
 
 export function toSvg(art: VNode): string {
   const body = markupOf(art);
-  const used = [...collectDefinitions(body, new Map()).values()].join("");
+  const needed = new Set(referencesIn(body));
+  let used = "";
+  for (const name of needed) {
+    const definition = definitions.get(name);
+    if (!definition) throw new Error(`${name} was never defined`);
+    used += definition.markup;
+    for (const reference of definition.references) needed.add(reference);
+  }
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${WIDTH} ${HEIGHT}" stroke-linecap="round" stroke-linejoin="round" color-interpolation-filters="sRGB"><defs>${used}</defs>${body}</svg>`;
 }

@@ -1,0 +1,109 @@
+import type { VNode } from "preact";
+import type { Figure } from "../../figure";
+import { darken } from "../../kit/colour";
+import { Disc, roundWall } from "../../kit/cylinder";
+import { Shadow } from "../../kit/light";
+import { clip, linear, lit, metalFill, radial, wallFill } from "../../kit/paint";
+import { curve, dot, taper } from "../../kit/paths";
+import { arc, TILT } from "../../kit/projection";
+import { clipAbove, pointOn, round } from "../../kit/surface";
+import { Texture } from "../../kit/texture";
+import {
+  type ColourLayer,
+  coloursOf,
+  type DrawnLayer,
+  doughTexture,
+  splitBody,
+  Toppings,
+  toppingHeight,
+} from "../layers";
+import { LayersOn } from "../spread";
+
+export type ShellSize = { radius: number; height: number; thickness: number };
+
+function Shell({ dough, size }: { dough: ColourLayer; size: ShellSize }): VNode {
+  const { colour } = dough;
+  const { radius, height, thickness } = size;
+  const inner = radius - thickness;
+  return (
+    <Texture of={doughTexture(dough)}>
+      <path d={roundWall(radius - 3, height + 1, radius)} fill={wallFill(colour)} />
+      {[0.14, 0.28, 0.42].map((share) => (
+        <path
+          d={roundWall(radius - 3, height * share)}
+          fill={darken(colour, 0.35)}
+          fill-opacity={0.07}
+        />
+      ))}
+      <Disc
+        at={[0, -height]}
+        radius={radius}
+        fill={linear([
+          [0, lit(colour, 0.42)],
+          [1, lit(colour, 0.15)],
+        ])}
+      />
+      <Disc at={[0, -height]} radius={inner} fill={wallFill(darken(colour, 0.05), 180)} />
+      <g clip-path={clip(dot([0, -height], inner, inner * TILT))}>
+        <Disc
+          at={[0, -thickness]}
+          radius={inner}
+          fill={radial(
+            [
+              [0, lit(colour, 0.4)],
+              [0.8, lit(colour, 0.25)],
+              [1, darken(colour, 0.1)],
+            ],
+            [0.54, 0.55],
+            0.56,
+          )}
+        />
+      </g>
+      <path d={taper(arc(radius - 2, 50, 180, [0, -height]), 5)} fill={lit(colour, 0.55)} />
+    </Texture>
+  );
+}
+
+function Ring({ radius, height }: ShellSize): VNode {
+  return (
+    <g>
+      <path d={roundWall(radius + 4, height - 2)} fill={metalFill()} />
+      <path
+        d={curve(arc(radius + 3, 0, 360, [0, 1 - height]))}
+        fill="none"
+        stroke="#eef1f3"
+        stroke-width={4}
+      />
+    </g>
+  );
+}
+
+/** A straight-sided shell of the first layer, filled with the others. */
+export function drawTart(layers: readonly DrawnLayer[], size: ShellSize, inRing = false): Figure {
+  const [dough, ...filling] = splitBody(layers, "doré");
+  const { radius, height, thickness } = size;
+  const inner = radius - thickness;
+  const isFilled = coloursOf(filling).some(({ progress }) => progress === 1);
+  const top = round(inner, { at: [0, isFilled ? thickness / 2 - height : -thickness] });
+  const buried = filling.findLastIndex(({ kind }) => kind === "colour") + 1;
+  const art = (
+    <g>
+      <Shadow rx={radius * 0.97} opacity={0.55} />
+      <Shell dough={dough} size={size} />
+      {inRing && <Ring {...size} />}
+      <g clip-path={clip(dot([0, -height], inner, inner * TILT))}>
+        <LayersOn layers={filling.slice(0, buried)} surface={top} />
+      </g>
+      <g clip-path={isFilled ? undefined : clipAbove(round(inner, { at: [0, -height] }))}>
+        <Toppings layers={filling.slice(buried)} surface={top} />
+      </g>
+    </g>
+  );
+  return {
+    art,
+    footprint: round(radius),
+    height: height + toppingHeight(filling) / 2,
+    top,
+    workPoint: pointOn(top, [0.15, 0]),
+  };
+}

@@ -1,0 +1,4 @@
+import { COLOURS } from "../../vocabulary/colours";
+import { powderOf } from "../powder";
+
+export default powderOf(COLOURS.blanc);

@@ -1,0 +1,12 @@
+import { Rack } from "../kit/boards";
+import { inset, rectangular } from "../kit/surface";
+import type { Support } from "./place";
+
+const footprint = rectangular(440, 420);
+
+export default {
+  kind: "support",
+  footprint,
+  room: inset(footprint, 36),
+  Under: () => <Rack halfWidth={footprint.halfWidth} halfDepth={footprint.halfDepth} />,
+} satisfies Support;
