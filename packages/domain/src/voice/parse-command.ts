@@ -28,9 +28,13 @@ export function parseCommand(
   return null;
 }
 
-/** The timer named in answer to "Quel minuteur ?": "le deux", "celui du four", "tous". */
+/**
+ * The timer named in answer to "Quel minuteur ?": "le deux", "celui du four", "tous".
+ * Try it before `parseCommand`, which takes "minuteur deux" for a new two-minute timer.
+ */
 export function parseTimerAnswer(utterance: string): TimerTarget | null {
-  return readWhole(TIMER_ANSWER, possibleStarts(utterance))?.target ?? null;
+  const target = readWhole(TIMER_ANSWER, possibleStarts(utterance))?.target ?? null;
+  return target?.by === "name" && parseCommand(utterance) ? null : target;
 }
 
 /** The words with and without their lead-ins, since "allez" may be either one or a verb. */
@@ -39,8 +43,11 @@ function possibleStarts(utterance: string): Word[][] {
   return readPhrase(LEAD_INS, splitWords(utterance)).map((reading) => reading.rest);
 }
 
+/** The shortest label wins, so that "une heure trois quarts" is not an hour named "trois quarts". */
 function readWhole(phrase: string, starts: Word[][]): Slots | undefined {
   return starts
     .flatMap((words) => readPhrase(`(${phrase}) ${POLITE_ENDING}`, words))
-    .find((reading) => reading.rest.length === 0)?.slots;
+    .filter((reading) => reading.rest.length === 0)
+    .map((reading) => reading.slots)
+    .sort((a, b) => (a.label?.length ?? 0) - (b.label?.length ?? 0))[0];
 }

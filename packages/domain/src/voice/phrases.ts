@@ -9,27 +9,27 @@ import type { Command } from "./command";
  * Case, accents and endings do not count: "répète" also stands for "répéter" and "répétez".
  */
 export const PHRASES: [Command["type"], string][] = [
-  ["next", "[<go>] [à|au] [l'] [étape] suivante"],
-  ["next", "le suivant | suivant suivant | [<go> à] [la] (suite | prochaine étape)"],
+  ["next", "[<go>] [à|au] [l'] ([étape] suivante | étape d'après)"],
+  ["next", "le suivant | suivant suivant | suis vent | [<go> à] [la] (suite | prochaine étape)"],
   ["next", "(<tell> | quelle est | c'est quoi) (l'étape suivante | la prochaine étape | la suite)"],
 
   ["previous", "[<go>|<goBack>] [à|au] ([l'] [étape] précédente | [l'] étape d'avant)"],
-  ["previous", "le précédent | retour | <goBack> en arrière | (recule|<goBack>) d'une étape"],
+  ["previous", "le précédent | retour | [<goBack>] [en] arrière | (recule|<goBack>) d'une étape"],
 
   [
     "goToStep",
     "[<go>|<goBack>|<tell>] [à] ([l'] étape [numéro|n|no] {step} | [la] {nthStep} étape)",
   ],
 
-  ["repeat", "répète [moi] [ça|encore] | relis | relisez | relire | redis"],
+  ["repeat", "répète [moi] [ça | encore [une fois]] | relis | relisez | relire | redis"],
   ["repeat", "<tell> [<the>] (étape|consigne|instruction)"],
 
   ["ingredients", "[<tell> | quels sont | c'est quoi] [les | [la] liste des] ingrédients [<here>]"],
   ["ingredients", "[<tell> | quelles sont] [les] quantités [<here>]"],
-  ["ingredients", "quels ingrédients [<needed>] [<here>]"],
+  ["ingredients", "(quels ingrédients [<needed>] | qu'est-ce qu'il me faut) [<here>]"],
 
   ["tip", "[<tell> | quelle est | c'est quoi | tu as | as-tu] [l'|une] astuce [<here> | du chef]"],
-  ["tip", "<tell> le conseil | [le] conseil du chef"],
+  ["tip", "<tell> (le|un) conseil | [le] conseil du chef"],
 
   [
     "help",
@@ -62,6 +62,7 @@ export const PHRASES: [Command["type"], string][] = [
   ["startTimer", "<newTimer> [<lasting>] {duration} [environ] [[<called>] {label}]"],
   ["startTimer", "<newTimer> [<called>] {label} [<lasting>] {duration} [environ]"],
   ["startTimer", "<newTimer> [de|sur|à] {minutes}"],
+  ["startTimer", "(minuter | [<start> une] alarme (dans|de|d')) {duration}"],
   ["startTimer", "[<start>] {duration} [<on>] <timer> [<called> {label}]"],
   [
     "startTimer",

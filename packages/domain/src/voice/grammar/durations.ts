@@ -24,6 +24,8 @@ const LOOSE_COUNTS = lookUpTable([
   [20, "vin, une vingtaine"],
   [30, "une trentaine"],
   [40, "une quarantaine"],
+  [50, "une cinquantaine"],
+  [60, "une soixantaine"],
 ]);
 
 /** Reads folded text that is one whole duration, such as "1 h 30", and gives its seconds. */

@@ -10,8 +10,9 @@ const LINKS = stemSet("a au aux d de des du en et l la le les mon ma mes un une 
 /** Words that show a sentence or another command, where a name was expected. */
 const NEVER_IN_A_NAME = stemSet(`
   je j tu il ils elle on nous vous ce c ca cette se me te moi y qui que qu
-  est sont etait as ai avez ont fait faut va reste dure sonne termine fini ecoule
-  ne n pas non plus moins trop encore deja ou mais si tout tous environ
+  est sont etait as ai avez ont fait faut va reste sonne termine fini ecoule
+  ne n pas non plus moins trop encore deja ou mais si tout tous ok
+  environ presque combien quelques plusieurs dizaines peu beaucoup fois
   pour sur dans avec depuis pendant avant apres
   stop arrete annule supprime efface enleve retire pause pose reprends relance ajoute rajoute
   minuteur minuterie chrono numero appele nomme merci stp svp maintenant

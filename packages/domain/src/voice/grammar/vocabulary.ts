@@ -3,7 +3,8 @@ export const VOCABULARY: Record<string, string> = {
   please: "s'il (te|vous) plaît | stp | svp | merci [beaucoup] | mitron | maintenant",
   leadIn: `<please> | ok | okay | oui | ouais | non | d'accord | alors | donc | et | puis | bon
     | ben | bah | [très] bien | parfait | super | voilà | hop | hé | eh | hey | dis | allez | vas-y
-    | pardon | c'est (bon|fait) | veuillez | je (veux|voudrais) | j'aimerais
+    | pardon | c'est (bon|fait) | veuillez | je (veux|voudrais) | j'aimerais | j'ai besoin d'
+    | il [me] faut | tu me | on va
     | [est-ce que] (tu (peux|pourrais) | vous (pouvez|pourriez)) [me|m']
     | (peux-tu | pourrais-tu | pouvez-vous | pourriez-vous) [me|m']`,
 
@@ -19,8 +20,8 @@ export const VOCABULARY: Record<string, string> = {
     | (dois-je | je dois | faut-il | il faut) (mettre|ajouter|peser)
     | [est-ce que] (je mets | j'ajoute) | [est-ce qu'] on (met|ajoute) | déjà`,
   howMuch: `[<tell>] (combien | [quelle est] la quantité | quelle quantité | quel poids)
-    [de (grammes|millilitres|litres|cuillères|pincées|sachets|feuilles|gousses)]`,
-  howLong: `[<tell>] ([il] [me|nous] reste [encore] combien [de (temps|minutes)]
+    [de (grammes|millilitres|litres|cuillères|pincées|sachets|feuilles|gousses)] [<needed>]`,
+  howLong: `[<tell>] ([il] [me|nous] reste [encore] combien [de (temps|minutes)] [de (cuisson|repos)]
     | combien [de (temps|minutes)] (reste-t-il | [est-ce qu'] il [me|nous] reste | reste | restant)
     | encore combien de (temps|minutes) | [quel est] [le] temps (restant | qu'il reste))`,
 
@@ -37,9 +38,10 @@ export const VOCABULARY: Record<string, string> = {
   add: "ajoute | rajoute",
 
   timer: `minuteur | minuterie | minutage | minute heure | chrono | chronomètre | timer | timeur
-    | (compte|conte) à rebours | décompte | compteur`,
-  newTimer: `[<start> | <add> | <putAgain>] (un|une|1) [autre|nouveau|nouvelle|petit|deuxième|troisième]
-    (<timer>|alarme) | [<start> [<the>] | nouveau | nouvelle] <timer>`,
+    | (compte|conte) à rebours | décompte`,
+  another: "autre | nouveau | nouvelle | petit | second | deuxième | troisième",
+  newTimer: `[<start> | <add> | <putAgain>] (un|une|1) [<another>] <timer>
+    | [<start> [<the>] | nouveau | nouvelle] <timer>`,
   lasting: "de | d' | pour | sur | à | pendant | dans | d'une durée (de|d') | [d'] environ",
   called: "appelé | nommé | intitulé | qui s'appelle | pour [<the>] | <of>",
   which: "[numéro|n|no] {timerNumber} | [de|d'] {timerDuration} | [<called>] {timerName}",

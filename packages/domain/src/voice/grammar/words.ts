@@ -9,14 +9,16 @@ export type Word = {
 };
 
 const LETTER = "a-zà-öø-ÿœ";
-const SEPARATORS = `[^${LETTER}\\d½¼¾]*`;
 // Digits and letters part, so that "1h30" is three words; "1,5" and "3/4" stay whole.
 const WORD = new RegExp(`([${LETTER}]+)|\\d+(?:[.,/:]\\d+)*|[½¼¾]`, "gi");
-const LEADING_SEPARATORS = new RegExp(`^${SEPARATORS}`, "i");
+const LEADING_SEPARATORS = new RegExp(`^[^${LETTER}\\d½¼¾]+`, "i");
 const HESITATIONS = new Set(["euh", "heu", "hum", "hmm"]);
 
 export function splitWords(text: string): Word[] {
-  const composed = text.normalize("NFC");
+  const composed = text
+    .normalize("NFC")
+    .replace(/\+/g, " plus ")
+    .replace(/ -(?=\d)/g, " moins ");
   const words: Word[] = [];
   let start = 0;
   for (const match of composed.matchAll(WORD)) {
