@@ -5,7 +5,7 @@ import { add, times } from "../kit/maths";
 import type { Palette } from "../kit/palette";
 import { type Ingredient, PORTION_SIZE } from "./ingredient";
 
-const ROW_DEPTH = PORTION_SIZE * 0.72;
+const ROW_DEPTH = PORTION_SIZE * 0.8;
 const COLUMN_WIDTH = PORTION_SIZE * 1.12;
 const LARGEST_SCALE = 1.8;
 

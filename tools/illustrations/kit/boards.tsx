@@ -15,7 +15,7 @@ type Size = { halfWidth: number; halfDepth: number };
 
 export const WOOD = "#cfa36e";
 const TRAY = "#70747a";
-const PAPER = "#efe4d0";
+const PAPER = "#f3ebdc";
 
 export const Board = stamp(({ halfWidth, halfDepth }: Size) => {
   const thickness = 26;
@@ -65,7 +65,15 @@ export const Paper = stamp(({ halfWidth, halfDepth }: Size) => {
   const random = seeded("creases");
   return (
     <g>
-      <path d={sheet} transform="translate(2 3)" fill={SHADOW} fill-opacity={0.2} />
+      <path
+        d={sheet}
+        transform="translate(2 3)"
+        fill={SHADOW}
+        fill-opacity={0.16}
+        stroke={SHADOW}
+        stroke-opacity={0.08}
+        stroke-width={9}
+      />
       <path d={sheet} fill={topFill(PAPER)} />
       {sample(7, (share) => (
         <At

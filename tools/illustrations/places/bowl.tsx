@@ -135,6 +135,7 @@ function Front({ bowl, palette }: { bowl: Bowl; palette: Palette }): VNode {
 export function bowlOf(bowl: Bowl): Vessel {
   return {
     kind: "vessel",
+    footprint: round(bowl.radius, { halfDepth: bowl.radius * 0.55 }),
     rim: surfaceAt(bowl, 1),
     surfaceAt: (level) => surfaceAt(bowl, level),
     Back: stamp(() => <Back bowl={bowl} />),

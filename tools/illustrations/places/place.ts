@@ -18,6 +18,8 @@ export type Support = {
 /** Something hollow that stands on the origin. It is painted back, contents, then front. */
 export type Vessel = {
   kind: "vessel";
+  /** What must stay in the frame: as wide as the vessel, and as deep as its foot. */
+  footprint: Surface;
   /** The opening. Contents are hidden below its near edge. */
   rim: Surface;
   /** The top of the contents, from the floor at 0 to the rim at 1. */

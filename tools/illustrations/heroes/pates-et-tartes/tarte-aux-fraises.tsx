@@ -25,7 +25,7 @@ export default function TarteAuxFraises(): VNode {
         />
         <Mint at={[0, -196]} scale={0.95} />
       </At>
-      <LooseStrawberry at={[200, 700]} scale={1.1} shape={0} />
+      <LooseStrawberry at={[150, 702]} scale={1.1} shape={0} />
     </g>
   );
 }
