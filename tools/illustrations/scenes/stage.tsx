@@ -1,5 +1,6 @@
 import { type Box, type Figure, framing, movedFigure, SAFE_BOX, scaleToFit } from "../figure";
 import { underWay } from "../forms/layers";
+import { TILT } from "../kit/projection";
 import { movedSurface, pointOn, type Surface } from "../kit/surface";
 import { Filled } from "../places/filled";
 import type { Support, Vessel } from "../places/place";
@@ -10,7 +11,7 @@ import type { Setting } from "./scene";
 export type Staged = Figure & { rim: Surface | null };
 
 /** Low and to the left, which leaves room for a hand and its tool. */
-export const WORK_BOX: Box = { centre: [480, 464], width: 860, height: 480 };
+export const WORK_BOX: Box = { centre: [480, 450], width: 860, height: 520 };
 
 /** A solid is lifted off a vessel's floor, where the near wall would hide it. */
 const SOLID_LEVEL = 0.55;
@@ -47,12 +48,14 @@ function contentsOf(vessel: Vessel, setting: Setting): Figure {
 function inVessel(vessel: Vessel, setting: Setting): Staged {
   const contents = contentsOf(vessel, setting);
   const { footprint, rim } = vessel;
+  const overhang = (rim.halfDepth - footprint.halfDepth) * TILT;
+  const height = overhang - rim.at[1];
   const art = (
     <Filled vessel={vessel} palette={setting.palette}>
       {setting.subject && contents.art}
     </Filled>
   );
-  return { ...contents, art, footprint, height: -rim.at[1], rim };
+  return { ...contents, art, footprint, height, rim };
 }
 
 /** The subject in its place, standing on the origin at its natural size. */
