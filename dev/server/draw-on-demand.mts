@@ -1,0 +1,38 @@
+import { readFile } from "node:fs/promises";
+import { join } from "node:path";
+import { type MediaSource, mediaFolder } from "@mitron/api";
+import { keyOf, type Original, toRenderJob } from "../../tools/catalogue/originals";
+import type { Paths } from "../../tools/catalogue/paths";
+import type { RenderPool } from "../../tools/catalogue/render-pool";
+
+/** Draws a picture when it is first asked for and keeps it, so that nobody waits for a full build. */
+export function drawOnDemand(paths: Paths, pool: RenderPool): MediaSource {
+  const findDrawn = mediaFolder(paths.draftMedia);
+  const shelves = [mediaFolder(paths.thumbnails), mediaFolder(paths.media), findDrawn];
+  const underWay = new Map<string, ReturnType<MediaSource>>();
+
+  const draw: MediaSource = async (key) => {
+    // Read each time, since `npm run catalogue` may have run again.
+    const originals: Record<string, Original> = JSON.parse(
+      await readFile(paths.originalsFile, "utf8"),
+    );
+    const original = originals[key];
+    if (!original) return null;
+
+    // Kept under the key of what was really drawn, in case the drawing code has changed since.
+    const job = await toRenderJob(original);
+    const drawnKey = keyOf(job);
+    if (!(await findDrawn(drawnKey))) await pool.render(job, join(paths.draftMedia, drawnKey));
+    return findDrawn(drawnKey);
+  };
+
+  return async (key) => {
+    for (const find of shelves) {
+      const file = await find(key);
+      if (file) return file;
+    }
+    const drawing = underWay.get(key) ?? draw(key).finally(() => underWay.delete(key));
+    underWay.set(key, drawing);
+    return drawing;
+  };
+}

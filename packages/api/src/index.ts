@@ -1,0 +1,2 @@
+export { type MediaSource, mediaFolder } from "./media-source";
+export { runServer } from "./server";
