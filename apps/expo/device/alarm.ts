@@ -32,7 +32,7 @@ export function createAlarm(): Alarm {
     clearInterval(vibration);
     for (const player of Object.values(players)) {
       player.pause();
-      // The library resumes what was playing when the app left the screen, even if paused since.
+      // An iPhone resumes what was playing when the app left the screen, even if paused since.
       player.loop = false;
       player.muted = true;
     }
