@@ -45,8 +45,8 @@ function withEveryTerm(
   return terms.reduce((kept, term) => kept.filter((recipe) => matches(recipe, term)), recipes);
 }
 
-function mentions(recipe: IndexedRecipe, term: Term): boolean {
-  return hasTerm(recipe.titleWords, term) || hasTerm(recipe.ingredientWords, term);
+function mentions({ titleWords, ingredientWords }: IndexedRecipe, term: Term): boolean {
+  return term.some((form) => titleWords.includes(form) || ingredientWords.includes(form));
 }
 
 function mentionsOrIs(recipe: IndexedRecipe, term: Term): boolean {
