@@ -91,6 +91,8 @@ describe("text", () => {
     "frambose",
     "frammboise",
     "ramboise",
+    "rfamboise",
+    "gramboise",
     "frambioses",
     "frambio",
   ])("%s is forgiven its typo", (text) => {

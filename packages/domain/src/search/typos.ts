@@ -9,8 +9,11 @@ export function correctionsOf(typed: string, vocabulary: string): string[] {
   if (typed.length < MIN_LENGTH) return [];
   const shortest = typed.length - 1;
   const longest = typed.length < MIN_UNFINISHED_LENGTH ? typed.length + 1 : Infinity;
+  // One slip cannot spoil both the first letter and the tail, which rules out most words cheaply.
+  const tail = typed.slice(2);
   return vocabulary
     .split(" ")
+    .filter((word) => word[0] === typed[0] || word.includes(tail))
     .filter((word) => word.length >= shortest && word.length <= longest && startsLike(word, typed));
 }
 
