@@ -10,7 +10,6 @@ dairy:
   beurre demi-sel: { allergens: [milk] }
   beurre de tourage: { allergens: [milk] }
   lait entier: { allergens: [milk], aliases: [lait] }
-  lait en poudre: { allergens: [milk] }
   crème liquide entière: { allergens: [milk], aliases: [crème liquide] }
   crème fraîche épaisse: { allergens: [milk] }
   mascarpone: { allergens: [milk] }
@@ -38,7 +37,6 @@ flours_sugars:
   vergeoise blonde: {}
   miel: {}
   sirop de glucose: {}
-  fondant blanc: {}
   levure chimique: { weight: 11, piece: [sachet, sachets], allergens: [gluten] }
   levure fraîche de boulanger: { aliases: [levure fraîche] }
   bicarbonate de soude: {}
@@ -59,14 +57,12 @@ fruit:
   fraise: { plural: fraises, weight: 15 }
   framboise: { plural: framboises }
   myrtille: { plural: myrtilles }
-  groseille: { plural: groseilles }
   rhubarbe: {}
   mangue: { plural: mangues }
   kiwi: { plural: kiwis }
   ananas: { plural: ananas }
   fruit de la passion: { plural: fruits de la passion }
   purée de framboises: {}
-  purée de fraises: {}
   griotte au sirop: { plural: griottes au sirop }
   cerise à l'eau-de-vie: { plural: cerises à l'eau-de-vie }
   pruneau: { plural: pruneaux, weight: 8 }
@@ -90,18 +86,16 @@ fruit:
   poudre de noisettes: { allergens: [nuts] }
   cerneau de noix: { plural: cerneaux de noix, allergens: [nuts] }
   pistache: { plural: pistaches, allergens: [nuts] }
-  noix de coco râpée: {}
+  noix de coco râpée: { allergens: [sulphites] }
 
 chocolate:
   chocolat noir: { allergens: [soy] }
   chocolat au lait: { allergens: [milk, soy] }
   chocolat blanc: { allergens: [milk, soy] }
   chocolat noir de couverture: { allergens: [soy] }
-  chocolat au lait de couverture: { allergens: [milk, soy] }
   pépite de chocolat: { plural: pépites de chocolat, allergens: [soy] }
   bâton de chocolat: { plural: bâtons de chocolat, allergens: [soy] }
   cacao en poudre: {}
-  beurre de cacao: {}
 
 other:
   eau: {}
@@ -131,7 +125,6 @@ other:
   huile d'olive: {}
   pâte d'amande: { allergens: [nuts] }
   pâte de pistache: { allergens: [nuts] }
-  praliné: { allergens: [nuts] }
   praline rose: { plural: pralines roses, allergens: [nuts] }
   crème de marrons: {}
   purée de marrons: {}

@@ -41,7 +41,7 @@ chemiser:
   method:
     - Étalez du beurre mou au pinceau sur le fond, puis sur les parois, de bas en haut, sans oublier les angles.
     - Mettez le moule cinq minutes au réfrigérateur.
-    - Versez-y une cuillerée de farine et inclinez-le en tous sens.
+    - Versez-y une cuillerée de farine, de sucre ou de cacao, selon la recette, et inclinez-le en tous sens.
     - Retournez-le et frappez-le d'un coup sec pour faire tomber le surplus.
   success: L'intérieur est uniformément mat, sans point brillant ni paquet de farine.
   mistake: Employer un beurre fondu et chaud, qui glisse au fond et laisse les parois nues.
@@ -93,7 +93,7 @@ abaisser:
     - Passez la main à plat pour repérer les bosses, puis brossez la farine en trop.
   success: L'abaisse glisse librement sur la table, aussi épaisse au bord qu'au milieu.
   mistake: "Laisser le rouleau tomber au bout de la pâte : les bords s'amincissent, collent, puis brûlent."
-  rescue: Décollez-la à la palette et mettez-la dix minutes au froid. Reprenez en faisant rouler le rouleau sur deux baguettes de la bonne épaisseur.
+  rescue: Décollez-la à la palette et mettez-la dix minutes au froid. Reprenez en appuyant le rouleau sur deux baguettes de la bonne épaisseur.
 
 foncer:
   title: Foncer un cercle
@@ -172,7 +172,7 @@ dessécher:
   title: Dessécher une panade
   summary: Chasser sur le feu une partie de l'eau de la pâte à choux, pour qu'elle puisse boire les œufs qui la feront gonfler.
   method:
-    - Hors du feu, jetez toute la farine dans le liquide bouillant et mélangez jusqu'à ne plus voir de grumeau.
+    - Dès que le liquide bout, retirez-le du feu, jetez-y toute la farine et mélangez jusqu'à ne plus voir de grumeau.
     - Remettez sur feu moyen et retournez la pâte à la spatule, une à deux minutes, jusqu'à ce qu'une pellicule couvre le fond.
     - Changez de récipient et laissez la vapeur s'échapper.
     - Ajoutez les œufs battus peu à peu, les dernières cuillerées une par une.
@@ -263,7 +263,7 @@ contrôler l'apprêt:
     - Secouez doucement la plaque pour voir si elles tremblent.
     - Enfoncez à peine un doigt fariné sur le côté de l'une d'elles.
   success: L'empreinte remonte lentement et reste un peu visible. Si elle s'efface aussitôt, attendez encore.
-  mistake: Obéir à l'horloge plutôt qu'à la pâte, ou la presser près d'un radiateur, où le beurre fond.
+  mistake: Obéir à l'horloge plutôt qu'à la pâte, ou vouloir la hâter près d'un radiateur, où le beurre fond.
   rescue: Si le beurre suinte, mettez la plaque un quart d'heure au froid. Si l'empreinte ne remonte plus, dorez sans appuyer et enfournez sans tarder.
 
 blanchir:
@@ -279,9 +279,9 @@ blanchir:
 
 monter au ruban:
   title: Monter au ruban
-  summary: Fouetter des œufs entiers et du sucre en une mousse assez solide pour faire lever un biscuit sans levure.
+  summary: Fouetter des œufs ou des jaunes avec du sucre, en une mousse assez solide pour faire lever un biscuit ou alléger un parfait.
   method:
-    - Fouettez les œufs et le sucre sur un bain-marie doux, jusqu'à 45 °C environ.
+    - Fouettez les œufs et le sucre sur un bain-marie doux, jusqu'à 45 °C environ pour une génoise.
     - Retirez du bain-marie et battez à grande vitesse, jusqu'à ce que le volume ait triplé.
     - Continuez à vitesse moyenne, pour affiner les bulles, jusqu'à ce que le récipient ne soit plus tiède.
     - Levez le fouet et dessinez un huit avec ce qui en tombe.
@@ -387,12 +387,12 @@ coller à la gélatine:
 
 cuire un sucre:
   title: Cuire un sucre au boulé
-  summary: Concentrer un sirop entre 118 et 121 °C, puis le verser sur des œufs battus pour obtenir une mousse stable.
+  summary: Concentrer un sirop, le plus souvent entre 118 et 121 °C, puis le verser sur des œufs battus pour obtenir une mousse stable.
   method:
     - Mettez l'eau, puis le sucre, dans une petite casserole profonde, et ne remuez plus dès l'ébullition.
     - Lavez les éclaboussures de la paroi avec un pinceau mouillé.
     - "Suivez la cuisson au thermomètre, jamais au doigt : ce sirop brûle gravement."
-    - Retirez du feu, laissez les bulles se calmer et ralentissez le batteur.
+    - Au degré que donne la recette, retirez du feu, laissez les bulles se calmer et ralentissez le batteur.
     - Versez en mince filet contre la paroi de la cuve, puis accélérez.
   success: Le sirop reste incolore, à grosses bulles lentes. La mousse qui le reçoit gonfle et brille.
   mistake: Verser sur le fouet, qui projette le sirop brûlant et le fige en fils sur la cuve.
@@ -404,10 +404,10 @@ cuire un caramel:
   method:
     - Dans une casserole haute, fondez une mince couche de sucre sur feu moyen, puis ajoutez le reste peu à peu. S'il est mouillé d'eau, mettez tout d'un coup.
     - Inclinez la casserole pour égaliser la couleur, sans fouetter.
-    - Quand il est ambré, entre 170 et 180 °C, retirez-le du feu.
+    - Retirez-le du feu quand il est blond, vers 160 °C, pour coller des choux, ou ambré, entre 170 et 180 °C, pour son goût.
     - Pour le décuire, versez la crème chaude en plusieurs fois, la main gantée et le visage à l'écart de la vapeur.
     - Remuez sur feu doux jusqu'à ce que tout soit lisse.
-  success: Le caramel est limpide et couleur de cuivre, sans fumée âcre. Décuit, il nappe la spatule sans morceau.
+  success: Le caramel est limpide, doré ou cuivré, sans fumée âcre. Décuit, il nappe la spatule sans morceau.
   mistake: "Verser une crème froide : elle jaillit et le caramel durcit en bloc."
   rescue: "Remettez sur feu doux et remuez patiemment : le bloc se dissout. Un caramel noir, lui, restera amer et doit être refait."
 

@@ -291,10 +291,10 @@ plat de service:
   substitute: Un carton à gâteau, ou une planche couverte de papier cuisson.
 chalumeau:
   description: Sa flamme caramélise le sucre et dore la meringue sans chauffer le dessous. Éloignez papier, torchon et alcool.
-  substitute: Le gril du four, très chaud, une à deux minutes sans quitter le dessert des yeux.
+  substitute: Le gril du four, très chaud, une à deux minutes sans quitter le dessert des yeux. Pour chauffer une cuve, un sèche-cheveux.
 marbre:
   description: Une dalle lisse qui reste fraîche, pour refroidir le chocolat ou le fondant et travailler les pâtes riches en beurre.
-  substitute: Un plan de travail en pierre ou en inox, ou le dos d'une plaque épaisse.
+  substitute: Un plan de travail en granit ou en inox, ou le dos d'une plaque épaisse. Le sucre cuit abîme le stratifié et la résine.
 triangle:
   description: Une large spatule rigide à bord droit, qui racle le marbre, arase les moules et lève des copeaux.
   substitute: Un coupe-pâte en métal, ou le dos d'un grand couteau.
@@ -307,7 +307,7 @@ pique en bois:
   aliases: [piques en bois, cure-dent]
 cône de présentation:
   description: Un support léger sur lequel on fixe des macarons ou des choux, rang après rang.
-  substitute: Un cône de carton fort, roulé serré et couvert de papier cuisson.
+  substitute: Un cône de carton fort, roulé serré et couvert de papier cuisson. Percez-le d'une aiguille avant d'y planter les piques.
   aliases: [cône]
 gants épais:
   description: Isolants et bien secs, ils protègent les mains et les poignets des plats brûlants et des éclaboussures de sucre cuit.
