@@ -1,0 +1,4 @@
+import { round } from "../../kit/surface";
+import { rolledOut } from "./rolled-out";
+
+export default rolledOut(round(390), 11);

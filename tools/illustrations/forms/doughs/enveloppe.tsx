@@ -1,0 +1,30 @@
+import type { Figure } from "../../figure";
+import { type Point, pointAt } from "../../kit/maths";
+import type { FormProps, SolidForm } from "../form";
+import { splitBody } from "../layers";
+import { closureOf, drawFolded, flap, HALF_WIDTH, mirrored, PLY, run } from "./folded-sheet";
+
+const HINGE: Point = [HALF_WIDTH, PLY / 2];
+/** Yellower than life, or the butter would be lost against the dough. */
+const BUTTER = "#f7d665";
+
+function draw({ layers }: FormProps): Figure {
+  const [{ colour }, ...inside] = splitBody(layers, "pâte crue");
+  const [slab, ...toppings] = splitBody(inside, "beurre");
+  const shutter = (closed: number): Point[] =>
+    flap({ from: HINGE, length: HALF_WIDTH - PLY / 2 + 90 * (1 - closed), rise: 2 * PLY, closed });
+  const closing = shutter(closureOf(layers));
+  const plies = [
+    {
+      spine: run(-HALF_WIDTH, HALF_WIDTH, PLY * 1.5),
+      colour: slab.name === "beurre" ? BUTTER : slab.colour,
+    },
+    {
+      spine: [...mirrored(shutter(1)), ...run(-HALF_WIDTH, HALF_WIDTH, PLY / 2), ...closing],
+      colour,
+    },
+  ];
+  return drawFolded({ plies, stacked: 3, held: pointAt(closing, closing.length), toppings });
+}
+
+export default { kind: "solid", usualPlace: "plan de travail", draw } satisfies SolidForm;

@@ -1,0 +1,34 @@
+import type { Figure } from "../../figure";
+import { add, heading, lerp, pointAt, polar, sample } from "../../kit/maths";
+import { edgesOf } from "../../kit/paths";
+import type { FormProps, SolidForm } from "../form";
+import { splitBody } from "../layers";
+import { closureOf, drawFolded, flap, HALF_WIDTH, mirrored, PLY, run } from "./folded-sheet";
+
+const HINGE = HALF_WIDTH - PLY / 2;
+const LENGTH = HALF_WIDTH + HINGE;
+
+/** Both ends meet in the middle, then the doubled sheet closes like a book. */
+function draw({ layers }: FormProps): Figure {
+  const [{ colour }, ...toppings] = splitBody(layers, "pâte crue");
+  const lower = flap({ from: [HALF_WIDTH, PLY / 2], length: LENGTH - PLY, rise: PLY, closed: 1 });
+  const cover = flap({
+    from: [HINGE, PLY],
+    length: LENGTH,
+    rise: 2 * PLY,
+    closed: closureOf(layers),
+  });
+  const [outside, inside] = edgesOf(cover, () => PLY);
+  const held = pointAt(cover, cover.length);
+  const direction = heading(pointAt(cover, cover.length - 2), held);
+  const spine = [
+    ...mirrored(lower),
+    ...run(-HALF_WIDTH, HINGE, PLY / 2),
+    ...outside,
+    ...sample(7, (share) => add(held, polar(PLY / 2, direction + lerp(-68, 68, share)))),
+    ...inside.toReversed(),
+  ];
+  return drawFolded({ plies: [{ spine, colour }], stacked: 4, held, toppings });
+}
+
+export default { kind: "solid", usualPlace: "plan de travail", draw } satisfies SolidForm;

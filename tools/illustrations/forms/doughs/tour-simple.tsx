@@ -1,0 +1,27 @@
+import type { Figure } from "../../figure";
+import { type Point, pointAt } from "../../kit/maths";
+import type { FormProps, SolidForm } from "../form";
+import { splitBody } from "../layers";
+import { closureOf, drawFolded, flap, HALF_WIDTH, mirrored, PLY, run } from "./folded-sheet";
+
+const HINGE: Point = [HALF_WIDTH, PLY / 2];
+
+function draw({ layers }: FormProps): Figure {
+  const [{ colour }, ...toppings] = splitBody(layers, "pâte crue");
+  const first = flap({ from: HINGE, length: 2 * HALF_WIDTH - 4, rise: PLY, closed: 1 });
+  const second = flap({
+    from: HINGE,
+    length: 2 * HALF_WIDTH,
+    rise: 2 * PLY,
+    closed: closureOf(layers),
+  });
+  const spine = [...mirrored(first), ...run(-HALF_WIDTH, HALF_WIDTH, PLY / 2), ...second];
+  return drawFolded({
+    plies: [{ spine, colour }],
+    stacked: 3,
+    held: pointAt(second, second.length),
+    toppings,
+  });
+}
+
+export default { kind: "solid", usualPlace: "plan de travail", draw } satisfies SolidForm;
