@@ -28,6 +28,8 @@ export type Vessel = {
   Back(props: PlaceProps): VNode;
   /** Its near wall and near lip. */
   Front(props: PlaceProps): VNode;
+  /** Glass only: a mixture as it shows through the wall. */
+  SeenThrough?(props: { colour: string; level: number }): VNode;
 };
 
 export type DrawnPlace = (Support | Vessel) & { name: Place };

@@ -41,7 +41,15 @@ function contentsOf(vessel: Vessel, setting: Setting): Figure {
   const { subject } = setting;
   if (subject?.form.kind !== "mixture") return foodIn(vessel.surfaceAt(SOLID_LEVEL), setting);
   const top = vessel.surfaceAt(subject.form.level);
-  const art = <subject.form.Fill layers={subject.layers} surface={top} />;
+  const [body] = subject.layers;
+  const art = (
+    <g>
+      {vessel.SeenThrough && body && (
+        <vessel.SeenThrough colour={body.colour} level={subject.form.level} />
+      )}
+      <subject.form.Fill layers={subject.layers} surface={top} />
+    </g>
+  );
   return { art, footprint: top, height: 0, top, workPoint: pointOn(top, [0.1, -0.05]) };
 }
 

@@ -1,0 +1,26 @@
+import type { VNode } from "preact";
+import { pointOn } from "../../kit/surface";
+import { Bed } from "./bed";
+import { HEAP_RADIUS, Heap } from "./heap";
+import { type BodyProps, mixtureOf, reachOf } from "./mixture";
+
+function Body({ layer: { colour }, surface }: BodyProps): VNode {
+  return (
+    <g>
+      <Bed colour={colour} surface={surface} texture="powder" />
+      <Heap
+        colour={colour}
+        at={pointOn(surface, [-0.03, 0])}
+        scale={(reachOf(surface) * 0.78) / HEAP_RADIUS}
+      />
+    </g>
+  );
+}
+
+export default mixtureOf({
+  usualPlace: "cul-de-poule",
+  level: 0.68,
+  usualColour: "farine",
+  rise: 0.22,
+  Body,
+});

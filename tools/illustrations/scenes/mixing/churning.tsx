@@ -1,0 +1,52 @@
+import type { VNode } from "preact";
+import { Arrow } from "../../kit/arrow";
+import { At } from "../../kit/at";
+import { add, cos, type Point } from "../../kit/maths";
+import { arc } from "../../kit/projection";
+import { Beater, type BeaterName } from "../../utensils/beaters";
+import { MIXER_BOWL, MIXER_SHAFT, MixerHead, MixerStand } from "../../utensils/stand-mixer";
+import { Dipped } from "../dipped";
+import type { Setting } from "../scene";
+import { setOut } from "../stage";
+
+const FOOT: Point = [560, 655];
+/** Where the beater meets the mixture. */
+export const CHURN: Point = add(FOOT, [0, -212]);
+const ORBIT = 26;
+
+/** The same setting, with the stand mixer's bowl taken off its machine. */
+export function offItsStand(setting: Setting): Setting {
+  if (setting.place.name !== "robot") return setting;
+  return { ...setting, place: { name: "robot", ...MIXER_BOWL } };
+}
+
+/** The stand mixer at work. `angle` is how far round the bowl its beater has got. */
+export function Churning({
+  beater,
+  angle = 60,
+  ...setting
+}: Setting & { beater: BeaterName; angle?: number }): VNode {
+  const { enamel } = setting.palette;
+  const sway: Point = [ORBIT * cos(angle), 0];
+  const colour = setting.subject?.layers[0]?.colour;
+  const tool = (
+    <At at={add(add(FOOT, MIXER_SHAFT), sway)}>
+      <Beater name={beater} />
+    </At>
+  );
+  return (
+    <g>
+      <MixerStand at={FOOT} enamel={enamel} />
+      <At at={FOOT}>{setOut(offItsStand(setting)).art}</At>
+      {colour ? (
+        <Dipped at={add(CHURN, sway)} radius={92} colour={colour}>
+          {tool}
+        </Dipped>
+      ) : (
+        tool
+      )}
+      <MixerHead at={FOOT} enamel={enamel} isRaised={false} />
+      <Arrow along={arc(195, 165, 40, add(CHURN, [0, -6]))} />
+    </g>
+  );
+}
