@@ -67,6 +67,23 @@ export const POSES = {
     ],
     creases: "M104-168Q140-172 168-170",
   },
+  /** Thumb and fingers apart, around something the size of a chou, from above. */
+  hold: {
+    wrist: [214, -150],
+    arm: -26,
+    far: [
+      { joints: "86 -160 38, 16 -172 32, -26 -158 28, -54 -130 25" },
+      { joints: "80 -152 42, -6 -156 36, -54 -120 31, -76 -82 28" },
+      { joints: "72 -144 44, -12 -134 39, -54 -88 34, -70 -42 29" },
+    ],
+    palm: "M40-150C58-182 100-184 136-184 160-184 178-181 196-187L232-113C206-98 192-62 152-40L108-58C94-88 66-98 40-98Z",
+    palmInFront: true,
+    near: [
+      { joints: "84 -138 52, 10 -112 41, -28 -64 35, -42 -18 29", nail: true },
+      { joints: "160 -100 70, 120 -38 52, 98 -10 42, 74 12 38, 46 26 31", nail: true },
+    ],
+    creases: "M100-154Q136-158 164-156",
+  },
   /** Palm down, pressing or rolling. */
   flat: {
     wrist: [104, -8],
