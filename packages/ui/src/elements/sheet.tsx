@@ -1,0 +1,139 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetModalProvider,
+  BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
+import {
+  createContext,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+  use,
+  useEffect,
+  useRef,
+  useState,
+} from "react";
+import { BackHandler, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { XIcon } from "../icons";
+import { announce } from "./announce";
+import { RoundButton } from "./button";
+import { Heading } from "./text";
+
+export const InsideSheet = createContext(false);
+const SetOpenCount = createContext<Dispatch<SetStateAction<number>>>(() => {});
+
+/** Shows sheets over its children, and hides those from screen readers meanwhile. */
+export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+  const [openCount, setOpenCount] = useState(0);
+  return (
+    <SetOpenCount value={setOpenCount}>
+      <BottomSheetModalProvider>
+        <View className="flex-1" collapsable={false} aria-hidden={openCount > 0}>
+          {children}
+        </View>
+      </BottomSheetModalProvider>
+    </SetOpenCount>
+  );
+}
+
+export type SheetFrameProps = {
+  title: string;
+  closeLabel: string;
+  onClose: () => void;
+  children: ReactNode;
+};
+
+/** Open for as long as it is mounted: a modal dismissed while hidden would never open again. */
+export function SheetFrame({
+  title,
+  closeLabel,
+  onClose,
+  children,
+}: SheetFrameProps): ReactElement {
+  const modal = useRef<BottomSheetModal>(null);
+  const setOpenCount = use(SetOpenCount);
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+
+  useEffect(() => {
+    modal.current?.present();
+    setOpenCount((count) => count + 1);
+    return () => setOpenCount((count) => count - 1);
+  }, [setOpenCount]);
+
+  useEffect(() => announce(title), [title]);
+
+  useEffect(() => {
+    const androidBack = BackHandler.addEventListener("hardwareBackPress", () => {
+      onClose();
+      return true;
+    });
+    return () => androidBack.remove();
+  }, [onClose]);
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      // An unmounted sheet still slides away and reports it, by when another may have opened.
+      onDismiss={() => modal.current && onClose()}
+      // As one accessible element, it would hide its content from VoiceOver.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      topInset={insets.top}
+      maxDynamicContentSize={height - insets.top - 24}
+      keyboardBlurBehavior="restore"
+    >
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}
+      >
+        <View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          onAccessibilityEscape={onClose}
+          className="w-full max-w-2xl gap-4 self-center px-4"
+        >
+          <View className="flex-row items-center gap-2">
+            <Heading className="flex-1">{title}</Heading>
+            <RoundButton look="soft" icon={XIcon} label={closeLabel} onPress={onClose} />
+          </View>
+          <InsideSheet value>{children}</InsideSheet>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+// The library's own backdrop, background and handle speak English to screen readers.
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      accessibilityHint={null}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={style} className="pointer-events-none rounded-t-3xl bg-card" />;
+}
+
+function Handle(): ReactElement {
+  return <View className="my-2 h-1 w-10 self-center rounded-full bg-outline" />;
+}

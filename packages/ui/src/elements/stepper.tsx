@@ -1,0 +1,21 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { MinusIcon, PlusIcon } from "../icons";
+import { RoundButton } from "./button";
+import { Text } from "./text";
+
+type Direction = { label: string; disabled?: boolean; onPress: () => void };
+
+type Props = { value: string; down: Direction; up: Direction };
+
+export function Stepper({ value, down, up }: Props): ReactElement {
+  return (
+    <View className="flex-row items-center gap-2">
+      <RoundButton look="soft" icon={MinusIcon} {...down} />
+      <Text look="heading" aria-live="polite" className="flex-1 text-center">
+        {value}
+      </Text>
+      <RoundButton look="soft" icon={PlusIcon} {...up} />
+    </View>
+  );
+}

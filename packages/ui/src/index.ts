@@ -1,0 +1,17 @@
+export { announce } from "./elements/announce";
+export { Button, RoundButton } from "./elements/button";
+export { Card, RuledCard, SOFT_SHADOW } from "./elements/card";
+export { Badge, Chip, Wrap } from "./elements/chip";
+export { Confirmation } from "./elements/confirmation";
+export { EmptyNotice } from "./elements/empty-notice";
+export { BareInput, Field, FieldError } from "./elements/field";
+export { type Glyph, Icon } from "./elements/icon";
+export { Panel } from "./elements/panel";
+export { ProgressBar } from "./elements/progress-bar";
+export { LinkRow, SwitchRow } from "./elements/rows";
+export { Group, Section } from "./elements/section";
+export { SheetFrame, type SheetFrameProps, SheetHost } from "./elements/sheet";
+export { Stepper } from "./elements/stepper";
+export { BAR_FONT_SCALE, Heading, Text } from "./elements/text";
+export { type Colour, colours } from "./theme/colours";
+export { mergeClasses } from "./theme/merge-classes";
