@@ -12,4 +12,5 @@ export { amountOf, measureOf, sharedUnit, totalSize } from "./measure";
 export { batchForMould, type MouldRefusal, parseSize, suggestMould } from "./mould-batch";
 export { roundAmount, withoutFloatNoise } from "./rounding";
 export { speakLine } from "./speak";
+export { batchForTypedMould } from "./typed-mould";
 export type { TypingRefusal } from "./typed-number";
