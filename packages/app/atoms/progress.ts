@@ -1,0 +1,32 @@
+import type { Batch } from "@mitron/domain/quantities";
+import { atom } from "jotai";
+import { withRecord } from "../storage/by-recipe";
+import { COLLECTIONS } from "../storage/collections";
+import type { ForRecipe } from "../storage/records";
+import { storedAtom } from "../storage/stored-atom";
+
+/** A finished recipe keeps its record, so that a timer's alert reopens it with the right amounts. */
+export const progressAtom = storedAtom(COLLECTIONS.progress, { keepsUnsavedChanges: true });
+
+export const underWayAtom = atom((get) =>
+  get(progressAtom).filter(({ isFinished }) => !isFinished),
+);
+
+type Place = ForRecipe & { batch: Batch; stepIndex: number };
+
+export const keepPlaceAtom = atom(
+  null,
+  (_get, set, { recipeId, title, batch, stepIndex }: Place): void => {
+    set(progressAtom, (all) =>
+      withRecord(all, { recipeId, title, batch, stepIndex, isFinished: false }),
+    );
+  },
+);
+
+export const finishRecipeAtom = atom(null, (_get, set, recipeId: string): void => {
+  set(progressAtom, (all) =>
+    all.map((progress) =>
+      progress.recipeId === recipeId ? { ...progress, isFinished: true } : progress,
+    ),
+  );
+});

@@ -1,0 +1,23 @@
+import type { Recipe } from "@mitron/domain/catalogue";
+import { refreshChips } from "@mitron/domain/shopping";
+import { atom } from "jotai";
+import { COLLECTIONS } from "../storage/collections";
+import { storedAtom } from "../storage/stored-atom";
+import { overviewAtom, shelfAtom, summariesByIdAtom } from "./catalogue";
+import { changeSettingsAtom, settingsAtom } from "./settings";
+
+export const shoppingListAtom = storedAtom(COLLECTIONS.shopping);
+
+/** Brings the chips' copies of their recipes up to the catalogue in use. */
+export const refreshShoppingListAtom = atom(null, (get, set): void => {
+  const { version } = get(overviewAtom);
+  if (version === get(settingsAtom).catalogueVersion) return;
+
+  const shelf = get(shelfAtom);
+  const findRecipe = (id: string): Recipe | null =>
+    get(summariesByIdAtom).has(id) ? shelf.read(`recipes/${id}`) : null;
+  const isSaved = set(shoppingListAtom, (list) =>
+    refreshChips(list, findRecipe, shelf.read("ingredients")),
+  );
+  if (isSaved) set(changeSettingsAtom, { catalogueVersion: version });
+});

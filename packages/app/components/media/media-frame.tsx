@@ -1,0 +1,16 @@
+import type { ReactElement, ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+
+const SHORT_WINDOW = 700;
+const WIDE_WINDOW = 600;
+
+/** Holds a picture or a video, cropped wherever 4:3 would push the text off the screen. */
+export function MediaFrame({ children }: { children: ReactNode }): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const aspectRatio = height < SHORT_WINDOW || width > WIDE_WINDOW ? 16 / 9 : 4 / 3;
+  return (
+    <View className="w-full overflow-hidden rounded-2xl bg-wash" style={{ aspectRatio }}>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { bilingual, englishCount, frenchCount } from "./bilingual";
+
+export const commonMessages = bilingual({
+  fr: {
+    tabs: { recipes: "Recettes", lessons: "Gestes", shopping: "Courses", settings: "Réglages" },
+    back: "Retour",
+    close: "Fermer",
+    retry: "Réessayer",
+    openSettings: "Ouvrir les Réglages",
+    browseRecipes: "Voir les recettes",
+    recipeCount: (count: number) => frenchCount(count, "recette"),
+    difficulty: { 1: "Facile", 2: "Moyen", 3: "Difficile" },
+    favourite: (title: string) => `Favori : ${title}`,
+    withdrawn: "Cette recette n'est plus disponible",
+    availableOnline: "Disponible en ligne",
+    pauseVideo: "Mettre la vidéo en pause",
+    playVideo: "Lire la vidéo",
+    writeFailed: "Enregistrement impossible. Libérez de l'espace sur le téléphone, puis réessayez.",
+    dataSetAside: "Des données illisibles ont été mises de côté. Tout le reste est conservé.",
+    notFound: { title: "Page introuvable", body: "Ce lien ne mène à rien dans Mitron." },
+    crash: {
+      title: "Cet écran n'a pas pu s'afficher",
+      body: "Vos notes, votre liste et vos minuteurs sont intacts.",
+    },
+  },
+  en: {
+    tabs: { recipes: "Recipes", lessons: "Techniques", shopping: "Shopping", settings: "Settings" },
+    back: "Back",
+    close: "Close",
+    retry: "Retry",
+    openSettings: "Open Settings",
+    browseRecipes: "Browse recipes",
+    recipeCount: (count) => englishCount(count, "recipe"),
+    difficulty: { 1: "Easy", 2: "Medium", 3: "Hard" },
+    favourite: (title) => `Favourite: ${title}`,
+    withdrawn: "Recipe no longer available",
+    availableOnline: "Available online",
+    pauseVideo: "Pause the video",
+    playVideo: "Play the video",
+    writeFailed: "That could not be saved. Free some space on the phone, then try again.",
+    dataSetAside: "Some unreadable data was set aside. Everything else is kept.",
+    notFound: { title: "Page not found", body: "This link leads nowhere in Mitron." },
+    crash: {
+      title: "This screen could not be shown",
+      body: "Your notes, list and timers are untouched.",
+    },
+  },
+});

@@ -1,0 +1,36 @@
+import { bilingual } from "./bilingual";
+
+export const cookingMessages = bilingual({
+  fr: {
+    step: (step: number, count: number) => `Étape ${step}/${count}`,
+    leave: "Quitter la recette",
+    previous: "Précédent",
+    next: "Suivant",
+    finish: "Terminer",
+    startTimer: (countdown: string) => `Lancer le minuteur (${countdown})`,
+    tip: "Astuce",
+    rescue: "Rattrapage",
+    lesson: "Apprendre ce geste",
+    showPicture: "Voir l'image de l'étape",
+    showVideo: "Voir la vidéo du geste",
+    finished: "Terminé",
+    wellDone: "Bravo, et bonne dégustation !",
+    addNote: "Ajouter une note",
+  },
+  en: {
+    step: (step, count) => `Step ${step}/${count}`,
+    leave: "Leave Cooking mode",
+    previous: "Previous",
+    next: "Next",
+    finish: "Finish",
+    startTimer: (countdown) => `Start timer (${countdown})`,
+    tip: "Tip",
+    rescue: "Rescue",
+    lesson: "Learn this technique",
+    showPicture: "Show the step's picture",
+    showVideo: "Show the technique's video",
+    finished: "Finished",
+    wellDone: "Well done, and enjoy!",
+    addNote: "Add note",
+  },
+});

@@ -1,0 +1,58 @@
+import { bilingual } from "./bilingual";
+
+export const planMessages = bilingual({
+  fr: {
+    title: "Planning",
+    serveAt: "À servir",
+    dayBefore: "Un jour plus tôt",
+    dayAfter: "Un jour plus tard",
+    earlier: "Un quart d'heure plus tôt",
+    later: "Un quart d'heure plus tard",
+    problems: {
+      nightWork: "Cet horaire oblige à travailler la nuit",
+      tooLate: "Il est déjà trop tard pour cet horaire",
+    },
+    serveInstead: (day: string, clock: string) => `Servir ${day} à ${clock}`,
+    atNight: "De nuit",
+    work: (duration: string) => `${duration} de travail`,
+    waits: {
+      bake: (duration: string) => `${duration} de cuisson`,
+      rest: (duration: string) => `${duration} de repos`,
+    },
+    andThen: ", puis ",
+    ready: (day: string, clock: string) => `Prêt ${day} à ${clock}`,
+    keep: "Garder ce planning",
+    remove: "Supprimer ce planning",
+    reminders: "Me rappeler de m'y mettre",
+    remindersCaption: "Une notification après chaque longue pause",
+    tooManyReminders: (count: number) => `Maximum ${count} plannings avec rappels`,
+    reminder: (work: string) => `C'est le moment : ${work}`,
+  },
+  en: {
+    title: "Schedule",
+    serveAt: "To serve",
+    dayBefore: "A day earlier",
+    dayAfter: "A day later",
+    earlier: "A quarter of an hour earlier",
+    later: "A quarter of an hour later",
+    problems: {
+      nightWork: "This time means working at night",
+      tooLate: "It is already too late for this time",
+    },
+    serveInstead: (day, clock) => `Serve on ${day} at ${clock}`,
+    atNight: "At night",
+    work: (duration) => `${duration} of work`,
+    waits: {
+      bake: (duration) => `${duration} of cooking`,
+      rest: (duration) => `${duration} of rest`,
+    },
+    andThen: ", then ",
+    ready: (day, clock) => `Ready on ${day} at ${clock}`,
+    keep: "Keep this plan",
+    remove: "Delete this plan",
+    reminders: "Remind me when to work",
+    remindersCaption: "A notification after each long break",
+    tooManyReminders: (count) => `Maximum ${count} plans with reminders`,
+    reminder: (work) => `It is time: ${work}`,
+  },
+});

@@ -1,0 +1,23 @@
+import { router } from "expo-router";
+
+// `navigate` rather than `push`, so that a double tap opens one screen.
+
+export const openCategory = (id: string): void => router.navigate(`/category/${id}`);
+export const openRecipe = (id: string): void => router.navigate(`/recipe/${id}`);
+export const openCooking = (id: string): void => router.navigate(`/recipe/${id}/cook`);
+export const openNote = (id: string): void => router.navigate(`/recipe/${id}/note`);
+export const openPlan = (id: string): void => router.navigate(`/recipe/${id}/plan`);
+export const openLesson = (id: string): void => router.navigate(`/lesson/${id}`);
+export const openSearch = (): void => router.navigate("/search");
+export const openNotebook = (): void => router.navigate("/notebook");
+export const openUtensils = (): void => router.navigate("/utensils");
+
+export function goHome(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate("/");
+}
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace("/");
+}

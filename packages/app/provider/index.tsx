@@ -1,0 +1,30 @@
+import { colours, SheetHost } from "@mitron/ui";
+import { StatusBar } from "expo-status-bar";
+import { useSetAtom } from "jotai";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Toaster } from "sonner-native";
+import { launchAtom } from "../atoms/launch";
+import { useForegroundTracking } from "./foreground";
+
+const TOAST_LOOK = {
+  titleStyle: { color: colours.ink, fontSize: 15 },
+  actionButtonStyle: { minHeight: 48, paddingHorizontal: 20, justifyContent: "center" },
+} as const;
+
+/** The router supplies the safe area, and the entry point the services. */
+export function AppProvider({ children }: { children: ReactNode }): ReactElement {
+  const launch = useSetAtom(launchAtom);
+  useForegroundTracking();
+  useEffect(() => {
+    launch();
+  }, [launch]);
+
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style="dark" />
+      <SheetHost>{children}</SheetHost>
+      <Toaster theme="light" toastOptions={TOAST_LOOK} />
+    </GestureHandlerRootView>
+  );
+}
