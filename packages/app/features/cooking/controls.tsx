@@ -1,0 +1,37 @@
+import { Button } from "@mitron/ui";
+import type { ReactElement } from "react";
+import { useMessages } from "../../messages/bilingual";
+import { commonMessages } from "../../messages/common";
+import { cookingMessages } from "../../messages/cooking";
+import { goBack } from "../../navigation";
+import type { Session } from "./use-session";
+import { MicSwitch } from "./voice/mic-switch";
+
+type Props = { session: Session; onRetryListening: () => void };
+
+export function Controls({
+  session: { recipe, step, position, goTo },
+  onRetryListening,
+}: Props): ReactElement {
+  const messages = useMessages(cookingMessages);
+  const { close } = useMessages(commonMessages);
+  const isLast = position === recipe.steps.length - 1;
+  const forward = step
+    ? { label: isLast ? messages.finish : messages.next, onPress: () => goTo(position + 1) }
+    : { label: close, onPress: goBack };
+
+  return (
+    <>
+      <Button
+        size="large"
+        look="outline"
+        className="flex-1 px-0"
+        label={messages.previous}
+        disabled={position === 0}
+        onPress={() => goTo(position - 1)}
+      />
+      <MicSwitch onRetry={onRetryListening} />
+      <Button size="large" className="flex-1 px-0" {...forward} />
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { cancelTimer, pauseTimer, resumeTimer, type Timer } from "@mitron/domain/timers";
+import { Button, RoundButton, Text } from "@mitron/ui";
+import { PauseIcon, PlayIcon, XIcon } from "@mitron/ui/icons";
+import { useAtomValue, useSetAtom } from "jotai";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { toast } from "sonner-native";
+import { summariesByIdAtom } from "../../atoms/catalogue";
+import { addTimeAtom, timersAtom } from "../../atoms/timers";
+import { Countdown } from "../../components/timers/countdown";
+import { useMessages } from "../../messages/bilingual";
+import { commonMessages } from "../../messages/common";
+import { timerMessages } from "../../messages/timers";
+
+const GROUNDS: Record<Timer["state"], string> = {
+  running: "bg-tint",
+  paused: "bg-warning-tint",
+  done: "bg-danger-tint",
+};
+
+export function TimerCard({ timer }: { timer: Timer }): ReactElement {
+  const { id, state, recipeId } = timer;
+  const messages = useMessages(timerMessages);
+  const common = useMessages(commonMessages);
+  const summaries = useAtomValue(summariesByIdAtom);
+  const changeTimers = useSetAtom(timersAtom);
+  const addTime = useSetAtom(addTimeAtom);
+
+  const named = (action: string): string => `${action}, ${timer.label}`;
+  const apply = (change: typeof pauseTimer): boolean =>
+    changeTimers((timers) => change(timers, id, Date.now()));
+
+  function addMinute(): void {
+    const refusal = addTime(id, 60);
+    if (refusal) toast.warning(messages.refusals[refusal]);
+  }
+
+  return (
+    <View className={`gap-1 rounded-2xl p-3 ${GROUNDS[state]}`}>
+      <Text look="strong">
+        {timer.number} · {timer.label}
+      </Text>
+      {recipeId !== null && !summaries.has(recipeId) && (
+        <Text look="detail">{common.withdrawn}</Text>
+      )}
+      <View className="flex-row flex-wrap items-center justify-between gap-1">
+        <View>
+          {state !== "running" && (
+            <Text look="detail" className="font-semibold">
+              {messages[state]}
+            </Text>
+          )}
+          <Countdown timer={timer} className="text-2xl" />
+        </View>
+        <View className="flex-row items-center gap-1">
+          <Button
+            look="outline"
+            label={messages.addMinute}
+            aria-label={named(messages.addMinute)}
+            className="px-3"
+            onPress={addMinute}
+          />
+          {state === "running" && (
+            <RoundButton
+              look="outline"
+              icon={PauseIcon}
+              label={named(messages.pause)}
+              onPress={() => apply(pauseTimer)}
+            />
+          )}
+          {state === "paused" && (
+            <RoundButton
+              look="primary"
+              icon={PlayIcon}
+              label={named(messages.resume)}
+              onPress={() => apply(resumeTimer)}
+            />
+          )}
+          <RoundButton
+            look={state === "done" ? "danger" : "outline"}
+            icon={XIcon}
+            label={named(state === "done" ? messages.dismiss : messages.cancel)}
+            onPress={() => apply(cancelTimer)}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
