@@ -1,0 +1,37 @@
+import { Button, Card, Confirmation, Section, Text } from "@mitron/ui";
+import { useSetAtom } from "jotai";
+import { type ReactElement, useState } from "react";
+import { toast } from "sonner-native";
+import { deleteUserDataAtom } from "../../../atoms/user-data";
+import { useMessages } from "../../../messages/bilingual";
+import { settingsMessages } from "../../../messages/settings";
+
+export function MyData(): ReactElement {
+  const messages = useMessages(settingsMessages);
+  const deleteUserData = useSetAtom(deleteUserDataAtom);
+  const [isConfirming, setConfirming] = useState(false);
+
+  function deleteAll(): void {
+    setConfirming(false);
+    deleteUserData();
+    // An Undo still on screen could bring a line back.
+    toast.dismiss();
+    toast.success(messages.deleted);
+  }
+
+  return (
+    <Section title={messages.data}>
+      <Card className="gap-3 p-4">
+        <Text>{messages.privacy}</Text>
+        <Button look="danger-soft" label={messages.deleteAll} onPress={() => setConfirming(true)} />
+      </Card>
+      {isConfirming && (
+        <Confirmation
+          question={messages.deleteQuestion}
+          onConfirm={deleteAll}
+          onCancel={() => setConfirming(false)}
+        />
+      )}
+    </Section>
+  );
+}
