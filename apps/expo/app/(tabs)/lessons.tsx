@@ -1,0 +1,1 @@
+export { LessonsScreen as default } from "@mitron/app/features/lessons/screen";

@@ -1,0 +1,1 @@
+export { SettingsScreen as default } from "@mitron/app/features/settings/screen";

@@ -1,0 +1,1 @@
+export { DeadEnd as default } from "@mitron/app/components/dead-end";

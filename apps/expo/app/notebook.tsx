@@ -1,0 +1,1 @@
+export { NotebookScreen as default } from "@mitron/app/features/notes/notebook-screen";

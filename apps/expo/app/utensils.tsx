@@ -1,0 +1,1 @@
+export { UtensilsScreen as default } from "@mitron/app/features/lessons/utensils-screen";
