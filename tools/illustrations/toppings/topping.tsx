@@ -29,18 +29,19 @@ type PiecesProps = {
   spots: Spot[];
   progress: number;
   scale: number;
+  firstVariant?: number;
   Piece(props: PieceProps): VNode;
 };
 
 /** One piece on each of the spots that the cook has reached. */
-export function Pieces({ spots, progress, scale, Piece }: PiecesProps): VNode {
+export function Pieces({ spots, progress, scale, firstVariant = 0, Piece }: PiecesProps): VNode {
   return (
     <g>
       {spots.map(
         ({ at, order }, index) =>
           order < progress && (
             <At at={at} scale={scale}>
-              <Piece variant={index} />
+              <Piece variant={firstVariant + index} />
             </At>
           ),
       )}

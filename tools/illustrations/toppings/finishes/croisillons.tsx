@@ -1,0 +1,55 @@
+import type { VNode } from "preact";
+import { darken, SHADOW } from "../../kit/colour";
+import { add, type Point, polar } from "../../kit/maths";
+import { topFill } from "../../kit/paint";
+import { polygon, xy } from "../../kit/paths";
+import { Texture } from "../../kit/texture";
+import { fittingScale, narrowerHalf } from "../laying";
+import type { OverProps, Topping } from "../topping";
+import { parallels, traced } from "./lines";
+
+const DOUGH = "#e2b672";
+const SPACING = 105;
+const DIRECTIONS = [38, 142];
+
+/** Flat strips of dough, one set across the other. */
+function Over({ surface, progress }: OverProps): VNode {
+  const size = narrowerHalf(surface);
+  const count = Math.max(3, Math.round((2 * size) / (SPACING * surface.scale)));
+  const halfWidth = 0.3 / count;
+  const thickness = 7 * fittingScale(surface, 180);
+  const strips = DIRECTIONS.flatMap((angle) =>
+    parallels(surface, count, angle).map((stroke) => {
+      const edge = (side: number): Point[] =>
+        traced(
+          surface,
+          stroke.map((point) => add(point, polar(halfWidth, angle + side))),
+        );
+      return polygon([...edge(90), ...edge(-90).toReversed()]);
+    }),
+  );
+  return (
+    <Texture of="crust">
+      {strips.slice(0, Math.ceil(strips.length * progress)).map((strip) => (
+        <g>
+          <path
+            d={strip}
+            transform={`translate(${xy([thickness / 2, thickness / 2])})`}
+            fill={SHADOW}
+            fill-opacity={0.3}
+          />
+          <path d={strip} fill={darken(DOUGH, 0.24)} />
+          <path
+            d={strip}
+            transform={`translate(${xy([0, -thickness * 0.8])})`}
+            fill={topFill(DOUGH)}
+            stroke={DOUGH}
+            stroke-width={thickness / 3}
+          />
+        </g>
+      ))}
+    </Texture>
+  );
+}
+
+export default { colour: DOUGH, height: 6, Over } satisfies Topping;

@@ -1,0 +1,3 @@
+import { drizzled } from "./drizzle";
+
+export default drizzled("#c8741e");

@@ -1,0 +1,42 @@
+import type { VNode } from "preact";
+import { At, Flat } from "../../kit/at";
+import { Glow } from "../../kit/light";
+import { backToFront } from "../../kit/maths";
+import { COLOURS } from "../../vocabulary/colours";
+import { facingOf, leanOf, narrowerHalf, ringOn } from "../laying";
+import type { OverProps, Topping } from "../topping";
+import { PearHalf } from "./pear";
+
+const HALVES = 6;
+/** The radius of the smallest tart that takes them at their full size. */
+const STAR_RADIUS = 250;
+const LARGEST = 1.25;
+
+/** In a star, with their stalk ends towards the centre. */
+function Over({ surface, progress }: OverProps): VNode {
+  const scale = Math.min(surface.scale * LARGEST, narrowerHalf(surface) / STAR_RADIUS);
+  const spots = ringOn(
+    { ...surface, turn: surface.shape === "round" ? 30 : surface.turn },
+    0.58,
+    HALVES,
+  );
+  return (
+    <g>
+      {backToFront(spots.filter(({ order }) => order < progress)).map(({ at, angle }) => (
+        <At at={at} scale={scale}>
+          <Flat at={[4, 4]} turn={angle}>
+            <Glow at={[12, 0]} rx={118} ry={82} colour="#8e5a1a" opacity={0.7} />
+          </Flat>
+          <PearHalf facing={facingOf(angle + 180)} sliced />
+        </At>
+      ))}
+    </g>
+  );
+}
+
+export default {
+  colour: COLOURS.poire,
+  height: 45,
+  Over,
+  Piece: ({ variant }) => <PearHalf facing={facingOf(leanOf(variant) - 15)} />,
+} satisfies Topping;

@@ -1,0 +1,15 @@
+import { COLOURS } from "../../vocabulary/colours";
+import { facingOf, leanOf, strewn } from "../laying";
+import { OrangePeel } from "./candied-fruit";
+
+export default strewn({
+  colour: COLOURS.orange,
+  height: 16,
+  radius: 48,
+  spacing: 84,
+  least: 3,
+  stain: null,
+  Piece: ({ variant }) => (
+    <OrangePeel facing={facingOf(leanOf(variant) * 1.8 + variant * 180)} scale={0.8} />
+  ),
+});

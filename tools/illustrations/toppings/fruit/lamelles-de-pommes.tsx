@@ -1,0 +1,17 @@
+import { COLOURS } from "../../vocabulary/colours";
+import { facingOf, leanOf } from "../laying";
+import type { Topping } from "../topping";
+import { AppleSlice } from "./apple";
+import { fanned } from "./fanned";
+
+export default {
+  colour: COLOURS.pomme,
+  height: 16,
+  Over: fanned({
+    radius: 68,
+    spacing: 29,
+    overlapping: true,
+    Piece: (props) => <AppleSlice {...props} state="raw" />,
+  }),
+  Piece: ({ variant }) => <AppleSlice facing={facingOf(leanOf(variant) * 1.5)} state="raw" />,
+} satisfies Topping;

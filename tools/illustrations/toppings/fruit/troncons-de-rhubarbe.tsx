@@ -1,0 +1,31 @@
+import type { VNode } from "preact";
+import { darken } from "../../kit/colour";
+import { Baton } from "../baton";
+import { inTurn, strewn } from "../laying";
+import type { PieceProps } from "../topping";
+
+const STALKS = ["#d23c52", "#dd6470", "#bf2a46", "#b4b866", "#d84e5c"] as const;
+
+function Piece({ variant }: PieceProps): VNode {
+  const colour = inTurn(STALKS, variant);
+  return (
+    <Baton
+      colour={colour}
+      flesh="#ecdcb0"
+      ribs={darken(colour, 0.3)}
+      facing={inTurn([20, 140, 65, 165], variant)}
+      length={64}
+      width={34}
+      height={19}
+    />
+  );
+}
+
+export default strewn({
+  colour: STALKS[0],
+  height: 34,
+  radius: 35,
+  spacing: 56,
+  stain: "#6e1a28",
+  Piece,
+});

@@ -1,0 +1,14 @@
+import { leanOf, shapeOf, strewn } from "../laying";
+import { CITRUS, Zest } from "./citrus";
+
+export default strewn({
+  colour: CITRUS.orange.peel,
+  height: 6,
+  radius: 16,
+  spacing: 50,
+  least: 4,
+  stain: null,
+  Piece: ({ variant }) => (
+    <Zest fruit="orange" shape={shapeOf(variant)} turn={leanOf(variant)} scale={0.85} />
+  ),
+});

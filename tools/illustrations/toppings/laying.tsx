@@ -1,0 +1,156 @@
+import type { VNode } from "preact";
+import { SHADOW } from "../kit/colour";
+import { Glow } from "../kit/light";
+import { clamp, polar, times } from "../kit/maths";
+import {
+  arrangeOn,
+  inset,
+  pointOn,
+  raised,
+  type Spot,
+  type Surface,
+  scatterOn,
+} from "../kit/surface";
+import { type OverProps, Pieces, type Topping } from "./topping";
+
+/** How many shapes a piece comes in. Each one that a picture uses adds to its markup. */
+const SHAPES = 6;
+const MOST_PIECES = 170;
+const FACING_STEP = 15;
+
+export function shapeOf(variant: number): number {
+  return variant % SHAPES;
+}
+
+/** How far a piece that lies on its side is turned in the picture. */
+export function leanOf(variant: number): number {
+  return ((variant * 47 + 20) % 76) - 38;
+}
+
+/** The nearest of a few directions, so that pieces which lie alike share a stamp. */
+export function facingOf(degrees: number): number {
+  return (Math.round(degrees / FACING_STEP + 0.001) * FACING_STEP + 360) % 360;
+}
+
+/** One of several kinds in turn. */
+export function inTurn<T>(kinds: readonly [T, ...T[]], variant: number): T {
+  return kinds[variant % kinds.length] ?? kinds[0];
+}
+
+export function narrowerHalf({ halfWidth, halfDepth }: Surface): number {
+  return Math.min(halfWidth, halfDepth);
+}
+
+/** The surface's scale, or less where a piece of this radius would not fit. */
+export function fittingScale(surface: Surface, radius: number): number {
+  return Math.min(surface.scale, Math.max(1, narrowerHalf(surface)) / radius);
+}
+
+/** Like `inset`, but it stays on the slope of a dome and clear of a hole. */
+export function within(surface: Surface, margin: number): Surface {
+  const cut = Math.min(
+    margin / Math.max(1, narrowerHalf(surface)),
+    surface.hole > 0 ? (1 - surface.hole) / 2 : 1,
+  );
+  const kept = 1 - cut;
+  return {
+    ...raised(inset(surface, cut * narrowerHalf(surface)), surface.dome * (1 - kept ** 2)),
+    dome: surface.dome * kept ** 2,
+    hole: surface.hole > 0 ? Math.min(1, (surface.hole + cut) / kept) : 0,
+  };
+}
+
+/** How many things fit on a surface when they are `spacing` apart. */
+export function countOn(
+  { shape, halfWidth, halfDepth, hole }: Surface,
+  spacing: number,
+  least = 1,
+): number {
+  const area = halfWidth * halfDepth * (shape === "round" ? Math.PI * (1 - hole ** 2) : 4);
+  return clamp(Math.round(area / spacing ** 2), least, MOST_PIECES);
+}
+
+type Loose = Required<Omit<Topping, "Over">> & {
+  /** Half the width of a piece. */
+  radius: number;
+  /** The distance from one piece to the next. */
+  spacing: number;
+  /** The colour of the shade or juice under each piece. What is too thin to cast any has null. */
+  stain?: string | null;
+};
+
+function resting({ Piece, radius, stain = SHADOW }: Loose): Loose["Piece"] {
+  if (stain === null) return Piece;
+  const shade = (
+    <Glow
+      at={[radius * 0.16, radius * 0.04]}
+      rx={radius * 1.4}
+      ry={radius * 0.72}
+      colour={stain}
+      opacity={0.55}
+    />
+  );
+  return ({ variant }) => (
+    <>
+      {shade}
+      <Piece variant={variant} />
+    </>
+  );
+}
+
+function laid(
+  loose: Loose,
+  spotsOn: (surface: Surface, scale: number, variant: number) => Spot[],
+): Required<Topping> {
+  const { colour, height, radius, Piece } = loose;
+  const Resting = resting(loose);
+  function Over({ surface, progress, variant }: OverProps): VNode {
+    const scale = fittingScale(surface, radius);
+    return (
+      <Pieces
+        spots={spotsOn(surface, scale, variant)}
+        progress={progress}
+        scale={scale}
+        firstVariant={variant}
+        Piece={Resting}
+      />
+    );
+  }
+  return { colour, height, Over, Piece };
+}
+
+/** A topping that is sprinkled. Even the smallest surface gets `least` pieces. */
+export function strewn(loose: Loose & { least?: number }): Required<Topping> {
+  return laid(loose, (surface, scale, variant) =>
+    scatterOn(
+      within(surface, loose.radius * scale * 0.7),
+      countOn(surface, loose.spacing * scale, loose.least),
+      loose.colour + variant,
+    ),
+  );
+}
+
+/** A topping that is set out by hand, in rings or rows. */
+export function arranged(loose: Loose): Required<Topping> {
+  return laid(loose, (surface, scale) =>
+    arrangeOn(within(surface, loose.radius * scale), loose.spacing * scale),
+  );
+}
+
+/** Spots around one ring, in the order in which they are laid, each with its direction from the centre. */
+export function ringOn(
+  surface: Surface,
+  reach: number,
+  count: number,
+): (Spot & { angle: number })[] {
+  return times(count, (index) => {
+    const angle = 270 + (index * 360) / count;
+    const local = polar(reach, angle);
+    return {
+      at: pointOn(surface, local),
+      local,
+      order: index / count,
+      angle: angle + surface.turn,
+    };
+  });
+}

@@ -1,0 +1,4 @@
+import { COLOURS } from "../../vocabulary/colours";
+import { dusted } from "../grains/dust";
+
+export default dusted({ colour: COLOURS.cacao, veil: 0.6, grain: 0.9 });
