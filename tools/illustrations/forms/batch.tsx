@@ -3,7 +3,7 @@ import { backToFront, distance, ORIGIN, type Point, polar, times } from "../kit/
 import { project } from "../kit/projection";
 import { rectangular, round, type Surface } from "../kit/surface";
 import type { FormProps, SolidForm } from "./form";
-import { type DrawnLayer, underWay } from "./layers";
+import type { DrawnLayer } from "./layers";
 
 type Batch = {
   /** One piece on the origin, with its shadow, about 200 wide. */
@@ -50,13 +50,15 @@ function drawBatch(batch: Batch, { layers, room }: FormProps): Figure {
   const model = batch.drawPiece(layers, 0);
   const { spots, footprint } = (room.shape === "round" ? inCircle : inRows)(batch, model.footprint);
   const progress = layers.at(-1)?.progress ?? 1;
+  const isBeingLaid = (layers[0]?.progress ?? 1) < 1;
+  const finished = layers.map((layer) => ({ ...layer, progress: 1 }));
   const reached = Math.ceil(progress * spots.length);
   const inHand = progress < 1 ? reached - 1 : Math.floor(spots.length / 2);
 
   const pieces = spots.flatMap((spot, index) => {
     const isWaiting = index >= reached;
-    if (isWaiting && layers.length === 1) return [];
-    const piece = batch.drawPiece(isWaiting ? layers.slice(0, -1) : underWay(layers, 1), index);
+    if (isWaiting && isBeingLaid) return [];
+    const piece = batch.drawPiece(isWaiting ? layers.slice(0, -1) : finished, index);
     return [{ at: project(spot), ...movedFigure(piece, project(spot)) }];
   });
   const { top, workPoint } = pieces[inHand] ?? model;
