@@ -8,7 +8,7 @@ const BROWNING = ["#fbecc8", "#f3d08e", "#e0a353", "#bf6e2c", "#8e421a", "#56220
 
 type Channels = [red: number, green: number, blue: number];
 
-function channelsOf(colour: string): Channels {
+export function channelsOf(colour: string): Channels {
   const value = Number.parseInt(colour.slice(1), 16);
   if (colour.length !== 7 || Number.isNaN(value)) throw new Error(`"${colour}" is not #rrggbb`);
   return [value >> 16, (value >> 8) & 255, value & 255];
