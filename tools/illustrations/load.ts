@@ -61,16 +61,21 @@ export async function loadHero(categoryId: string, recipeId: string): Promise<He
   return isDrawn ? load("heroes", recipeId) : null;
 }
 
-async function loadLayer(layer: Layer): Promise<DrawnLayer> {
+function isGolden({ name }: Layer): boolean {
+  return name === "doré" || name === "brun doré";
+}
+
+async function loadLayer(layer: Layer, isBaked: boolean): Promise<DrawnLayer> {
   if (layer.kind === "colour") return colourLayer(layer.name);
-  return toppingLayer(layer.name, await load("toppings", layer.name));
+  const topping = await load("toppings", layer.name);
+  return toppingLayer(layer.name, isBaked ? (topping.whenBaked ?? topping) : topping);
 }
 
 export async function loadSubject({ form, layers }: Subject): Promise<DrawnSubject> {
   return {
     name: form,
     form: await load("forms", form),
-    layers: await Promise.all(layers.map(loadLayer)),
+    layers: await Promise.all(layers.map((layer) => loadLayer(layer, layers.some(isGolden)))),
   };
 }
 

@@ -127,10 +127,10 @@ function spotsAt(surface: Surface, locals: Point[]): Spot[] {
 const GOLDEN_ANGLE = 137.508;
 
 /** Spots that look strewn but leave no clump or bald patch, from back to front. */
-export function scatterOn(surface: Surface, count: number, seed: Seed = 0): Spot[] {
+export function scatterOn(surface: Surface, count: number, seed: Seed = 0, disorder = 0.5): Spot[] {
   const random = seeded(seed);
   const start = random.between(0, 360);
-  const jitter = 0.5 / Math.sqrt(count);
+  const jitter = disorder / Math.sqrt(count);
   const locals = times(count, (index): Point => {
     const share = (index + 0.5) / count;
     const angle = start + index * GOLDEN_ANGLE;

@@ -16,6 +16,8 @@ import { type OverProps, Pieces, type Topping } from "./topping";
 /** How many shapes a piece comes in. Each one that a picture uses adds to its markup. */
 const SHAPES = 6;
 const MOST_PIECES = 170;
+/** Low enough that large pieces do not land on one another. */
+const DISORDER = 0.2;
 const FACING_STEP = 15;
 
 export function shapeOf(variant: number): number {
@@ -126,6 +128,7 @@ export function strewn(loose: Loose & { least?: number }): Required<Topping> {
       within(surface, loose.radius * scale * 0.7),
       countOn(surface, loose.spacing * scale, loose.least),
       loose.colour + variant,
+      DISORDER,
     ),
   );
 }

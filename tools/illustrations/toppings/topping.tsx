@@ -23,7 +23,13 @@ export type Topping = {
   Over(props: OverProps): VNode;
   /** One of it, standing on the origin at scale 1, for a hand to hold or drop. A finish has none. */
   Piece?(props: PieceProps): VNode;
+  /** What is drawn in its place once the pastry is golden. */
+  whenBaked?: Topping;
 };
+
+export function changedByBaking(draw: (baked: boolean) => Topping): Topping {
+  return { ...draw(false), whenBaked: draw(true) };
+}
 
 type PiecesProps = {
   spots: Spot[];

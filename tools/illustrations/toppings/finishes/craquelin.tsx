@@ -1,21 +1,23 @@
 import type { VNode } from "preact";
+import { At } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { Disc, roundWall } from "../../kit/cylinder";
-import { add } from "../../kit/maths";
+import { add, ORIGIN } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { ballFill, topFill, wallFill } from "../../kit/paint";
 import { polygon, wobble, xy } from "../../kit/paths";
 import { pointOn, scatterOn } from "../../kit/surface";
-import type { OverProps, Topping } from "../topping";
+import { narrowerHalf } from "../laying";
+import { changedByBaking, type OverProps } from "../topping";
 
 const CRUST = "#dba45c";
 const RADIUS = 60;
 const THICKNESS = 7;
-const PLATES = 38;
+const PLATES = 44;
 
 /** The sugar crust, broken into plates as the chou swelled under it. */
-function Over({ surface, variant }: OverProps): VNode {
-  const plates = scatterOn(surface, PLATES, variant)
+function Crackled({ surface, variant }: OverProps): VNode {
+  const plates = scatterOn(surface, PLATES, variant, 0.1)
     .map(({ local }, index) =>
       polygon(
         wobble(circle(0.125, 6), 0.035, index).map((corner) =>
@@ -47,4 +49,17 @@ function Piece(): VNode {
   );
 }
 
-export default { colour: CRUST, height: THICKNESS, Over, Piece } satisfies Topping;
+function Capped({ surface }: OverProps): VNode {
+  return (
+    <At at={pointOn(surface, ORIGIN)} scale={narrowerHalf(surface) / RADIUS}>
+      <Piece />
+    </At>
+  );
+}
+
+export default changedByBaking((baked) => ({
+  colour: CRUST,
+  height: THICKNESS,
+  Over: baked ? Crackled : Capped,
+  Piece,
+}));

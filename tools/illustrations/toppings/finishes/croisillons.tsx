@@ -1,19 +1,20 @@
 import type { VNode } from "preact";
-import { darken, SHADOW } from "../../kit/colour";
+import { browning, darken, SHADOW } from "../../kit/colour";
 import { add, type Point, polar } from "../../kit/maths";
 import { topFill } from "../../kit/paint";
 import { polygon, xy } from "../../kit/paths";
 import { Texture } from "../../kit/texture";
+import { COLOURS } from "../../vocabulary/colours";
 import { fittingScale, narrowerHalf } from "../laying";
-import type { OverProps, Topping } from "../topping";
+import { changedByBaking, type OverProps } from "../topping";
 import { parallels, traced } from "./lines";
 
-const DOUGH = "#e2b672";
 const SPACING = 105;
 const DIRECTIONS = [38, 142];
 
 /** Flat strips of dough, one set across the other. */
-function Over({ surface, progress }: OverProps): VNode {
+function Lattice({ surface, progress, baked }: OverProps & { baked: boolean }): VNode {
+  const dough = browning(baked ? 0.46 : 0.14);
   const size = narrowerHalf(surface);
   const count = Math.max(3, Math.round((2 * size) / (SPACING * surface.scale)));
   const halfWidth = 0.3 / count;
@@ -29,7 +30,7 @@ function Over({ surface, progress }: OverProps): VNode {
     }),
   );
   return (
-    <Texture of="crust">
+    <Texture of={baked ? "crust" : "dough"}>
       {strips.slice(0, Math.ceil(strips.length * progress)).map((strip) => (
         <g>
           <path
@@ -38,12 +39,12 @@ function Over({ surface, progress }: OverProps): VNode {
             fill={SHADOW}
             fill-opacity={0.3}
           />
-          <path d={strip} fill={darken(DOUGH, 0.24)} />
+          <path d={strip} fill={darken(dough, 0.24)} />
           <path
             d={strip}
             transform={`translate(${xy([0, -thickness * 0.8])})`}
-            fill={topFill(DOUGH)}
-            stroke={DOUGH}
+            fill={topFill(dough)}
+            stroke={dough}
             stroke-width={thickness / 3}
           />
         </g>
@@ -52,4 +53,8 @@ function Over({ surface, progress }: OverProps): VNode {
   );
 }
 
-export default { colour: DOUGH, height: 6, Over } satisfies Topping;
+export default changedByBaking((baked) => ({
+  colour: COLOURS.blond,
+  height: 6,
+  Over: (props) => <Lattice {...props} baked={baked} />,
+}));

@@ -1,4 +1,4 @@
 import { COLOURS } from "../../vocabulary/colours";
 import { brushed } from "./wash";
 
-export default brushed({ colour: COLOURS["jaune d'œuf"], tint: 0.3, shine: 0.75 });
+export default brushed({ colour: COLOURS["jaune d'œuf"], tint: 0.34, shine: 0.75 });

@@ -1,12 +1,12 @@
 import type { VNode } from "preact";
-import { along, type Point, pointAt, sample, scaled, sin, times } from "../../kit/maths";
+import { along, cos, type Point, pointAt, sample, scaled, sin, times } from "../../kit/maths";
 import { circle, rectangle } from "../../kit/outlines";
 import { COLOURS } from "../../vocabulary/colours";
 import { fittingScale } from "../laying";
 import type { OverProps, Topping } from "../topping";
 import { Threads, tracedSoFar } from "./lines";
 
-const SCALLOP = 58;
+const SCALLOP = 80;
 const STEPS = 7;
 
 /** Icing from a cone: a border of scallops, with a pearl inside each. */
@@ -22,7 +22,7 @@ function Over(props: OverProps): VNode {
   const inside = (position: number, by: number): Point =>
     scaled(along(border, position / count), 1 - by * depth);
   const scallops = times(count, (index) =>
-    sample(STEPS, (share) => inside(index + share, sin(share * 180))),
+    sample(STEPS, (share) => inside(index + (1 - cos(share * 180)) / 2, sin(share * 180))),
   );
   const pearls = times(count, (index) => [inside(index, 1.7), inside(index + 0.02, 1.7)]);
   return (

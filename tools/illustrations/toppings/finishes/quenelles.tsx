@@ -4,13 +4,13 @@ import { Shadow } from "../../kit/light";
 import { backToFront } from "../../kit/maths";
 import { linear } from "../../kit/paint";
 import { COLOURS } from "../../vocabulary/colours";
-import { fittingScale, leanOf, ringOn } from "../laying";
+import { leanOf, narrowerHalf, ringOn } from "../laying";
 import { evenly, plump, specks, type Tones } from "../shading";
 import { type OverProps, type PieceProps, Pieces, type Topping } from "../topping";
 
 const WHITES: Tones = ["#ffffff", "#fbf6ea", "#eadfc8", "#d8c8a8"];
-/** The radius of the smallest dish that takes three at their full size. */
-const ROOM = 175;
+/** The radius of the dish that three of them fill. */
+const ROOM = 185;
 
 /** An oval with the ridge that the spoon leaves, 170 long. */
 const Quenelle = stamp(() => (
@@ -43,7 +43,7 @@ function Over({ surface, progress }: OverProps): VNode {
     <Pieces
       spots={backToFront(ringOn(surface, 0.58, 3))}
       progress={progress}
-      scale={fittingScale(surface, ROOM)}
+      scale={narrowerHalf(surface) / ROOM}
       Piece={Piece}
     />
   );

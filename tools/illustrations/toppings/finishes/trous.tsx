@@ -3,7 +3,7 @@ import { browning, LIGHT } from "../../kit/colour";
 import { dot } from "../../kit/paths";
 import { onEllipse } from "../../kit/projection";
 import { COLOURS } from "../../vocabulary/colours";
-import { shapeOf, strewn } from "../laying";
+import { arranged, shapeOf } from "../laying";
 import type { Topping } from "../topping";
 
 const TINES = [-18, -6, 6, 18];
@@ -13,18 +13,18 @@ const ForkMark = stamp(({ shape }: { shape: number }) => {
     TINES.map((offset) => dot(onEllipse(offset, shape * 9 - 35), radius, radius * 0.7)).join("");
   return (
     <g>
-      <path d={holes(3.8)} transform="translate(0.6 1.2)" fill={LIGHT} fill-opacity={0.5} />
-      <path d={holes(3)} fill={browning(0.85)} fill-opacity={0.68} />
+      <path d={holes(4.4)} transform="translate(0.6 1.2)" fill={LIGHT} fill-opacity={0.5} />
+      <path d={holes(3.5)} fill={browning(0.85)} fill-opacity={0.68} />
     </g>
   );
 });
 
-const { colour, height, Over } = strewn({
+const { colour, height, Over } = arranged({
   colour: COLOURS["pâte crue"],
   height: 0,
-  radius: 34,
-  spacing: 84,
-  least: 3,
+  radius: 40,
+  spacing: 76,
+
   stain: null,
   Piece: ({ variant }) => <ForkMark shape={shapeOf(variant)} />,
 });

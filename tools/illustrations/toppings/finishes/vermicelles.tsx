@@ -6,8 +6,8 @@ import type { OverProps, Topping } from "../topping";
 import { parallels, Threads, tracedSoFar } from "./lines";
 
 const CHESTNUT = "#a07650";
-const STRANDS = 13;
-const DIRECTIONS = [80, 20, 150];
+const STRANDS = 16;
+const DIRECTIONS = [80, 10, 160];
 
 /** Strands of chestnut cream, piped over and over until they hide what is under them. */
 function Over(props: OverProps): VNode {

@@ -25,7 +25,7 @@ export function brushed({ colour, tint, shine }: Wash): Topping {
     const size = Math.max(1, narrowerHalf(surface) * (1 - surface.hole));
     const reached = (spots: Spot[]): Spot[] =>
       spots.filter(({ local }) => local[0] < lerp(-1, 1.01, progress));
-    const dabs = scatterOn(within(surface, size * 0.28), countOn(surface, size * 0.42), variant);
+    const dabs = scatterOn(within(surface, size * 0.16), countOn(surface, size * 0.3), variant, 0);
     const glints = scatterOn(
       within(surface, size * 0.2),
       countOn(surface, GLINT_SPACING * surface.scale, 3),
@@ -35,7 +35,7 @@ export function brushed({ colour, tint, shine }: Wash): Topping {
     return (
       <g>
         {reached(dabs).map(({ at }) => (
-          <Glow at={at} rx={size * 0.48} colour={colour} opacity={tint} />
+          <Glow at={at} rx={size * 0.36} colour={colour} opacity={tint} />
         ))}
         {reached(glints).map(({ at, local: [u, v] }) => {
           const strength = shine * clamp(0.7 - (u + v) * 0.35, 0.2, 1);

@@ -6,7 +6,7 @@ export default strewn({
   colour: COLOURS.cerise,
   height: 50,
   radius: 28,
-  spacing: 88,
+  spacing: 94,
   stain: "#5e0a1c",
   Piece: ({ variant }) => <Cherry at={[0, 6]} turn={leanOf(variant) / 2} scale={0.9} />,
 });

@@ -86,8 +86,8 @@ export const Zest = stamp(({ fruit, shape }: { fruit: CitrusName; shape: number 
   );
   return (
     <g>
-      <path d={taper(thread, 4.2, 1.8)} transform="translate(0.6 1.5)" fill={darken(peel, 0.28)} />
-      <path d={taper(thread, 4, 1.6)} fill={peel} />
+      <path d={taper(thread, 5.6, 2.6)} transform="translate(0.6 1.5)" fill={darken(peel, 0.28)} />
+      <path d={taper(thread, 5.4, 2.4)} fill={peel} />
       <path
         d={taper(thread.slice(1, 6), 1.3)}
         transform="translate(-0.3 -0.8)"

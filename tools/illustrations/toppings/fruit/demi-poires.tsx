@@ -4,7 +4,7 @@ import { Glow } from "../../kit/light";
 import { backToFront } from "../../kit/maths";
 import { COLOURS } from "../../vocabulary/colours";
 import { facingOf, leanOf, narrowerHalf, ringOn } from "../laying";
-import type { OverProps, Topping } from "../topping";
+import { changedByBaking, type OverProps } from "../topping";
 import { PearHalf } from "./pear";
 
 const HALVES = 6;
@@ -13,7 +13,7 @@ const STAR_RADIUS = 250;
 const LARGEST = 1.25;
 
 /** In a star, with their stalk ends towards the centre. */
-function Over({ surface, progress }: OverProps): VNode {
+function Star({ surface, progress, baked }: OverProps & { baked: boolean }): VNode {
   const scale = Math.min(surface.scale * LARGEST, narrowerHalf(surface) / STAR_RADIUS);
   const spots = ringOn(
     { ...surface, turn: surface.shape === "round" ? 30 : surface.turn },
@@ -27,16 +27,16 @@ function Over({ surface, progress }: OverProps): VNode {
           <Flat at={[4, 4]} turn={angle}>
             <Glow at={[12, 0]} rx={118} ry={82} colour="#8e5a1a" opacity={0.7} />
           </Flat>
-          <PearHalf facing={facingOf(angle + 180)} sliced />
+          <PearHalf facing={facingOf(angle + 180)} sliced baked={baked} />
         </At>
       ))}
     </g>
   );
 }
 
-export default {
+export default changedByBaking((baked) => ({
   colour: COLOURS.poire,
   height: 45,
-  Over,
+  Over: (props) => <Star {...props} baked={baked} />,
   Piece: ({ variant }) => <PearHalf facing={facingOf(leanOf(variant) - 15)} />,
-} satisfies Topping;
+}));

@@ -5,7 +5,7 @@ export default strewn({
   colour: "#f3b432",
   height: 90,
   radius: 40,
-  spacing: 66,
+  spacing: 76,
   least: 3,
   stain: "#a8701c",
   Piece: ({ variant }) =>

@@ -13,9 +13,9 @@ function Piece({ variant }: PieceProps): VNode {
       colour={colour}
       flesh="#ecdcb0"
       ribs={darken(colour, 0.3)}
-      facing={inTurn([20, 140, 65, 165], variant)}
+      facing={inTurn([30, 140, 60, 155], variant)}
       length={64}
-      width={34}
+      width={28}
       height={19}
     />
   );
@@ -25,7 +25,7 @@ export default strewn({
   colour: STALKS[0],
   height: 34,
   radius: 35,
-  spacing: 56,
+  spacing: 68,
   stain: "#6e1a28",
   Piece,
 });

@@ -5,10 +5,10 @@ export default strewn({
   colour: CITRUS.lemon.peel,
   height: 6,
   radius: 16,
-  spacing: 50,
+  spacing: 60,
   least: 4,
   stain: null,
   Piece: ({ variant }) => (
-    <Zest fruit="lemon" shape={shapeOf(variant)} turn={leanOf(variant)} scale={0.85} />
+    <Zest fruit="lemon" shape={shapeOf(variant)} turn={leanOf(variant)} scale={0.8} />
   ),
 });

@@ -1,13 +1,16 @@
+import type { VNode } from "preact";
 import { stamp } from "../../kit/at";
 import { Glow } from "../../kit/light";
 import { lit } from "../../kit/paint";
 import { TILT } from "../../kit/projection";
-import { shapeOf, strewn } from "../laying";
+import { narrowerHalf, shapeOf, strewn } from "../laying";
 import { specks } from "../shading";
-import type { Topping } from "../topping";
+import type { OverProps, Topping } from "../topping";
 
-const PUFF_RADIUS = 56;
-const PUFF_SPACING = 54;
+/** Small surfaces take small puffs, so that the powder reaches their edge. */
+const PUFF_RADIUS = { small: 26, large: 54 };
+const LARGE_SURFACE = 140;
+const AREA_PER_SPECK = 26;
 
 type Dust = {
   colour: string;
@@ -19,26 +22,35 @@ type Dust = {
   shade?: string;
 };
 
-const Puff = stamp(({ colour, veil, grain, shade, shape }: Dust & { shape: number }) => {
-  const grains = specks({ rx: PUFF_RADIUS * 0.9, ry: PUFF_RADIUS * 0.9 * TILT }, 70, grain, shape);
-  return (
-    <g>
-      <Glow rx={PUFF_RADIUS * 1.2} colour={colour} opacity={veil * (1 - shape * 0.07)} />
-      {shade && <path d={grains} transform="translate(0.6 1)" fill={shade} fill-opacity={0.55} />}
-      <path d={grains} fill={shade ? lit(colour, 0.3) : colour} fill-opacity={0.85} />
-    </g>
-  );
-});
+const Puff = stamp(
+  ({ colour, veil, grain, shade, shape, radius }: Dust & { shape: number; radius: number }) => {
+    const count = Math.round(radius ** 2 / (AREA_PER_SPECK * grain));
+    const grains = specks({ rx: radius, ry: radius * TILT }, count, grain, shape);
+    return (
+      <g>
+        <Glow rx={radius * 1.3} colour={colour} opacity={veil * (1 - shape * 0.05)} />
+        {shade && <path d={grains} transform="translate(0.6 1)" fill={shade} fill-opacity={0.55} />}
+        <path d={grains} fill={shade ? lit(colour, 0.3) : colour} fill-opacity={0.9} />
+      </g>
+    );
+  },
+);
 
 /** A powder that settles in uneven drifts. */
 export function dusted(dust: Dust): Topping {
-  const { colour, height, Over } = strewn({
-    colour: dust.colour,
-    height: 0,
-    radius: PUFF_RADIUS,
-    spacing: PUFF_SPACING,
-    stain: null,
-    Piece: ({ variant }) => <Puff {...dust} shape={shapeOf(variant)} />,
-  });
-  return { colour, height, Over };
+  function Over(props: OverProps): VNode {
+    const isLarge =
+      narrowerHalf(props.surface) * (1 - props.surface.hole) > LARGE_SURFACE * props.surface.scale;
+    const radius = isLarge ? PUFF_RADIUS.large : PUFF_RADIUS.small;
+    const puffs = strewn({
+      colour: dust.colour,
+      height: 0,
+      radius,
+      spacing: radius,
+      stain: null,
+      Piece: ({ variant }) => <Puff {...dust} shape={shapeOf(variant)} radius={radius} />,
+    });
+    return <puffs.Over {...props} />;
+  }
+  return { colour: dust.colour, height: 0, Over };
 }

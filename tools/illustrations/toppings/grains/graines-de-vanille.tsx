@@ -4,7 +4,7 @@ export default sprinkled({
   colour: "#33200f",
   shade: "#5c4024",
   length: 0.6,
-  width: 2,
+  width: 1.7,
   count: 7,
-  spacing: 50,
+  spacing: 56,
 });

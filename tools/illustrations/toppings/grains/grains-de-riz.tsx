@@ -6,5 +6,5 @@ export default sprinkled({
   length: 11,
   width: 6.5,
   count: 9,
-  spacing: 42,
+  spacing: 48,
 });

@@ -7,17 +7,18 @@ import { seeded } from "../../kit/random";
 import { round, scatterOn } from "../../kit/surface";
 import { shapeOf, strewn } from "../laying";
 import { specks } from "../shading";
+import { changedByBaking } from "../topping";
 
 const RADIUS = 22;
 
 /** A nugget of crumble, with the sand that falls around it. */
-const Crumb = stamp(({ shape }: { shape: number }) => {
+const Crumb = stamp(({ shape, baked }: { shape: number; baked: boolean }) => {
   const random = seeded(shape);
   const lumps = scatterOn(round(RADIUS, { dome: 7 }), 3 + shape, shape).map(({ at }, index) => (
     <At at={at}>
       <path
-        d={blob(wobble(circle(random.between(4.5, 10), 8), 2, shape + index))}
-        fill={ballFill(browning(random.pick([0.2, 0.28, 0.38])))}
+        d={blob(wobble(circle(random.between(5.5, 13), 8), 3, shape + index))}
+        fill={ballFill(browning(random.pick([0.12, 0.18, 0.25]) * (baked ? 1.9 : 1)))}
       />
     </At>
   ));
@@ -32,12 +33,14 @@ const Crumb = stamp(({ shape }: { shape: number }) => {
   );
 });
 
-export default strewn({
-  colour: browning(0.3),
-  height: 16,
-  radius: RADIUS,
-  spacing: 50,
-  least: 3,
-  stain: browning(0.8),
-  Piece: ({ variant }) => <Crumb shape={shapeOf(variant)} />,
-});
+export default changedByBaking((baked) =>
+  strewn({
+    colour: browning(0.3),
+    height: 16,
+    radius: RADIUS,
+    spacing: 54,
+    least: 3,
+    stain: browning(0.8),
+    Piece: ({ variant }) => <Crumb baked={baked} shape={shapeOf(variant)} />,
+  }),
+);

@@ -5,6 +5,6 @@ export default strewn({
   colour: "#c98f4c",
   height: 36,
   radius: 36,
-  spacing: 76,
+  spacing: 100,
   Piece: ({ variant }) => <Walnut at={[0, -10]} turn={leanOf(variant) * 0.7} scale={0.85} />,
 });

@@ -1,4 +1,4 @@
 import { COLOURS } from "../../vocabulary/colours";
 import { dusted } from "../grains/dust";
 
-export default dusted({ colour: COLOURS.cacao, veil: 0.6, grain: 0.9 });
+export default dusted({ colour: COLOURS.cacao, veil: 0.45, grain: 0.9 });
