@@ -1,4 +1,21 @@
+import { WOOD } from "../../kit/boards";
 import { COLOURS } from "../../vocabulary/colours";
-import { powderOf } from "../powder";
+import { SmallBowl } from "../containers/dishes";
+import { glazeOf } from "../containers/pot";
+import { Heap } from "../heap";
+import { ingredient } from "../ingredient";
+import { SugarLumps } from "./sugar-lumps";
 
-export default powderOf(COLOURS.blanc);
+export default ingredient({
+  colour: COLOURS.blanc,
+  falls: "powder",
+  Portion: ({ palette }) => (
+    <g>
+      <SmallBowl palette={palette}>
+        <path d="M30-4 84-74" stroke={glazeOf(WOOD)} stroke-width={13} />
+        <Heap at={[0, 12]} colour={COLOURS.blanc} grain="crystals" radius={90} height={76} />
+      </SmallBowl>
+      <SugarLumps at={[78, 38]} colour={COLOURS.blanc} />
+    </g>
+  ),
+});

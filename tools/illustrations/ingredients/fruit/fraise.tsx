@@ -1,18 +1,25 @@
 import { Shadow } from "../../kit/light";
-import fraises from "../../toppings/fruit/fraises";
-import { LooseStrawberry, StrawberryHalf } from "../../toppings/fruit/strawberry";
-import type { Ingredient } from "../ingredient";
+import {
+  LooseStrawberry,
+  STRAWBERRY_SHAPES,
+  Strawberry,
+  StrawberryHalf,
+} from "../../toppings/fruit/strawberry";
+import { COLOURS } from "../../vocabulary/colours";
+import { ingredient } from "../ingredient";
 
-export default {
-  colour: fraises.colour,
+export default ingredient({
+  colour: COLOURS.fraise,
+  stature: "low",
   falls: "pieces",
-  Piece: fraises.Piece,
+  Piece: ({ variant }) => <Strawberry shape={variant % STRAWBERRY_SHAPES} />,
   Portion: () => (
     <g>
-      <LooseStrawberry at={[46, -26]} shape={1} />
-      <LooseStrawberry at={[-52, -6]} shape={0} />
-      <Shadow at={[28, 32]} rx={38} ry={14} />
-      <StrawberryHalf at={[16, 30]} turn={24} scale={0.92} shape={2} />
+      <LooseStrawberry at={[-8, -44]} shape={3} />
+      <LooseStrawberry at={[56, -14]} shape={1} />
+      <LooseStrawberry at={[-58, 8]} shape={0} />
+      <Shadow at={[28, 36]} rx={38} ry={14} />
+      <StrawberryHalf at={[16, 34]} turn={24} scale={0.92} shape={2} />
     </g>
   ),
-} satisfies Ingredient;
+});

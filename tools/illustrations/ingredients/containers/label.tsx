@@ -1,0 +1,30 @@
+import type { ComponentChildren, VNode } from "preact";
+import { At } from "../../kit/at";
+import { onEllipse } from "../../kit/projection";
+import { Stripe } from "./pot";
+import { type Profile, radiusAt } from "./profile";
+
+export const LABEL_PAPER = "#f8f0dc";
+
+type Props = {
+  profile: Profile;
+  from: number;
+  to: number;
+  ink: string;
+  paper?: string;
+  /** Its emblem, centred on the origin. */
+  children?: ComponentChildren;
+};
+
+/** A paper band with a ruled border, around a jar, a tin or a bottle. */
+export function Label({ profile, from, to, ink, paper = LABEL_PAPER, children }: Props): VNode {
+  const middle = (from + to) / 2;
+  return (
+    <g>
+      <Stripe profile={profile} from={from} to={to} colour={paper} />
+      <Stripe profile={profile} from={from + 3} to={from + 6} colour={ink} />
+      <Stripe profile={profile} from={to - 6} to={to - 3} colour={ink} />
+      <At at={onEllipse(radiusAt(profile, middle) - 2, 90, [0, -middle])}>{children}</At>
+    </g>
+  );
+}

@@ -1,0 +1,24 @@
+import { Dollop } from "../../kit/dollop";
+import { COLOURS } from "../../vocabulary/colours";
+import { STONEWARE } from "../containers/dishes";
+import { Pool, Pot, Stripe } from "../containers/pot";
+import { profileOf } from "../containers/profile";
+import { ingredient } from "../ingredient";
+
+const CROCK = profileOf({ 0: 54, 8: 64, 46: 76, 80: 66, 92: 70 });
+
+export default ingredient({
+  colour: COLOURS.lait,
+  falls: "liquid",
+  Portion: () => (
+    <Pot
+      profile={CROCK}
+      colour={STONEWARE}
+      inside="#96603a"
+      pattern={<Stripe profile={CROCK} from={58} to={90} colour="#96603a" />}
+    >
+      <Pool radius={70} colour={COLOURS.lait} />
+      <Dollop at={[0, 10]} colour={COLOURS.lait} scale={0.62} />
+    </Pot>
+  ),
+});

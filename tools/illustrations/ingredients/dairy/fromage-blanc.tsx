@@ -1,0 +1,18 @@
+import { WOOD } from "../../kit/boards";
+import { Dollop } from "../../kit/dollop";
+import { COLOURS } from "../../vocabulary/colours";
+import { SmallBowl } from "../containers/dishes";
+import { glazeOf, Pool } from "../containers/pot";
+import { ingredient } from "../ingredient";
+
+export default ingredient({
+  colour: COLOURS.blanc,
+  falls: "liquid",
+  Portion: ({ palette }) => (
+    <SmallBowl palette={palette}>
+      <Pool radius={98} colour={COLOURS.blanc} />
+      <path d="M36 8 88-70" stroke={glazeOf(WOOD)} stroke-width={13} />
+      <Dollop at={[-4, 16]} colour={COLOURS.blanc} scale={0.68} />
+    </SmallBowl>
+  ),
+});

@@ -1,0 +1,25 @@
+import { PORCELAIN } from "../../kit/plate";
+import { COLOURS } from "../../vocabulary/colours";
+import { Glassware } from "../containers/glassware";
+import { Label } from "../containers/label";
+import { Lid } from "../containers/lid";
+import { profileOf } from "../containers/profile";
+import { ingredient } from "../ingredient";
+
+const BOTTLE = profileOf({ 0: 44, 5: 52, 20: 52, 104: 52, 128: 50, 172: 26, 198: 25, 208: 30 });
+const BLUE = "#4a76a8";
+
+export default ingredient({
+  colour: COLOURS.lait,
+  stature: "tall",
+  falls: "liquid",
+  Portion: () => (
+    <g>
+      <Glassware profile={BOTTLE} contents={{ colour: "#fffdf6", level: 172 }} />
+      <Label profile={BOTTLE} from={40} to={100} ink={PORCELAIN} paper={BLUE}>
+        <path d="M0-17C5-8 12-2 12 5A12 11 0 0 1-12 5C-12-2-5-8 0-17Z" fill={PORCELAIN} />
+      </Label>
+      <Lid profile={BOTTLE} colour="#c4473e" height={13} />
+    </g>
+  ),
+});

@@ -1,0 +1,19 @@
+import { SmallBowl } from "../containers/dishes";
+import { Heap } from "../heap";
+import { ingredient } from "../ingredient";
+import { SugarLumps } from "./sugar-lumps";
+
+const CANE = "#d29f5c";
+
+export default ingredient({
+  colour: CANE,
+  falls: "powder",
+  Portion: ({ palette }) => (
+    <g>
+      <SmallBowl palette={palette}>
+        <Heap at={[0, 12]} colour={CANE} grain="crystals" radius={90} height={72} />
+      </SmallBowl>
+      <SugarLumps at={[-70, 42]} colour={CANE} />
+    </g>
+  ),
+});

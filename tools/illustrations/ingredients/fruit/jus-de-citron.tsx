@@ -1,0 +1,3 @@
+import { juiceOf } from "./whole-citrus";
+
+export default juiceOf("lemon", "#f6e682");

@@ -1,0 +1,3 @@
+import { citrusOf } from "./whole-citrus";
+
+export default citrusOf("orange");

@@ -1,0 +1,87 @@
+import type { VNode } from "preact";
+import { At } from "../kit/at";
+import { darken, SHADOW } from "../kit/colour";
+import { Disc } from "../kit/cylinder";
+import { Glow, Shadow } from "../kit/light";
+import { add, backToFront, type Point, times } from "../kit/maths";
+import { onEllipse } from "../kit/projection";
+import { seeded } from "../kit/random";
+import type { PieceProps } from "../toppings/topping";
+import { DISHES } from "./containers/dishes";
+import { type Ingredient, ingredient } from "./ingredient";
+
+const GOLDEN_ANGLE = 137.5;
+const PIECE_SHAPES = 6;
+const STRAYS: Point[] = [
+  [90, 28],
+  [52, 48],
+];
+
+type Props = {
+  Piece(props: PieceProps): VNode;
+  count: number;
+  radius: number;
+  /** Of its middle. At 0 the pieces lie side by side. */
+  height?: number;
+  /** The scale of each piece. */
+  size?: number;
+  /** How far a piece may lean, in degrees. */
+  lean?: number;
+};
+
+/** Pieces heaped around the origin, each shading those behind it. */
+export function Pile({ Piece, count, radius, height = 0, size = 1, lean = 30 }: Props): VNode {
+  const random = seeded(count);
+  const spots = times(count, (variant) => {
+    const share = (variant + 0.5) / count;
+    const at = onEllipse(radius * Math.sqrt(share), variant * GOLDEN_ANGLE);
+    return { at, variant, rise: height * (1 - share), turn: random.around(lean) };
+  });
+  const reach = (2.2 * radius) / Math.sqrt(count);
+  return (
+    <g>
+      {backToFront(spots).map(({ at, variant, rise, turn }) => (
+        <At at={add(at, [0, -rise])}>
+          <Glow at={[3, 1]} rx={reach} colour={SHADOW} opacity={0.34} />
+          <At turn={turn} scale={size}>
+            <Piece variant={variant % PIECE_SHAPES} />
+          </At>
+        </At>
+      ))}
+    </g>
+  );
+}
+
+type Dishful = Pick<Props, "Piece" | "count" | "size" | "lean"> & {
+  colour: string;
+  dish: keyof typeof DISHES;
+};
+
+/** Small things heaped in a dish, with two that fell beside it. */
+export function dishOf({ colour, dish, ...pieces }: Dishful): Ingredient {
+  const { Dish, radius } = DISHES[dish];
+  const { Piece, size = 1 } = pieces;
+  return ingredient({
+    colour,
+    falls: "pieces",
+    Piece,
+    Portion: ({ palette }) => (
+      <g>
+        <Dish palette={palette}>
+          <At at={[0, 14]}>
+            <Disc radius={radius} fill={darken(colour, 0.35)} />
+            <Pile {...pieces} radius={radius} height={28} />
+          </At>
+        </Dish>
+        {STRAYS.map((at, variant) => (
+          <At at={at}>
+            <Shadow rx={(1.3 * radius) / Math.sqrt(pieces.count)} />
+            <At scale={size} turn={variant * 30 - 15}>
+              <Piece variant={variant} />
+            </At>
+          </At>
+        ))}
+      </g>
+    ),
+  });
+}
