@@ -9,18 +9,20 @@ import { curve, dot, patch } from "../../kit/paths";
 import { TILT } from "../../kit/projection";
 import { rectangular } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
-import type { FormProps, SolidForm } from "../form";
+import type { SolidForm } from "../form";
 import { coloursOf, type DrawnLayer, splitBody, Toppings } from "../layers";
 
-const HALF_LENGTH = 340;
-/** How wide its round end looks, for a height of 1. */
-const END_WIDTH = 0.62;
-const SLANT = -10;
+/** How a log is seen. `endWidth` is how wide its round end looks, for a height of 1. */
+type View = { halfLength: number; endWidth: number; slant: number };
 
-function endOf(radius: number, x: number, from: number): Point[] {
+const FROM_THE_SIDE: View = { halfLength: 340, endWidth: 0.62, slant: -10 };
+/** Pointing at the viewer's right, so that a knife can cross it. */
+export const END_ON: View = { halfLength: 190, endWidth: 0.86, slant: 36 };
+
+function endOf(radius: number, endWidth: number, x: number): Point[] {
   return sample(9, (share): Point => {
-    const [across, y] = polar(radius, from + share * 180);
-    return [x + across * END_WIDTH, y];
+    const [across, y] = polar(radius, (x > 0 ? -90 : 90) + share * 180);
+    return [x + across * endWidth, y];
   });
 }
 
@@ -29,7 +31,7 @@ function CutEnd({ layers, radius }: { layers: readonly DrawnLayer[]; radius: num
   const [filling] = coloursOf(others);
   const spiral = curve(sample(40, (share) => polar(radius * lerp(0.06, 0.9, share), share * 1130)));
   return (
-    <g transform={`translate(${-HALF_LENGTH})scale(${END_WIDTH} 1)`} fill="none">
+    <g fill="none">
       <circle r={radius} fill={lit(colour, 0.3)} stroke={lit(colour, 0.5)} stroke-width={3} />
       {filling && <path d={spiral} stroke={darken(filling.colour, 0.3)} stroke-width={12} />}
       {filling && <path d={spiral} stroke={darken(filling.colour, 0.1)} stroke-width={8} />}
@@ -37,43 +39,52 @@ function CutEnd({ layers, radius }: { layers: readonly DrawnLayer[]; radius: num
   );
 }
 
-function draw({ layers }: FormProps): Figure {
+export function drawLog(
+  layers: readonly DrawnLayer[],
+  { halfLength, endWidth, slant }: View,
+): Figure {
   const [{ colour }, ...others] = splitBody(layers, "pâte crue");
   const radius = coloursOf(others).length > 0 ? 92 : 68;
   const side = (sign: number): Point[] =>
     sample(
       9,
       (share): Point => [
-        sign * lerp(HALF_LENGTH, -HALF_LENGTH, share),
+        sign * lerp(halfLength, -halfLength, share),
         sign * radius + 2.5 * sin(share * 720),
       ],
     );
   const body = patch(
     side(-1),
-    endOf(radius, HALF_LENGTH, -90),
+    endOf(radius, endWidth, halfLength),
     side(1),
-    endOf(radius, -HALF_LENGTH, 90),
+    endOf(radius, endWidth, -halfLength),
   );
-  const footprint = rectangular(HALF_LENGTH + 50, radius * 1.4, { turn: SLANT / TILT });
+  const footprint = rectangular(halfLength + 50, radius * 1.4, { turn: slant / TILT });
   const art = (
-    <At at={[0, -radius * 0.7]} turn={SLANT}>
+    <At at={[0, -radius * 0.7]} turn={slant} mirror={slant > 0}>
       <CastShadow d={body} height={14} opacity={0.45} />
       <Texture of="dough">
         <path d={body} fill={wallFill(colour, 90)} />
-        <CutEnd layers={layers} radius={radius} />
+        <g transform={`translate(${-halfLength})scale(${endWidth} 1)`}>
+          <CutEnd layers={layers} radius={radius} />
+        </g>
       </Texture>
-      <g clip-path={clip(body + dot([-HALF_LENGTH, 0], radius * END_WIDTH, radius))}>
-        <Toppings layers={others} surface={rectangular(HALF_LENGTH + radius, radius / TILT)} />
+      <g clip-path={clip(body + dot([-halfLength, 0], radius * endWidth, radius))}>
+        <Toppings layers={others} surface={rectangular(halfLength + radius, radius / TILT)} />
       </g>
     </At>
   );
   const top = {
     ...footprint,
     at: [0, -radius * 1.3] as const,
-    halfWidth: HALF_LENGTH,
+    halfWidth: halfLength,
     halfDepth: radius,
   };
   return { art, footprint, height: radius * 1.4, top, workPoint: top.at };
 }
 
-export default { kind: "solid", usualPlace: "plan de travail", draw } satisfies SolidForm;
+export default {
+  kind: "solid",
+  usualPlace: "plan de travail",
+  draw: ({ layers }) => drawLog(layers, FROM_THE_SIDE),
+} satisfies SolidForm;

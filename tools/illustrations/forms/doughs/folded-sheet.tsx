@@ -172,7 +172,7 @@ export function drawFolded({ plies, stacked, held, toppings }: Folded): Figure {
   return {
     art,
     footprint,
-    height: Math.max(stacked * PLY, held[1]),
+    height: lerp(stacked * PLY, held[1], 0.3),
     top,
     workPoint: inPicture(held, 0.25),
   };

@@ -1,0 +1,43 @@
+import type { Figure } from "../../figure";
+import { movedFigure } from "../../figure";
+import type { Point } from "../../kit/maths";
+import { project } from "../../kit/projection";
+import { raised, rectangular } from "../../kit/surface";
+import type { SceneProps } from "../scene";
+import { pieceOf, showing } from "./bench";
+
+const WAITING: Point[] = [
+  [-290, -270],
+  [0, -310],
+  [290, -270],
+];
+const WAITING_REACH = 105;
+const IN_HAND: Point = [0, 150];
+const IN_HAND_REACH = 165;
+
+/** A piece scaled so that it reaches this far from a spot of the table. */
+export function sizedAt(piece: Figure, spot: Point, reach: number): Figure {
+  const { halfWidth, halfDepth } = piece.footprint;
+  return movedFigure(
+    piece,
+    project(spot),
+    reach / Math.max(halfWidth, halfDepth, piece.height * 0.8),
+  );
+}
+
+/** A batch as one large piece in front of a few others. Anything else, or a batch in a tin, is unchanged. */
+export function closeUp(props: SceneProps): SceneProps {
+  const piece = pieceOf(props);
+  if (!piece || props.place.kind === "vessel") return props;
+  const inHand = sizedAt(piece, IN_HAND, IN_HAND_REACH);
+  const art = (
+    <g>
+      {WAITING.map(
+        (spot, index) => sizedAt(pieceOf(props, index + 1) ?? piece, spot, WAITING_REACH).art,
+      )}
+      {inHand.art}
+    </g>
+  );
+  const top = raised(inHand.footprint, inHand.height / 2);
+  return showing(props, { ...inHand, art, top, footprint: rectangular(420, 420), height: 40 });
+}

@@ -1,0 +1,35 @@
+import type { VNode } from "preact";
+import { Hand } from "../../../kit/hand";
+import type { Point } from "../../../kit/maths";
+import { add } from "../../../kit/maths";
+import { CHEF_KNIFE, SERRATED_KNIFE } from "../../../utensils/knives";
+import type { Tool } from "../../../utensils/tool";
+import type { Scene } from "../../scene";
+import { Bench, onBench, uses } from "../bench";
+import { RollingOut } from "../dough/abaisser";
+import { Motion, Working } from "../hands";
+
+function Chopping({ on, tool }: { on: Point; tool: Tool }): VNode {
+  return (
+    <g>
+      <Working tool={tool} on={add(on, [-70, 10])} slant={-15} scale={1} />
+      <Hand pose="flat" at={add(on, [-230, -128])} turn={24} scale={0.85} mirror />
+      <Motion from={add(on, [130, -270])} by={[14, 100]} bothWays />
+    </g>
+  );
+}
+
+export default {
+  usualPlaces: { none: "planche", mixture: "planche", solid: "planche" },
+  draw: (props) => {
+    const { art, top } = onBench(props);
+    const isCrushed = uses(props, "rouleau-a-patisserie", "casserole");
+    const knife = uses(props, "couteau-scie") ? SERRATED_KNIFE : CHEF_KNIFE;
+    return (
+      <Bench {...props}>
+        {art}
+        {isCrushed ? <RollingOut on={top.at} /> : <Chopping on={top.at} tool={knife} />}
+      </Bench>
+    );
+  },
+} satisfies Scene;

@@ -1,0 +1,43 @@
+import type { VNode } from "preact";
+import { add, towards } from "../../../kit/maths";
+import { wallFill } from "../../../kit/paint";
+import { taper } from "../../../kit/paths";
+import { FORK, spoon } from "../../../utensils/spoon-and-fork";
+import { Wielding } from "../../../utensils/tool";
+import type { Scene, SceneProps } from "../../scene";
+import { Bench, isForm, lastLayer, onBench, uses } from "../bench";
+import { FillingBag } from "./filling-bag";
+
+function Spooning(props: SceneProps): VNode {
+  const { colour, name } = lastLayer(props);
+  const { art, workPoint } = onBench(props, 0.55);
+  const isThread = isForm(props, "cage", "fils") || name.startsWith("filets");
+  const tip = add(workPoint, [34, isThread ? -110 : -74]);
+  const lip = add(tip, [-34, 22]);
+  return (
+    <g>
+      {art}
+      <path
+        d={taper(
+          [lip, towards(lip, workPoint, 0.6), workPoint],
+          isThread ? 3 : 12,
+          isThread ? 5 : 30,
+        )}
+        fill={wallFill(colour)}
+      />
+      <Wielding tool={uses(props, "fourchette") ? FORK : spoon(colour)} on={tip} slant={-22} />
+    </g>
+  );
+}
+
+export default {
+  draw: (props) => (
+    <Bench {...props}>
+      {uses(props, "poche-a-douille", "cornet-en-papier") ? (
+        <FillingBag {...props} />
+      ) : (
+        <Spooning {...props} />
+      )}
+    </Bench>
+  ),
+} satisfies Scene;

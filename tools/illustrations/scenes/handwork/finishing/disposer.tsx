@@ -1,0 +1,162 @@
+import type { VNode } from "preact";
+import { DoughSlab } from "../../../forms/doughs/dough-slab";
+import { outlineOf } from "../../../forms/doughs/rolled-out";
+import { At } from "../../../kit/at";
+import { SHADOW } from "../../../kit/colour";
+import { Hand } from "../../../kit/hand";
+import { Glow } from "../../../kit/light";
+import type { Point } from "../../../kit/maths";
+import { add } from "../../../kit/maths";
+import { TILT } from "../../../kit/projection";
+import { pointOn, raised } from "../../../kit/surface";
+import { Texture } from "../../../kit/texture";
+import type { PieceProps } from "../../../toppings/topping";
+import { offsetSpatula, paletteKnife } from "../../../utensils/palette-knife";
+import type { FormName } from "../../../vocabulary/forms";
+import type { Scene, SceneProps } from "../../scene";
+import { applying, stage } from "../../stage";
+import { Bench, byUtensil, isForm, lastLayer, onBench, pieceOf, uses } from "../bench";
+import { BothHands, Motion, Touching, Working } from "../hands";
+
+const HALFWAY = 0.55;
+const HOVER = 96;
+/** Forms whose upper layers may be a sheet of sponge, meringue or pastry. */
+const STACKS: FormName[] = [
+  "entremets",
+  "entremets carré",
+  "millefeuille",
+  "charlotte",
+  "gratin",
+  "dalle",
+  "rectangle",
+  "grand macaron",
+];
+/** Forms built up from many parts, each placed with one hand. */
+const ASSEMBLED: FormName[] = [
+  "pyramide",
+  "pièce montée",
+  "saint-honoré",
+  "maison",
+  "panneaux",
+  "charlotte",
+  "nanterre",
+  "bandelettes",
+  "tarte fine",
+  "roulé",
+];
+
+/** The whole batch is under way, so the spots after the hand's are still empty. */
+function LayingPieces(props: SceneProps): VNode {
+  const subject = props.subject && {
+    ...props.subject,
+    layers: props.subject.layers.map((layer) => ({ ...layer, progress: HALFWAY })),
+  };
+  const { art, top, workPoint } = onBench({ ...props, subject }, HALFWAY);
+  const lifter = byUtensil(props, { palette: paletteKnife(), "spatule-coudee": offsetSpatula() });
+  return (
+    <g>
+      {art}
+      {lifter ? (
+        <Working tool={lifter} on={add(pointOn(top, [1, 0]), [44, 6])} slant={-16} />
+      ) : (
+        <Touching pose="hold" at={add(workPoint, [14, 0])} />
+      )}
+      <Motion from={add(workPoint, [-120, -190])} by={[14, 100]} />
+    </g>
+  );
+}
+
+function Garnishing({
+  Garnish,
+  ...props
+}: SceneProps & { Garnish(props: PieceProps): VNode }): VNode {
+  const { art, top, workPoint } = onBench(props, pieceOf(props) ? HALFWAY : 0.7);
+  const held = add(workPoint, [10, -44]);
+  return (
+    <g>
+      {art}
+      <Glow at={add(workPoint, [18, 4])} rx={50} colour={SHADOW} opacity={0.28} />
+      <Hand pose="pinch" at={add(held, [0, -26 * top.scale])} turn={4} scale={0.9}>
+        <At at={[0, 34 * top.scale]} scale={top.scale / 0.9}>
+          <Garnish variant={1} />
+        </At>
+      </Hand>
+    </g>
+  );
+}
+
+function Stacking(props: SceneProps): VNode {
+  const { art, top } = stage(applying(props, 0), { centre: [540, 520], width: 760, height: 380 });
+  const sheet = raised(top, HOVER);
+  return (
+    <g>
+      {art}
+      <Glow
+        at={top.at}
+        rx={top.halfWidth}
+        ry={top.halfDepth * TILT}
+        colour={SHADOW}
+        opacity={0.35}
+      />
+      <At at={sheet.at}>
+        <Texture of="crust">
+          <DoughSlab
+            outline={outlineOf(sheet)}
+            thickness={isForm(props, "dalle", "rectangle", "gratin") ? 6 : 24}
+            bulge={3}
+            colour={lastLayer(props).colour}
+          />
+        </Texture>
+      </At>
+      <BothHands
+        pose="hold"
+        left={add(pointOn(sheet, [-0.92, 0]), [0, -14])}
+        right={add(pointOn(sheet, [0.92, 0]), [0, -14])}
+        turn={14}
+      />
+      <Motion from={add(sheet.at, [0, -130])} by={[0, 100]} />
+    </g>
+  );
+}
+
+function SettingDown(props: SceneProps): VNode {
+  const { art, top, workPoint } = onBench(props);
+  const side = (u: number): Point => add(pointOn(top, [u, 0]), [u * 16, 24]);
+  return (
+    <g>
+      {art}
+      {isForm(props, ...ASSEMBLED) ? (
+        <Touching pose="hold" at={[workPoint[0] + 50, Math.max(workPoint[1], 300)]} turn={12} />
+      ) : (
+        <BothHands pose="hold" left={side(-1)} right={side(1)} turn={10} />
+      )}
+    </g>
+  );
+}
+
+function Gesture(props: SceneProps): VNode {
+  const layer = lastLayer(props);
+  const isMoved =
+    uses(
+      props,
+      "plaque-de-cuisson",
+      "papier-cuisson",
+      "plat-de-service",
+      "grille",
+      "spatule-coudee",
+    ) || isForm(props, "fruits", "macarons", "couronne");
+  if (layer.kind === "topping" && layer.Piece && (!isMoved || isForm(props, "vrac")))
+    return <Garnishing {...props} Garnish={layer.Piece} />;
+  if (pieceOf(props)) return <LayingPieces {...props} />;
+  const isSheet =
+    layer.kind === "colour" && props.subject?.layers.length !== 1 && layer.name !== "lait";
+  return isSheet && isForm(props, ...STACKS) ? <Stacking {...props} /> : <SettingDown {...props} />;
+}
+
+export default {
+  draw: (props) => (
+    <Bench {...props}>
+      <Gesture {...props} />
+    </Bench>
+  ),
+} satisfies Scene;

@@ -1,0 +1,107 @@
+import type { VNode } from "preact";
+import type { Box, Figure } from "../../../figure";
+import { movedFigure } from "../../../figure";
+import type { MixtureForm } from "../../../forms/form";
+import { colourLayer } from "../../../forms/layers";
+import appareil from "../../../forms/mixtures/appareil";
+import { Bed } from "../../../forms/mixtures/bed";
+import liquide from "../../../forms/mixtures/liquide";
+import { Hand } from "../../../kit/hand";
+import type { Point } from "../../../kit/maths";
+import { add, ORIGIN, towards } from "../../../kit/maths";
+import { lit, wallFill } from "../../../kit/paint";
+import { taper } from "../../../kit/paths";
+import { pointOn } from "../../../kit/surface";
+import worktop from "../../../places/plan-de-travail";
+import { DIPPING_FORK } from "../../../utensils/dipping-fork";
+import { FORK } from "../../../utensils/spoon-and-fork";
+import { Wielding } from "../../../utensils/tool";
+import type { Scene, SceneProps } from "../../scene";
+import { setOut, stage } from "../../stage";
+import { Bench, isForm, lastLayer, onBench, pieceOf, uses } from "../bench";
+import { sizedAt } from "../close-up";
+import { Touching, Working } from "../hands";
+
+const BATH_BOX: Box = { centre: [430, 500], width: 640, height: 430 };
+const FINISHED: Point[] = [
+  [930, 1030],
+  [840, 1270],
+];
+
+/** The coating alone, as a mixture of this form. */
+function bathOf(props: SceneProps, form: MixtureForm): SceneProps {
+  const layer = { ...colourLayer("blanc"), colour: lastLayer(props).colour };
+  return { ...props, subject: { name: "appareil", form, layers: [layer] } };
+}
+
+/** One piece just out of the bowl and still dripping, with others set to dry. */
+function Dipping({ props, piece }: { props: SceneProps; piece: Figure }): VNode {
+  const { colour } = lastLayer(props);
+  const { art, top } = stage(bathOf(props, appareil), BATH_BOX);
+  const isLong = isForm(props, "éclairs", "bâtonnets");
+  const foot = add(top.at, [30, -120]);
+  const lifted = movedFigure(sizedAt(piece, ORIGIN, isLong ? 170 : 92), foot);
+  const landing = add(top.at, [26, 30]);
+  const isOnFork = uses(props, "fourchette-a-tremper");
+  return (
+    <g>
+      {FINISHED.map((spot) => sizedAt(piece, spot, isLong ? 125 : 80).art)}
+      {art}
+      <path
+        d={taper([foot, towards(foot, landing, 0.6), landing], 7, 24)}
+        fill={wallFill(lit(colour, 0.15))}
+      />
+      {isOnFork && <Wielding tool={DIPPING_FORK} on={add(foot, [10, 8])} slant={-14} />}
+      {lifted.art}
+      {!isOnFork && (
+        <Hand
+          pose="hold"
+          at={add(pointOn(lifted.footprint, [0.6, 0]), [0, -lifted.height * 0.5])}
+          turn={14}
+          scale={0.9}
+        />
+      )}
+    </g>
+  );
+}
+
+/** Pieces turned over in a dish of sugar, cocoa or custard. */
+function Rolling({ props, piece }: { props: SceneProps; piece: Figure }): VNode {
+  const { kind, colour } = lastLayer(props);
+  const { art, top } = onBench(
+    kind === "colour" ? bathOf(props, liquide) : { ...props, subject: null },
+  );
+  const at = (spot: Point): Figure =>
+    movedFigure(sizedAt(piece, ORIGIN, top.halfWidth * 0.26), pointOn(top, spot));
+  const turned = at([0.3, 0.15]);
+  return (
+    <g>
+      {art}
+      {kind === "topping" && <Bed colour={colour} surface={top} texture="powder" />}
+      {[at([-0.05, -0.5]), at([-0.58, -0.15]), turned, at([-0.25, 0.42])].map((each) => each.art)}
+      {uses(props, "fourchette") ? (
+        <Working tool={FORK} on={pointOn(turned.footprint, [0.7, -0.4])} slant={-30} />
+      ) : (
+        <Touching pose="hold" at={add(turned.workPoint, [20, 10])} />
+      )}
+    </g>
+  );
+}
+
+export default {
+  usualPlaces: { solid: "bol" },
+  draw: (props) => {
+    const piece =
+      pieceOf(props) ?? setOut({ ...props, place: { name: "plan de travail", ...worktop } });
+    const isRolled = lastLayer(props).kind === "topping" || props.place.name === "plat";
+    return (
+      <Bench {...props}>
+        {isRolled ? (
+          <Rolling props={props} piece={piece} />
+        ) : (
+          <Dipping props={props} piece={piece} />
+        )}
+      </Bench>
+    );
+  },
+} satisfies Scene;

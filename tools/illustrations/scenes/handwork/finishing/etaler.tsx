@@ -1,0 +1,61 @@
+import type { VNode } from "preact";
+import { coloursOf } from "../../../forms/layers";
+import type { Point } from "../../../kit/maths";
+import { add } from "../../../kit/maths";
+import { taper } from "../../../kit/paths";
+import { arc } from "../../../kit/projection";
+import { Relief } from "../../../kit/texture";
+import { offsetSpatula, paletteKnife } from "../../../utensils/palette-knife";
+import { TRIANGLE } from "../../../utensils/scrapers";
+import { FORK, SKEWER, spoon } from "../../../utensils/spoon-and-fork";
+import type { Tool } from "../../../utensils/tool";
+import type { Scene, SceneProps } from "../../scene";
+import { Bench, byUtensil, isForm, lastLayer, onBench } from "../bench";
+import { Motion, Working } from "../hands";
+
+/** Wider than this, a surface has room for the tracks of the blade. */
+const BROAD = 150;
+
+function toolOf(props: SceneProps, colour: string): Tool {
+  const named = byUtensil(props, {
+    palette: paletteKnife(colour),
+    triangle: TRIANGLE,
+    cuillere: spoon(),
+    fourchette: FORK,
+    "pique-en-bois": SKEWER,
+  });
+  return named ?? (isForm(props, "bonbons") ? TRIANGLE : offsetSpatula(colour));
+}
+
+/** The wave that a blade pushes ahead of it, and the ridges that it leaves. */
+function Tracks({ at, reach, colour }: { at: Point; reach: number; colour: string }): VNode {
+  return (
+    <Relief colour={colour} softness={5}>
+      <path d={taper(arc(reach * 0.42, 50, 215, at), 26)} />
+      <path d={taper(arc(reach * 0.66, 95, 250, at), 13)} fill-opacity={0.7} />
+      <path d={taper(arc(reach * 0.56, -60, 70, add(at, [-30, 0])), 12)} fill-opacity={0.6} />
+    </Relief>
+  );
+}
+
+export default {
+  draw: (props) => {
+    const spread = coloursOf(props.subject?.layers ?? []).at(-1);
+    const { colour, kind } = lastLayer(props);
+    const { art, top, workPoint } = onBench(props, kind === "colour" ? 0.62 : 1);
+    return (
+      <Bench {...props}>
+        {art}
+        {spread && top.halfDepth > BROAD && (
+          <Tracks
+            at={workPoint}
+            reach={Math.min(top.halfWidth, top.halfDepth)}
+            colour={spread.colour}
+          />
+        )}
+        <Working tool={toolOf(props, spread?.colour ?? colour)} on={workPoint} slant={-17} />
+        <Motion from={add(workPoint, [-150, -64])} by={[220, -34]} bow={22} bothWays />
+      </Bench>
+    );
+  },
+} satisfies Scene;

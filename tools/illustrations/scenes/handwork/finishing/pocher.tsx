@@ -1,0 +1,85 @@
+import type { VNode } from "preact";
+import { DoughRope } from "../../../forms/doughs/dough-rope";
+import { At } from "../../../kit/at";
+import { darken } from "../../../kit/colour";
+import { Disc } from "../../../kit/cylinder";
+import { Dollop } from "../../../kit/dollop";
+import type { Point } from "../../../kit/maths";
+import { add, clamp, pointAt, sample } from "../../../kit/maths";
+import { onEllipse } from "../../../kit/projection";
+import { Piping } from "../../../utensils/piping-bag";
+import type { Scene, SceneProps } from "../../scene";
+import { Bench, isForm, lastLayer, onBench } from "../bench";
+import { FillingBag, nozzleOf } from "./filling-bag";
+
+const HALFWAY = 0.55;
+const CORD = 30;
+
+/** Flat rounds are filled with one cord, from the middle outwards. */
+function Spiral(props: SceneProps): VNode {
+  const { colour } = lastLayer(props);
+  const { art } = onBench(props, 0);
+  const { top } = onBench(props, props.subject?.layers.length === 1 ? 1 : 0);
+  const reach = top.halfWidth * 0.72;
+  const turns = Math.round(reach / (CORD * 1.35));
+  const spine = sample(turns * 12 + 1, (share) =>
+    onEllipse(reach * share, share * turns * 360, add(top.at, [0, -CORD / 2])),
+  );
+  return (
+    <g>
+      {art}
+      <Disc at={add(top.at, [0, -CORD / 3])} radius={reach - CORD} fill={darken(colour, 0.18)} />
+      <DoughRope spine={spine} width={CORD} colour={colour} />
+      <Piping
+        on={add(pointAt(spine, spine.length), [2, -8])}
+        lean={14}
+        colour={colour}
+        nozzle="plain"
+      />
+    </g>
+  );
+}
+
+function Dressing(props: SceneProps): VNode {
+  const layer = lastLayer(props);
+  const { art, top, workPoint } = onBench(props, HALFWAY);
+  const Swirl = layer.kind === "topping" ? layer.Piece : undefined;
+  const rise = layer.kind === "topping" && Swirl ? layer.height * top.scale * 0.8 : 14;
+  return (
+    <g>
+      {art}
+      {Swirl ? (
+        <At at={workPoint} scale={top.scale}>
+          <Swirl variant={0} />
+        </At>
+      ) : (
+        <Dollop at={workPoint} scale={0.24} colour={layer.colour} />
+      )}
+      <Piping
+        on={add(workPoint, [2, -rise])}
+        lean={leanOver(workPoint)}
+        colour={layer.colour}
+        nozzle={nozzleOf(props)}
+      />
+    </g>
+  );
+}
+
+/** The higher the work, the more the bag leans, which keeps the hand in the picture. */
+function leanOver([, y]: Point): number {
+  return clamp((470 - y) * 0.3, 14, 58);
+}
+
+function Gesture(props: SceneProps): VNode {
+  if (props.subject?.form.kind === "mixture") return <FillingBag {...props} />;
+  const isSpiral = isForm(props, "tarte", "tarte fine") && lastLayer(props).kind === "colour";
+  return isSpiral ? <Spiral {...props} /> : <Dressing {...props} />;
+}
+
+export default {
+  draw: (props) => (
+    <Bench {...props}>
+      <Gesture {...props} />
+    </Bench>
+  ),
+} satisfies Scene;
