@@ -1,12 +1,14 @@
+import type { VNode } from "preact";
 import { stamp } from "../kit/at";
 import { brightness, darken } from "../kit/colour";
 import { Glow } from "../kit/light";
 import { cos, lerp, type Point, times, towards } from "../kit/maths";
-import { linear, lit, topFill } from "../kit/paint";
-import { polygon, taper } from "../kit/paths";
+import { circle } from "../kit/outlines";
+import { ballFill, linear, lit, topFill } from "../kit/paint";
+import { polygon, taper, wobble } from "../kit/paths";
 import { onEllipse } from "../kit/projection";
 import { seeded } from "../kit/random";
-import { evenly } from "./shading";
+import { evenly, specks } from "./shading";
 
 const RADIUS = 20;
 const HEIGHT = 23;
@@ -23,35 +25,69 @@ type Props = {
   wet?: boolean;
 };
 
-function cornersOf({ shape, rough }: Props): { angle: number; top: Point; foot: Point }[] {
+const CORNERS = 4;
+
+function cornersOf(shape: number): { angle: number; top: Point; foot: Point }[] {
   const random = seeded(shape);
-  const count = rough ? 6 : 4;
-  const error = rough ? 1 : 0.15;
-  return times(count, (index) => {
-    const angle = 14 + shape * 37 + (index * 360) / count + random.around(18 * error);
-    const radius = RADIUS + random.around(5 * error);
-    const height = HEIGHT - random.between(0, 12 * error);
+  return times(CORNERS, (index) => {
+    const angle = 14 + shape * 37 + (index * 360) / CORNERS + random.around(4);
+    const radius = RADIUS + random.around(1.2);
+    const height = HEIGHT - random.between(0, 2);
     return {
       angle,
-      top: onEllipse(radius * (1 - 0.3 * error), angle, [0, -height]),
+      top: onEllipse(radius * 0.96, angle, [0, -height]),
       foot: onEllipse(radius, angle),
     };
   });
 }
 
-/** A die or a nib of anything, standing on the origin: 40 wide and 34 high. */
-export const Chunk = stamp((props: Props) => {
-  const { colour, skin, wet } = props;
-  const corners = cornersOf(props);
+function Broken({ colour, shape, skin }: Props): VNode {
+  const edge = wobble(circle(RADIUS - 1, 10), 4, shape).map(([x, y]): Point => [x, y * 0.78 - 7]);
+  const ridge = wobble(
+    [
+      [-11, -4],
+      [-2, -7],
+      [6, -6],
+      [12, -13],
+    ],
+    3,
+    shape,
+  );
+  const shade = darken(colour, lerp(0.3, 0.16, brightness(colour)));
+  const body = ballFill(colour);
+  return (
+    <g>
+      <path d={polygon(edge)} fill={body} stroke={body} stroke-width={ROUNDING} />
+      <path
+        d={polygon([...edge.slice(5), ...ridge.toReversed()])}
+        fill={lit(colour, 0.35)}
+        fill-opacity={0.7}
+      />
+      <path
+        d={polygon([...edge.slice(0, 3), ...ridge.slice(2)])}
+        fill={skin ?? shade}
+        fill-opacity={0.8}
+      />
+      <path
+        d={specks({ at: [0, -7], rx: 14, ry: 10 }, 10, 1.2, shape)}
+        fill={shade}
+        fill-opacity={0.4}
+      />
+    </g>
+  );
+}
+
+function Die({ colour, shape, skin, wet }: Props): VNode {
+  const corners = cornersOf(shape);
   const sides = corners
-    .map((from, index) => ({ from, to: corners[(index + 1) % corners.length] ?? from }))
+    .map((from, index) => ({ from, to: corners[(index + 1) % CORNERS] ?? from }))
     .filter(({ from, to }) => from.foot[0] > to.foot[0]);
   const top = topFill(lit(colour, 0.22));
   return (
-    <g stroke-width={props.rough ? 2 * ROUNDING : ROUNDING}>
+    <g stroke-width={ROUNDING}>
       <path d={polygon(corners.map(({ foot }) => foot))} fill={darken(colour, 0.14)} />
       {sides.map(({ from, to }, index) => {
-        const away = (1 + cos(from.angle + 180 / corners.length - 20)) / 2;
+        const away = (1 + cos(from.angle + 180 / CORNERS - 20)) / 2;
         const flesh = index === 0 && skin ? skin : colour;
         const tone = darken(flesh, away * lerp(0.32, 0.11, brightness(flesh)));
         const fill = linear(evenly(tone, darken(tone, 0.05)), 80);
@@ -66,9 +102,14 @@ export const Chunk = stamp((props: Props) => {
           .join("")}
         transform="translate(0 1)"
         fill={wet ? "#ffffff" : lit(colour, 0.6)}
-        fill-opacity={props.rough ? 0.3 : 0.7}
+        fill-opacity={0.7}
       />
       {wet && <Glow at={[-4, 1 - HEIGHT]} rx={9} opacity={0.55} />}
     </g>
   );
-});
+}
+
+/** A die or a nib of anything, standing on the origin: 40 wide and 34 high. */
+export const Chunk = stamp((props: Props) =>
+  props.rough ? <Broken {...props} /> : <Die {...props} />,
+);

@@ -67,12 +67,15 @@ export function countOn(
   { shape, halfWidth, halfDepth, hole }: Surface,
   spacing: number,
   least = 1,
+  most = MOST_PIECES,
 ): number {
   const area = halfWidth * halfDepth * (shape === "round" ? Math.PI * (1 - hole ** 2) : 4);
-  return clamp(Math.round(area / spacing ** 2), least, MOST_PIECES);
+  return clamp(Math.round(area / spacing ** 2), least, most);
 }
 
-type Loose = Required<Omit<Topping, "Over">> & {
+type InPieces = Required<Omit<Topping, "whenBaked">>;
+
+type Loose = Omit<InPieces, "Over"> & {
   /** Half the width of a piece. */
   radius: number;
   /** The distance from one piece to the next. */
@@ -103,7 +106,7 @@ function resting({ Piece, radius, stain = SHADOW }: Loose): Loose["Piece"] {
 function laid(
   loose: Loose,
   spotsOn: (surface: Surface, scale: number, variant: number) => Spot[],
-): Required<Topping> {
+): InPieces {
   const { colour, height, radius, Piece } = loose;
   const Resting = resting(loose);
   function Over({ surface, progress, variant }: OverProps): VNode {
@@ -121,12 +124,12 @@ function laid(
   return { colour, height, Over, Piece };
 }
 
-/** A topping that is sprinkled. Even the smallest surface gets `least` pieces. */
-export function strewn(loose: Loose & { least?: number }): Required<Topping> {
+/** A topping that is sprinkled. Whatever its size, a surface gets from `least` to `most` pieces. */
+export function strewn(loose: Loose & { least?: number; most?: number }): InPieces {
   return laid(loose, (surface, scale, variant) =>
     scatterOn(
       within(surface, loose.radius * scale * 0.7),
-      countOn(surface, loose.spacing * scale, loose.least),
+      countOn(surface, loose.spacing * scale, loose.least, loose.most),
       loose.colour + variant,
       DISORDER,
     ),
@@ -134,7 +137,7 @@ export function strewn(loose: Loose & { least?: number }): Required<Topping> {
 }
 
 /** A topping that is set out by hand, in rings or rows. */
-export function arranged(loose: Loose): Required<Topping> {
+export function arranged(loose: Loose): InPieces {
   return laid(loose, (surface, scale) =>
     arrangeOn(within(surface, loose.radius * scale), loose.spacing * scale),
   );

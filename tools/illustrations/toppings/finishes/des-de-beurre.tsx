@@ -1,3 +1,3 @@
 import { diced } from "../diced";
 
-export default diced({ colour: "#f8e49a", scale: 1.4, spacing: 135 });
+export default diced({ colour: "#fae58e", scale: 1.4, spacing: 120 });

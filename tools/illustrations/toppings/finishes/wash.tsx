@@ -16,7 +16,7 @@ type Wash = {
   shine: number;
 };
 
-const GLINT_SPACING = 120;
+const GLINT_SPACING = 105;
 
 /** A wet film from a brush. It has no edge of its own, so it suits any shape under it. */
 export function brushed({ colour, tint, shine }: Wash): Topping {
@@ -27,11 +27,11 @@ export function brushed({ colour, tint, shine }: Wash): Topping {
       spots.filter(({ local }) => local[0] < lerp(-1, 1.01, progress));
     const dabs = scatterOn(within(surface, size * 0.16), countOn(surface, size * 0.3), variant, 0);
     const glints = scatterOn(
-      within(surface, size * 0.2),
+      within(surface, size * 0.12),
       countOn(surface, GLINT_SPACING * surface.scale, 3),
       colour + variant,
     );
-    const reach = Math.min(size * 0.42, 34 * surface.scale);
+    const reach = Math.min(size * 0.42, 26 * surface.scale);
     return (
       <g>
         {reached(dabs).map(({ at }) => (

@@ -49,7 +49,7 @@ export const AppleSlice = stamp(({ facing, state }: Props) => {
           fill-opacity={0.17}
         />
       ))}
-      <path d={band(0.08, 1, SLICE.thickness)} fill={mix(shade, edge, 0.35)} />
+      <path d={band(0.08, 1, SLICE.thickness)} fill={mix(body, shade, 0.6)} />
       <path d={band(0.08, 1)} fill={linear(evenly(light, body), 40)} />
       {BANDS.map((from) => (
         <path d={band(from, 1)} fill={shade} fill-opacity={0.15} />

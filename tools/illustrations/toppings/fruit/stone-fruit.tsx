@@ -13,7 +13,7 @@ const PLUM_SKIN: Tones = ["#8a6aa6", "#56306c", "#38184a", "#240f32"];
 const STEWED_PLUM_SKIN: Tones = ["#b03a5c", "#7d1a40", "#54102f", "#380a22"];
 const PLUM_FLESH: Tones = ["#f5d878", "#e6b446", "#cf8a30", "#9c5624"];
 const STEWED_PLUM_FLESH: Tones = ["#f6c25c", "#e69434", "#c44e32", "#8e2030"];
-const SCORCH = "#5e240c";
+const SCORCH = "#742608";
 
 type Props = { shape: number; roasted?: boolean };
 
@@ -105,7 +105,7 @@ export const ApricotDome = stamp(({ shape, roasted }: Props) => {
         fill-opacity={0.4}
       />
       {roasted && (
-        <Glow at={[random.around(10), -31]} rx={28} ry={13} colour={SCORCH} opacity={0.62} />
+        <Glow at={[random.around(10), -31]} rx={28} ry={13} colour="#a33c0c" opacity={0.7} />
       )}
       <Shine at={[0, -10]} rx={56} ry={36} bounce={APRICOT[0]} />
     </g>

@@ -7,12 +7,13 @@ export default changedByBaking((baked) =>
   strewn({
     colour: COLOURS.amande,
     height: 8,
-    radius: 25,
-    spacing: 56,
+    radius: 21,
+    spacing: 50,
     least: 6,
+    most: 38,
     stain: null,
     Piece: ({ variant }) => (
-      <AlmondFlake shape={variant % 11} toasted={baked || variant % 3 === 0} scale={0.85} />
+      <AlmondFlake shape={variant % 11} toasted={baked || variant % 3 === 0} scale={0.76} />
     ),
   }),
 );

@@ -4,7 +4,7 @@ import { Walnut } from "./walnut";
 export default strewn({
   colour: "#c98f4c",
   height: 36,
-  radius: 36,
-  spacing: 100,
-  Piece: ({ variant }) => <Walnut at={[0, -10]} turn={leanOf(variant) * 0.7} scale={0.85} />,
+  radius: 40,
+  spacing: 112,
+  Piece: ({ variant }) => <Walnut at={[0, -10]} turn={leanOf(variant) * 0.7} scale={0.95} />,
 });

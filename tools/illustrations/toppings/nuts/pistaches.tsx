@@ -15,4 +15,12 @@ function Piece({ variant }: PieceProps): VNode {
   );
 }
 
-export default strewn({ colour: "#a3bb54", height: 16, radius: 15, spacing: 82, least: 3, Piece });
+export default strewn({
+  colour: "#a3bb54",
+  height: 16,
+  radius: 15,
+  spacing: 82,
+  least: 3,
+  most: 26,
+  Piece,
+});

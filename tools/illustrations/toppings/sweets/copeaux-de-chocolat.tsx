@@ -8,6 +8,7 @@ export default strewn({
   radius: 32,
   spacing: 88,
   least: 3,
+  most: 24,
   Piece: ({ variant }) => (
     <ChocolateCurl
       at={[0, -8]}

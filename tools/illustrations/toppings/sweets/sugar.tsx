@@ -10,7 +10,7 @@ import { Chunk } from "../chunk";
 import { evenly, plump, specks, type Tones } from "../shading";
 
 const PRALINE: Tones = ["#fb9db0", "#ea5580", "#c93462", "#a0224c"];
-const LUMPS = 34;
+const LUMPS = 48;
 
 /** A nib of pearl sugar standing on the origin, 18 wide. */
 export const PearlSugar = stamp(({ shape }: { shape: number }) => {
@@ -27,10 +27,10 @@ export const PearlSugar = stamp(({ shape }: { shape: number }) => {
 /** An almond in its knobbly pink sugar, centred on the origin: 66 long and 46 wide. */
 export const PinkPraline = stamp(({ shape }: { shape: number }) => {
   const random = seeded(shape);
-  const lumps = scatterOn(round(29, { halfDepth: 38 }), LUMPS, shape);
+  const lumps = scatterOn(round(29, { halfDepth: 38 }), LUMPS, shape, 0.3);
   return (
     <g>
-      <path d={dot(ORIGIN, 30, 20)} fill={plump(PRALINE)} />
+      <path d={dot(ORIGIN, 26, 17)} fill={plump(PRALINE)} />
       {lumps.map(({ at, local: [u, v] }) => {
         const shade = Math.round(clamp(1.6 + u + v * 1.4, 0, 4)) / 4;
         const [crest, foot] = [
@@ -39,7 +39,7 @@ export const PinkPraline = stamp(({ shape }: { shape: number }) => {
         ];
         return (
           <path
-            d={dot(at, random.between(4, 7.5))}
+            d={dot(at, random.between(3.4, 6.6))}
             fill={linear(evenly(crest, mix(crest, foot, 0.6), foot), 55)}
           />
         );
