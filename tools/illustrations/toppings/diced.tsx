@@ -1,10 +1,11 @@
 import { darken } from "../kit/colour";
 import { Chunk } from "./chunk";
-import { leanOf, shapeOf, strewn } from "./laying";
+import { inTurn, leanOf, shapeOf, strewn } from "./laying";
 import type { Topping } from "./topping";
 
 const CHUNK_RADIUS = 22;
 const CHUNK_HEIGHT = 30;
+const ROUGH_SIZES = [1, 0.55, 1.25, 0.7, 0.9] as const;
 
 type Dice = {
   colour: string;
@@ -24,6 +25,13 @@ export function diced({ spacing, ...look }: Dice): Topping {
     spacing,
     least: 4,
     stain: darken(look.colour, 0.55),
-    Piece: ({ variant }) => <Chunk {...look} shape={shapeOf(variant)} turn={leanOf(variant) / 3} />,
+    Piece: ({ variant }) => (
+      <Chunk
+        {...look}
+        scale={look.scale * (look.rough ? inTurn(ROUGH_SIZES, variant) : 1)}
+        shape={shapeOf(variant)}
+        turn={leanOf(variant) / 3}
+      />
+    ),
   });
 }

@@ -16,8 +16,9 @@ import { type OverProps, Pieces, type Topping } from "./topping";
 /** How many shapes a piece comes in. Each one that a picture uses adds to its markup. */
 const SHAPES = 6;
 const MOST_PIECES = 170;
-/** Low enough that large pieces do not land on one another. */
-const DISORDER = 0.2;
+/** Large pieces are strewn more evenly, so that they do not land on one another. */
+const DISORDER = { small: 0.5, large: 0.2 };
+const LARGE_RADIUS = 20;
 const FACING_STEP = 15;
 
 export function shapeOf(variant: number): number {
@@ -131,7 +132,7 @@ export function strewn(loose: Loose & { least?: number; most?: number }): InPiec
       within(surface, loose.radius * scale * 0.7),
       countOn(surface, loose.spacing * scale, loose.least, loose.most),
       loose.colour + variant,
-      DISORDER,
+      loose.radius < LARGE_RADIUS ? DISORDER.small : DISORDER.large,
     ),
   );
 }

@@ -5,7 +5,6 @@ import { add, lerp, ORIGIN, polar, rotated, sample, times } from "../../kit/math
 import { sector } from "../../kit/outlines";
 import { linear, lit } from "../../kit/paint";
 import { dot, polygon, taper } from "../../kit/paths";
-import { onEllipse } from "../../kit/projection";
 import { seeded } from "../../kit/random";
 import { evenly, ovalArc } from "../shading";
 
@@ -75,19 +74,19 @@ export const Zest = stamp(({ fruit, shape }: { fruit: CitrusName; shape: number 
   const random = seeded(shape);
   const [start, sweep, turn] = [
     random.between(150, 200),
-    random.between(150, 330),
+    random.between(260, 460),
     random.around(50),
   ];
-  const thread = sample(11, (share) =>
+  const thread = sample(13, (share) =>
     rotated(
-      add([lerp(-9, 9, share), 0], onEllipse(lerp(17, 9, share), start + share * sweep)),
+      add([lerp(-9, 9, share), 0], polar(lerp(13, 6, share), start + share * sweep)),
       turn + shape * 180,
     ),
   );
   return (
     <g>
-      <path d={taper(thread, 5.6, 2.6)} transform="translate(0.6 1.5)" fill={darken(peel, 0.28)} />
-      <path d={taper(thread, 5.4, 2.4)} fill={peel} />
+      <path d={taper(thread, 4.8, 1.4)} transform="translate(0.6 1.5)" fill={darken(peel, 0.28)} />
+      <path d={taper(thread, 4.6, 1.2)} fill={peel} />
       <path
         d={taper(thread.slice(1, 6), 1.3)}
         transform="translate(-0.3 -0.8)"

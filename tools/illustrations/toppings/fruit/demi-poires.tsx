@@ -10,6 +10,8 @@ import { PearHalf } from "./pear";
 const HALVES = 6;
 /** The radius of the smallest tart that takes them at their full size. */
 const STAR_RADIUS = 250;
+/** Up to this radius, a surface is the syrup in which they poach, before they are sliced. */
+const PAN_RADIUS = 215;
 const LARGEST = 1.25;
 
 /** In a star, with their stalk ends towards the centre. */
@@ -27,7 +29,11 @@ function Star({ surface, progress, baked }: OverProps & { baked: boolean }): VNo
           <Flat at={[4, 4]} turn={angle}>
             <Glow at={[12, 0]} rx={118} ry={82} colour="#8e5a1a" opacity={0.7} />
           </Flat>
-          <PearHalf facing={facingOf(angle + 180)} sliced baked={baked} />
+          <PearHalf
+            facing={facingOf(angle + 180)}
+            sliced={narrowerHalf(surface) > PAN_RADIUS * surface.scale}
+            baked={baked}
+          />
         </At>
       ))}
     </g>

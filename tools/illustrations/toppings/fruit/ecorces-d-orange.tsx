@@ -5,11 +5,11 @@ import { OrangePeel } from "./candied-fruit";
 export default strewn({
   colour: COLOURS.orange,
   height: 16,
-  radius: 48,
+  radius: 40,
   spacing: 84,
   least: 3,
   stain: null,
   Piece: ({ variant }) => (
-    <OrangePeel facing={facingOf(leanOf(variant) * 1.8 + variant * 180)} scale={0.8} />
+    <OrangePeel facing={facingOf(leanOf(variant) * 1.8 + variant * 180)} scale={0.68} />
   ),
 });

@@ -10,7 +10,7 @@ import type { OverProps, Topping } from "../topping";
 /** Small surfaces take small puffs, so that the powder reaches their edge. */
 const PUFF_RADIUS = { small: 26, large: 54 };
 const LARGE_SURFACE = 140;
-const AREA_PER_SPECK = 26;
+const AREA_PER_SPECK = 20;
 
 type Dust = {
   colour: string;
@@ -28,7 +28,7 @@ const Puff = stamp(
     const grains = specks({ rx: radius, ry: radius * TILT }, count, grain, shape);
     return (
       <g>
-        <Glow rx={radius * 1.3} colour={colour} opacity={veil * (1 - shape * 0.05)} />
+        <Glow rx={radius * 1.3} colour={colour} opacity={veil * (1 - shape * 0.11)} />
         {shade && <path d={grains} transform="translate(0.6 1)" fill={shade} fill-opacity={0.55} />}
         <path d={grains} fill={shade ? lit(colour, 0.3) : colour} fill-opacity={0.9} />
       </g>

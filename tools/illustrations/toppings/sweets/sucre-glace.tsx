@@ -1,3 +1,3 @@
 import { dusted } from "../grains/dust";
 
-export default dusted({ colour: "#fffefb", veil: 0.5, grain: 0.8 });
+export default dusted({ colour: "#fffefb", veil: 0.4, grain: 0.8 });

@@ -1,9 +1,9 @@
 import { stamp } from "../../kit/at";
 import { mix } from "../../kit/colour";
-import { clamp, ORIGIN, type Point, towards } from "../../kit/maths";
+import { add, clamp, ORIGIN, type Point, towards } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { linear } from "../../kit/paint";
-import { dot, polygon, wobble } from "../../kit/paths";
+import { blob, dot, polygon, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { round, scatterOn } from "../../kit/surface";
 import { Chunk } from "../chunk";
@@ -27,19 +27,21 @@ export const PearlSugar = stamp(({ shape }: { shape: number }) => {
 /** An almond in its knobbly pink sugar, centred on the origin: 66 long and 46 wide. */
 export const PinkPraline = stamp(({ shape }: { shape: number }) => {
   const random = seeded(shape);
-  const lumps = scatterOn(round(29, { halfDepth: 38 }), LUMPS, shape, 0.3);
+  const lumps = scatterOn(round(29, { halfDepth: 34 }), LUMPS, shape, 0.3);
   return (
     <g>
-      <path d={dot(ORIGIN, 26, 17)} fill={plump(PRALINE)} />
-      {lumps.map(({ at, local: [u, v] }) => {
+      <path d={dot(ORIGIN, 29, 18)} fill={plump(PRALINE)} />
+      {lumps.map(({ at, local: [u, v] }, index) => {
         const shade = Math.round(clamp(1.6 + u + v * 1.4, 0, 4)) / 4;
         const [crest, foot] = [
           mix(PRALINE[0], PRALINE[1], shade),
-          mix(PRALINE[1], PRALINE[3], shade),
+          mix(PRALINE[1], PRALINE[2], shade),
         ];
         return (
           <path
-            d={dot(at, random.between(3.4, 6.6))}
+            d={blob(
+              wobble(circle(random.between(3, 7), 6), 1.8, index).map((point) => add(at, point)),
+            )}
             fill={linear(evenly(crest, mix(crest, foot, 0.6), foot), 55)}
           />
         );
