@@ -1,0 +1,87 @@
+import type { VNode } from "preact";
+import { stamp } from "../../kit/at";
+import { brightness, darken, lighten, mix } from "../../kit/colour";
+import { Glow } from "../../kit/light";
+import { polar, times } from "../../kit/maths";
+import { lit, radial } from "../../kit/paint";
+import { dot } from "../../kit/paths";
+import { seeded } from "../../kit/random";
+import { inset, type Surface, scatterOn } from "../../kit/surface";
+import type { ColourName } from "../../vocabulary/colours";
+import type { ColourLayer } from "../layers";
+
+const BATTERS: readonly ColourName[] = ["jaune pâle", "pâte crue", "amande", "épices"];
+const AREA_PER_HOLE = 260;
+const AREA_PER_GRAIN = 26;
+const MOST_GRAINS = 700;
+
+export function isBatter({ name }: ColourLayer): boolean {
+  return BATTERS.includes(name);
+}
+
+/** The inside of a cake whose crust has this colour. */
+export function crumbOf(crust: string): string {
+  return brightness(crust) < 0.35 ? lighten(crust, 0.05) : mix(crust, "#fde9a9", 0.82);
+}
+
+type MottlingProps = { surface: Surface; colour: string; opacity?: number };
+
+/** The darker and paler patches that an oven leaves. */
+export function Mottling({ surface, colour, opacity = 0.3 }: MottlingProps): VNode {
+  const random = seeded(colour);
+  const size = Math.min(surface.halfWidth, surface.halfDepth) * 0.3;
+  return (
+    <g>
+      {scatterOn(inset(surface, size * 0.8), 16, colour).map(({ at }) => (
+        <Glow
+          at={at}
+          rx={size * random.between(0.7, 1.3)}
+          colour={random.pick([darken(colour, 0.25), darken(colour, 0.25), lit(colour, 0.4)])}
+          opacity={opacity}
+        />
+      ))}
+    </g>
+  );
+}
+
+type CrumbHolesProps = { width: number; height: number; colour: string };
+
+/** The air holes of a cut face that rises to the right of the origin. */
+export const CrumbHoles = stamp(({ width, height, colour }: CrumbHolesProps) => {
+  const random = seeded(colour);
+  const holes = times(Math.round((width * height) / AREA_PER_HOLE), () => {
+    const size = 1 + random.between(0, 1.45) ** 3;
+    return dot([random.between(0, width), -random.between(0, height)], size, size * 0.7);
+  }).join("");
+  return (
+    <g>
+      <path d={holes} transform="translate(1 1.5)" fill={lit(colour, 0.6)} />
+      <path d={holes} fill={darken(colour, 0.17)} />
+    </g>
+  );
+});
+
+/** Icing sugar from a sieve, thickest in the middle of an oval. */
+export const SugarVeil = stamp(
+  ({ rx, ry, thickness = 0.8 }: { rx: number; ry: number; thickness?: number }) => {
+    const random = seeded(rx);
+    const grains = times(
+      Math.min(MOST_GRAINS, Math.round((Math.PI * rx * ry) / AREA_PER_GRAIN)),
+      () => {
+        const [u, v] = polar(random.between(0, 1) ** 0.6, random.between(0, 360));
+        return dot([u * rx, v * ry], random.between(0.7, 1.9));
+      },
+    );
+    const veil = radial([
+      [0, "#fffdf8"],
+      [0.55, "#fffdf8", 0.75],
+      [1, "#fffdf8", 0],
+    ]);
+    return (
+      <g>
+        <ellipse rx={rx} ry={ry} fill={veil} fill-opacity={thickness} />
+        <path d={grains.join("")} fill="#ffffff" fill-opacity={0.85} />
+      </g>
+    );
+  },
+);

@@ -1,0 +1,72 @@
+import type { ComponentChildren, VNode } from "preact";
+import type { Figure } from "../../figure";
+import { At } from "../../kit/at";
+import { dim } from "../../kit/colour";
+import { Disc, roundWall } from "../../kit/cylinder";
+import { Shadow } from "../../kit/light";
+import { lerp, type Point } from "../../kit/maths";
+import { metalFill } from "../../kit/paint";
+import { Rosette } from "../../kit/rosette";
+import { pointOn, round } from "../../kit/surface";
+import { COLOURS } from "../../vocabulary/colours";
+import type { FormProps, SolidForm } from "../form";
+import { doughTexture, splitBody, Toppings } from "../layers";
+import { isBatter } from "./baked";
+import { RoundTin, TIN_LIP, TINPLATE } from "./round-tin";
+import { RING, SavarinRing } from "./savarin-ring";
+
+const OUTER = RING.radius + RING.width / 2;
+const INNER = RING.radius - RING.width / 2;
+const TIN_HEIGHT = 100;
+
+function RingTin({ children }: { children: ComponentChildren }): VNode {
+  return (
+    <RoundTin size={{ radius: OUTER - 30, topRadius: OUTER + 12, height: TIN_HEIGHT }}>
+      {children}
+      <At at={[0, -TIN_HEIGHT + 12]}>
+        <path d={roundWall(INNER - 14, 26, INNER - 30)} fill={metalFill(TINPLATE)} />
+        <Disc
+          at={[0, -26]}
+          radius={INNER - 30}
+          fill={metalFill(dim(TINPLATE, 0.3), 180)}
+          stroke={TIN_LIP}
+          stroke-width={7}
+        />
+      </At>
+    </RoundTin>
+  );
+}
+
+function draw({ layers, place }: FormProps): Figure {
+  const [body, ...above] = splitBody(layers, "brun doré");
+  const glaze = above.find(({ name }) => name === "nappage");
+  const cream = above.find(({ name }) => name === "rosaces blanches");
+  const top = round(RING.radius + 40, { at: [0, -RING.height], hole: 0.65 });
+  const ring = (
+    <SavarinRing colour={body.colour} texture={doughTexture(body)} isGlazed={glaze !== undefined}>
+      {cream && (
+        <Rosette at={[0, -100]} scale={3.7 * lerp(0.6, 1, cream.progress)} colour={COLOURS.blanc} />
+      )}
+    </SavarinRing>
+  );
+  const art = (
+    <g>
+      <Shadow rx={OUTER * 0.92} opacity={0.5} />
+      {place === "moule" ? (
+        <RingTin>
+          <At at={[0, isBatter(body) ? 26 : -14]}>{ring}</At>
+        </RingTin>
+      ) : (
+        ring
+      )}
+      <Toppings
+        layers={above.filter((layer) => layer !== glaze && layer !== cream)}
+        surface={top}
+      />
+    </g>
+  );
+  const workPoint: Point = cream ? [0, -260] : pointOn(top, [0.8, 0.2]);
+  return { art, footprint: round(OUTER + 12), height: RING.height, top, workPoint };
+}
+
+export default { kind: "solid", usualPlace: "assiette", tins: ["moule"], draw } satisfies SolidForm;
