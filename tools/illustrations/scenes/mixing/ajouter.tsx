@@ -1,0 +1,114 @@
+import type { VNode } from "preact";
+import { Heap } from "../../forms/mixtures/heap";
+import { Aside } from "../../ingredients/aside";
+import type { Ingredient } from "../../ingredients/ingredient";
+import { At } from "../../kit/at";
+import { Shadow } from "../../kit/light";
+import { add, along, ORIGIN, type Point } from "../../kit/maths";
+import { pointOn } from "../../kit/surface";
+import { Table } from "../../kit/table";
+import type { PieceProps } from "../../toppings/topping";
+import { Tipped } from "../../utensils/tipped";
+import type { Scene, SceneProps } from "../scene";
+import { stage } from "../stage";
+import { Dust, fallOf, Stream } from "./falling";
+import { LOW_BOX } from "./stirring";
+
+type Addition = { colour: string } & (
+  | { falls: "liquid" | "powder" }
+  | Pick<Extract<Ingredient, { falls: "pieces" }>, "falls" | "Piece">
+);
+
+/** From where the addition lands. */
+const LIP: Point = [62, -185];
+const IN_THE_BOWL: Point[] = [
+  [20, 16],
+  [-34, 20],
+  [4, 48],
+  [-78, 34],
+];
+const LANDED: Point[] = [
+  [34, 6],
+  [-36, 20],
+];
+
+function Tumbling({ Piece, enamel }: { Piece(props: PieceProps): VNode; enamel: string }): VNode {
+  return (
+    <g>
+      <Tipped pourer="bowl" lip={LIP} enamel={enamel}>
+        {IN_THE_BOWL.map((at, index) => (
+          <At at={at}>
+            <Piece variant={index} />
+          </At>
+        ))}
+      </Tipped>
+      {LANDED.map((at, index) => (
+        <At at={at} scale={0.9}>
+          <Shadow rx={30} ry={11} opacity={0.2} />
+          <Piece variant={index} />
+        </At>
+      ))}
+      {[0.36, 0.74].map((share, index) => (
+        <At at={along(fallOf(LIP, ORIGIN), share)} turn={index * 50 - 30} scale={0.9}>
+          <Piece variant={index + 2} />
+        </At>
+      ))}
+    </g>
+  );
+}
+
+/** Tipped from a bowl on the right, it lands on the origin. */
+function GoingIn({ addition, enamel }: { addition: Addition; enamel: string }): VNode {
+  if (addition.falls === "pieces") return <Tumbling Piece={addition.Piece} enamel={enamel} />;
+  const { colour } = addition;
+  return (
+    <g>
+      <Tipped pourer="bowl" lip={LIP} enamel={enamel} colour={colour} />
+      {addition.falls === "liquid" ? (
+        <Stream from={LIP} to={ORIGIN} colour={colour} width={32} />
+      ) : (
+        <g>
+          <Heap colour={colour} scale={0.46} />
+          <Dust from={LIP} to={[0, -40]} colour={colour} spread={64} />
+        </g>
+      )}
+    </g>
+  );
+}
+
+/** A step that marks no ingredient adds something made earlier: the subject's last layer. */
+function additionsOf({ ingredients, subject }: SceneProps): Addition[] {
+  const last = subject?.layers.at(-1);
+  if (ingredients.length > 0 || !last) return ingredients;
+  const { colour } = last;
+  if (last.kind === "topping")
+    return [
+      last.Piece ? { colour, falls: "pieces", Piece: last.Piece } : { colour, falls: "powder" },
+    ];
+  return [{ colour, falls: last.name === "farine" ? "powder" : "liquid" }];
+}
+
+function draw(props: SceneProps): VNode {
+  const { palette, place, ingredients } = props;
+  const { art, top, rim } = stage(props, LOW_BOX);
+  // The stand mixer's column is where the left hand would be.
+  const inHand = additionsOf(props).slice(0, place.name === "robot" ? 1 : 2);
+  const landing = { ...(rim ?? top), at: add(top.at, [0, -6]) };
+  return (
+    <g>
+      <Table palette={palette} />
+      {art}
+      {inHand.map((addition, index) => (
+        <At at={pointOn(landing, [index === 0 ? 0.27 : -0.27, 0])} mirror={index > 0}>
+          <GoingIn addition={addition} enamel={palette.enamel} />
+        </At>
+      ))}
+      <Aside
+        ingredients={ingredients.length === 1 ? ingredients : ingredients.slice(inHand.length)}
+        palette={palette}
+      />
+    </g>
+  );
+}
+
+export default { usualPlaces: { none: "cul-de-poule" }, draw } satisfies Scene;
