@@ -30,7 +30,7 @@ function readingOf(seconds: number): [string, string] {
   if (seconds < 2 * MINUTE && seconds !== MINUTE) return [`${seconds}`, "s"];
   if (seconds < HOUR) return [`${Math.round(seconds / MINUTE)}`, "min"];
   const [hours, minutes] = [Math.floor(seconds / HOUR), Math.round((seconds % HOUR) / MINUTE)];
-  return minutes === 0 ? [`${hours} h`, ""] : [`${hours} h`, `${minutes}`.padStart(2, "0")];
+  return [minutes === 0 ? `${hours} h` : `${hours}h${String(minutes).padStart(2, "0")}`, ""];
 }
 
 export function durationText(seconds: number): string {

@@ -16,6 +16,7 @@ type Mixture = Pick<MixtureForm, "usualPlace" | "level"> & {
   usualColour: ColourName;
   /** How far its middle rises, as a share of its reach. */
   rise: number;
+  isDry?: boolean;
   Body(props: BodyProps): VNode;
 };
 
@@ -46,7 +47,14 @@ export function Level({ colour, surface }: { colour: string; surface: Surface })
 }
 
 /** A form whose first layer is drawn by `Body`, with the other layers landing on it. */
-export function mixtureOf({ usualPlace, level, usualColour, rise, Body }: Mixture): MixtureForm {
+export function mixtureOf({
+  usualPlace,
+  level,
+  usualColour,
+  rise,
+  isDry = false,
+  Body,
+}: Mixture): MixtureForm {
   const topOf = (surface: Surface): Surface => ({
     ...inset(surface, reachOf(surface) * 0.22),
     dome: reachOf(surface) * rise,
@@ -57,7 +65,11 @@ export function mixtureOf({ usualPlace, level, usualColour, rise, Body }: Mixtur
     return (
       <g>
         <Body layer={body} surface={surface} />
-        <Additions layers={added} surface={topOf(surface)} />
+        <Additions
+          layers={added}
+          surface={topOf(surface)}
+          ground={{ colour: body.colour, isDry }}
+        />
       </g>
     );
   }

@@ -70,5 +70,6 @@ export default mixtureOf({
   level: 0.72,
   usualColour: "chocolat noir",
   rise: RISE,
+  isDry: true,
   Body,
 });

@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
 import { darken } from "../../kit/colour";
-import { cos, lerp, sample, sin } from "../../kit/maths";
+import { lerp, rotated, sample, sin } from "../../kit/maths";
 import { clip, lit } from "../../kit/paint";
 import { dot, taper } from "../../kit/paths";
 import { pathOf, pointOn, scatterOn } from "../../kit/surface";
@@ -14,13 +14,13 @@ function Body({ layer: { colour }, surface }: BodyProps): VNode {
   const reach = reachOf(surface);
   const mound = { ...surface, dome: reach * RISE };
   const folds = sample(56, (share) => {
-    const swing = lerp(0.26, 0.52, sin(share * 180));
-    return pointOn(mound, [
-      lerp(-0.56, 0.56, share) + 0.17 * cos(share * 1260),
-      swing * sin(share * 1260) - 0.04,
-    ]);
+    const swing = lerp(0.3, 0.58, sin(share * 180)) * sin(share * 990);
+    return pointOn(
+      mound,
+      rotated([swing, lerp(-0.7, 0.56, share) + 0.04 * sin(share * 1980)], -24),
+    );
   });
-  const ribbon = taper(folds, reach * 0.085, reach * 0.03);
+  const ribbon = taper(folds, reach * 0.1, reach * 0.02);
   const air = scatterOn(mound, 190, "air")
     .map(({ at }, index) => dot(at, 1.4 + (index % 4) * 0.7, 1 + (index % 4) * 0.45))
     .join("");

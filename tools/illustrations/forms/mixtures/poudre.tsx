@@ -22,5 +22,6 @@ export default mixtureOf({
   level: 0.68,
   usualColour: "farine",
   rise: 0.22,
+  isDry: true,
   Body,
 });

@@ -57,5 +57,6 @@ export default mixtureOf({
   level: 0.72,
   usualColour: "pâte crue",
   rise: RISE,
+  isDry: true,
   Body,
 });

@@ -1,0 +1,50 @@
+import type { VNode } from "preact";
+import type { Box } from "../../figure";
+import { At } from "../../kit/at";
+import { dim } from "../../kit/colour";
+import { clip, linear, metalFill } from "../../kit/paint";
+import { HEIGHT, WIDTH } from "../../kit/svg";
+import { enamelFill } from "../../places/enamel";
+import { type Cavity, mouthOf } from "../cavity";
+import type { Scene, SceneProps } from "../scene";
+import { stage } from "../stage";
+import { ControlPanel, TRIM } from "./control-panel";
+import { Counter } from "./counter";
+import { OvenInside } from "./oven-inside";
+
+const CAVITY: Cavity = {
+  mouth: { halfWidth: 516, top: 208, bottom: 790 },
+  back: { halfWidth: 450, top: 208, bottom: 440 },
+};
+const ON_THE_RACK: Box = { centre: [540, 492], width: 860, height: 470 };
+
+function draw(props: SceneProps): VNode {
+  const { palette, step } = props;
+  const mouth = mouthOf(CAVITY);
+  return (
+    <g>
+      <rect width={WIDTH} height={HEIGHT} fill={enamelFill(palette.enamel)} />
+      <Counter colour={palette.table} bottom={76} />
+      <At at={[WIDTH / 2, 146]}>
+        <ControlPanel step={step} />
+      </At>
+      <OvenInside cavity={CAVITY} mode={step.ovenMode} rack={[340, 745]} />
+      <g clip-path={clip(mouth)}>{stage(props, ON_THE_RACK).art}</g>
+      <path
+        d={mouth}
+        fill={linear(
+          [
+            [0, "#ff9a3c", 0.16],
+            [0.6, "#ff9a3c", 0.04],
+          ],
+          90,
+        )}
+        stroke={dim(palette.enamel, 0.6)}
+        stroke-width={16}
+      />
+      <path d={mouth} fill="none" stroke={metalFill(TRIM)} stroke-width={5} />
+    </g>
+  );
+}
+
+export default { usualPlaces: { mixture: "plat" }, draw } satisfies Scene;

@@ -1,0 +1,22 @@
+import type { VNode } from "preact";
+import { Table } from "../../kit/table";
+import { offItsStand } from "../mixing/churning";
+import { StepTimer, WAITING_BOX, WaitingTemperature } from "../readings";
+import type { Scene, SceneProps } from "../scene";
+import { stage } from "../stage";
+import { Covering } from "./covering";
+
+function draw(props: SceneProps): VNode {
+  const staged = stage(offItsStand(props), WAITING_BOX);
+  return (
+    <g>
+      <Table palette={props.palette} />
+      {staged.art}
+      <Covering {...props} over={staged} />
+      <WaitingTemperature {...props} top={staged.top} />
+      <StepTimer {...props} />
+    </g>
+  );
+}
+
+export default { draw } satisfies Scene;
