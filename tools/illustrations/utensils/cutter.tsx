@@ -1,23 +1,59 @@
-import type { VNode } from "preact";
+import type { ComponentChildren, VNode } from "preact";
 import { dim, lighten, SHADOW } from "../kit/colour";
-import { backToFront, cos, heading, type Point, pointAt, towards } from "../kit/maths";
+import type { Point } from "../kit/maths";
+import { backToFront, cos, heading, pointAt, scaled, sin, towards } from "../kit/maths";
 import { STEEL } from "../kit/paint";
 import { polygon } from "../kit/paths";
-import { projectAll } from "../kit/projection";
+import { project, projectAll } from "../kit/projection";
 
-type Props = { outline: readonly Point[]; height: number };
+type WallProps = {
+  /** Its top edge, clockwise. */
+  outline: readonly Point[];
+  height: number;
+  /** The size of its foot, for a top edge of 1. */
+  foot?: number;
+  colour?: string;
+  /** What stands inside it. */
+  children?: ComponentChildren;
+};
 
-/** A strip of steel bent to any outline, standing on the origin. */
-export function Cutter({ outline, height }: Props): VNode {
+/** A strip of metal bent to any outline, standing on the origin: a cutter, a ring, the wall of a tin. */
+export function MetalWall({
+  outline,
+  height,
+  foot = 1,
+  colour = STEEL,
+  children,
+}: WallProps): VNode {
   const facets = outline.map((from, index) => {
     const to = pointAt(outline, (index + 1) % outline.length);
+    const [a, b, c] = [project(from, height), project(to, height), project(scaled(to, foot))];
     const light = cos(2 * (heading(from, to) - 35));
+    const paint = light > 0 ? lighten(colour, 0.7 * light ** 3) : dim(colour, -0.36 * light);
     return {
       at: towards(from, to, 0.5),
-      shape: polygon([...projectAll([from, to]), ...projectAll([to, from], height)]),
-      paint: light > 0 ? lighten(STEEL, 0.75 * light ** 3) : dim(STEEL, -0.36 * light),
+      isInside: sin(heading(b, c) - heading(a, b)) > 0,
+      art: <path d={polygon([a, b, c, project(scaled(from, foot))])} fill={paint} stroke={paint} />,
     };
   });
+  const sorted = backToFront(facets);
+  return (
+    <g>
+      {sorted.map(({ isInside, art }) => isInside && art)}
+      {children}
+      {sorted.map(({ isInside, art }) => !isInside && art)}
+      <path
+        d={polygon(projectAll(outline, height))}
+        fill="none"
+        stroke={lighten(colour, 0.7)}
+        stroke-width={4}
+      />
+    </g>
+  );
+}
+
+/** Pressed into a sheet of dough. */
+export function Cutter({ outline, height }: Pick<WallProps, "outline" | "height">): VNode {
   return (
     <g>
       <path
@@ -27,15 +63,7 @@ export function Cutter({ outline, height }: Props): VNode {
         stroke-opacity={0.2}
         stroke-width={9}
       />
-      {backToFront(facets).map(({ shape, paint }) => (
-        <path d={shape} fill={paint} stroke={paint} />
-      ))}
-      <path
-        d={polygon(projectAll(outline, height))}
-        fill="none"
-        stroke={lighten(STEEL, 0.85)}
-        stroke-width={3.5}
-      />
+      <MetalWall outline={outline} height={height} />
     </g>
   );
 }

@@ -1,7 +1,7 @@
 import { add } from "../../../kit/maths";
 import { PARING_KNIFE } from "../../../utensils/knives";
 import { SCISSORS } from "../../../utensils/scissors";
-import { FORK } from "../../../utensils/spoon-and-fork";
+import { TABLE_FORK } from "../../../utensils/stirrers";
 import type { Scene } from "../../scene";
 import { Bench, byUtensil, lastLayer, onBench, uses } from "../bench";
 import { closeUp } from "../close-up";
@@ -12,7 +12,7 @@ export default {
   draw: (props) => {
     const isMarked = lastLayer(props).kind === "topping";
     const { art, workPoint } = onBench(closeUp(props), isMarked ? 0.7 : 1);
-    const tool = byUtensil(props, { fourchette: FORK, ciseaux: SCISSORS }) ?? PARING_KNIFE;
+    const tool = byUtensil(props, { fourchette: TABLE_FORK, ciseaux: SCISSORS }) ?? PARING_KNIFE;
     return (
       <Bench {...props}>
         {art}

@@ -4,7 +4,7 @@ import { add } from "../../../kit/maths";
 import { arc } from "../../../kit/projection";
 import { pointOn } from "../../../kit/surface";
 import { offsetSpatula, paletteKnife } from "../../../utensils/palette-knife";
-import { spoon } from "../../../utensils/spoon-and-fork";
+import { TABLESPOON } from "../../../utensils/stirrers";
 import { Wielding } from "../../../utensils/tool";
 import type { Scene, SceneProps } from "../../scene";
 import type { Staged } from "../../stage";
@@ -17,7 +17,7 @@ const THIN = 45;
 function Shaping({ props, staged }: { props: SceneProps; staged: Staged }): VNode {
   const { top, workPoint, height } = staged;
   const tool = byUtensil(props, {
-    cuillere: spoon(),
+    cuillere: TABLESPOON,
     palette: paletteKnife(),
     "spatule-coudee": offsetSpatula(),
   });

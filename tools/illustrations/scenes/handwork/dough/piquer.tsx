@@ -1,5 +1,6 @@
 import { add } from "../../../kit/maths";
-import { FORK, SKEWER } from "../../../utensils/spoon-and-fork";
+import { SKEWER } from "../../../utensils/skewer";
+import { TABLE_FORK } from "../../../utensils/stirrers";
 import type { Scene } from "../../scene";
 import { Bench, lastLayer, onBench, uses } from "../bench";
 import { Motion, Working } from "../hands";
@@ -10,7 +11,11 @@ export default {
     return (
       <Bench {...props}>
         {art}
-        <Working tool={uses(props, "pique-en-bois") ? SKEWER : FORK} on={workPoint} slant={-46} />
+        <Working
+          tool={uses(props, "pique-en-bois") ? SKEWER : TABLE_FORK}
+          on={workPoint}
+          slant={-46}
+        />
         <Motion from={add(workPoint, [-80, -190])} by={[0, 110]} bothWays />
       </Bench>
     );

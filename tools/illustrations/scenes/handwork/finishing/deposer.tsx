@@ -2,7 +2,8 @@ import type { VNode } from "preact";
 import { add, towards } from "../../../kit/maths";
 import { wallFill } from "../../../kit/paint";
 import { taper } from "../../../kit/paths";
-import { FORK, spoon } from "../../../utensils/spoon-and-fork";
+import { heapedSpoon } from "../../../utensils/heaped-spoon";
+import { TABLE_FORK } from "../../../utensils/stirrers";
 import { Wielding } from "../../../utensils/tool";
 import type { Scene, SceneProps } from "../../scene";
 import { Bench, isForm, lastLayer, onBench, uses } from "../bench";
@@ -25,7 +26,11 @@ function Spooning(props: SceneProps): VNode {
         )}
         fill={wallFill(colour)}
       />
-      <Wielding tool={uses(props, "fourchette") ? FORK : spoon(colour)} on={tip} slant={-22} />
+      <Wielding
+        tool={uses(props, "fourchette") ? TABLE_FORK : heapedSpoon(colour)}
+        on={tip}
+        slant={-22}
+      />
     </g>
   );
 }

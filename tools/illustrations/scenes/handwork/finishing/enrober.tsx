@@ -12,13 +12,12 @@ import { add, ORIGIN, towards } from "../../../kit/maths";
 import { lit, wallFill } from "../../../kit/paint";
 import { taper } from "../../../kit/paths";
 import { pointOn } from "../../../kit/surface";
-import worktop from "../../../places/plan-de-travail";
 import { DIPPING_FORK } from "../../../utensils/dipping-fork";
-import { FORK } from "../../../utensils/spoon-and-fork";
+import { TABLE_FORK } from "../../../utensils/stirrers";
 import { Wielding } from "../../../utensils/tool";
 import type { Scene, SceneProps } from "../../scene";
-import { setOut, stage } from "../../stage";
-import { Bench, isForm, lastLayer, onBench, pieceOf, uses } from "../bench";
+import { stage } from "../../stage";
+import { aloneOf, Bench, isForm, lastLayer, onBench, uses } from "../bench";
 import { sizedAt } from "../close-up";
 import { Touching, Working } from "../hands";
 
@@ -80,7 +79,7 @@ function Rolling({ props, piece }: { props: SceneProps; piece: Figure }): VNode 
       {kind === "topping" && <Bed colour={colour} surface={top} texture="powder" />}
       {[at([-0.05, -0.5]), at([-0.58, -0.15]), turned, at([-0.25, 0.42])].map((each) => each.art)}
       {uses(props, "fourchette") ? (
-        <Working tool={FORK} on={pointOn(turned.footprint, [0.7, -0.4])} slant={-30} />
+        <Working tool={TABLE_FORK} on={pointOn(turned.footprint, [0.7, -0.4])} slant={-30} />
       ) : (
         <Touching pose="hold" at={add(turned.workPoint, [20, 10])} />
       )}
@@ -91,8 +90,7 @@ function Rolling({ props, piece }: { props: SceneProps; piece: Figure }): VNode 
 export default {
   usualPlaces: { solid: "bol" },
   draw: (props) => {
-    const piece =
-      pieceOf(props) ?? setOut({ ...props, place: { name: "plan de travail", ...worktop } });
+    const piece = aloneOf(props);
     const isRolled = lastLayer(props).kind === "topping" || props.place.name === "plat";
     return (
       <Bench {...props}>

@@ -7,7 +7,8 @@ import { arc } from "../../../kit/projection";
 import { Relief } from "../../../kit/texture";
 import { offsetSpatula, paletteKnife } from "../../../utensils/palette-knife";
 import { TRIANGLE } from "../../../utensils/scrapers";
-import { FORK, SKEWER, spoon } from "../../../utensils/spoon-and-fork";
+import { SKEWER } from "../../../utensils/skewer";
+import { TABLE_FORK, TABLESPOON } from "../../../utensils/stirrers";
 import type { Tool } from "../../../utensils/tool";
 import type { Scene, SceneProps } from "../../scene";
 import { Bench, byUtensil, isForm, lastLayer, onBench } from "../bench";
@@ -20,8 +21,8 @@ function toolOf(props: SceneProps, colour: string): Tool {
   const named = byUtensil(props, {
     palette: paletteKnife(colour),
     triangle: TRIANGLE,
-    cuillere: spoon(),
-    fourchette: FORK,
+    cuillere: TABLESPOON,
+    fourchette: TABLE_FORK,
     "pique-en-bois": SKEWER,
   });
   return named ?? (isForm(props, "bonbons") ? TRIANGLE : offsetSpatula(colour));

@@ -9,9 +9,9 @@ import { Glow } from "../../../kit/light";
 import type { Point } from "../../../kit/maths";
 import { add } from "../../../kit/maths";
 import { clip, metalFill } from "../../../kit/paint";
+import { heapedSpoon } from "../../../utensils/heaped-spoon";
 import type { Nozzle } from "../../../utensils/piping-bag";
 import { PipingBag } from "../../../utensils/piping-bag";
-import { spoon } from "../../../utensils/spoon-and-fork";
 import { Wielding } from "../../../utensils/tool";
 import { offItsStand } from "../../mixing/churning";
 import type { SceneProps } from "../../scene";
@@ -73,7 +73,7 @@ export function FillingBag(props: SceneProps): VNode {
       <At at={NOZZLE_AT} scale={1.25}>
         <OpenBag colour={colour} nozzle={nozzleOf(props)} />
       </At>
-      <Wielding tool={spoon(colour)} on={add(NOZZLE_AT, [26, -440])} slant={-12} scale={1} />
+      <Wielding tool={heapedSpoon(colour)} on={add(NOZZLE_AT, [26, -440])} slant={-12} scale={1} />
     </g>
   );
 }

@@ -1,0 +1,52 @@
+import type { VNode } from "preact";
+import { At } from "../../../kit/at";
+import { SHADOW } from "../../../kit/colour";
+import { Hand } from "../../../kit/hand";
+import { Glow } from "../../../kit/light";
+import type { Point } from "../../../kit/maths";
+import { add } from "../../../kit/maths";
+import { PARING_KNIFE } from "../../../utensils/knives";
+import { PEELER } from "../../../utensils/peeler";
+import { Wielding } from "../../../utensils/tool";
+import type { Scene, SceneProps } from "../../scene";
+import { stage } from "../../stage";
+import { Bench, uses } from "../bench";
+import { HalfPeeled, PEEL_ROOT, PEELABLE } from "./peeled-fruit";
+
+const FRUIT: Point = [450, 350];
+
+function Peeling(props: SceneProps): VNode {
+  const [, fruit] = Object.entries(PEELABLE).find(([id]) =>
+    props.step.ingredientIds.includes(id),
+  ) ?? [null, PEELABLE.orange];
+  const root = add(FRUIT, PEEL_ROOT);
+  return (
+    <g>
+      {stage(props, { centre: [480, 570], width: 760, height: 340 }).art}
+      <Glow at={add(FRUIT, [50, 250])} rx={190} ry={50} colour={SHADOW} opacity={0.3} />
+      <Hand pose="cupped" at={add(FRUIT, [-50, 96])} scale={1.05} mirror />
+      <At at={FRUIT}>
+        <HalfPeeled {...fruit} />
+      </At>
+      {props.subject ? (
+        <Hand pose="pinch" at={root} turn={14} />
+      ) : (
+        <Wielding
+          tool={uses(props, "couteau-d-office") ? PARING_KNIFE : PEELER}
+          on={root}
+          slant={-38}
+          scale={1}
+        />
+      )}
+    </g>
+  );
+}
+
+export default {
+  usualPlaces: { none: "planche" },
+  draw: (props) => (
+    <Bench {...props}>
+      <Peeling {...props} />
+    </Bench>
+  ),
+} satisfies Scene;

@@ -1,0 +1,50 @@
+import type { VNode } from "preact";
+import type { Box } from "../../../figure";
+import { colourLayer } from "../../../forms/layers";
+import poudre from "../../../forms/mixtures/poudre";
+import type { Point } from "../../../kit/maths";
+import { add } from "../../../kit/maths";
+import { Dust } from "../../mixing/falling";
+import { InStrainer } from "../../mixing/straining";
+import type { Scene, SceneProps } from "../../scene";
+import { applying, stage } from "../../stage";
+import { Bench, lastLayer, pieceOf } from "../bench";
+import { Motion } from "../hands";
+
+const UNDER_THE_SIEVE: Box = { centre: [470, 510], width: 820, height: 420 };
+const DROP = 170;
+const HIGHEST = 255;
+
+function Dusting(props: SceneProps): VNode {
+  const { colour } = lastLayer(props);
+  const { art, workPoint } = stage(applying(props, pieceOf(props) ? 0.55 : 0.85), UNDER_THE_SIEVE);
+  const basket: Point = [workPoint[0], Math.max(HIGHEST, workPoint[1] - DROP)];
+  const layers = [{ ...colourLayer("blanc"), colour }];
+  return (
+    <g>
+      {art}
+      <Dust
+        from={add(basket, [0, -30])}
+        to={[basket[0], basket[1] + DROP]}
+        colour={colour}
+        width={120}
+        spread={230}
+      />
+      <InStrainer
+        {...props}
+        subject={{ name: "poudre", form: poudre, layers }}
+        at={basket}
+        scale={0.52}
+      />
+      <Motion from={add(basket, [-320, -100])} by={[100, 0]} bow={-8} bothWays />
+    </g>
+  );
+}
+
+export default {
+  draw: (props) => (
+    <Bench {...props}>
+      <Dusting {...props} />
+    </Bench>
+  ),
+} satisfies Scene;

@@ -1,0 +1,138 @@
+import type { VNode } from "preact";
+import type { Box } from "../../../figure";
+import { movedFigure } from "../../../figure";
+import { At } from "../../../kit/at";
+import { dim, lighten } from "../../../kit/colour";
+import type { Point } from "../../../kit/maths";
+import { add, clamp, scaled } from "../../../kit/maths";
+import { circle, fluted, rectangle, turned } from "../../../kit/outlines";
+import { linear, STEEL } from "../../../kit/paint";
+import { polygon } from "../../../kit/paths";
+import { projectAll } from "../../../kit/projection";
+import type { Surface } from "../../../kit/surface";
+import { inset } from "../../../kit/surface";
+import assiette from "../../../places/assiette";
+import grille from "../../../places/grille";
+import papier from "../../../places/papier";
+import type { DrawnPlace } from "../../../places/place";
+import { LINING } from "../../../places/trough";
+import { MetalWall } from "../../../utensils/cutter";
+import type { FormName } from "../../../vocabulary/forms";
+import type { Scene, SceneProps } from "../../scene";
+import { stage } from "../../stage";
+import { aloneOf, Bench, isForm, onBench, pieceOf, showing, uses } from "../bench";
+import { BothHands, Motion, Touching } from "../hands";
+import { drawEmptyTin } from "./empty-tin";
+import { LiftedSheet } from "./lifted-sheet";
+import type { TinShape } from "./tin-shapes";
+import { TIN_SHAPES } from "./tin-shapes";
+
+const UNDER_THE_TIN: Box = { centre: [540, 545], width: 760, height: 380 };
+const GAP = 36;
+
+const TINS: Partial<Record<FormName, TinShape>> = {
+  "brioches à tête": TIN_SHAPES["moules-a-brioche"],
+  cannelés: TIN_SHAPES["moules-a-canneles"],
+  "demi-œufs": TIN_SHAPES["moule-a-oeufs"],
+  lingots: TIN_SHAPES["moule-a-financiers"],
+  madeleines: TIN_SHAPES["moule-a-madeleines"],
+};
+
+/** Where the pastry ends up, since a note may name the tin that it leaves. */
+function landingOf(props: SceneProps): DrawnPlace {
+  if (props.place.kind === "support") return props.place;
+  if (props.place.name === "cadre") return { name: "papier", ...papier };
+  return uses(props, "grille") || pieceOf(props)
+    ? { name: "grille", ...grille }
+    : { name: "assiette", ...assiette };
+}
+
+function openingOver(props: SceneProps, { shape, halfWidth, halfDepth, turn }: Surface): Point[] {
+  if (isForm(props, "kouglof")) return fluted(halfWidth, 14, 20);
+  return shape === "round"
+    ? circle(halfWidth + 4)
+    : turned(rectangle(halfWidth, halfDepth, 10), turn);
+}
+
+/** A ring, or a tin upside down, rising off what it has shaped. */
+function Lifting({ props, isRing }: { props: SceneProps; isRing: boolean }): VNode {
+  const food = aloneOf(props);
+  const { art, top } = stage(showing(props, { ...food, top: food.footprint }), UNDER_THE_TIN);
+  const height = (food.height * top.halfWidth) / food.footprint.halfWidth;
+  const depth = clamp(height * 0.8, 50, 130);
+  const { colour, floor } =
+    TIN_SHAPES[isForm(props, "kouglof") ? "moule-a-kouglof" : "moule-a-manque"];
+  const outline = openingOver(props, top).map((point) => scaled(point, isRing ? 1 : floor));
+  const mouth = add(top.at, [0, -Math.min(250, height + (isRing ? GAP : GAP * 3.4))]);
+  const reach = Math.max(...outline.map(([x]) => x));
+  return (
+    <g>
+      {art}
+      <At at={mouth}>
+        <MetalWall
+          outline={outline}
+          height={depth}
+          foot={isRing ? 1 : 1 / floor}
+          colour={isRing ? STEEL : colour}
+        />
+        {!isRing && (
+          <path
+            d={polygon(projectAll(outline, depth))}
+            fill={linear(
+              [
+                [0, lighten(colour, 0.5)],
+                [1, dim(colour, 0.1)],
+              ],
+              40,
+            )}
+          />
+        )}
+        <BothHands pose="hold" left={[-reach, 16 - depth]} right={[reach, 16 - depth]} turn={22} />
+      </At>
+      <Motion from={[930, 560]} by={[0, -120]} />
+    </g>
+  );
+}
+
+function Emptying(props: SceneProps): VNode {
+  const shape = (props.subject && TINS[props.subject.name]) ?? TIN_SHAPES["moule-a-muffins"];
+  const { art, workPoint } = stage(props, { centre: [610, 530], width: 760, height: 390 });
+  return (
+    <g>
+      {movedFigure(drawEmptyTin(shape, {}), [300, 220], 0.58).art}
+      {art}
+      <Touching pose="hold" at={add(workPoint, [14, 0])} />
+      <Motion from={[130, 370]} by={[90, 110]} bow={-26} />
+    </g>
+  );
+}
+
+function Peeling(props: SceneProps): VNode {
+  const { art, top } = onBench(props);
+  return (
+    <g>
+      {art}
+      <LiftedSheet over={inset(top, -20)} colour={LINING} opacity={0.94} laid={0.22} />
+      <Motion from={add(top.at, [60, -250])} by={[-200, 20]} bow={34} />
+    </g>
+  );
+}
+
+function Gesture(props: SceneProps): VNode {
+  const landed = { ...props, place: landingOf(props) };
+  const isRing = ["cercle", "cadre", "plaque"].includes(props.place.name);
+  if (isForm(props, "feuille")) return <Peeling {...props} />;
+  return pieceOf(props) && props.place.name === "moule" ? (
+    <Emptying {...landed} />
+  ) : (
+    <Lifting props={landed} isRing={isRing} />
+  );
+}
+
+export default {
+  draw: (props) => (
+    <Bench {...props}>
+      <Gesture {...props} />
+    </Bench>
+  ),
+} satisfies Scene;
