@@ -9,6 +9,7 @@ import { clip, linear, metalFill, STEEL, topFill } from "../kit/paint";
 import { dot } from "../kit/paths";
 import { enamelFill } from "../places/enamel";
 import { SteelWire } from "./beaters";
+import { GlovedHand } from "./gloved-hand";
 import { COPPER, PanHandle } from "./pan-handle";
 
 // Each is drawn upright around the middle of its opening, then tipped about its left lip.
@@ -20,15 +21,19 @@ const OPENING = dot([0, 0], RADIUS, RADIUS / 2);
 const CONTENTS = "M-150-4C-110-34-60-50-10-40 40-30 86 6 96 70H-150Z";
 const BELLY = `M${-RADIUS} 0A${RADIUS} 128 0 0 0 ${RADIUS} 0Z`;
 
-type Pourer = { scale: number; inside: string; Outside(props: { enamel: string }): VNode };
+type Pourer = {
+  scale: number;
+  inside: string;
+  Outside(props: { enamel: string; Holder: typeof Hand }): VNode;
+};
 
 const POURERS = {
   bowl: {
     scale: 0.92,
     inside: "#ddd3c3",
-    Outside: ({ enamel }) => (
+    Outside: ({ enamel, Holder }) => (
       <g>
-        <Hand pose="cupped" at={[84, 112]} turn={14} scale={0.92} />
+        <Holder pose="cupped" at={[84, 112]} turn={14} scale={0.92} />
         <path d={BELLY} fill={enamelFill(enamel, 20)} />
         <Gloss
           along={[
@@ -43,13 +48,13 @@ const POURERS = {
     ),
   },
   saucepan: {
-    scale: 1.2,
+    scale: 1.08,
     inside: STEEL,
-    Outside: () => (
+    Outside: ({ Holder }) => (
       <g>
-        <Hand pose="grip" at={[290, 50]} turn={10} scale={0.68}>
+        <Holder pose="grip" at={[284, 72]} turn={17} scale={0.68}>
           <PanHandle at={[-245, 0]} />
-        </Hand>
+        </Holder>
         <path
           d={roundWall(RADIUS - 7, 88, RADIUS)}
           transform="translate(0 88)"
@@ -61,11 +66,11 @@ const POURERS = {
   ladle: {
     scale: 0.7,
     inside: STEEL,
-    Outside: () => (
+    Outside: ({ Holder }) => (
       <g>
-        <Hand pose="grip" at={[470, -24]} turn={-4} scale={1.2}>
+        <Holder pose="grip" at={[464, 72]} turn={12} scale={1.2}>
           <SteelWire d="M-290 0H80" width={22} />
-        </Hand>
+        </Holder>
         <path d={BELLY} fill={metalFill()} />
       </g>
     ),
@@ -78,18 +83,19 @@ type Props = {
   pourer: PourerName;
   lip: Point;
   enamel: string;
+  isGloved?: boolean;
   /** Of the liquid or powder in it. Pieces are its children instead, around its opening. */
   colour?: string;
   children?: ComponentChildren;
 };
 
 /** A right hand tipping a vessel to the left. */
-export function Tipped({ pourer, lip, enamel, colour, children }: Props): VNode {
+export function Tipped({ pourer, lip, enamel, isGloved, colour, children }: Props): VNode {
   const { scale, inside, Outside }: Pourer = POURERS[pourer];
   return (
     <At at={lip} turn={TIP} scale={scale}>
       <At at={[RADIUS - 14, -10]}>
-        <Outside enamel={enamel} />
+        <Outside enamel={enamel} Holder={isGloved ? GlovedHand : Hand} />
         <path
           d={OPENING}
           fill={linear([

@@ -86,7 +86,8 @@ function Addition({
   }
   if (name === "blanc") return <Dollop colour={colour} at={at} scale={radius / DOLLOP_RADIUS} />;
   const Pool = ground.isDry ? Well : Swirl;
-  return <Pool colour={colour} pool={round(radius, { at })} ground={ground} />;
+  const seen = name === "eau" ? mix(colour, ground.colour, 0.45) : colour;
+  return <Pool colour={seen} pool={round(radius, { at })} ground={ground} />;
 }
 
 /** What lies on a mixture and has not been stirred in yet. */

@@ -14,6 +14,7 @@ import { StepProbe, StepTimer } from "../readings";
 import type { SceneProps } from "../scene";
 import { stage } from "../stage";
 import { Covering } from "../waiting/covering";
+import { Film } from "../waiting/film";
 import { Snowflake } from "./snowflake";
 
 export const COMPARTMENT: Cavity = {
@@ -117,7 +118,11 @@ export function ColdShelf({ wall, flakes, drawer, children, ...props }: Props): 
         stroke="#f7f9f9"
         stroke-width={20}
       />
-      <Covering {...props} over={staged} />
+      {props.subject?.form.kind === "mixture" ? (
+        <Film over={staged} />
+      ) : (
+        <Covering {...props} over={staged} />
+      )}
       <StepProbe {...props} top={staged.top} />
       <StepTimer {...props} at={[936, 708]} />
     </g>

@@ -1,18 +1,19 @@
 import type { VNode } from "preact";
+import citron from "../../ingredients/fruit/citron";
+import fraise from "../../ingredients/fruit/fraise";
+import orange from "../../ingredients/fruit/orange";
 import { At, stamp } from "../../kit/at";
 import { Disc, roundWall } from "../../kit/cylinder";
 import { Gloss, Shadow } from "../../kit/light";
-import { lerp } from "../../kit/maths";
-import { ballFill, metalFill, wallFill } from "../../kit/paint";
+import { metalFill, wallFill } from "../../kit/paint";
 import { enamelFill } from "../../places/enamel";
 import { GLASS_EDGE, GLASS_FILL } from "../../places/glassware";
+import type { PlaceProps } from "../../places/place";
 import { COLOURS } from "../../vocabulary/colours";
 import type { Scene } from "../scene";
 import { ColdShelf } from "./cold-shelf";
 
 const BOTTLE = "M-48 0V-112C-48-146-24-156-24-196H24C24-156 48-146 48-112V0A48 24 0 0 1-48 0Z";
-const { citron, orange, vert, fraise } = COLOURS;
-const PRODUCE = [citron, citron, orange, orange, vert, vert, vert, fraise, fraise];
 
 const MilkBottle = stamp(({ cap }: { cap: string }) => (
   <g>
@@ -44,15 +45,12 @@ const JamJar = stamp(({ jam }: { jam: string }) => (
   </g>
 ));
 
-function Crisper(): VNode {
+function Crisper({ palette }: PlaceProps): VNode {
   return (
     <g>
-      {PRODUCE.map((colour, index) => (
-        <At
-          at={[lerp(130, 1050, index / PRODUCE.length), 800 + (index % 3) * 7]}
-          turn={index * 9 - 30}
-        >
-          <ellipse rx={55} ry={48} fill={ballFill(colour)} />
+      {[citron, orange, fraise, citron, orange].map(({ Portion }, index) => (
+        <At at={[150 + index * 195, 845]}>
+          <Portion palette={palette} />
         </At>
       ))}
     </g>
@@ -61,7 +59,7 @@ function Crisper(): VNode {
 
 export default {
   draw: (props) => (
-    <ColdShelf {...props} wall="#e2ecef" flakes={1} drawer={<Crisper />}>
+    <ColdShelf {...props} wall="#e2ecef" flakes={1} drawer={<Crisper palette={props.palette} />}>
       <MilkBottle at={[170, 318]} cap={props.palette.enamel} />
       <JamJar at={[812, 306]} scale={0.9} jam={COLOURS.abricot} />
       <JamJar at={[916, 322]} jam={COLOURS.framboise} />

@@ -3,6 +3,7 @@ import { Heap } from "../../forms/mixtures/heap";
 import { Aside } from "../../ingredients/aside";
 import type { Ingredient } from "../../ingredients/ingredient";
 import { At } from "../../kit/at";
+import { Hand } from "../../kit/hand";
 import { Shadow } from "../../kit/light";
 import { add, along, ORIGIN, type Point } from "../../kit/maths";
 import { pointOn } from "../../kit/surface";
@@ -14,10 +15,13 @@ import { stage } from "../stage";
 import { Dust, fallOf, Stream } from "./falling";
 import { LOW_BOX } from "./stirring";
 
-type Addition = { colour: string } & (
+type Addition = { id?: string; colour: string } & (
   | { falls: "liquid" | "powder" }
   | Pick<Extract<Ingredient, { falls: "pieces" }>, "falls" | "Piece">
 );
+
+/** Salt, spices and raising agents go in by the pinch. */
+const SEASONING = /^(fleur-de-)?sel$|moulue?$|muscade|epices|levure-chimique|bicarbonate/;
 
 /** From where the addition lands. */
 const LIP: Point = [62, -185];
@@ -57,10 +61,22 @@ function Tumbling({ Piece, enamel }: { Piece(props: PieceProps): VNode; enamel: 
   );
 }
 
-/** Tipped from a bowl on the right, it lands on the origin. */
+function Pinch({ colour }: { colour: string }): VNode {
+  const fingertips: Point = [8, -150];
+  return (
+    <g>
+      <Heap colour={colour} scale={0.18} />
+      <Dust from={fingertips} to={[0, -12]} colour={colour} width={6} spread={34} />
+      <Hand pose="pinch" at={fingertips} turn={14} scale={0.8} />
+    </g>
+  );
+}
+
+/** It comes from a hand on the right, and lands on the origin. */
 function GoingIn({ addition, enamel }: { addition: Addition; enamel: string }): VNode {
   if (addition.falls === "pieces") return <Tumbling Piece={addition.Piece} enamel={enamel} />;
-  const { colour } = addition;
+  const { id = "", colour } = addition;
+  if (SEASONING.test(id)) return <Pinch colour={colour} />;
   return (
     <g>
       <Tipped pourer="bowl" lip={LIP} enamel={enamel} colour={colour} />
@@ -104,6 +120,7 @@ function draw(props: SceneProps): VNode {
         </At>
       ))}
       <Aside
+        isLeftTaken={props.place.name === "robot"}
         ingredients={ingredients.length === 1 ? ingredients : ingredients.slice(inHand.length)}
         palette={palette}
       />

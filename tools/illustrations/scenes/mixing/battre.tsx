@@ -38,7 +38,7 @@ function ByMachine(props: SceneProps): VNode {
     <g>
       <StepTimer {...props} at={[962, 340]} />
       <Churning {...props} beater={props.subject?.name === "masse" ? "paddle" : "whisk"} />
-      <Aside ingredients={props.ingredients} palette={props.palette} />
+      <Aside isLeftTaken ingredients={props.ingredients} palette={props.palette} />
     </g>
   );
 }

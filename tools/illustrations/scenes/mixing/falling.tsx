@@ -68,8 +68,8 @@ export function Dust({ from, to, colour, width = 40, spread }: DustProps): VNode
           d={bandOf(spine, (share) => lerp(width, spread, share) * breadth)}
           fill={linear(
             [
-              [0, colour, Math.min(1, 45 / width)],
-              [0.8, colour, Math.min(0.5, 18 / width)],
+              [0, colour, Math.min(1, 110 / width)],
+              [0.8, colour, Math.min(0.5, 40 / width)],
               [1, colour, 0],
             ],
             90,

@@ -45,6 +45,7 @@ function RunningThrough(props: SceneProps): VNode {
 }
 
 function Draining(props: SceneProps): VNode {
+  if (props.place.name === "papier") return stage(props).art;
   const basket: Point = [470, 485];
   const last = props.subject?.layers.at(-1);
   const juice = mix(last?.colour ?? COLOURS.eau, COLOURS.eau, 0.35);

@@ -23,7 +23,11 @@ function draw(props: SceneProps): VNode {
         <Wielding tool={tool} on={add(tip, [-8, 14])} slant={-38} />
       </Sunk>
       <Arrow along={arc(top.halfWidth * 0.7, 115, 240, add(top.at, [0, -20]))} />
-      <Aside ingredients={props.ingredients} palette={props.palette} />
+      <Aside
+        isLeftTaken={props.place.name === "robot"}
+        ingredients={props.ingredients}
+        palette={props.palette}
+      />
     </g>
   );
 }

@@ -10,8 +10,8 @@ import type { SceneProps, Setting } from "../scene";
 /** Low in the frame, under whatever is held above it. */
 export const LOW_BOX: Box = { centre: [480, 500], width: 820, height: 470 };
 
-/** The first utensil of the step that stirs. */
-export function markedStirrer({ step, palette }: SceneProps): Tool | undefined {
+/** The first utensil of the step that stirs, or else the usual one. */
+export function markedStirrer({ step, palette }: SceneProps, usualId = ""): Tool | undefined {
   const stirrers: Record<string, Tool> = {
     "spatule-en-bois": WOODEN_SPATULA,
     maryse: maryse(palette.enamel),
@@ -19,7 +19,7 @@ export function markedStirrer({ step, palette }: SceneProps): Tool | undefined {
     cuillere: TABLESPOON,
     fouet: { art: <Whisk />, tip: [80 - WHISK_REACH, 0] },
   };
-  return step.utensilIds.map((id) => stirrers[id]).find(Boolean);
+  return [...step.utensilIds, usualId].map((id) => stirrers[id]).find(Boolean);
 }
 
 type Props = Pick<Setting, "subject"> & { at: Point; radius?: number; children: ComponentChildren };

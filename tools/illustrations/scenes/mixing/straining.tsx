@@ -7,7 +7,7 @@ import type { Setting } from "../scene";
 import { setOut } from "../stage";
 
 /** For what catches the fall. */
-export const UNDER_THE_STRAINER: Box = { centre: [470, 560], width: 760, height: 420 };
+export const UNDER_THE_STRAINER: Box = { centre: [470, 578], width: 760, height: 420 };
 
 /** The subject held up in the strainer, whose basket ends at `at`. */
 export function InStrainer({

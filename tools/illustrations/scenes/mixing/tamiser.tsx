@@ -11,7 +11,7 @@ import { offItsStand } from "./churning";
 import { Dust } from "./falling";
 import { InStrainer, UNDER_THE_STRAINER } from "./straining";
 
-const BASKET: Point = [470, 335];
+const BASKET: Point = [470, 318];
 
 function draw(props: SceneProps): VNode {
   const { palette, subject, ingredients } = props;
@@ -33,7 +33,7 @@ function draw(props: SceneProps): VNode {
         {...props}
         subject={{ name: "poudre", form: poudre, layers: [{ ...flour, colour }] }}
         at={BASKET}
-        scale={0.68}
+        scale={0.62}
       />
       <Arrow
         along={[

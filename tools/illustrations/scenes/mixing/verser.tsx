@@ -1,12 +1,15 @@
 import type { VNode } from "preact";
+import type { Figure } from "../../figure";
 import { coloursOf } from "../../forms/layers";
 import { Aside } from "../../ingredients/aside";
-import { clamp, type Point } from "../../kit/maths";
+import { At } from "../../kit/at";
+import { add, clamp, type Point, scaled } from "../../kit/maths";
 import { Table } from "../../kit/table";
 import { type PourerName, Tipped } from "../../utensils/tipped";
 import { COLOURS } from "../../vocabulary/colours";
-import type { Scene, SceneProps } from "../scene";
+import type { Scene, SceneProps, Setting } from "../scene";
 import { applying, stage } from "../stage";
+import { CHURN, Churning } from "./churning";
 import { Stream } from "./falling";
 import { LOW_BOX } from "./stirring";
 
@@ -21,28 +24,48 @@ const HEATED: readonly string[] = [
   COLOURS.beurre,
 ];
 const DROP = 185;
-const HIGHEST_LIP = 200;
+const HIGHEST_LIP = 230;
+const MIXER_SHIFT: Point = [-20, 90];
+const MIXER_SCALE = 0.86;
 
 function pourerOf({ step, place }: SceneProps, colour: string): PourerName {
   if (step.utensilIds.includes("louche")) return "ladle";
   return HEATED.includes(colour) && place.name !== "casserole" ? "saucepan" : "bowl";
 }
 
+/** Syrup goes down the side of the bowl while the stand mixer runs. */
+function receiving(setting: Setting): Pick<Figure, "art" | "workPoint"> {
+  if (setting.place.name !== "robot") return stage(setting, { ...LOW_BOX, centre: [450, 510] });
+  const beater = setting.subject?.name === "masse" ? "paddle" : "whisk";
+  const art = (
+    <At at={MIXER_SHIFT} scale={MIXER_SCALE}>
+      <Churning {...setting} beater={beater} angle={180} />
+    </At>
+  );
+  return { art, workPoint: add(MIXER_SHIFT, scaled(add(CHURN, [150, 0]), MIXER_SCALE)) };
+}
+
 function draw(props: SceneProps): VNode {
-  const { palette, subject, ingredients } = props;
+  const { palette, subject, ingredients, place, step } = props;
   const layers = subject?.layers ?? [];
-  const { art, workPoint } = stage(layers.length > 1 ? applying(props, 0.65) : props, LOW_BOX);
-  const colour =
-    (coloursOf(layers).at(-1) ?? layers.at(-1) ?? ingredients[0])?.colour ?? COLOURS.eau;
+  const { art, workPoint } = receiving(layers.length > 1 ? applying(props, 0.65) : props);
+  const poured = coloursOf(layers).at(-1) ?? layers.at(-1) ?? ingredients[0];
+  const colour = poured?.colour ?? COLOURS.eau;
   const [x, y] = workPoint;
   const lip: Point = [x + 58, clamp(y - DROP, HIGHEST_LIP, y - DROP / 2)];
   return (
     <g>
       <Table palette={palette} />
       {art}
-      <Tipped pourer={pourerOf(props, colour)} lip={lip} enamel={palette.enamel} colour={colour} />
+      <Tipped
+        pourer={pourerOf(props, colour)}
+        lip={lip}
+        isGloved={step.utensilIds.includes("gants-epais")}
+        enamel={palette.enamel}
+        colour={colour}
+      />
       <Stream from={lip} to={workPoint} colour={colour} />
-      <Aside ingredients={ingredients} palette={palette} />
+      <Aside ingredients={ingredients} palette={palette} isLeftTaken={place.name === "robot"} />
     </g>
   );
 }

@@ -1,10 +1,12 @@
 import type { VNode } from "preact";
 import type { Box } from "../../figure";
 import { At } from "../../kit/at";
+import { Tray } from "../../kit/boards";
 import { dim } from "../../kit/colour";
 import { clip, linear, metalFill } from "../../kit/paint";
 import { HEIGHT, WIDTH } from "../../kit/svg";
 import { enamelFill } from "../../places/enamel";
+import type { Place } from "../../vocabulary/places";
 import { type Cavity, mouthOf } from "../cavity";
 import type { Scene, SceneProps } from "../scene";
 import { stage } from "../stage";
@@ -18,6 +20,19 @@ const CAVITY: Cavity = {
 };
 const ON_THE_RACK: Box = { centre: [540, 492], width: 860, height: 470 };
 
+const ON_A_TRAY: Box = { centre: [540, 486], width: 740, height: 420 };
+const NEED_A_TRAY: readonly Place[] = ["cercle", "cadre", "papier", "plan de travail"];
+
+function Baking(props: SceneProps): VNode {
+  if (!NEED_A_TRAY.includes(props.place.name)) return stage(props, ON_THE_RACK).art;
+  return (
+    <g>
+      <Tray at={[540, 516]} halfWidth={430} halfDepth={420} />
+      {stage(props, ON_A_TRAY).art}
+    </g>
+  );
+}
+
 function draw(props: SceneProps): VNode {
   const { palette, step } = props;
   const mouth = mouthOf(CAVITY);
@@ -29,7 +44,9 @@ function draw(props: SceneProps): VNode {
         <ControlPanel step={step} />
       </At>
       <OvenInside cavity={CAVITY} mode={step.ovenMode} rack={[340, 745]} />
-      <g clip-path={clip(mouth)}>{stage(props, ON_THE_RACK).art}</g>
+      <g clip-path={clip(mouth)}>
+        <Baking {...props} />
+      </g>
       <path
         d={mouth}
         fill={linear(

@@ -11,6 +11,8 @@ import type { Staged } from "../stage";
 /** Where the turned-back edge meets the rim, in degrees. */
 const [NEAR_END, FAR_END] = [138, 288];
 const SKIRT_END = 186;
+const ARCH = 34;
+const LONGEST_DROP = 120;
 const WEAVE = linear(
   [
     [0, lighten(LINEN, 0.8)],
@@ -37,20 +39,20 @@ function onEdge(surface: Surface, angle: number): Point {
 
 /** A tea towel over the far left, turned back to show what it covers. */
 export function Cloth({ over, thread }: { over: Staged; thread: string }): VNode {
-  const lift = Math.min(over.height * 0.7, 130);
+  const lift = Math.max(over.height * 0.7, over.height - ARCH);
   const cover = { ...inset(over.rim ?? raised(over.footprint, lift), -18), turn: 0 };
-  const drop = over.rim ? 120 : lift + 14;
-  const arch = over.rim ? 34 : over.height * 0.5;
+  const drop = over.rim ? LONGEST_DROP : Math.min(lift + 14, LONGEST_DROP);
+
   const edge = (from: number, to: number): Point[] =>
     sample(24, (share) => {
       const angle = lerp(from, to, share);
-      return add(onEdge(cover, angle), [0, -arch * Math.max(0, -sin(angle)) ** 2]);
+      return add(onEdge(cover, angle), [0, -ARCH * Math.max(0, -sin(angle)) ** 2]);
     });
   const top = edge(NEAR_END, FAR_END);
   const [near, far] = [top[0] ?? cover.at, top.at(-1) ?? cover.at];
   const across = (back: number): Point[] =>
     sample(12, (share) => {
-      const bow = arch * 0.7 * sin(share * 180) + 5 * sin(share * 720 + back);
+      const bow = ARCH * 0.7 * sin(share * 180) + 5 * sin(share * 720 + back);
       return add(towards(near, far, lerp(-back / 400, 1 + back / 400, share)), [
         -back - bow * 0.6,
         -back * 0.45 - bow,
