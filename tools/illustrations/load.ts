@@ -5,6 +5,7 @@ import { foldWords } from "@mitron/domain/text";
 import type { DrawnSubject, Form } from "./forms/form";
 import { colourLayer, type DrawnLayer, toppingLayer } from "./forms/layers";
 import type { Hero } from "./heroes/hero";
+import { PLAIN_JAR } from "./ingredients/containers/jar";
 import type { DrawnIngredient, Ingredient } from "./ingredients/ingredient";
 import type { Layer, Subject } from "./picture";
 import type { DrawnPlace, Support, Vessel } from "./places/place";
@@ -39,6 +40,7 @@ function filesOf(folder: string, word: string): string[] {
 
 async function importDrawing(folder: keyof Drawings, word: string): Promise<{ default: unknown }> {
   const [file, twin] = filesOf(folder, word);
+  if (!file && folder === "ingredients") return { default: PLAIN_JAR };
   if (!file && folder !== "videos") return { default: standInFor(folder, word) }; // TEMPORARY
   if (!file) throw new Error(`Nothing in tools/illustrations/${folder} draws "${word}"`);
   if (twin) throw new Error(`Both ${file} and ${twin} draw "${word}"`);

@@ -12,10 +12,10 @@ import { specks } from "../toppings/shading";
 export type Grain = "fine" | "crystals" | "coarse" | "damp";
 
 const GRAINS = {
-  fine: { texture: "dough", roughness: 0.05, speck: 0, clumps: 9 },
-  crystals: { texture: "powder", roughness: 0.012, speck: 0.8, clumps: 0 },
-  coarse: { texture: "powder", roughness: 0.03, speck: 1.8, clumps: 0 },
-  damp: { texture: "crust", roughness: 0.07, speck: 0.8, clumps: 16 },
+  fine: { texture: "powder", smoothness: 0.68, roughness: 0.05, speck: 0, clumps: 14 },
+  crystals: { texture: "powder", smoothness: 0.3, roughness: 0.012, speck: 0.8, clumps: 0 },
+  coarse: { texture: "powder", smoothness: 0, roughness: 0.03, speck: 1.8, clumps: 0 },
+  damp: { texture: "crust", smoothness: 0, roughness: 0.07, speck: 0.8, clumps: 16 },
 } as const;
 
 /** From left to right, as shares of the radius and the height. */
@@ -47,7 +47,7 @@ type Props = { colour: string; radius: number; height: number; grain?: Grain };
 
 /** A cone of powder standing on the origin, with no shadow. */
 export const Heap = stamp(({ colour, radius, height, grain = "fine" }: Props) => {
-  const { texture, roughness, speck, clumps } = GRAINS[grain];
+  const { texture, smoothness, roughness, speck, clumps } = GRAINS[grain];
   const skyline = SKYLINE.map(([u, v]): Point => [u * radius, v * height]);
   const outline = blob(
     wobble(
@@ -57,12 +57,21 @@ export const Heap = stamp(({ colour, radius, height, grain = "fine" }: Props) =>
     ),
   );
   const shade = mix(darken(colour, 0.06), SHADOW, lerp(0.5, 0.15, brightness(colour)));
+  const slope = linear(
+    [
+      [0.2, lit(colour, 0.45)],
+      [0.5, colour],
+      [0.92, shade],
+    ],
+    14,
+  );
+  const middle: Point = [0, -height * 0.24];
   const face = {
-    at: [0, -height * 0.24] as Point,
+    at: middle,
     rx: radius * 0.7,
     ry: height * 0.4 + radius * 0.14,
   };
-  const lumps = specks(face, clumps, 1 + radius * 0.03, colour);
+  const lumps = specks(face, clumps, 0.8 + radius * 0.022, colour);
   const slides = SLIDES.map((slide) =>
     taper(
       slide.map(([u, v]): Point => [u * radius, v * height]),
@@ -72,18 +81,9 @@ export const Heap = stamp(({ colour, radius, height, grain = "fine" }: Props) =>
   return (
     <g>
       <Texture of={texture}>
-        <path
-          d={outline}
-          fill={linear(
-            [
-              [0.2, lit(colour, 0.45)],
-              [0.5, colour],
-              [0.92, shade],
-            ],
-            14,
-          )}
-        />
+        <path d={outline} fill={slope} />
       </Texture>
+      <path d={outline} fill={slope} fill-opacity={smoothness} />
       <path d={slides} fill={shade} fill-opacity={0.3} />
       <path d={lumps} transform="translate(1.4 1.6)" fill={shade} fill-opacity={0.7} />
       <path d={lumps} fill={lit(colour, 0.35)} />

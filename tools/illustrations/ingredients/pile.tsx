@@ -4,14 +4,14 @@ import { darken, SHADOW } from "../kit/colour";
 import { Disc } from "../kit/cylinder";
 import { Glow, Shadow } from "../kit/light";
 import { add, backToFront, type Point, times } from "../kit/maths";
-import { onEllipse } from "../kit/projection";
+import { onEllipse, TILT } from "../kit/projection";
 import { seeded } from "../kit/random";
+import { shapeOf } from "../toppings/laying";
 import type { PieceProps } from "../toppings/topping";
 import { DISHES } from "./containers/dishes";
 import { type Ingredient, ingredient } from "./ingredient";
 
 const GOLDEN_ANGLE = 137.5;
-const PIECE_SHAPES = 6;
 const STRAYS: Point[] = [
   [90, 28],
   [52, 48],
@@ -42,9 +42,15 @@ export function Pile({ Piece, count, radius, height = 0, size = 1, lean = 30 }: 
     <g>
       {backToFront(spots).map(({ at, variant, rise, turn }) => (
         <At at={add(at, [0, -rise])}>
-          <Glow at={[3, 1]} rx={reach} colour={SHADOW} opacity={0.34} />
+          <Glow
+            at={[2, height > 0 ? -reach * 0.3 : 0]}
+            rx={reach}
+            ry={reach * (height > 0 ? 0.8 : TILT)}
+            colour={SHADOW}
+            opacity={0.36}
+          />
           <At turn={turn} scale={size}>
-            <Piece variant={variant % PIECE_SHAPES} />
+            <Piece variant={shapeOf(variant)} />
           </At>
         </At>
       ))}
@@ -60,22 +66,25 @@ type Dishful = Pick<Props, "Piece" | "count" | "size" | "lean"> & {
 /** Small things heaped in a dish, with two that fell beside it. */
 export function dishOf({ colour, dish, ...pieces }: Dishful): Ingredient {
   const { Dish, radius } = DISHES[dish];
-  const { Piece, size = 1 } = pieces;
+  const { Piece, count, size = 1 } = pieces;
+  const pieceRadius = (1.3 * radius) / Math.sqrt(count);
+  const spread = radius + Math.max(0, 16 - pieceRadius * 0.7);
   return ingredient({
     colour,
+    stature: dish === "saucer" ? "low" : undefined,
     falls: "pieces",
     Piece,
     Portion: ({ palette }) => (
       <g>
         <Dish palette={palette}>
-          <At at={[0, 14]}>
-            <Disc radius={radius} fill={darken(colour, 0.35)} />
-            <Pile {...pieces} radius={radius} height={28} />
+          <At at={[0, 10 + pieceRadius * 0.6]}>
+            <Disc at={[0, -pieceRadius]} radius={spread * 0.9} fill={darken(colour, 0.35)} />
+            <Pile {...pieces} radius={spread} height={32} />
           </At>
         </Dish>
         {STRAYS.map((at, variant) => (
           <At at={at}>
-            <Shadow rx={(1.3 * radius) / Math.sqrt(pieces.count)} />
+            <Shadow rx={pieceRadius * 0.85} />
             <At scale={size} turn={variant * 30 - 15}>
               <Piece variant={variant} />
             </At>

@@ -14,10 +14,10 @@ const THICKNESS = 4;
 
 const REFLECTIONS = linear([
   [0, GLASS_EDGE, 0.3],
-  [0.06, "#ffffff", 0.4],
-  [0.3, "#ffffff", 0.06],
-  [0.75, "#ffffff", 0],
-  [0.92, "#ffffff", 0.26],
+  [0.05, "#ffffff", 0.34],
+  [0.18, "#ffffff", 0.03],
+  [0.84, "#ffffff", 0],
+  [0.94, "#ffffff", 0.2],
   [1, GLASS_EDGE, 0.4],
 ]);
 
@@ -33,9 +33,9 @@ function Poured({ profile, colour, level, clear }: Contents & { profile: Profile
   const { radius } = mouthOf(body);
   const backlit = radial(
     [
-      [0, lighten(colour, 0.36)],
+      [0, lit(colour, 0.36)],
       [0.5, colour],
-      [1, dim(darken(colour, 0.1), 0.16)],
+      [1, dim(darken(colour, lerp(0.5, 0.02, brightness(colour))), 0.1)],
     ],
     [0.62, 0.72],
     0.7,
@@ -57,12 +57,14 @@ function Poured({ profile, colour, level, clear }: Contents & { profile: Profile
 type Props = {
   profile: Profile;
   contents?: Contents;
+  /** For coloured glass. */
+  tint?: string;
   /** What is seen through the glass. */
   children?: ComponentChildren;
 };
 
 /** Any round glass, jar or bottle, standing on the origin with its shadow. */
-export function Glassware({ profile, contents, children }: Props): VNode {
+export function Glassware({ profile, contents, tint, children }: Props): VNode {
   const { radius, height } = mouthOf(profile);
   const foot = radiusAt(profile, 12);
   const outline = silhouetteOf(profile);
@@ -80,6 +82,7 @@ export function Glassware({ profile, contents, children }: Props): VNode {
       <path d={outline} fill={GLASS} fill-opacity={0.42} />
       {contents && <Poured profile={profile} {...contents} />}
       {children}
+      {tint && <path d={outline} fill={glazeOf(tint)} fill-opacity={0.82} />}
       <path
         d={outline}
         fill={REFLECTIONS}

@@ -1,5 +1,5 @@
 import type { ComponentChildren, VNode } from "preact";
-import { At } from "../../kit/at";
+import { At, stamp } from "../../kit/at";
 import { onEllipse } from "../../kit/projection";
 import { Stripe } from "./pot";
 import { type Profile, radiusAt } from "./profile";
@@ -28,3 +28,8 @@ export function Label({ profile, from, to, ink, paper = LABEL_PAPER, children }:
     </g>
   );
 }
+
+/** An emblem for a liquid that has no fruit to show. */
+export const Drop = stamp(({ colour }: { colour: string }) => (
+  <path d="M0-17C5-8 12-2 12 5A12 11 0 0 1-12 5C-12-2-5-8 0-17Z" fill={colour} />
+));

@@ -1,11 +1,15 @@
 import type { VNode } from "preact";
-import { At } from "../../kit/at";
+import { At, Flat } from "../../kit/at";
 import { darken, dim, lighten } from "../../kit/colour";
 import { Cylinder, Disc, roundWall } from "../../kit/cylinder";
-import { linear, metalFill } from "../../kit/paint";
-import { xy } from "../../kit/paths";
-import { arc } from "../../kit/projection";
+import { lerp, ORIGIN, sample } from "../../kit/maths";
+import { fluted } from "../../kit/outlines";
+import { clip, linear, metalFill, topFill } from "../../kit/paint";
+import { curve, dot, line, polygon, xy } from "../../kit/paths";
+import { arc, onEllipse, projectAll } from "../../kit/projection";
+import { LINEN } from "../../kit/table";
 import { evenly, specks } from "../../toppings/shading";
+import { glazeOf } from "./pot";
 import { mouthOf, type Profile } from "./profile";
 
 type Props = { profile: Profile; colour: string; height?: number };
@@ -50,6 +54,48 @@ export function Cork({ profile }: Pick<Props, "profile">): VNode {
         d={specks({ at: [0, -8], rx: radius - 5, ry: 12 }, 22, 0.9)}
         fill={darken(CORK, 0.45)}
       />
+    </At>
+  );
+}
+
+const PLEATS = 13;
+
+/** A round of gingham, tied over a jar of jam. */
+export function ClothCover({ profile, colour }: Omit<Props, "height">): VNode {
+  const { radius, height } = mouthOf(profile);
+  const hem = projectAll(fluted(radius + 20, PLEATS, 9), -22).slice(0, PLEATS * 4 + 1);
+  const skirt = polygon([[radius, 0], ...hem, [-radius, 0]]);
+  const pleats = sample(9, (share) => {
+    const angle = lerp(8, 172, share);
+    return line([onEllipse(radius, angle), onEllipse(radius + 24, angle, [0, 28])]);
+  });
+  const checks = sample(6, (share) => {
+    const offset = lerp(-radius, radius, share) * 0.9;
+    return `M${offset} ${-radius}v${radius * 2}`;
+  }).join("");
+  return (
+    <At at={[0, -height]}>
+      <g fill="none" stroke={colour} stroke-opacity={0.42} stroke-width={9}>
+        <path d={skirt} fill={glazeOf(LINEN)} stroke="none" />
+        <g clip-path={clip(skirt)}>
+          <path d={pleats.join("")} />
+          <path d={curve(arc(radius + 12, 0, 180, [0, 15]))} />
+        </g>
+        <Disc
+          at={[0, 5]}
+          radius={radius + 1}
+          stroke={darken(CORK, 0.3)}
+          stroke-opacity={1}
+          stroke-width={3}
+        />
+        <Flat turn={30}>
+          <circle r={radius + 2} fill={topFill(LINEN)} stroke="none" />
+          <g clip-path={clip(dot(ORIGIN, radius + 2))}>
+            <path d={checks} />
+            <path d={checks} transform="rotate(90)" />
+          </g>
+        </Flat>
+      </g>
     </At>
   );
 }

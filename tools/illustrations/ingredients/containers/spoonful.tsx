@@ -1,10 +1,10 @@
 import { stamp } from "../../kit/at";
-import { WOOD } from "../../kit/boards";
-import { dim } from "../../kit/colour";
+import { dim, lighten } from "../../kit/colour";
 import { CastShadow } from "../../kit/light";
 import { lit, metalFill, STEEL, topFill } from "../../kit/paint";
 import { specks } from "../../toppings/shading";
 import { type Grain, Heap } from "../heap";
+import { OLIVE_WOOD } from "./dishes";
 import { glazeOf } from "./pot";
 
 const SPOON =
@@ -15,18 +15,18 @@ type Props = { colour: string; grain?: Grain; steel?: boolean };
 
 /** A heaped spoon, its bowl on the origin and its handle 150 to the right. */
 export const Spoonful = stamp(({ colour, grain, steel = false }: Props) => {
-  const material = steel ? STEEL : WOOD;
+  const material = steel ? STEEL : OLIVE_WOOD;
   return (
     <g>
       <g transform={LYING}>
         <CastShadow d={SPOON} height={7} />
       </g>
       <ellipse cy={-4} rx={46} ry={27} fill={glazeOf(dim(material, 0.15))} />
-      <path d={SPOON} transform={`translate(0 -8)${LYING}`} fill={dim(material, 0.28)} />
+      <path d={SPOON} transform={`translate(0 -8)${LYING}`} fill={dim(material, 0.4)} />
       <path
         d={SPOON}
         transform={`translate(0 -13)${LYING}`}
-        fill={steel ? metalFill(STEEL, 70) : topFill(lit(WOOD, 0.2))}
+        fill={steel ? metalFill(lighten(STEEL, 0.4), 160) : topFill(lit(OLIVE_WOOD, 0.15))}
       />
       <Heap at={[-5, -13]} colour={colour} grain={grain} radius={39} height={38} />
       <path d={specks({ at: [26, 28], rx: 52, ry: 9 }, 36, 1.1)} fill={colour} />

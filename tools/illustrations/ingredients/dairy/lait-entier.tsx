@@ -1,7 +1,7 @@
 import { PORCELAIN } from "../../kit/plate";
 import { COLOURS } from "../../vocabulary/colours";
 import { Glassware } from "../containers/glassware";
-import { Label } from "../containers/label";
+import { Drop, Label } from "../containers/label";
 import { Lid } from "../containers/lid";
 import { profileOf } from "../containers/profile";
 import { ingredient } from "../ingredient";
@@ -17,7 +17,7 @@ export default ingredient({
     <g>
       <Glassware profile={BOTTLE} contents={{ colour: "#fffdf6", level: 172 }} />
       <Label profile={BOTTLE} from={40} to={100} ink={PORCELAIN} paper={BLUE}>
-        <path d="M0-17C5-8 12-2 12 5A12 11 0 0 1-12 5C-12-2-5-8 0-17Z" fill={PORCELAIN} />
+        <Drop colour={PORCELAIN} />
       </Label>
       <Lid profile={BOTTLE} colour="#c4473e" height={13} />
     </g>

@@ -1,0 +1,3 @@
+import { colouringOf } from "./colouring";
+
+export default colouringOf("#f2bc1c");

@@ -1,0 +1,3 @@
+import { scoopOf } from "../containers/scoop";
+
+export default scoopOf("#efd58c", "crystals", "wood");

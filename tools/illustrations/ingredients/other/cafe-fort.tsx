@@ -1,0 +1,33 @@
+import { At } from "../../kit/at";
+import { Disc } from "../../kit/cylinder";
+import { Plate, PORCELAIN } from "../../kit/plate";
+import { COLOURS } from "../../vocabulary/colours";
+import { glazeOf, Pool, Pot } from "../containers/pot";
+import { profileOf } from "../containers/profile";
+import { ingredient } from "../ingredient";
+import { CoffeeBeans } from "./coffee-bean";
+
+const CUP = profileOf({ 0: 28, 8: 42, 36: 56, 68: 58 });
+
+export default ingredient({
+  colour: COLOURS["café noir"],
+  falls: "liquid",
+  Portion: () => (
+    <g>
+      <Plate radius={100} />
+      <path
+        d="M54-56C94-66 92-18 46-16"
+        fill="none"
+        stroke={glazeOf(PORCELAIN, 60)}
+        stroke-width={10}
+      />
+      <Pot profile={CUP} colour={PORCELAIN}>
+        <Disc at={[0, 7]} radius={55} fill={COLOURS.café} />
+        <Pool radius={52} colour={COLOURS["café noir"]} />
+      </Pot>
+      <At at={[-70, 42]}>
+        <CoffeeBeans />
+      </At>
+    </g>
+  ),
+});
