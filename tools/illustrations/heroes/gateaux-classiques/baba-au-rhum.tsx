@@ -1,0 +1,42 @@
+import type { VNode } from "preact";
+import { SavarinRing } from "../../forms/cakes/savarin-ring";
+import { At, Flat } from "../../kit/at";
+import { Cylinder } from "../../kit/cylinder";
+import { Gloss, Shadow } from "../../kit/light";
+import { circle } from "../../kit/outlines";
+import { blob, wobble } from "../../kit/paths";
+import { Plate } from "../../kit/plate";
+import { arc, projectAll } from "../../kit/projection";
+import { Rosette } from "../../kit/rosette";
+import { CitrusSlice } from "../../toppings/fruit/citrus";
+import { COLOURS } from "../../vocabulary/colours";
+
+const SYRUP = "#e6a93f";
+const CRUST = "#cf7f2a";
+
+export default function BabaAuRhum(): VNode {
+  const pool = blob(wobble(projectAll(circle(372, 14)), 7));
+  return (
+    <g>
+      <At at={[540, 505]}>
+        <Plate radius={455} />
+        <path d={pool} fill={SYRUP} fill-opacity={0.6} stroke={SYRUP} stroke-width={3} />
+        <Shadow rx={295} opacity={0.45} />
+        <Gloss along={arc(354, 96, 140)} width={4} />
+        <At scale={1.08}>
+          <SavarinRing colour={CRUST} texture="crust" isGlazed>
+            <Rosette at={[0, -98]} scale={3.9} colour={COLOURS.blanc} />
+            <Rosette at={[0, -205]} scale={2.3} colour={COLOURS.blanc} />
+          </SavarinRing>
+        </At>
+      </At>
+      <At at={[150, 660]}>
+        <Shadow rx={78} />
+        <Cylinder radius={82} height={12} colour={COLOURS.orange} />
+        <Flat at={[0, -12]} scale={1.18}>
+          <CitrusSlice fruit="orange" />
+        </Flat>
+      </At>
+    </g>
+  );
+}

@@ -1,0 +1,44 @@
+import type { VNode } from "preact";
+import { Mottling, SugarVeil } from "../../forms/cakes/baked";
+import { SpiralDisc } from "../../forms/cakes/spiral-disc";
+import { At } from "../../kit/at";
+import { Paper, Rack } from "../../kit/boards";
+import { round } from "../../kit/surface";
+import { Texture } from "../../kit/texture";
+import { COLOURS } from "../../vocabulary/colours";
+import { LooseAlmonds, LooseHazelnuts } from "./parts/loose-nuts";
+
+const RADIUS = 250;
+
+function Dacquoise(): VNode {
+  return (
+    <g>
+      <Texture of="crust">
+        <SpiralDisc radius={RADIUS} colour="#e4b673" />
+        <Mottling
+          surface={round(RADIUS - 20, { at: [0, -20] })}
+          colour={COLOURS.doré}
+          opacity={0.22}
+        />
+      </Texture>
+      <SugarVeil at={[-20, -26]} rx={RADIUS - 30} ry={RADIUS * 0.42} thickness={0.5} />
+    </g>
+  );
+}
+
+export default function BiscuitDacquoise(): VNode {
+  return (
+    <g>
+      <Rack at={[545, 420]} halfWidth={480} halfDepth={480} />
+      <Paper at={[545, 414]} halfWidth={440} halfDepth={430} />
+      <At at={[670, 345]} scale={1.15}>
+        <Dacquoise />
+      </At>
+      <At at={[440, 458]} scale={1.28} turn={-3}>
+        <Dacquoise />
+      </At>
+      <LooseHazelnuts at={[810, 560]} />
+      <LooseAlmonds at={[150, 665]} />
+    </g>
+  );
+}

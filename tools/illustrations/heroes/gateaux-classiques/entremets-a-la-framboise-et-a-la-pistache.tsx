@@ -1,0 +1,79 @@
+import type { VNode } from "preact";
+import { At } from "../../kit/at";
+import { darken } from "../../kit/colour";
+import { Shadow } from "../../kit/light";
+import { backToFront, lerp, type Point, pointAt, sample, sin, times } from "../../kit/maths";
+import { Plate } from "../../kit/plate";
+import { type Band, heightOf } from "../../kit/prism";
+import { onEllipse } from "../../kit/projection";
+import { seeded } from "../../kit/random";
+import { Texture } from "../../kit/texture";
+import type { Wall } from "../../kit/walls";
+import { Raspberry } from "../../toppings/fruit/raspberry";
+import { Pistachio, PistachioNib } from "../../toppings/nuts/pistachio";
+import { COLOURS } from "../../vocabulary/colours";
+import { beltOf, LayerCake } from "./parts/layer-cake";
+import { MirrorShine } from "./parts/mirror";
+
+const RADIUS = 345;
+const JOCONDE: Band = { colour: "#edc67c", height: 24, texture: "sponge" };
+const BANDS: Band[] = [
+  JOCONDE,
+  { colour: "#a51f3a", height: 8 },
+  { colour: "#c3cf8a", height: 62 },
+  { colour: "#f0a0b0", height: 74, texture: "powder" },
+  { colour: "#bb1c3e", height: 13 },
+];
+const BELT_HEIGHT = 80;
+const TOP: Point = [0, -heightOf(BANDS)];
+const CRESCENT = [
+  ...sample(9, (share) => ({ at: onEllipse(285, lerp(222, 345, share), TOP) })),
+  ...sample(5, (share) => ({ at: onEllipse(212, lerp(248, 322, share), TOP) })),
+];
+
+function belt(wall: Wall): VNode {
+  return (
+    <Texture of="crust">
+      <path
+        d={beltOf(wall, 0, BELT_HEIGHT)}
+        fill={pointAt(wall.points, 0)[0] < 0 ? COLOURS.blond : darken(COLOURS.blond, 0.2)}
+      />
+    </Texture>
+  );
+}
+
+export default function EntremetsFramboisePistache(): VNode {
+  const random = seeded("pistachios");
+  return (
+    <At at={[535, 512]}>
+      <Plate radius={450} />
+      <LayerCake
+        radius={RADIUS}
+        bands={BANDS}
+        onSide={belt}
+        finish={<MirrorShine radius={RADIUS} />}
+      />
+      {times(36, (index) => (
+        <PistachioNib
+          at={onEllipse(
+            random.between(lerp(270, 130, sin(index * 5)), 290),
+            198 + index * 4.8,
+            TOP,
+          )}
+          shape={index % 6}
+        />
+      ))}
+      {backToFront(CRESCENT).map(({ at }, index) => (
+        <At at={at}>
+          <Shadow rx={30} opacity={0.55} />
+          <Raspberry shape={index % 4} open={index % 5 === 3} scale={1.1} />
+          {index % 3 === 0 && <Pistachio at={[30, 4]} turn={index * 50} shape={index} />}
+        </At>
+      ))}
+      <Shadow at={[96, 150]} rx={30} />
+      <Raspberry at={[96, 154]} shape={1} scale={1.15} />
+      <Pistachio at={[30, 150]} turn={-20} shape={0} />
+      <Pistachio at={[165, 142]} turn={25} shape={1} />
+    </At>
+  );
+}

@@ -1,0 +1,53 @@
+import type { VNode } from "preact";
+import { PressedOn } from "../../forms/cakes/pressed-on";
+import { At } from "../../kit/at";
+import { LIGHT } from "../../kit/colour";
+import { linear } from "../../kit/paint";
+import { Plate } from "../../kit/plate";
+import { type Band, heightOf } from "../../kit/prism";
+import type { Wall } from "../../kit/walls";
+import { COLOURS } from "../../vocabulary/colours";
+import { beltOf, LayerCake } from "./parts/layer-cake";
+import { LooseCrumbs } from "./parts/loose-crumbs";
+import { MirrorShine } from "./parts/mirror";
+
+const RADIUS = 345;
+const GLAZE = "#341a12";
+const BANDS: Band[] = [
+  { colour: "#e2bc80", height: 36, texture: "sponge" },
+  { colour: "#bd8040", height: 26, texture: "craggy" },
+  { colour: "#80503a", height: 104, texture: "powder" },
+  { colour: GLAZE, height: 10 },
+];
+
+function side(wall: Wall): VNode {
+  const sheen = linear([
+    [0.08, LIGHT, 0],
+    [0.3, LIGHT, 0.3],
+    [0.36, LIGHT, 0.08],
+    [0.44, LIGHT, 0.2],
+    [0.7, LIGHT, 0],
+  ]);
+  return (
+    <g>
+      <path d={beltOf(wall, 0, heightOf(BANDS) - 6)} fill={sheen} />
+      <PressedOn coating="miettes" wall={wall} height={36} />
+    </g>
+  );
+}
+
+export default function EntremetsCroustillant(): VNode {
+  return (
+    <At at={[535, 500]}>
+      <Plate radius={450} />
+      <LayerCake
+        radius={RADIUS}
+        bands={BANDS}
+        mask={GLAZE}
+        onSide={side}
+        finish={<MirrorShine radius={RADIUS} />}
+      />
+      <LooseCrumbs at={[70, 128]} colour={COLOURS.doré} />
+    </At>
+  );
+}

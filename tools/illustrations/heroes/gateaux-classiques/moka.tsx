@@ -1,0 +1,99 @@
+import type { VNode } from "preact";
+import { PressedOn } from "../../forms/cakes/pressed-on";
+import { At, type Placement, stamp } from "../../kit/at";
+import { darken } from "../../kit/colour";
+import { Shadow } from "../../kit/light";
+import { backToFront, lerp, ORIGIN, type Point, sample, sin } from "../../kit/maths";
+import { ballFill, lit } from "../../kit/paint";
+import { curve, dot, taper } from "../../kit/paths";
+import { Plate } from "../../kit/plate";
+import { type Band, heightOf } from "../../kit/prism";
+import { onEllipse, project } from "../../kit/projection";
+import { Rosette } from "../../kit/rosette";
+import { KEPT, LayerCake } from "./parts/layer-cake";
+
+const RADIUS = 335;
+const BUTTERCREAM = "#c99c6c";
+const GENOISE: Band = { colour: "#e6bd78", height: 42, texture: "sponge" };
+const CREAM: Band = { colour: "#b98655", height: 22 };
+const BANDS: Band[] = [
+  GENOISE,
+  CREAM,
+  GENOISE,
+  CREAM,
+  GENOISE,
+  { colour: BUTTERCREAM, height: 16 },
+];
+const TOP: Point = [0, -heightOf(BANDS)];
+const BORDER = sample(22, (share) => ({
+  at: onEllipse(RADIUS - 34, lerp(KEPT.from + 7, KEPT.to - 7, share), TOP),
+}));
+const BEANS: Placement[] = [
+  { at: [40, 140], turn: -20 },
+  { at: [104, 158], turn: 24 },
+  { at: [112, 120], turn: 170 },
+];
+
+/** The waves that a serrated knife combs into the cream. */
+function Waves(): VNode {
+  const waves = sample(21, (row) =>
+    curve(
+      sample(25, (share) =>
+        project([
+          lerp(-RADIUS, RADIUS, share),
+          lerp(-RADIUS, RADIUS, row) + 24 * sin(share * 1440),
+        ]),
+      ),
+    ),
+  ).join("");
+  return (
+    <g fill="none">
+      <path d={waves} stroke={darken(BUTTERCREAM, 0.17)} stroke-width={6} />
+      <path d={waves} transform="translate(0 -4)" stroke={lit(BUTTERCREAM, 0.4)} stroke-width={3} />
+    </g>
+  );
+}
+
+const RoastedBean = stamp(() => (
+  <g>
+    <path d={dot(ORIGIN, 24, 16)} fill={ballFill("#5a3320")} />
+    <path
+      d={taper(
+        [
+          [-22, 1],
+          [-8, -3],
+          [8, 2],
+          [22, -1],
+        ],
+        5,
+      )}
+      fill="#24110a"
+    />
+  </g>
+));
+
+export default function Moka(): VNode {
+  return (
+    <At at={[535, 512]}>
+      <Plate radius={450} />
+      <LayerCake
+        radius={RADIUS}
+        bands={BANDS}
+        mask={BUTTERCREAM}
+        finish={<Waves />}
+        onSide={(wall) => (
+          <PressedOn coating="amandes effilées" wall={wall} height={heightOf(BANDS) - 10} />
+        )}
+      />
+      {backToFront(BORDER).map(({ at }) => (
+        <Rosette at={at} scale={0.8} colour={BUTTERCREAM} />
+      ))}
+      {BEANS.map(({ at, turn }) => (
+        <At at={at}>
+          <Shadow at={[0, 9]} rx={22} />
+          <RoastedBean turn={turn} />
+        </At>
+      ))}
+    </At>
+  );
+}

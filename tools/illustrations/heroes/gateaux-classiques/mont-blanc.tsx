@@ -1,0 +1,28 @@
+import type { VNode } from "preact";
+import { SugarVeil } from "../../forms/cakes/baked";
+import { ChestnutThreads, DOME, DomeBase } from "../../forms/cakes/cream-dome";
+import { At, type Placement } from "../../kit/at";
+import { Plate } from "../../kit/plate";
+import { COLOURS } from "../../vocabulary/colours";
+import { LooseCrumbs } from "./parts/loose-crumbs";
+
+const PEAKS: Placement[] = [
+  { at: [725, 450], scale: 1.65 },
+  { at: [420, 540], scale: 2.15 },
+];
+
+export default function MontBlanc(): VNode {
+  return (
+    <g>
+      <Plate at={[535, 510]} radius={455} />
+      {PEAKS.map((placement, shape) => (
+        <At {...placement}>
+          <DomeBase colour={COLOURS.lait} />
+          <ChestnutThreads shape={shape} />
+          <SugarVeil at={[-2, 14 - DOME.height]} scale={0.45} rx={100} ry={66} thickness={0.92} />
+        </At>
+      ))}
+      <LooseCrumbs at={[740, 610]} colour={COLOURS.ivoire} />
+    </g>
+  );
+}
