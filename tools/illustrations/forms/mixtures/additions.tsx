@@ -7,7 +7,7 @@ import { circle } from "../../kit/outlines";
 import { lit, topFill } from "../../kit/paint";
 import { blob, taper, wobble } from "../../kit/paths";
 import { pointOn, round, type Surface } from "../../kit/surface";
-import type { ColourName } from "../../vocabulary/colours";
+import { COLOURS, type ColourName } from "../../vocabulary/colours";
 import { type ColourLayer, type DrawnLayer, Toppings } from "../layers";
 import { HEAP_RADIUS, Heap } from "./heap";
 
@@ -17,6 +17,11 @@ const DOLLOP_RADIUS = 100;
 /** What the additions land on. A dry mixture holds a liquid in a well, a wet one draws it in. */
 type Ground = { colour: string; isDry: boolean };
 type PoolProps = { colour: string; pool: Surface; ground: Ground };
+
+/** "noisette" is ground hazelnuts on whipped whites, and browned butter or a paste elsewhere. */
+function isPowder(name: ColourName, ground: Ground): boolean {
+  return POWDERS.includes(name) || (name === "noisette" && ground.colour === COLOURS.blanc);
+}
 
 function winding(pool: Surface, start: number, from: number, to: number, sweep: number): Point[] {
   return sample(10, (share) => pointOn(pool, polar(lerp(from, to, share), start + share * sweep)));
@@ -81,7 +86,7 @@ function Addition({
   const { name, colour, progress } = layer;
   const at = pointOn({ ...surface, dome: surface.dome * 0.3 }, ORIGIN);
   const radius = Math.min(surface.halfWidth, surface.halfDepth) * 0.58 * Math.sqrt(progress);
-  if (POWDERS.includes(name)) {
+  if (isPowder(name, ground)) {
     return <Heap colour={colour} at={at} scale={(radius * 1.2) / HEAP_RADIUS} />;
   }
   if (name === "blanc") return <Dollop colour={colour} at={at} scale={radius / DOLLOP_RADIUS} />;

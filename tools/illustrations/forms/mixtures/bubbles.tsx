@@ -35,7 +35,7 @@ const BUBBLE_RADIUS = 10;
 type Props = { surface: Surface; colour: string; count: number; largest: number };
 
 /** Mostly small ones. Give the surface a hole to keep them to its edge. */
-export function Bubbles({ surface, colour, count, largest }: Props): VNode {
+export const Bubbles = stamp(({ surface, colour, count, largest }: Props): VNode => {
   const random = seeded(count);
   return (
     <g>
@@ -48,4 +48,4 @@ export function Bubbles({ surface, colour, count, largest }: Props): VNode {
       ))}
     </g>
   );
-}
+});

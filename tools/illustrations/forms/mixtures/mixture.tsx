@@ -1,5 +1,6 @@
 import type { VNode } from "preact";
 import type { Figure } from "../../figure";
+import { stamp } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { Shadow } from "../../kit/light";
 import { lerp, ORIGIN, type Point, polar, sample } from "../../kit/maths";
@@ -55,6 +56,7 @@ export function mixtureOf({
   isDry = false,
   Body,
 }: Mixture): MixtureForm {
+  const StampedBody = stamp(Body);
   const topOf = (surface: Surface): Surface => ({
     ...inset(surface, reachOf(surface) * 0.22),
     dome: reachOf(surface) * rise,
@@ -64,7 +66,7 @@ export function mixtureOf({
     const [body, ...added] = splitBody(layers, usualColour);
     return (
       <g>
-        <Body layer={body} surface={surface} />
+        <StampedBody layer={body} surface={surface} />
         <Additions
           layers={added}
           surface={topOf(surface)}

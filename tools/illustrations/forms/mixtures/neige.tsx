@@ -19,7 +19,7 @@ const LEE =
 const FURROWS = "M-6-76Q-16-20-54 16-26-26-6-76M24-56Q40-16 66 12 30-12 24-56";
 
 /** A bird's beak of foam, fading into the mass at its foot. */
-export const Peak = stamp(({ colour }: { colour: string }) => {
+const Peak = stamp(({ colour }: { colour: string }) => {
   const shade = mix(darken(colour, 0.1), SHADOW, 0.1);
   const fading = (tone: string, opacity: number): string =>
     linear(

@@ -40,7 +40,7 @@ function onEdge(surface: Surface, angle: number): Point {
 /** A tea towel over the far left, turned back to show what it covers. */
 export function Cloth({ over, thread }: { over: Staged; thread: string }): VNode {
   const lift = Math.max(over.height * 0.7, over.height - ARCH);
-  const cover = { ...inset(over.rim ?? raised(over.footprint, lift), -18), turn: 0 };
+  const cover = inset(over.rim ?? raised(over.footprint, lift), -18);
   const drop = over.rim ? LONGEST_DROP : Math.min(lift + 14, LONGEST_DROP);
 
   const edge = (from: number, to: number): Point[] =>
