@@ -14,7 +14,7 @@ import { Cord } from "./cord";
 
 export const DOME = { radius: 100, base: 30, height: 150 };
 
-const STRANDS = 44;
+const STRANDS = 52;
 const CHESTNUT = "#a87a50";
 
 /** The radius of the cream at a share of its height. */
@@ -28,7 +28,7 @@ export function DomeBase({ colour }: { colour: string }): VNode {
       <Shadow rx={DOME.radius} />
       <Cord
         d={curve(arc(DOME.radius - 14, 270, 630, [0, -10]))}
-        width={DOME.base + 8}
+        width={DOME.base + 2}
         colour={colour}
         shade={0.17}
       />
@@ -72,11 +72,11 @@ export const ChestnutThreads = stamp(({ shape }: { shape: number }) => {
       />
       {times(STRANDS, (index) => {
         const share = (index / STRANDS) ** 0.85;
-        const [tilt, phase] = [random.around(11), random.between(0, 360)];
-        const strand = sample(12, (round) => {
-          const angle = share > 0.85 ? round * 380 : lerp(-25, 205, round);
-          const sag =
-            tilt * cos(angle) * Math.min(1, 0.3 + share * 4) + 2.6 * sin(angle * 3 + phase);
+        const [tilt, phase] = [random.around(19), random.between(0, 360)];
+        const strand = sample(14, (sweep) => {
+          const angle = share > 0.85 ? sweep * 380 : lerp(-25, 205, sweep);
+          const slack = Math.min(1, 0.3 + share * 4, 0.15 + (1 - share) * 2.2);
+          const sag = slack * (tilt * cos(angle) + 4.2 * sin(angle * 4 + phase));
           return onEllipse(girthAt(share) + 2, angle, add(level(share), [0, sag]));
         });
         return (
@@ -84,7 +84,7 @@ export const ChestnutThreads = stamp(({ shape }: { shape: number }) => {
             d={curve(strand)}
             width={7}
             colour={mix(CHESTNUT, COLOURS.noisette, random.between(0, 0.6))}
-            shade={0.42}
+            shade={0.34}
           />
         );
       })}

@@ -1,15 +1,18 @@
 import type { VNode } from "preact";
 import { darken, mix } from "../../kit/colour";
-import { add, cos, lerp, type Point, sample, sin, times } from "../../kit/maths";
+import { add, clamp, cos, lerp, type Point, sample, sin, times } from "../../kit/maths";
 import { linear, lit } from "../../kit/paint";
 import { polygon, taper } from "../../kit/paths";
 import { seeded } from "../../kit/random";
+import { rectangular } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
-import { crumbOf } from "./baked";
+import { crumbOf, Mottling } from "./baked";
 import { alongCake, Flank, type Lie, OnEnd } from "./lengthwise";
 
-export const LOAF = { footHalfWidth: 112, halfWidth: 136, height: 150, hump: 74 };
+export const LOAF = { footHalfWidth: 116, halfWidth: 136, height: 140, hump: 74 };
 
+/** How much of the hump is there even at the ends. */
+const SWELL = 26;
 const WALL_POINTS = 8;
 const HUMP_POINTS = 24;
 
@@ -26,8 +29,10 @@ export function loafSection(rise: number): Point[] {
   const top = sample(
     HUMP_POINTS,
     (share): Point => [
-      -halfWidth * cos(share * 180),
-      -height - 16 * sin(share * 180) - (hump - 16) * rise * sin(share * 180) ** 4,
+      -halfWidth * cos(share * 180) * (1 + 0.16 * sin(share * 180)),
+      -height -
+        SWELL * sin(share * 180) -
+        (hump - SWELL) * rise * Math.abs(sin(share * 180)) ** 1.7,
     ],
   );
   return [...wall.map(([x, y]): Point => [-x, y]), ...top, ...wall.toReversed()];
@@ -50,10 +55,10 @@ function Split({ lie, colour, isCut = false }: LoafProps): VNode {
     sample(22, (share) => {
       const station = lerp(isCut ? -1 : -0.88, 0.86, share);
       const opening = Math.sqrt(Math.abs(sin(lerp(isCut ? 50 : 0, 180, share))));
-      const height = LOAF.height + 12 + (LOAF.hump - 16) * riseAt(station, isCut);
-      return alongCake(lie, station, [(reach + random.around(8)) * opening + 8, -height]);
+      const height = LOAF.height + SWELL - 5 + (LOAF.hump - SWELL) * riseAt(station, isCut);
+      return alongCake(lie, station, [(reach + random.around(8)) * opening + 16, -height]);
     });
-  const [far, floor, near] = [lip(-36), lip(4), lip(40)];
+  const [far, floor, near] = [lip(-42), lip(4), lip(54)];
   const crumb = crumbOf(colour);
   return (
     <g>
@@ -80,8 +85,9 @@ function Split({ lie, colour, isCut = false }: LoafProps): VNode {
 export function Loaf({ lie, colour, isCut = false }: LoafProps): VNode {
   const side = mix(colour, crumbOf(colour), 0.4);
   const colourAt = (share: number): string => {
-    if (share < 0.8) return darken(colour, 0.1);
-    return mix(side, darken(colour, 0.05), (share - 0.8) * 5);
+    if (share < 0.78)
+      return mix(darken(colour, 0.2), lit(colour, 0.1), clamp((share - 0.55) * 4, 0, 1));
+    return mix(lit(side, 0.15), colour, (share - 0.78) * 4.5);
   };
   return (
     <Texture of="crust">
@@ -89,6 +95,14 @@ export function Loaf({ lie, colour, isCut = false }: LoafProps): VNode {
         lie={lie}
         sectionAt={(station) => loafSection(riseAt(station, isCut))}
         colourAt={colourAt}
+      />
+      <Mottling
+        surface={rectangular(lie.halfLength * 0.9, 110, {
+          turn: lie.turn,
+          at: alongCake(lie, 0, [70, -LOAF.height]),
+        })}
+        colour={colour}
+        opacity={0.45}
       />
       <Split lie={lie} colour={colour} isCut={isCut} />
       <OnEnd lie={lie}>

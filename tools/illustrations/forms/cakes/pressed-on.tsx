@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
 import { At, stamp } from "../../kit/at";
-import { browning } from "../../kit/colour";
+import { browning, darken, mix } from "../../kit/colour";
 import { along, lerp } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { topFill } from "../../kit/paint";
@@ -12,6 +12,7 @@ import type { Wall } from "../../kit/walls";
 import { Chunk } from "../../toppings/chunk";
 import { AlmondFlake } from "../../toppings/nuts/almond";
 import { ChocolateCurl } from "../../toppings/sweets/chocolate";
+import { COLOURS } from "../../vocabulary/colours";
 import type { ToppingName } from "../../vocabulary/toppings";
 
 type Coating = {
@@ -40,14 +41,24 @@ const COATINGS = {
     ),
   },
   "copeaux de chocolat": {
-    area: 400,
-    Piece: ({ shape, turn }) => (
-      <ChocolateCurl shape={shape} turn={90 + turn} scale={0.4 + shape * 0.04} />
-    ),
+    area: 190,
+    Piece: ({ shape, turn }) =>
+      shape === 0 ? (
+        <ChocolateCurl shape={shape} turn={90 + turn} scale={0.5} />
+      ) : (
+        <Flake
+          shape={shape}
+          colour={mix(COLOURS["chocolat noir"], COLOURS["chocolat au lait"], shape / 12)}
+          turn={turn}
+          scale={1.35}
+        />
+      ),
   },
   miettes: {
     area: 120,
-    Piece: ({ shape, turn }) => <Flake shape={shape} turn={turn} />,
+    Piece: ({ shape, turn }) => (
+      <Flake shape={shape} colour={browning(0.2 + shape * 0.05)} turn={turn} />
+    ),
   },
 } satisfies Partial<Record<ToppingName, Coating>>;
 
@@ -55,12 +66,12 @@ type CoatingName = keyof typeof COATINGS;
 
 const SHAPES = 8;
 
-const Flake = stamp(({ shape }: { shape: number }) => {
+const Flake = stamp(({ shape, colour }: { shape: number; colour: string }) => {
   const outline = polygon(wobble(projectAll(circle(13, 5)), 4.5, shape));
   return (
     <g>
-      <path d={outline} transform="translate(1 2.5)" fill={browning(0.85)} />
-      <path d={outline} fill={topFill(browning(0.2 + shape * 0.05))} />
+      <path d={outline} transform="translate(1 2.5)" fill={darken(colour, 0.5)} />
+      <path d={outline} fill={topFill(colour)} />
     </g>
   );
 });

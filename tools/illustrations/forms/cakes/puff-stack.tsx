@@ -20,20 +20,20 @@ const BEAD_WIDTH = 56;
 function laminationOf(wall: Wall, colour: string): VNode {
   const random = seeded(Math.round(wall.length));
   const flakes = (width: number): string =>
-    times(Math.round(wall.length / 15), (index) => {
+    times(Math.round(wall.length / 9), (index) => {
       const start = random.between(-0.1, 1);
-      const span = random.between(50, 130) / wall.length;
+      const span = random.between(22, 70) / wall.length;
       const height = (((index % 5) + 0.5) * LEAF_HEIGHT) / 5;
       return taper(
         sample(4, (share) =>
-          project(along(wall.points, start + span * share), height + random.around(1.8)),
+          project(along(wall.points, start + span * share), height + random.around(2.2)),
         ),
         width,
       );
     }).join("");
   return (
     <g>
-      <path d={flakes(4.2)} fill={darken(colour, 0.48)} />
+      <path d={flakes(4.2)} fill={darken(colour, 0.4)} />
       <path d={flakes(3.2)} fill={browning(0.12)} />
     </g>
   );

@@ -1,15 +1,18 @@
-import type { ComponentChildren, VNode } from "preact";
-import { mix } from "../../kit/colour";
+import type { VNode } from "preact";
+import { darken, LIGHT, mix } from "../../kit/colour";
+import { Disc } from "../../kit/cylinder";
 import { Gloss } from "../../kit/light";
-import { add, cos, lerp, type Point, sample, sin } from "../../kit/maths";
+import { add, backToFront, cos, lerp, type Point, sample, sin, times } from "../../kit/maths";
 import { lit, wallFill } from "../../kit/paint";
 import { dot } from "../../kit/paths";
-import { arc, TILT } from "../../kit/projection";
-import { clipAbove, round } from "../../kit/surface";
+import { arc, onEllipse, TILT } from "../../kit/projection";
+import { Rosette } from "../../kit/rosette";
+import { round, scatterOn } from "../../kit/surface";
 import { Texture, type TextureName } from "../../kit/texture";
+import { COLOURS } from "../../vocabulary/colours";
 import { crumbOf } from "./baked";
 
-export const RING = { radius: 222, width: 172, height: 140 };
+export const RING = { radius: 232, width: 156, height: 122 };
 
 const SLICES = 44;
 /** The share of its height at which the dough rose out of its tin and stayed pale. */
@@ -19,7 +22,8 @@ type SavarinRingProps = {
   colour: string;
   texture: TextureName;
   isGlazed: boolean;
-  children?: ComponentChildren;
+  /** How much of its whipped cream is piped, from 0 to 1. */
+  cream?: number;
 };
 
 /** One level slice of the ring. The angle runs from under its belly to 90 at its crest. */
@@ -34,10 +38,27 @@ function Slice({ angle, colour }: { angle: number; colour: string }): VNode {
   return <path d={edge(1) + edge(-1)} fill-rule="evenodd" fill={wallFill(tone)} />;
 }
 
-/** A plump ring on the origin, without its shadow. Its children stand in its hollow. */
-export function SavarinRing({ colour, texture, isGlazed, children }: SavarinRingProps): VNode {
+function Chantilly({ progress }: { progress: number }): VNode {
+  const level: Point = [0, 8 - RING.height];
+  const crown = times(9, (index) => ({ at: onEllipse(132, 10 + index * 40, add(level, [0, 14])) }));
+  return (
+    <g>
+      <Disc at={add(level, [0, 8])} radius={172} fill={darken(COLOURS.blanc, 0.06)} />
+      {backToFront(crown).map(({ at }) => (
+        <Rosette at={at} scale={1.6} colour={COLOURS.blanc} />
+      ))}
+      <Rosette at={add(level, [0, -22])} scale={2.9 * progress} colour={COLOURS.blanc} />
+    </g>
+  );
+}
+
+/** A plump ring on the origin, without its shadow.  */
+export function SavarinRing({ colour, texture, isGlazed, cream = 0 }: SavarinRingProps): VNode {
   const crest: Point = [0, -RING.height];
   const shoulder = add(crest, [0, 16]);
+  const glints = scatterOn(round(RING.radius + 66, { at: shoulder, hole: 0.75 }), 90).map(
+    ({ at }, index) => dot(at, 1.5 + (index % 3), 1.3),
+  );
   return (
     <g>
       <Texture of={texture}>
@@ -47,13 +68,14 @@ export function SavarinRing({ colour, texture, isGlazed, children }: SavarinRing
       </Texture>
       {isGlazed && (
         <g>
+          <path d={glints.join("")} fill={LIGHT} fill-opacity={0.6} />
           <Gloss along={arc(RING.radius + 42, 108, 168, shoulder)} width={9} opacity={0.75} />
           <Gloss along={arc(RING.radius + 40, 76, 100, shoulder)} width={6} opacity={0.6} />
           <Gloss along={arc(RING.radius + 14, 188, 240, crest)} width={6} opacity={0.7} />
           <Gloss along={arc(RING.radius - 14, -35, 25, crest)} width={6} opacity={0.6} />
         </g>
       )}
-      <g clip-path={clipAbove(round(RING.radius - 48, { at: crest }))}>{children}</g>
+      {cream > 0 && <Chantilly progress={cream} />}
     </g>
   );
 }

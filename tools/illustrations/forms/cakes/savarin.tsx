@@ -4,11 +4,9 @@ import { At } from "../../kit/at";
 import { dim } from "../../kit/colour";
 import { Disc, roundWall } from "../../kit/cylinder";
 import { Shadow } from "../../kit/light";
-import { lerp, type Point } from "../../kit/maths";
+import type { Point } from "../../kit/maths";
 import { metalFill } from "../../kit/paint";
-import { Rosette } from "../../kit/rosette";
 import { pointOn, round } from "../../kit/surface";
-import { COLOURS } from "../../vocabulary/colours";
 import type { FormProps, SolidForm } from "../form";
 import { doughTexture, splitBody, Toppings } from "../layers";
 import { isBatter } from "./baked";
@@ -43,11 +41,12 @@ function draw({ layers, place }: FormProps): Figure {
   const cream = above.find(({ name }) => name === "rosaces blanches");
   const top = round(RING.radius + 40, { at: [0, -RING.height], hole: 0.65 });
   const ring = (
-    <SavarinRing colour={body.colour} texture={doughTexture(body)} isGlazed={glaze !== undefined}>
-      {cream && (
-        <Rosette at={[0, -100]} scale={3.7 * lerp(0.6, 1, cream.progress)} colour={COLOURS.blanc} />
-      )}
-    </SavarinRing>
+    <SavarinRing
+      colour={body.colour}
+      texture={doughTexture(body)}
+      isGlazed={glaze !== undefined}
+      cream={cream?.progress}
+    />
   );
   const art = (
     <g>

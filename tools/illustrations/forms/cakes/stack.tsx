@@ -123,7 +123,8 @@ export function drawStack({ layers, place }: FormProps, footprint: Surface): Fig
     ({ layer }, index) => layer.progress === 1 || index === 0,
   );
   const lining = layers.slice(0, 2).find(({ name }) => name === "fraises");
-  const buried = layers.findLastIndex((layer) => tiers.some((tier) => tier.layer === layer)) + 1;
+  const uppermost = tiers.at(-1);
+  const buried = uppermost ? layers.indexOf(uppermost.layer) + 1 : 0;
   const onTop = layers.slice(buried).filter((layer) => layer !== lining);
   const level = heightOf(tiers);
   const top = raised(footprint, level);

@@ -7,7 +7,6 @@ import { circle } from "../../kit/outlines";
 import { blob, wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
 import { arc, projectAll } from "../../kit/projection";
-import { Rosette } from "../../kit/rosette";
 import { CitrusSlice } from "../../toppings/fruit/citrus";
 import { COLOURS } from "../../vocabulary/colours";
 
@@ -18,19 +17,16 @@ export default function BabaAuRhum(): VNode {
   const pool = blob(wobble(projectAll(circle(372, 14)), 7));
   return (
     <g>
-      <At at={[540, 505]}>
+      <At at={[550, 490]}>
         <Plate radius={455} />
         <path d={pool} fill={SYRUP} fill-opacity={0.6} stroke={SYRUP} stroke-width={3} />
         <Shadow rx={295} opacity={0.45} />
         <Gloss along={arc(354, 96, 140)} width={4} />
         <At scale={1.08}>
-          <SavarinRing colour={CRUST} texture="crust" isGlazed>
-            <Rosette at={[0, -98]} scale={3.9} colour={COLOURS.blanc} />
-            <Rosette at={[0, -205]} scale={2.3} colour={COLOURS.blanc} />
-          </SavarinRing>
+          <SavarinRing colour={CRUST} texture="crust" isGlazed cream={1} />
         </At>
       </At>
-      <At at={[150, 660]}>
+      <At at={[130, 672]}>
         <Shadow rx={78} />
         <Cylinder radius={82} height={12} colour={COLOURS.orange} />
         <Flat at={[0, -12]} scale={1.18}>

@@ -2,7 +2,7 @@ import type { VNode } from "preact";
 import { Mottling, SugarVeil } from "../../forms/cakes/baked";
 import { SpiralDisc } from "../../forms/cakes/spiral-disc";
 import { At } from "../../kit/at";
-import { Paper, Rack } from "../../kit/boards";
+import { Tray } from "../../kit/boards";
 import { round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import { COLOURS } from "../../vocabulary/colours";
@@ -14,14 +14,14 @@ function Dacquoise(): VNode {
   return (
     <g>
       <Texture of="crust">
-        <SpiralDisc radius={RADIUS} colour="#e4b673" />
+        <SpiralDisc radius={RADIUS} colour="#e6b468" />
         <Mottling
           surface={round(RADIUS - 20, { at: [0, -20] })}
           colour={COLOURS.doré}
           opacity={0.22}
         />
       </Texture>
-      <SugarVeil at={[-20, -26]} rx={RADIUS - 30} ry={RADIUS * 0.42} thickness={0.5} />
+      <SugarVeil at={[-20, -26]} rx={RADIUS - 30} ry={RADIUS * 0.42} thickness={0.3} />
     </g>
   );
 }
@@ -29,16 +29,15 @@ function Dacquoise(): VNode {
 export default function BiscuitDacquoise(): VNode {
   return (
     <g>
-      <Rack at={[545, 420]} halfWidth={480} halfDepth={480} />
-      <Paper at={[545, 414]} halfWidth={440} halfDepth={430} />
-      <At at={[670, 345]} scale={1.15}>
+      <Tray at={[540, 410]} halfWidth={490} halfDepth={490} />
+      <At at={[690, 335]} scale={1.15}>
         <Dacquoise />
       </At>
       <At at={[440, 458]} scale={1.28} turn={-3}>
         <Dacquoise />
       </At>
       <LooseHazelnuts at={[810, 560]} />
-      <LooseAlmonds at={[150, 665]} />
+      <LooseAlmonds at={[170, 690]} />
     </g>
   );
 }

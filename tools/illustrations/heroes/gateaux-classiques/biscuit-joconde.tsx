@@ -45,7 +45,7 @@ export default function BiscuitJoconde(): VNode {
         <Paper halfWidth={475} halfDepth={430} />
         <SpongeSheet footprint={SHEET} colour={SKIN} />
         <At at={[-6, -26]}>
-          <SpongeSheet footprint={{ ...inset(SHEET, 24), turn: 3 }} colour={COLOURS.biscuit} />
+          <SpongeSheet footprint={{ ...inset(SHEET, 24), turn: 3 }} colour={COLOURS.blond} />
         </At>
         <At at={[10, -52]}>
           <BentStrip />

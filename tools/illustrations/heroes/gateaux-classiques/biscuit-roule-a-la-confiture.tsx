@@ -10,7 +10,7 @@ import { scaled } from "../../kit/maths";
 import { Texture } from "../../kit/texture";
 import { LooseStrawberry } from "../../toppings/fruit/strawberry";
 
-const LIE: Lie = { halfLength: 215, turn: -50 };
+const LIE: Lie = { halfLength: 185, turn: -50 };
 const ROLL = { sponge: "#e9b866", filling: "#c9282f" };
 const SLICE_THICKNESS = 36;
 
@@ -31,21 +31,21 @@ function Slice({ turn }: { turn: number }): VNode {
 export default function BiscuitRoule(): VNode {
   return (
     <g>
-      <Board at={[540, 490]} halfWidth={465} halfDepth={370} />
-      <SugarVeil at={[800, 540]} rx={170} ry={70} thickness={0.2} />
-      <At at={[640, 462]} scale={1.2}>
+      <Board at={[540, 478]} halfWidth={475} halfDepth={430} />
+
+      <At at={[660, 478]} scale={1.2}>
         <SpongeRoll lie={LIE} {...ROLL} />
         <SugarVeil
           at={alongCake(LIE, 0.02, onRoll(ROLL_RADIUS, 300))}
           turn={-31}
-          rx={175}
+          rx={150}
           ry={50}
         />
       </At>
-      <At at={[245, 520]} scale={1.12}>
+      <At at={[245, 490]} scale={1.12}>
         <Slice turn={180} />
       </At>
-      <At at={[330, 622]} scale={1.2}>
+      <At at={[335, 606]} scale={1.2}>
         <Slice turn={0} />
       </At>
       <LooseStrawberry at={[770, 628]} shape={2} />

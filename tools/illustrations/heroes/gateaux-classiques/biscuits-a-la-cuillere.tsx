@@ -1,39 +1,67 @@
 import type { VNode } from "preact";
 import { SugarVeil } from "../../forms/cakes/baked";
-import { FINGER } from "../../forms/cakes/palisade";
 import { At } from "../../kit/at";
-import { browning } from "../../kit/colour";
-import { CastShadow, Volume } from "../../kit/light";
-import { type Point, times } from "../../kit/maths";
-import { rectangle, turned } from "../../kit/outlines";
-import { polygon } from "../../kit/paths";
-import { Plate } from "../../kit/plate";
+import { Tray } from "../../kit/boards";
+import { browning, LIGHT } from "../../kit/colour";
+import { CastShadow, Glow, Volume } from "../../kit/light";
+import { lerp, type Point, rotated, sample, times } from "../../kit/maths";
+import { circle, turned } from "../../kit/outlines";
+import { blob, dot, taper, wobble } from "../../kit/paths";
+import { seeded } from "../../kit/random";
 import { Texture } from "../../kit/texture";
-import { LooseCrumbs } from "./parts/loose-crumbs";
 
-const BLOND = "#efc27a";
+const BLOND = "#f4d596";
+const HALF_LENGTH = 135;
+const HALF_WIDTH = 41;
+
+/** Seen from above: the bag leaves both ends a little wider than the waist. */
+function outlineOf(shape: number): Point[] {
+  const outline = circle(1, 22).map(([u, v]): Point => {
+    const girth = Math.sign(v) * Math.abs(v) ** 0.55 * (0.9 + 0.3 * u ** 2);
+    return [u * HALF_LENGTH, girth * HALF_WIDTH];
+  });
+  return wobble(outline, 1.1, shape);
+}
 
 function LyingFinger({ at, turn, shape }: { at: Point; turn: number; shape: number }): VNode {
-  const outline = turned(
-    rectangle(FINGER.width / 2, FINGER.height * 0.62, FINGER.width / 2 - 1),
-    turn,
+  const random = seeded(shape);
+  const body = blob(turned(outlineOf(shape), turn));
+  const pearls = times(70, () =>
+    dot(
+      rotated([random.around(HALF_LENGTH * 0.88), random.around(HALF_WIDTH * 0.66) - 3], turn),
+      random.between(1.2, 3.8),
+    ),
+  ).join("");
+  const crack = taper(
+    turned(
+      wobble(
+        sample(9, (share) => [lerp(-80, 70, share), 12]),
+        4,
+        shape,
+      ),
+      turn,
+    ),
+    3,
   );
   return (
-    <At at={at} scale={1.32}>
-      <CastShadow d={polygon(outline)} height={9} opacity={0.55} />
+    <At at={at} scale={1.3}>
+      <CastShadow d={body} height={12} opacity={0.55} />
       <Texture of="crust">
-        <path d={polygon(outline)} transform="translate(1 9)" fill={browning(0.44)} />
-        <Volume depth={11} shade={browning(0.55)}>
-          <path d={polygon(outline)} fill={BLOND} />
+        <path
+          d={body}
+          transform="translate(1 10)"
+          fill={browning(0.38)}
+          stroke={browning(0.42)}
+          stroke-width={5}
+        />
+        <Volume depth={8} shade={browning(0.42)}>
+          <path d={body} fill={BLOND} />
         </Volume>
       </Texture>
-      <SugarVeil
-        at={[-3, -8]}
-        turn={turn + 90}
-        rx={FINGER.height * 0.55 + (shape % 2)}
-        ry={FINGER.width * 0.36}
-        thickness={0.6}
-      />
+      <Glow at={[-3, -7]} turn={turn} rx={HALF_LENGTH * 1.05} ry={HALF_WIDTH} opacity={0.75} />
+      <path d={crack} fill={browning(0.32)} />
+      <path d={pearls} transform="translate(1 1.4)" fill={browning(0.4)} fill-opacity={0.6} />
+      <path d={pearls} fill={LIGHT} />
     </At>
   );
 }
@@ -41,18 +69,16 @@ function LyingFinger({ at, turn, shape }: { at: Point; turn: number; shape: numb
 export default function BiscuitsALaCuillere(): VNode {
   return (
     <g>
-      <Plate at={[535, 470]} radius={470} />
-      <SugarVeil at={[520, 590]} rx={260} ry={70} thickness={0.3} />
+      <Tray at={[540, 430]} halfWidth={480} halfDepth={480} lined={false} />
+      <SugarVeil at={[540, 450]} rx={430} ry={190} thickness={0.3} />
       {times(5, (index) => (
         <LyingFinger
-          at={[270 + index * 132, 410 + index * 16]}
-          turn={32 + index * 2}
+          at={[238 + index * 150, 430 + (index % 2) * 22]}
+          turn={-64 + index}
           shape={index}
         />
       ))}
-      <LyingFinger at={[560, 300]} turn={-76} shape={0} />
-      <LyingFinger at={[500, 402]} turn={-80} shape={1} />
-      <LooseCrumbs at={[380, 620]} colour={BLOND} />
+      <LyingFinger at={[590, 372]} turn={14} shape={5} />
     </g>
   );
 }

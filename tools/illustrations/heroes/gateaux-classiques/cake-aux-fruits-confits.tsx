@@ -16,7 +16,7 @@ import { AlmondFlake } from "../../toppings/nuts/almond";
 import { CutLoaf, LyingSlice } from "./parts/loaf-slices";
 import { LooseCrumbs } from "./parts/loose-crumbs";
 
-const LIE: Lie = { halfLength: 225, turn: -48 };
+const LIE: Lie = { halfLength: 195, turn: -48 };
 const CAKE = { colour: "#bd7230", crumb: "#f6d78c" };
 const FRUIT = [
   { colour: "#c51f30", size: 17 },
@@ -25,27 +25,23 @@ const FRUIT = [
   { colour: "#7a3d1a", size: 9 },
   { colour: "#6f9c3e", size: 10 },
   { colour: "#58281c", size: 8 },
-];
+] as const;
 const CUT = rectangular(104, 150, { at: [0, -96] });
 
 const FruitInCrumb = stamp(({ slice }: { slice: number }) => {
-  const spots = scatterOn(CUT, 25, slice);
+  const random = seeded(slice);
   return (
     <g>
-      {FRUIT.map(({ colour, size }, kind) =>
-        spots
-          .filter((_, index) => index % FRUIT.length === kind)
-          .map(({ at }, index) => (
-            <At at={at}>
-              <Glow rx={size * 2} ry={size * 2} colour={CAKE.colour} opacity={0.4} />
-              <path
-                d={blob(wobble(circle(size, 6), size * 0.25, index + kind))}
-                fill={ballFill(colour)}
-              />
-              <path d={dot([-size / 3, -size / 3], 2.6, 1.6)} fill={LIGHT} fill-opacity={0.7} />
-            </At>
-          )),
-      )}
+      {scatterOn(CUT, 24, slice).map(({ at }, index) => {
+        const { colour, size } = random.pick<(typeof FRUIT)[number]>(FRUIT);
+        return (
+          <At at={at}>
+            <Glow rx={size * 2} ry={size * 2} colour={CAKE.colour} opacity={0.4} />
+            <path d={blob(wobble(circle(size, 6), size * 0.25, index))} fill={ballFill(colour)} />
+            <path d={dot([-size / 3, -size / 3], 2.6, 1.6)} fill={LIGHT} fill-opacity={0.7} />
+          </At>
+        );
+      })}
     </g>
   );
 });
@@ -55,8 +51,8 @@ export default function CakeAuxFruitsConfits(): VNode {
   const crust = loafSection(0.85);
   return (
     <g>
-      <Board at={[540, 500]} halfWidth={470} halfDepth={360} />
-      <At at={[660, 478]} scale={1.2}>
+      <Board at={[540, 475]} halfWidth={480} halfDepth={430} />
+      <At at={[680, 470]} scale={1.2}>
         <CutLoaf lie={LIE} {...CAKE}>
           <FruitInCrumb slice={0} />
         </CutLoaf>
@@ -64,7 +60,7 @@ export default function CakeAuxFruitsConfits(): VNode {
           <AlmondFlake
             at={alongCake(
               LIE,
-              lerp(0.8, -0.85, index / 30),
+              lerp(0.68, -0.85, index / 30),
               along(crust, index % 3 ? random.between(0.57, 0.66) : random.between(0.44, 0.5)),
             )}
             shape={index % 8}
@@ -73,12 +69,12 @@ export default function CakeAuxFruitsConfits(): VNode {
           />
         ))}
       </At>
-      <At at={[262, 590]} scale={1.18}>
+      <At at={[290, 560]} scale={1.18}>
         <LyingSlice turn={-14} {...CAKE}>
           <FruitInCrumb slice={1} />
         </LyingSlice>
       </At>
-      <At at={[385, 672]} scale={1.2}>
+      <At at={[400, 660]} scale={1.2}>
         <LyingSlice turn={12} {...CAKE}>
           <FruitInCrumb slice={2} />
         </LyingSlice>

@@ -13,7 +13,7 @@ import { COLOURS } from "../../vocabulary/colours";
 
 const RADIUS = 275;
 const LEVEL = 186;
-const PEAR = "#f3dc8e";
+const PEAR = "#f1d684";
 
 const PearSlice = stamp(() => {
   const shape = "M0 0C50-8 90-46 150-42 200-38 214 0 196 16 150 30 60 14 0 0Z";
@@ -55,7 +55,7 @@ function PearRose({
 }): VNode {
   return (
     <g>
-      <Glow at={[4, 10 - height]} rx={270 * scale} colour={darken(PEAR, 0.4)} opacity={0.9} />
+      <Glow at={[4, 10 - height]} rx={235 * scale} colour={darken(PEAR, 0.4)} opacity={0.9} />
       {times(count, (index) => (
         <Flat at={[0, -height]} turn={270 - (index * 360) / count} scale={scale}>
           <PearSlice at={[8, 0]} />
@@ -93,8 +93,8 @@ export default function CharlotteAuxPoires({ palette }: HeroProps): VNode {
         <Shadow rx={RADIUS + 8} opacity={0.5} />
         <Palisade radius={RADIUS} colour="#ecc07a" count={22}>
           <Cylinder radius={RADIUS - 10} height={LEVEL} colour={COLOURS.ivoire} />
-          <PearRose count={22} scale={1.12} height={LEVEL + 14} />
-          <PearRose count={13} scale={0.66} height={LEVEL + 30} />
+          <PearRose count={22} scale={1.24} height={LEVEL + 14} />
+          <PearRose count={13} scale={0.76} height={LEVEL + 30} />
           <PearRose count={7} scale={0.3} height={LEVEL + 42} />
         </Palisade>
         <Ribbon colour={palette.thread} />

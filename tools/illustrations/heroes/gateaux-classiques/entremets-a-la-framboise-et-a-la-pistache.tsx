@@ -1,8 +1,8 @@
 import type { VNode } from "preact";
 import { At } from "../../kit/at";
-import { darken } from "../../kit/colour";
 import { Shadow } from "../../kit/light";
-import { backToFront, lerp, type Point, pointAt, sample, sin, times } from "../../kit/maths";
+import { add, backToFront, lerp, type Point, sample, sin, times } from "../../kit/maths";
+import { wallFill } from "../../kit/paint";
 import { Plate } from "../../kit/plate";
 import { type Band, heightOf } from "../../kit/prism";
 import { onEllipse } from "../../kit/projection";
@@ -34,10 +34,7 @@ const CRESCENT = [
 function belt(wall: Wall): VNode {
   return (
     <Texture of="crust">
-      <path
-        d={beltOf(wall, 0, BELT_HEIGHT)}
-        fill={pointAt(wall.points, 0)[0] < 0 ? COLOURS.blond : darken(COLOURS.blond, 0.2)}
-      />
+      <path d={beltOf(wall, 0, BELT_HEIGHT)} fill={wallFill(COLOURS.blond)} />
     </Texture>
   );
 }
@@ -45,35 +42,43 @@ function belt(wall: Wall): VNode {
 export default function EntremetsFramboisePistache(): VNode {
   const random = seeded("pistachios");
   return (
-    <At at={[535, 512]}>
-      <Plate radius={450} />
-      <LayerCake
-        radius={RADIUS}
-        bands={BANDS}
-        onSide={belt}
-        finish={<MirrorShine radius={RADIUS} />}
-      />
-      {times(36, (index) => (
-        <PistachioNib
-          at={onEllipse(
-            random.between(lerp(270, 130, sin(index * 5)), 290),
-            198 + index * 4.8,
-            TOP,
-          )}
-          shape={index % 6}
+    <g>
+      <At at={[625, 440]} scale={0.86}>
+        <Plate radius={440} />
+        <LayerCake
+          radius={RADIUS}
+          bands={BANDS}
+          kept="whole"
+          onSide={belt}
+          finish={<MirrorShine radius={RADIUS} />}
         />
-      ))}
-      {backToFront(CRESCENT).map(({ at }, index) => (
-        <At at={at}>
+        {times(36, (index) => (
+          <PistachioNib
+            at={onEllipse(
+              random.between(lerp(270, 130, sin(index * 5)), 290),
+              198 + index * 4.8,
+              TOP,
+            )}
+            shape={index % 6}
+          />
+        ))}
+        {backToFront(CRESCENT).map(({ at }, index) => (
+          <At at={at}>
+            <Shadow rx={30} opacity={0.55} />
+            <Raspberry shape={index % 4} open={index % 5 === 3} scale={1.1} />
+            {index % 3 === 0 && <Pistachio at={[30, 4]} turn={index * 50} shape={index} />}
+          </At>
+        ))}
+      </At>
+      <Plate at={[285, 615]} radius={240} />
+      <At at={[135, 618]} scale={0.88}>
+        <LayerCake radius={RADIUS} bands={BANDS} kept={{ from: -20, to: 18 }} onSide={belt} />
+        <At at={add(TOP, [270, 0])}>
           <Shadow rx={30} opacity={0.55} />
-          <Raspberry shape={index % 4} open={index % 5 === 3} scale={1.1} />
-          {index % 3 === 0 && <Pistachio at={[30, 4]} turn={index * 50} shape={index} />}
+          <Raspberry shape={1} scale={1.1} />
+          <Pistachio at={[-56, 0]} turn={-20} shape={0} />
         </At>
-      ))}
-      <Shadow at={[96, 150]} rx={30} />
-      <Raspberry at={[96, 154]} shape={1} scale={1.15} />
-      <Pistachio at={[30, 150]} turn={-20} shape={0} />
-      <Pistachio at={[165, 142]} turn={25} shape={1} />
-    </At>
+      </At>
+    </g>
   );
 }

@@ -1,9 +1,10 @@
 import type { VNode } from "preact";
 import { PressedOn } from "../../forms/cakes/pressed-on";
 import { At } from "../../kit/at";
-import { LIGHT } from "../../kit/colour";
+import { darken, LIGHT, lighten } from "../../kit/colour";
+import { Disc } from "../../kit/cylinder";
+import { Shadow } from "../../kit/light";
 import { linear } from "../../kit/paint";
-import { Plate } from "../../kit/plate";
 import { type Band, heightOf } from "../../kit/prism";
 import type { Wall } from "../../kit/walls";
 import { COLOURS } from "../../vocabulary/colours";
@@ -12,6 +13,8 @@ import { LooseCrumbs } from "./parts/loose-crumbs";
 import { MirrorShine } from "./parts/mirror";
 
 const RADIUS = 345;
+const CARD_RADIUS = 425;
+const GOLD_CARD = "#d9b560";
 const GLAZE = "#341a12";
 const BANDS: Band[] = [
   { colour: "#e2bc80", height: 36, texture: "sponge" },
@@ -39,7 +42,20 @@ function side(wall: Wall): VNode {
 export default function EntremetsCroustillant(): VNode {
   return (
     <At at={[535, 500]}>
-      <Plate radius={450} />
+      <Shadow at={[0, 8]} rx={CARD_RADIUS * 0.9} />
+      <Disc at={[0, 7]} radius={CARD_RADIUS} fill={darken(GOLD_CARD, 0.35)} />
+      <Disc
+        radius={CARD_RADIUS}
+        fill={linear(
+          [
+            [0, GOLD_CARD],
+            [0.35, lighten(GOLD_CARD, 0.3)],
+            [0.7, lighten(GOLD_CARD, 0.6)],
+            [1, darken(GOLD_CARD, 0.12)],
+          ],
+          50,
+        )}
+      />
       <LayerCake
         radius={RADIUS}
         bands={BANDS}

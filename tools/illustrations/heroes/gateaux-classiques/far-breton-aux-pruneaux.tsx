@@ -1,10 +1,12 @@
 import type { VNode } from "preact";
 import { outlineOfSlab } from "../../forms/cakes/puff-stack";
-import { At, Flat } from "../../kit/at";
+import { At } from "../../kit/at";
 import { browning } from "../../kit/colour";
-import { CastShadow, Glow } from "../../kit/light";
+import { CastShadow, Gloss, Glow } from "../../kit/light";
 import { pointAt } from "../../kit/maths";
+import { circle } from "../../kit/outlines";
 import { clip, radial } from "../../kit/paint";
+import { blob, wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
 import { type Band, heightOf, OnWall, Prism } from "../../kit/prism";
 import { seeded } from "../../kit/random";
@@ -13,9 +15,9 @@ import { Texture } from "../../kit/texture";
 import type { Wall } from "../../kit/walls";
 import { Filled } from "../../places/filled";
 import dish from "../../places/plat";
-import { Prune } from "../../toppings/fruit/dried-fruit";
 
 const SKIN = "#e2a03e";
+const PRUNE = "#2e1418";
 const BANDS: Band[] = [
   { colour: browning(0.55), height: 7 },
   { colour: "#f9e09a", height: 100, texture: "dough" },
@@ -27,7 +29,7 @@ const SQUARE = rectangular(135, 135, { turn: 36 });
 function Skin({ surface, spots }: { surface: Surface; spots: number }): VNode {
   const random = seeded(spots);
   return (
-    <Texture of="dough">
+    <Texture of="crust">
       <g clip-path={clip(pathOf(surface))}>
         <path
           d={pathOf(surface)}
@@ -67,7 +69,26 @@ function prunesAlong(wall: Wall): VNode[] {
   return [0.19, 0.52, 0.83].map((share, shape) => (
     <OnWall wall={wall} share={share} height={random.between(30, 56)}>
       <Glow rx={62} ry={44} colour={browning(0.65)} opacity={0.6} />
-      <Prune shape={shape} turn={random.around(25)} scale={random.between(0.7, 0.95)} />
+      <At turn={random.around(22)} scale={random.between(0.75, 1.05)}>
+        <path
+          d={blob(wobble(circle(38, 10), 5, shape))}
+          transform="scale(1 0.7)"
+          fill={radial([
+            [0, "#6e3424"],
+            [0.65, "#471e1c"],
+            [1, PRUNE],
+          ])}
+        />
+        <Gloss
+          along={[
+            [-22, -6],
+            [-8, -14],
+            [10, -13],
+          ]}
+          width={3}
+          opacity={0.5}
+        />
+      </At>
     </OnWall>
   ));
 }
@@ -79,18 +100,13 @@ export default function FarBreton({ palette }: HeroProps): VNode {
       <At at={[615, 370]} scale={0.92}>
         <Filled vessel={dish} palette={palette}>
           <Skin surface={surface} spots={54} />
-          {scatterOn(inset(surface, 70), 9, "prunes").map(({ at }, shape) => (
-            <g>
-              <Glow at={at} rx={56} colour={browning(0.9)} opacity={0.7} />
-              <Flat at={at} turn={shape * 50} scale={0.75}>
-                <Prune shape={shape % 3} />
-              </Flat>
-            </g>
+          {scatterOn(inset(surface, 70), 11, "prunes").map(({ at }) => (
+            <Glow at={at} rx={46} colour={browning(1)} opacity={0.7} />
           ))}
         </Filled>
       </At>
-      <At at={[375, 590]}>
-        <Plate radius={285} />
+      <At at={[375, 578]} scale={1.18}>
+        <Plate radius={250} />
         <CastShadow d={pathOf(SQUARE)} height={14} />
         <Prism outline={outlineOfSlab(SQUARE)} bands={BANDS} waver={2} decorate={prunesAlong} />
         <Skin surface={raised(SQUARE, heightOf(BANDS))} spots={14} />

@@ -12,7 +12,7 @@ import { CutCake } from "./parts/cut-cake";
 import { LooseCrumbs } from "./parts/loose-crumbs";
 
 const SIZE: CakeSize = { radius: 225, topRadius: 200, height: 205, dome: -10 };
-const CRUST = "#5c3422";
+const CRUST = "#683c27";
 const MOLTEN = "#3a180d";
 const FLOW =
   "M-52-84C-48-128-16-152 2-156 40-150 104-104 108-52 110-10 122 40 160 74 214 92 232 128 186 152 150 172 110 166 66 182 10 200-40 186-84 176-140 166-160 132-116 110-70 88-56 20-52-84Z";
@@ -76,20 +76,20 @@ export default function MiCuits(): VNode {
   const sugar = <SugarVeil at={[-14, -SIZE.height - 8]} rx={170} ry={80} thickness={0.55} />;
   return (
     <g>
-      <At at={[835, 300]} scale={0.55}>
+      <At at={[250, 290]} scale={0.55}>
         <Plate radius={390} />
         <Shadow rx={SIZE.radius} />
         <RoundCake size={SIZE} colour={CRUST} texture="sponge" />
         {sugar}
       </At>
-      <Plate at={[460, 520]} radius={410} />
-      <At at={[440, 470]}>
-        <CutCake size={SIZE} colour={CRUST} texture="sponge" crumb="#6a3a24" gap={[40, 122]}>
+      <Plate at={[590, 520]} radius={410} />
+      <At at={[590, 470]}>
+        <CutCake size={SIZE} colour={CRUST} texture="sponge" crumb="#7d4a2e" gap={[40, 122]}>
           {sugar}
         </CutCake>
         <MoltenHeart />
       </At>
-      <LooseCrumbs at={[220, 600]} colour={CRUST} scale={0.7} />
+      <LooseCrumbs at={[360, 600]} colour={CRUST} scale={0.7} />
     </g>
   );
 }

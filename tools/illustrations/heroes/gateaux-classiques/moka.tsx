@@ -1,12 +1,12 @@
 import type { VNode } from "preact";
 import { PressedOn } from "../../forms/cakes/pressed-on";
-import { At, type Placement, stamp } from "../../kit/at";
+import { CoffeeBean } from "../../ingredients/other/coffee-bean";
+import { At, type Placement } from "../../kit/at";
 import { darken } from "../../kit/colour";
-import { Shadow } from "../../kit/light";
-import { backToFront, lerp, ORIGIN, type Point, sample, sin } from "../../kit/maths";
-import { ballFill, lit } from "../../kit/paint";
-import { curve, dot, taper } from "../../kit/paths";
-import { Plate } from "../../kit/plate";
+import { backToFront, lerp, type Point, sample, sin } from "../../kit/maths";
+import { lit } from "../../kit/paint";
+import { curve } from "../../kit/paths";
+import { CakeStand } from "../../kit/plate";
 import { type Band, heightOf } from "../../kit/prism";
 import { onEllipse, project } from "../../kit/projection";
 import { Rosette } from "../../kit/rosette";
@@ -15,7 +15,7 @@ import { KEPT, LayerCake } from "./parts/layer-cake";
 const RADIUS = 335;
 const BUTTERCREAM = "#c99c6c";
 const GENOISE: Band = { colour: "#e6bd78", height: 42, texture: "sponge" };
-const CREAM: Band = { colour: "#b98655", height: 22 };
+const CREAM: Band = { colour: "#a87445", height: 22 };
 const BANDS: Band[] = [
   GENOISE,
   CREAM,
@@ -31,7 +31,7 @@ const BORDER = sample(22, (share) => ({
 const BEANS: Placement[] = [
   { at: [40, 140], turn: -20 },
   { at: [104, 158], turn: 24 },
-  { at: [112, 120], turn: 170 },
+  { at: [112, 120], turn: -4 },
 ];
 
 /** The waves that a serrated knife combs into the cream. */
@@ -54,28 +54,10 @@ function Waves(): VNode {
   );
 }
 
-const RoastedBean = stamp(() => (
-  <g>
-    <path d={dot(ORIGIN, 24, 16)} fill={ballFill("#5a3320")} />
-    <path
-      d={taper(
-        [
-          [-22, 1],
-          [-8, -3],
-          [8, 2],
-          [22, -1],
-        ],
-        5,
-      )}
-      fill="#24110a"
-    />
-  </g>
-));
-
-export default function Moka(): VNode {
+export default function Moka({ palette }: HeroProps): VNode {
   return (
-    <At at={[535, 512]}>
-      <Plate radius={450} />
+    <At at={[535, 452]} scale={0.9}>
+      <CakeStand radius={395} colour={palette.enamel} />
       <LayerCake
         radius={RADIUS}
         bands={BANDS}
@@ -88,11 +70,8 @@ export default function Moka(): VNode {
       {backToFront(BORDER).map(({ at }) => (
         <Rosette at={at} scale={0.8} colour={BUTTERCREAM} />
       ))}
-      {BEANS.map(({ at, turn }) => (
-        <At at={at}>
-          <Shadow at={[0, 9]} rx={22} />
-          <RoastedBean turn={turn} />
-        </At>
+      {BEANS.map((placement) => (
+        <CoffeeBean {...placement} scale={1.4} />
       ))}
     </At>
   );

@@ -1,10 +1,10 @@
 import type { VNode } from "preact";
 import { SugarVeil } from "../../forms/cakes/baked";
 import { ChestnutThreads, DOME, DomeBase } from "../../forms/cakes/cream-dome";
+import { Chestnut } from "../../ingredients/other/chestnut";
 import { At, type Placement } from "../../kit/at";
 import { Plate } from "../../kit/plate";
 import { COLOURS } from "../../vocabulary/colours";
-import { LooseCrumbs } from "./parts/loose-crumbs";
 
 const PEAKS: Placement[] = [
   { at: [725, 450], scale: 1.65 },
@@ -19,10 +19,11 @@ export default function MontBlanc(): VNode {
         <At {...placement}>
           <DomeBase colour={COLOURS.lait} />
           <ChestnutThreads shape={shape} />
-          <SugarVeil at={[-2, 14 - DOME.height]} scale={0.45} rx={100} ry={66} thickness={0.92} />
+          <SugarVeil at={[-2, 8 - DOME.height]} scale={0.45} rx={100} ry={66} thickness={0.92} />
         </At>
       ))}
-      <LooseCrumbs at={[740, 610]} colour={COLOURS.ivoire} />
+      <Chestnut at={[800, 610]} turn={14} scale={1.5} />
+      <Chestnut at={[700, 650]} turn={-10} scale={1.5} />
     </g>
   );
 }

@@ -31,7 +31,7 @@ const SIGNATURE = [
   "M14-52L38-76",
 ].join("");
 
-export function OperaSlab(): VNode {
+function OperaSlab(): VNode {
   const top = raised(SLAB, heightOf(BANDS));
   const sheen = linear(
     [

@@ -6,20 +6,23 @@ import { COLOURS } from "../../vocabulary/colours";
 import { CutLoaf, LyingSlice } from "./parts/loaf-slices";
 import { LooseCrumbs } from "./parts/loose-crumbs";
 
-const LIE: Lie = { halfLength: 270, turn: -38 };
+const LIE: Lie = { halfLength: 235, turn: -38 };
 const CAKE = { colour: "#d99440", crumb: "#fde396" };
 
 export default function QuatreQuarts(): VNode {
   return (
     <g>
-      <Paper at={[540, 495]} halfWidth={470} halfDepth={410} />
-      <At at={[615, 470]} scale={1.22}>
+      <Paper at={[540, 480]} halfWidth={480} halfDepth={460} />
+      <At at={[650, 455]} scale={1.22}>
         <CutLoaf lie={LIE} {...CAKE} />
       </At>
-      <At at={[300, 690]} scale={1.2}>
+      <At at={[305, 630]} scale={1.2}>
         <LyingSlice turn={-24} {...CAKE} />
       </At>
-      <LooseCrumbs at={[590, 650]} colour={COLOURS.biscuit} />
+      <At at={[520, 690]} scale={1.15}>
+        <LyingSlice turn={8} {...CAKE} />
+      </At>
+      <LooseCrumbs at={[790, 600]} colour={COLOURS.biscuit} />
     </g>
   );
 }

@@ -1,5 +1,4 @@
 import type { VNode } from "preact";
-import { SugarVeil } from "../../forms/cakes/baked";
 import { PressedOn } from "../../forms/cakes/pressed-on";
 import { At } from "../../kit/at";
 import { Board } from "../../kit/boards";
@@ -31,11 +30,10 @@ export default function SuccesAuPraline(): VNode {
     <g>
       <At at={[545, 480]}>
         <Board halfWidth={440} halfDepth={400} />
-        <LayerCake radius={RADIUS} bands={BANDS} onSide={almonds} />
-        <SugarVeil at={[-330, 150]} rx={90} ry={34} thickness={0.2} />
+        <LayerCake radius={RADIUS} bands={BANDS} kept={{ from: 132, to: 424 }} onSide={almonds} />
       </At>
-      <LooseAlmonds at={[560, 622]} scale={0.9} />
-      <LooseHazelnuts at={[700, 630]} scale={0.9} />
+      <LooseAlmonds at={[440, 632]} scale={0.9} />
+      <LooseHazelnuts at={[575, 628]} scale={0.9} />
     </g>
   );
 }

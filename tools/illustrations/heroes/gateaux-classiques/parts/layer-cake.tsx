@@ -2,7 +2,7 @@ import type { ComponentChildren, VNode } from "preact";
 import { At } from "../../../kit/at";
 import { CastShadow } from "../../../kit/light";
 import { polar } from "../../../kit/maths";
-import { sector } from "../../../kit/outlines";
+import { circle, sector } from "../../../kit/outlines";
 import { clip } from "../../../kit/paint";
 import { polygon } from "../../../kit/paths";
 import { type Band, heightOf, Prism } from "../../../kit/prism";
@@ -12,6 +12,8 @@ import { type Wall, wallsOf } from "../../../kit/walls";
 type LayerCakeProps = {
   radius: number;
   bands: readonly Band[];
+  /** The angles between which the cake is still there. */
+  kept?: typeof KEPT | "whole";
   /** A glaze or a cream that hides the layers on the outside. */
   mask?: string;
   onCut?: (wall: Wall) => ComponentChildren;
@@ -21,7 +23,6 @@ type LayerCakeProps = {
   finish?: VNode;
 };
 
-/** The angles between which the cake is still there. */
 export const KEPT = { from: 114, to: 396 };
 
 const MASK_THICKNESS = 10;
@@ -31,11 +32,20 @@ export function beltOf({ points }: Pick<Wall, "points">, from: number, to: numbe
   return polygon([...projectAll(points, from), ...projectAll(points, to).toReversed()]);
 }
 
-/** A round entremets on the origin, with its shadow and a wedge gone. */
-export function LayerCake({ radius, bands, mask, onCut, onSide, finish }: LayerCakeProps): VNode {
-  const outline = sector(radius, KEPT.from, KEPT.to);
+/** A round entremets on the origin, with its shadow. Unless told otherwise, a wedge is gone. */
+export function LayerCake({
+  radius,
+  bands,
+  kept = KEPT,
+  mask,
+  onCut,
+  onSide,
+  finish,
+}: LayerCakeProps): VNode {
+  const outline = kept === "whole" ? circle(radius) : sector(radius, kept.from, kept.to);
+  const cuts = kept === "whole" ? [] : [kept.from, kept.to];
   const height = heightOf(bands);
-  const maskEdges = [KEPT.from, KEPT.to].map((angle) =>
+  const maskEdges = cuts.map((angle) =>
     beltOf({ points: [polar(radius - MASK_THICKNESS, angle), polar(radius, angle)] }, 0, height),
   );
   const decorate = (wall: Wall): VNode => (
