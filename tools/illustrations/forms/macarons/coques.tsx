@@ -1,0 +1,68 @@
+import type { VNode } from "preact";
+import type { Figure } from "../../figure";
+import { Shadow } from "../../kit/light";
+import { ORIGIN } from "../../kit/maths";
+import { pointOn, round, type Surface } from "../../kit/surface";
+import { batchOf } from "../batch";
+import type { SolidForm } from "../form";
+import { coloursOf, type DrawnLayer, splitBody, Toppings } from "../layers";
+import { LEVEL } from "../posed";
+import { PipedRound, SHELL_HEIGHT, SHELL_RADIUS, Shell, shellTop } from "./shell";
+
+type Look = { colour: string; filling?: string };
+
+const BATTER_HEIGHT = 24;
+
+function Batter({ colour }: Look): VNode {
+  return <PipedRound colour={colour} radius={SHELL_RADIUS - 4} height={BATTER_HEIGHT} />;
+}
+
+/** Baked, standing on the origin with its shadow. */
+export function RisenShell({ colour }: Look): VNode {
+  return (
+    <g>
+      <Shadow rx={SHELL_RADIUS * 0.96} />
+      <Shell colour={colour} pose={LEVEL} />
+    </g>
+  );
+}
+
+/** Flat side up, with or without its filling. */
+export function UpturnedShell({ colour, filling }: Look): VNode {
+  const level = SHELL_HEIGHT - 8;
+  return (
+    <g>
+      <Shadow rx={SHELL_RADIUS * 0.9} />
+      <Shell at={[0, -level]} colour={colour} pose={LEVEL} upturned />
+      {filling && <PipedRound at={[0, -level]} colour={filling} radius={70} height={44} />}
+    </g>
+  );
+}
+
+function shellsOf(Body: (look: Look) => VNode, top: Surface): SolidForm {
+  function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
+    const [body, ...above] = splitBody(layers, "ivoire");
+    const art = (
+      <g>
+        <Body colour={body.colour} filling={coloursOf(above)[0]?.colour} />
+        <Toppings layers={above} surface={top} variant={variant} />
+      </g>
+    );
+    const workPoint = pointOn(top, ORIGIN);
+    return { art, footprint: round(SHELL_RADIUS), height: -workPoint[1], top, workPoint };
+  }
+  return batchOf({ drawPiece, columns: 4, rows: 3 });
+}
+
+const PIPED = shellsOf(Batter, shellTop(BATTER_HEIGHT));
+const RISEN = shellsOf(RisenShell, shellTop(SHELL_HEIGHT));
+const UPTURNED = shellsOf(UpturnedShell, shellTop(SHELL_HEIGHT + 24));
+
+/** No colour tells batter from baked shells, but only batter waits on a tray outside the oven. */
+export default {
+  ...RISEN,
+  draw: (props) => {
+    if (coloursOf(props.layers).length > 1) return UPTURNED.draw(props);
+    return (props.place === "plaque" ? PIPED : RISEN).draw(props);
+  },
+} satisfies SolidForm;
