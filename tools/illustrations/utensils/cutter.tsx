@@ -1,10 +1,13 @@
 import type { ComponentChildren, VNode } from "preact";
 import { dim, lighten, SHADOW } from "../kit/colour";
 import type { Point } from "../kit/maths";
-import { backToFront, cos, heading, pointAt, scaled, sin, towards } from "../kit/maths";
-import { STEEL } from "../kit/paint";
+import { backToFront, cos, distance, heading, pointAt, scaled, sin, towards } from "../kit/maths";
+import { metalFill, STEEL } from "../kit/paint";
 import { polygon } from "../kit/paths";
 import { project, projectAll } from "../kit/projection";
+
+/** A facet longer than this is a flat side, with reflections of its own. */
+const FLAT_SIDE = 100;
 
 type WallProps = {
   /** Its top edge, clockwise. */
@@ -29,10 +32,15 @@ export function MetalWall({
     const to = pointAt(outline, (index + 1) % outline.length);
     const [a, b, c] = [project(from, height), project(to, height), project(scaled(to, foot))];
     const light = cos(2 * (heading(from, to) - 35));
-    const paint = light > 0 ? lighten(colour, 0.7 * light ** 3) : dim(colour, -0.36 * light);
+    const isInside = sin(heading(b, c) - heading(a, b)) > 0;
+    const tone = light > 0 ? lighten(colour, 0.7 * light ** 3) : dim(colour, -0.36 * light);
+    const paint =
+      distance(from, to) > FLAT_SIDE
+        ? metalFill(dim(colour, isInside ? 0.15 : 0), isInside ? 180 : 0)
+        : tone;
     return {
       at: towards(from, to, 0.5),
-      isInside: sin(heading(b, c) - heading(a, b)) > 0,
+      isInside,
       art: <path d={polygon([a, b, c, project(scaled(from, foot))])} fill={paint} stroke={paint} />,
     };
   });

@@ -3,7 +3,7 @@ import type { Figure } from "../../figure";
 import { At } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { CastShadow } from "../../kit/light";
-import { lerp, type Point, polar, sample, sin } from "../../kit/maths";
+import { distance, heading, lerp, ORIGIN, type Point, polar, sample, sin } from "../../kit/maths";
 import { clip, lit, wallFill } from "../../kit/paint";
 import { curve, dot, patch } from "../../kit/paths";
 import { TILT } from "../../kit/projection";
@@ -59,7 +59,11 @@ export function drawLog(
     side(1),
     endOf(radius, endWidth, -halfLength),
   );
-  const footprint = rectangular(halfLength + 50, radius * 1.4, { turn: slant / TILT });
+  const [across, down] = polar(halfLength + radius * endWidth, slant);
+  const end: Point = [across, down / TILT];
+  const footprint = rectangular(distance(ORIGIN, end), radius * 1.4, {
+    turn: heading(ORIGIN, end),
+  });
   const art = (
     <At at={[0, -radius * 0.7]} turn={slant} mirror={slant > 0}>
       <CastShadow d={body} height={14} opacity={0.45} />

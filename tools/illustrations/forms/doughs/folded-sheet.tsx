@@ -172,7 +172,7 @@ export function drawFolded({ plies, stacked, held, toppings }: Folded): Figure {
   return {
     art,
     footprint,
-    height: lerp(stacked * PLY, held[1], 0.3),
+    height: lerp(stacked * PLY, held[1], 0.6),
     top,
     workPoint: inPicture(held, 0.25),
   };

@@ -13,7 +13,7 @@ import { stage } from "../../stage";
 import { Bench, uses } from "../bench";
 import { HalfPeeled, PEEL_ROOT, PEELABLE } from "./peeled-fruit";
 
-const FRUIT: Point = [450, 350];
+const FRUIT: Point = [450, 380];
 
 function Peeling(props: SceneProps): VNode {
   const [, fruit] = Object.entries(PEELABLE).find(([id]) =>
@@ -23,8 +23,8 @@ function Peeling(props: SceneProps): VNode {
   return (
     <g>
       {stage(props, { centre: [480, 570], width: 760, height: 340 }).art}
-      <Glow at={add(FRUIT, [50, 250])} rx={190} ry={50} colour={SHADOW} opacity={0.3} />
-      <Hand pose="cupped" at={add(FRUIT, [-50, 96])} scale={1.05} mirror />
+      <Glow at={add(FRUIT, [50, 230])} rx={190} ry={50} colour={SHADOW} opacity={0.3} />
+      <Hand pose="cupped" at={add(FRUIT, [-56, 84])} turn={-14} scale={1.1} mirror />
       <At at={FRUIT}>
         <HalfPeeled {...fruit} />
       </At>
@@ -33,8 +33,8 @@ function Peeling(props: SceneProps): VNode {
       ) : (
         <Wielding
           tool={uses(props, "couteau-d-office") ? PARING_KNIFE : PEELER}
-          on={root}
-          slant={-38}
+          on={add(root, [22, -26])}
+          slant={-42}
           scale={1}
         />
       )}

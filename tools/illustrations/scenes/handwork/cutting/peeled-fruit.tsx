@@ -36,8 +36,8 @@ export const PEELABLE = {
   },
   orange: { outline: dot(ORIGIN, 134, 128), skin: "#f39222", blush: "#e6761a", flesh: "#fbe6b8" },
   rhubarbe: {
-    outline: "M-330-6Q-100-44 150-30L154 44Q-100 26-322 66Z",
-    skin: "#b9a552",
+    outline: "M-330 44Q-100 6 170-6L176 66Q-100 80-322 116Z",
+    skin: "#c85a5c",
     blush: "#c22f48",
     flesh: "#dfe2a8",
   },

@@ -1,5 +1,7 @@
 import type { VNode } from "preact";
+import { movedFigure } from "../../../figure";
 import { drawLog, END_ON } from "../../../forms/doughs/boudin";
+import { At } from "../../../kit/at";
 import { SHADOW } from "../../../kit/colour";
 import type { Point } from "../../../kit/maths";
 import { add, pointAt } from "../../../kit/maths";
@@ -10,8 +12,8 @@ import type { Surface } from "../../../kit/surface";
 import { HEIGHT, WIDTH } from "../../../kit/svg";
 import { SERRATED_KNIFE } from "../../../utensils/knives";
 import { Wielding } from "../../../utensils/tool";
-import type { Scene } from "../../scene";
-import { Bench, isForm, onBench, showing } from "../bench";
+import type { Scene, SceneProps } from "../../scene";
+import { aloneOf, Bench, isForm, onBench, showing } from "../bench";
 import { closeUp } from "../close-up";
 import { Motion } from "../hands";
 import { Cut } from "./cut";
@@ -32,7 +34,7 @@ function Splitting({ top }: { top: Surface }): VNode {
     <g>
       <path d={taper(slit, 6, 2)} fill={SHADOW} fill-opacity={0.55} />
       <g clip-path={clip(outside)}>
-        <Wielding tool={SERRATED_KNIFE} on={add(entry, [0, 30])} slant={-16} />
+        <Wielding tool={SERRATED_KNIFE} on={add(entry, [0, 8])} slant={-16} />
       </g>
       <Motion from={add(entry, [-40, 96])} by={[210, -58]} bothWays />
     </g>
@@ -48,13 +50,22 @@ function Sawing({ on }: { on: Point }): VNode {
   );
 }
 
+/** A log is turned so that the blade crosses it. */
+function crosswise(props: SceneProps): SceneProps {
+  if (isForm(props, "boudin"))
+    return showing(props, movedFigure(drawLog(props.subject?.layers ?? [], END_ON), [-30, 56]));
+  if (!isForm(props, "roulé")) return closeUp(props);
+  const roll = aloneOf(props);
+  return showing(props, {
+    ...roll,
+    art: <At mirror>{roll.art}</At>,
+    workPoint: [110, -roll.height * 0.5],
+  });
+}
+
 export default {
   draw: (props) => {
-    const { art, top, workPoint } = onBench(
-      isForm(props, "boudin")
-        ? showing(props, drawLog(props.subject?.layers ?? [], END_ON))
-        : closeUp(props),
-    );
+    const { art, top, workPoint } = onBench(crosswise(props));
     return (
       <Bench {...props}>
         {art}

@@ -1,7 +1,7 @@
 import { add } from "../../../kit/maths";
 import { pastryBrush } from "../../../utensils/pastry-brush";
 import type { Scene } from "../../scene";
-import { Bench, lastLayer, onBench } from "../bench";
+import { Bench, lastLayer, onBench, partWay } from "../bench";
 import { Motion, Working } from "../hands";
 
 export default {
@@ -11,7 +11,7 @@ export default {
       name === "dorure" ||
       name === "nappage" ||
       (kind === "colour" && props.subject?.layers.length !== 1);
-    const { art, workPoint } = onBench(props, isCoat ? 0.55 : 1);
+    const { art, workPoint } = onBench(props, isCoat ? partWay(props, 0.6) : 1);
     return (
       <Bench {...props}>
         {art}

@@ -15,10 +15,9 @@ import { offsetSpatula, paletteKnife } from "../../../utensils/palette-knife";
 import type { FormName } from "../../../vocabulary/forms";
 import type { Scene, SceneProps } from "../../scene";
 import { applying, stage } from "../../stage";
-import { Bench, byUtensil, isForm, lastLayer, onBench, pieceOf, uses } from "../bench";
+import { Bench, byUtensil, isForm, lastLayer, onBench, partWay, pieceOf, uses } from "../bench";
 import { BothHands, Motion, Touching, Working } from "../hands";
 
-const HALFWAY = 0.55;
 const HOVER = 96;
 /** Forms whose upper layers may be a sheet of sponge, meringue or pastry. */
 const STACKS: FormName[] = [
@@ -47,11 +46,12 @@ const ASSEMBLED: FormName[] = [
 
 /** The whole batch is under way, so the spots after the hand's are still empty. */
 function LayingPieces(props: SceneProps): VNode {
+  const progress = partWay(props, 1);
   const subject = props.subject && {
     ...props.subject,
-    layers: props.subject.layers.map((layer) => ({ ...layer, progress: HALFWAY })),
+    layers: props.subject.layers.map((layer) => ({ ...layer, progress })),
   };
-  const { art, top, workPoint } = onBench({ ...props, subject }, HALFWAY);
+  const { art, top, workPoint } = onBench({ ...props, subject }, progress);
   const lifter = byUtensil(props, { palette: paletteKnife(), "spatule-coudee": offsetSpatula() });
   return (
     <g>
@@ -70,7 +70,7 @@ function Garnishing({
   Garnish,
   ...props
 }: SceneProps & { Garnish(props: PieceProps): VNode }): VNode {
-  const { art, top, workPoint } = onBench(props, pieceOf(props) ? HALFWAY : 0.7);
+  const { art, top, workPoint } = onBench(props, partWay(props, 0.7));
   const held = add(workPoint, [10, -44]);
   return (
     <g>
@@ -121,6 +121,17 @@ function Stacking(props: SceneProps): VNode {
 
 function SettingDown(props: SceneProps): VNode {
   const { art, top, workPoint } = onBench(props);
+  if (
+    isForm(props, "entremets", "entremets carré", "rectangle", "tarte") &&
+    props.place.kind === "vessel"
+  ) {
+    return (
+      <g>
+        {art}
+        <Touching pose="flat" at={add(workPoint, [50, -60])} turn={-28} />
+      </g>
+    );
+  }
   const side = (u: number): Point => add(pointOn(top, [u, 0]), [u * 16, 24]);
   return (
     <g>

@@ -11,7 +11,7 @@ import { SKEWER } from "../../../utensils/skewer";
 import { TABLE_FORK, TABLESPOON } from "../../../utensils/stirrers";
 import type { Tool } from "../../../utensils/tool";
 import type { Scene, SceneProps } from "../../scene";
-import { Bench, byUtensil, isForm, lastLayer, onBench } from "../bench";
+import { Bench, byUtensil, isForm, lastLayer, onBench, partWay } from "../bench";
 import { Motion, Working } from "../hands";
 
 /** Wider than this, a surface has room for the tracks of the blade. */
@@ -43,7 +43,7 @@ export default {
   draw: (props) => {
     const spread = coloursOf(props.subject?.layers ?? []).at(-1);
     const { colour, kind } = lastLayer(props);
-    const { art, top, workPoint } = onBench(props, kind === "colour" ? 0.62 : 1);
+    const { art, top, workPoint } = onBench(props, kind === "colour" ? partWay(props, 0.62) : 1);
     return (
       <Bench {...props}>
         {art}

@@ -4,7 +4,7 @@ import { Hand } from "../../../kit/hand";
 import type { Point } from "../../../kit/maths";
 import { add, clamp } from "../../../kit/maths";
 import type { Scene, SceneProps } from "../../scene";
-import { Bench, lastLayer, onBench, pieceOf } from "../bench";
+import { Bench, lastLayer, onBench, partWay } from "../bench";
 import { falling, Shower } from "../shower";
 
 const DROP = 190;
@@ -39,7 +39,7 @@ function Sprinkle({
 
 export default {
   draw: (props) => {
-    const { art, top, workPoint } = onBench(props, pieceOf(props) ? 0.55 : 0.8);
+    const { art, top, workPoint } = onBench(props, partWay(props, 0.8));
     const fingers: Point = [workPoint[0] + 10, Math.max(CEILING, workPoint[1] - DROP)];
     return (
       <Bench {...props}>

@@ -5,14 +5,14 @@ import { darken } from "../../../kit/colour";
 import { Disc } from "../../../kit/cylinder";
 import { Dollop } from "../../../kit/dollop";
 import type { Point } from "../../../kit/maths";
-import { add, clamp, pointAt, sample } from "../../../kit/maths";
+import { add, clamp, pointAt, polar, sample } from "../../../kit/maths";
 import { onEllipse } from "../../../kit/projection";
+import { pointOn } from "../../../kit/surface";
 import { Piping } from "../../../utensils/piping-bag";
 import type { Scene, SceneProps } from "../../scene";
-import { Bench, isForm, lastLayer, onBench } from "../bench";
+import { Bench, isForm, lastLayer, onBench, partWay } from "../bench";
 import { FillingBag, nozzleOf } from "./filling-bag";
 
-const HALFWAY = 0.55;
 const CORD = 30;
 
 /** Flat rounds are filled with one cord, from the middle outwards. */
@@ -42,7 +42,8 @@ function Spiral(props: SceneProps): VNode {
 
 function Dressing(props: SceneProps): VNode {
   const layer = lastLayer(props);
-  const { art, top, workPoint } = onBench(props, HALFWAY);
+  const { art, top, workPoint: middle } = onBench(props, partWay(props, 0.55));
+  const workPoint = isForm(props, "gâteau", "charlotte") ? pointOn(top, polar(0.84, 50)) : middle;
   const Swirl = layer.kind === "topping" ? layer.Piece : undefined;
   const rise = layer.kind === "topping" && Swirl ? layer.height * top.scale * 0.8 : 14;
   return (
@@ -72,7 +73,10 @@ function leanOver([, y]: Point): number {
 
 function Gesture(props: SceneProps): VNode {
   if (props.subject?.form.kind === "mixture") return <FillingBag {...props} />;
-  const isSpiral = isForm(props, "tarte", "tarte fine") && lastLayer(props).kind === "colour";
+  const isSpiral =
+    isForm(props, "tarte", "tarte fine", "entremets") &&
+    props.place.kind === "support" &&
+    lastLayer(props).kind === "colour";
   return isSpiral ? <Spiral {...props} /> : <Dressing {...props} />;
 }
 

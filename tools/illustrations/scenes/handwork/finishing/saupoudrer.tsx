@@ -8,16 +8,16 @@ import { Dust } from "../../mixing/falling";
 import { InStrainer } from "../../mixing/straining";
 import type { Scene, SceneProps } from "../../scene";
 import { applying, stage } from "../../stage";
-import { Bench, lastLayer, pieceOf } from "../bench";
+import { Bench, lastLayer, partWay } from "../bench";
 import { Motion } from "../hands";
 
 const UNDER_THE_SIEVE: Box = { centre: [470, 510], width: 820, height: 420 };
 const DROP = 170;
-const HIGHEST = 255;
+const HIGHEST = 280;
 
 function Dusting(props: SceneProps): VNode {
   const { colour } = lastLayer(props);
-  const { art, workPoint } = stage(applying(props, pieceOf(props) ? 0.55 : 0.85), UNDER_THE_SIEVE);
+  const { art, workPoint } = stage(applying(props, partWay(props, 0.85)), UNDER_THE_SIEVE);
   const basket: Point = [workPoint[0], Math.max(HIGHEST, workPoint[1] - DROP)];
   const layers = [{ ...colourLayer("blanc"), colour }];
   return (
@@ -34,7 +34,7 @@ function Dusting(props: SceneProps): VNode {
         {...props}
         subject={{ name: "poudre", form: poudre, layers }}
         at={basket}
-        scale={0.52}
+        scale={0.62}
       />
       <Motion from={add(basket, [-320, -100])} by={[100, 0]} bow={-8} bothWays />
     </g>

@@ -4,7 +4,7 @@ import { movedFigure } from "../../../figure";
 import { At } from "../../../kit/at";
 import { dim, lighten } from "../../../kit/colour";
 import type { Point } from "../../../kit/maths";
-import { add, clamp, scaled } from "../../../kit/maths";
+import { add, clamp, lerp, ORIGIN, scaled } from "../../../kit/maths";
 import { circle, fluted, rectangle, turned } from "../../../kit/outlines";
 import { linear, STEEL } from "../../../kit/paint";
 import { polygon } from "../../../kit/paths";
@@ -21,14 +21,15 @@ import type { FormName } from "../../../vocabulary/forms";
 import type { Scene, SceneProps } from "../../scene";
 import { stage } from "../../stage";
 import { aloneOf, Bench, isForm, onBench, pieceOf, showing, uses } from "../bench";
+import { sizedAt } from "../close-up";
 import { BothHands, Motion, Touching } from "../hands";
 import { drawEmptyTin } from "./empty-tin";
 import { LiftedSheet } from "./lifted-sheet";
 import type { TinShape } from "./tin-shapes";
 import { TIN_SHAPES } from "./tin-shapes";
 
-const UNDER_THE_TIN: Box = { centre: [540, 545], width: 760, height: 380 };
-const GAP = 36;
+const UNDER_THE_TIN: Box = { centre: [540, 560], width: 900, height: 440 };
+const GAP = 76;
 
 const TINS: Partial<Record<FormName, TinShape>> = {
   "brioches à tête": TIN_SHAPES["moules-a-brioche"],
@@ -56,15 +57,15 @@ function openingOver(props: SceneProps, { shape, halfWidth, halfDepth, turn }: S
 
 /** A ring, or a tin upside down, rising off what it has shaped. */
 function Lifting({ props, isRing }: { props: SceneProps; isRing: boolean }): VNode {
-  const food = aloneOf(props);
+  const food = pieceOf(props) ? sizedAt(aloneOf(props), ORIGIN, 190) : aloneOf(props);
   const { art, top } = stage(showing(props, { ...food, top: food.footprint }), UNDER_THE_TIN);
   const height = (food.height * top.halfWidth) / food.footprint.halfWidth;
   const depth = clamp(height * 0.8, 50, 130);
   const { colour, floor } =
     TIN_SHAPES[isForm(props, "kouglof") ? "moule-a-kouglof" : "moule-a-manque"];
   const outline = openingOver(props, top).map((point) => scaled(point, isRing ? 1 : floor));
-  const mouth = add(top.at, [0, -Math.min(250, height + (isRing ? GAP : GAP * 3.4))]);
-  const reach = Math.max(...outline.map(([x]) => x));
+  const mouth = add(top.at, [0, -Math.min(250, height + (isRing ? GAP : GAP * 1.6))]);
+  const reach = Math.max(...outline.map(([x]) => x)) / (isRing ? 1 : lerp(1, floor, 0.4));
   return (
     <g>
       {art}
@@ -87,9 +88,14 @@ function Lifting({ props, isRing }: { props: SceneProps; isRing: boolean }): VNo
             )}
           />
         )}
-        <BothHands pose="hold" left={[-reach, 16 - depth]} right={[reach, 16 - depth]} turn={22} />
+        <BothHands
+          pose="hold"
+          left={[-reach, -depth * 0.55]}
+          right={[reach, -depth * 0.55]}
+          turn={8}
+        />
       </At>
-      <Motion from={[930, 560]} by={[0, -120]} />
+      <Motion from={[980, 600]} by={[0, -120]} />
     </g>
   );
 }
@@ -112,8 +118,8 @@ function Peeling(props: SceneProps): VNode {
   return (
     <g>
       {art}
-      <LiftedSheet over={inset(top, -20)} colour={LINING} opacity={0.94} laid={0.22} />
-      <Motion from={add(top.at, [60, -250])} by={[-200, 20]} bow={34} />
+      <LiftedSheet over={inset(top, -20)} colour={LINING} opacity={0.94} laid={0.45} />
+      <Motion from={add(top.at, [130, -200])} by={[-200, 20]} bow={34} />
     </g>
   );
 }

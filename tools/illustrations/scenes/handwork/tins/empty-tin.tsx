@@ -4,7 +4,6 @@ import { stamp } from "../../../kit/at";
 import { dim, lighten, mix, SHADOW } from "../../../kit/colour";
 import { Disc, roundWall } from "../../../kit/cylinder";
 import { CastShadow } from "../../../kit/light";
-import type { Point } from "../../../kit/maths";
 import { distance, lerp, ORIGIN, pointAt, polar, sample, scaled } from "../../../kit/maths";
 import { rectangle } from "../../../kit/outlines";
 import { clip, linear, metalFill } from "../../../kit/paint";
@@ -15,13 +14,14 @@ import { seeded } from "../../../kit/random";
 import type { Surface } from "../../../kit/surface";
 import { inset, pathOf, pointOn, rectangular, round, scatterOn } from "../../../kit/surface";
 import { MetalWall } from "../../../utensils/cutter";
+import { WITHIN_REACH } from "../bench";
 import type { TinShape } from "./tin-shapes";
 
 /** What a tin is being lined with, by colour. */
 export type Coats = { fat?: string; dust?: string; floor?: string };
 
 const PLATE = rectangle(410, 385, 34);
-const WITHIN_REACH: Point = [90, 60];
+
 const PLATE_THICKNESS = 18;
 
 /** Brushed fat, and the grains that have stuck to it. */
@@ -38,7 +38,7 @@ export function Greased({ surface, fat, dust }: Coats & { surface: Surface }): V
   return (
     <g>
       {fat && <path d={pathOf(inset(surface, -surface.halfWidth))} fill={fat} fill-opacity={0.3} />}
-      {fat && <path d={strokes} fill={lighten(fat, 0.3)} fill-opacity={0.5} />}
+      {fat && <path d={strokes} fill={lighten(fat, 0.3)} fill-opacity={0.32} />}
       {dust && (
         <path
           d={grains.map(({ at }, index) => dot(at, 1 + (index % 3) * 0.6)).join("")}
@@ -126,6 +126,6 @@ export function drawEmptyTin(shape: TinShape, coats: Coats): Figure {
     footprint: rectangular(410, 385),
     height: height * 0.6,
     top,
-    workPoint: pointOn(top, chimney || coats.floor ? [0.5, -0.42] : [0.1, 0.2]),
+    workPoint: pointOn(top, chimney || coats.floor ? [0.42, -0.3] : [0.1, 0.2]),
   };
 }

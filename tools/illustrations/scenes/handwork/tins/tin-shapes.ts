@@ -1,4 +1,4 @@
-import { cos, type Point, sin, times } from "../../../kit/maths";
+import { cos, lerp, type Point, sample, sin, times } from "../../../kit/maths";
 import { circle, fluted, rectangle, turned } from "../../../kit/outlines";
 import { STEEL } from "../../../kit/paint";
 import { COPPER } from "../../../utensils/pan-handle";
@@ -12,6 +12,8 @@ export type TinShape = {
   colour: string;
   /** The radius of its chimney. */
   chimney?: number;
+  /** Path data for the grooves in its floor. */
+  ribs?: string;
   /** Where each one is, if there are several. */
   spots?: Point[];
   /** Whether they are hollows in one plate. */
@@ -37,6 +39,11 @@ function egg(halfWidth: number, halfLength: number, ribs = 0): Point[] {
     return [halfWidth * rib * cos(angle) * (1 + 0.22 * sin(angle)), halfLength * rib * sin(angle)];
   });
 }
+
+const SHELL_RIBS = sample(
+  7,
+  (share) => `M-84 -6Q0 ${lerp(-40, 30, share)} 96 ${lerp(-50, 34, share)}`,
+).join("");
 
 const FIVE: Point[] = [
   [-265, -190],
@@ -110,11 +117,12 @@ export const TIN_SHAPES = {
     isPlate: true,
   },
   "moule-a-madeleines": {
-    outline: egg(74, 140, 14),
-    depth: 26,
-    floor: 0.2,
+    outline: turned(egg(84, 108, 18), -90),
+    depth: 14,
+    floor: 0.86,
     colour: GILT,
-    spots: grid(4, 2),
+    ribs: SHELL_RIBS,
+    spots: grid(3, 3),
     isPlate: true,
   },
   "moule-a-chocolats": {
