@@ -10,6 +10,8 @@ const PLASTIC = "#eef0f0";
 /** From the opening of the nozzle up to the hand that squeezes. */
 const GRIP_HEIGHT = 280;
 
+const HAND_SCALE = 0.9;
+
 const NOZZLES = {
   plain: { body: "M-12 0Q0 5 12 0L26-64H-26Z", cuts: "" },
   star: {
@@ -39,8 +41,8 @@ export const PipingBag = stamp(({ colour, nozzle }: BagProps) => (
     <path
       d="M-26-56Q0-47 26-56C44-130 80-220 82-290 84-346 38-372 10-392H-10C-38-372-84-346-82-290-80-220-44-130-26-56Z"
       fill={wallFill(mix(colour, PLASTIC, 0.14))}
-      stroke={PLASTIC}
-      stroke-opacity={0.6}
+      stroke={dim(PLASTIC, 0.25)}
+      stroke-opacity={0.5}
       stroke-width={2.5}
     />
     <path
@@ -67,13 +69,13 @@ export const PipingBag = stamp(({ colour, nozzle }: BagProps) => (
 type Props = BagProps & { on: Point; lean: number; scale?: number };
 
 /** A right hand squeezing the bag over a point. It leans to the right from upright at 0. */
-export function Piping({ on, lean, scale = 0.82, colour, nozzle }: Props): VNode {
+export function Piping({ on, lean, scale = 0.92, colour, nozzle }: Props): VNode {
   const wrist = -lean * 0.6 - 8;
   return (
     <At at={on} turn={lean} scale={scale}>
-      <Hand pose="fist" at={[-14, -GRIP_HEIGHT]} turn={wrist}>
-        <At turn={-wrist}>
-          <PipingBag at={[14, GRIP_HEIGHT]} colour={colour} nozzle={nozzle} />
+      <Hand pose="fist" at={[-20, -GRIP_HEIGHT]} turn={wrist} scale={HAND_SCALE}>
+        <At turn={-wrist} scale={1 / HAND_SCALE}>
+          <PipingBag at={[20, GRIP_HEIGHT]} colour={colour} nozzle={nozzle} />
         </At>
       </Hand>
     </At>

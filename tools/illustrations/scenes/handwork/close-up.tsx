@@ -1,6 +1,7 @@
 import type { Figure } from "../../figure";
 import { movedFigure } from "../../figure";
 import type { Point } from "../../kit/maths";
+import { clamp } from "../../kit/maths";
 import { project } from "../../kit/projection";
 import { raised, rectangular } from "../../kit/surface";
 import type { SceneProps } from "../scene";
@@ -11,7 +12,7 @@ const WAITING: Point[] = [
   [0, -310],
   [290, -270],
 ];
-const WAITING_REACH = 105;
+const WAITING_REACH = 122;
 const IN_HAND: Point = [0, 150];
 const IN_HAND_REACH = 165;
 
@@ -29,7 +30,12 @@ export function sizedAt(piece: Figure, spot: Point, reach: number): Figure {
 export function closeUp(props: SceneProps): SceneProps {
   const piece = pieceOf(props);
   if (!piece || props.place.kind === "vessel") return props;
-  const inHand = sizedAt(piece, IN_HAND, IN_HAND_REACH);
+  const slenderness = clamp(
+    Math.sqrt(piece.footprint.halfWidth / piece.footprint.halfDepth),
+    1,
+    1.45,
+  );
+  const inHand = sizedAt(piece, IN_HAND, IN_HAND_REACH * slenderness);
   const art = (
     <g>
       {WAITING.map(

@@ -13,14 +13,13 @@ import { HEIGHT, WIDTH } from "../../../kit/svg";
 import { SERRATED_KNIFE } from "../../../utensils/knives";
 import { Wielding } from "../../../utensils/tool";
 import type { Scene, SceneProps } from "../../scene";
-import { aloneOf, Bench, isForm, onBench, showing } from "../bench";
+import { aloneOf, Bench, isForm, onBench, pieceOf, showing } from "../bench";
 import { closeUp } from "../close-up";
 import { Motion } from "../hands";
 import { Cut } from "./cut";
 
 /** Level, through the near side of a round cake, to split it into layers. */
-function Splitting({ top }: { top: Surface }): VNode {
-  const drop = 46 * top.scale;
+function Splitting({ top, drop }: { top: Surface; drop: number }): VNode {
   const slit = arc(top.halfWidth, 5, 175, add(top.at, [0, drop]));
   const entry = onEllipse(top.halfWidth, 62, add(top.at, [0, drop]));
   const outside = polygon([
@@ -70,9 +69,9 @@ export default {
       <Bench {...props}>
         {art}
         {isForm(props, "gâteau", "couronne de choux") ? (
-          <Splitting top={top} />
+          <Splitting top={top} drop={isForm(props, "gâteau") ? 46 : 8} />
         ) : (
-          <Sawing on={workPoint} />
+          <Sawing on={pieceOf(props) ? top.at : workPoint} />
         )}
       </Bench>
     );

@@ -1,11 +1,15 @@
 import { movedFigure } from "../../../figure";
+import { DoughSlab, handMade } from "../../../forms/doughs/dough-slab";
 import { drawRolledOut } from "../../../forms/doughs/rolled-out";
 import { coloursOf } from "../../../forms/layers";
-import { add, polar, scaled } from "../../../kit/maths";
+import { At } from "../../../kit/at";
+import type { Point } from "../../../kit/maths";
+import { add, clamp, polar, scaled } from "../../../kit/maths";
 import { project } from "../../../kit/projection";
 import { rectangular } from "../../../kit/surface";
+import type { FormName } from "../../../vocabulary/forms";
 import type { Scene, SceneProps } from "../../scene";
-import { aloneOf, Bench, isForm, onBench, showing } from "../bench";
+import { aloneOf, Bench, bodyColour, isForm, onBench, showing } from "../bench";
 import { closeUp } from "../close-up";
 import { Motion, Palms, Touching } from "../hands";
 
@@ -27,13 +31,37 @@ function halfRolled(props: SceneProps): SceneProps {
   return showing(props, { ...roll, art, footprint: rectangular(380, 300) });
 }
 
+/** The end that is not yet in the roll, seen from above. */
+const TAILS: Partial<Record<FormName, Point[]>> = {
+  croissants: [
+    [-90, 0],
+    [90, 0],
+    [10, 330],
+  ],
+  "pains au chocolat": [
+    [-40, -150],
+    [330, -30],
+    [290, 250],
+    [-80, 130],
+  ],
+};
+
 export default {
   draw: (props) => {
-    const { art, top, workPoint } = onBench(closeUp(halfRolled(props)));
+    const rolling = halfRolled(props);
+    const { art, top, workPoint } = onBench(closeUp(rolling));
     const across = project(polar(150, top.turn));
-    const palm = add(workPoint, [0, -112]);
+    const palm = add(workPoint, [0, -100]);
+    const tail = props.subject && TAILS[props.subject.name];
+    const isOneWay =
+      rolling !== props || isForm(props, "roulé", "croissants", "pains au chocolat", "cigarettes");
     return (
       <Bench {...props}>
+        {tail && (
+          <At at={add(top.at, [0, 40])}>
+            <DoughSlab outline={handMade(tail, 2)} thickness={12} colour={bodyColour(props)} />
+          </At>
+        )}
         {art}
         {top.halfWidth > TWO_HANDS ? (
           <Palms left={add(palm, scaled(across, -1))} right={add(palm, across)} />
@@ -41,9 +69,9 @@ export default {
           <Touching pose="flat" at={add(palm, [50, 0])} turn={118} scale={0.86} mirror />
         )}
         <Motion
-          from={[930, 560]}
-          by={[20, 96]}
-          bothWays={!isForm(props, "roulé", "croissants", "pains au chocolat", "cigarettes")}
+          from={[clamp(top.at[0] - top.halfWidth - 90, 70, 300), 560]}
+          by={[20, 100]}
+          bothWays={!isOneWay}
         />
       </Bench>
     );

@@ -7,6 +7,8 @@ import type { Scene, SceneProps } from "../../scene";
 import { Bench, lastLayer, onBench, partWay } from "../bench";
 import { falling, Shower } from "../shower";
 
+/** Things lower than this fall by the dozen. */
+const FINE = 18;
 const DROP = 190;
 /** The fingertips stay below this line, so that the hand is seen. */
 const CEILING = 235;
@@ -23,16 +25,18 @@ function Sprinkle({
   scale: number;
 }): VNode {
   const layer = lastLayer(props);
-  const Bit = layer.kind === "topping" ? layer.Piece : undefined;
-  if (!Bit)
+
+  if (layer.kind === "colour" || !layer.Piece)
     return <Shower from={from} to={to} spread={80} colour={layer.colour} grain={2.8} count={130} />;
   return (
     <g>
-      {falling({ from, to, spread: 90, mouth: 20, count: 7 }).map((at, index) => (
-        <At at={add(at, [0, 14])} turn={((index * 47) % 70) - 35} scale={clamp(scale, 0.6, 0.9)}>
-          <Bit variant={index} />
-        </At>
-      ))}
+      {falling({ from, to, spread: 90, mouth: 20, count: layer.height < FINE ? 26 : 9 }).map(
+        (at, index) => (
+          <At at={add(at, [0, 14])} turn={((index * 47) % 70) - 35} scale={clamp(scale, 0.6, 0.9)}>
+            <layer.Piece variant={index} />
+          </At>
+        ),
+      )}
     </g>
   );
 }

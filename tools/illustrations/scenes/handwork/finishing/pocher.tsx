@@ -9,10 +9,14 @@ import { add, clamp, pointAt, polar, sample } from "../../../kit/maths";
 import { onEllipse } from "../../../kit/projection";
 import { pointOn } from "../../../kit/surface";
 import { Piping } from "../../../utensils/piping-bag";
+import type { FormName } from "../../../vocabulary/forms";
 import type { Scene, SceneProps } from "../../scene";
+import type { Staged } from "../../stage";
 import { Bench, isForm, lastLayer, onBench, partWay } from "../bench";
 import { FillingBag, nozzleOf } from "./filling-bag";
 
+/** Piped in a line, with the bag held low. */
+const DRAWN_OUT: FormName[] = ["éclairs", "doigts", "bâtonnets"];
 const CORD = 30;
 
 /** Flat rounds are filled with one cord, from the middle outwards. */
@@ -40,10 +44,16 @@ function Spiral(props: SceneProps): VNode {
   );
 }
 
+function nozzleOver(props: SceneProps, { top, workPoint }: Staged): Point {
+  if (isForm(props, ...DRAWN_OUT)) return pointOn(top, [0.9, 0]);
+  return isForm(props, "gâteau", "charlotte") ? pointOn(top, polar(0.84, 50)) : workPoint;
+}
+
 function Dressing(props: SceneProps): VNode {
   const layer = lastLayer(props);
-  const { art, top, workPoint: middle } = onBench(props, partWay(props, 0.55));
-  const workPoint = isForm(props, "gâteau", "charlotte") ? pointOn(top, polar(0.84, 50)) : middle;
+  const staged = onBench(props, partWay(props, 0.55));
+  const { art, top } = staged;
+  const workPoint = nozzleOver(props, staged);
   const Swirl = layer.kind === "topping" ? layer.Piece : undefined;
   const rise = layer.kind === "topping" && Swirl ? layer.height * top.scale * 0.8 : 14;
   return (
@@ -58,7 +68,7 @@ function Dressing(props: SceneProps): VNode {
       )}
       <Piping
         on={add(workPoint, [2, -rise])}
-        lean={leanOver(workPoint)}
+        lean={isForm(props, ...DRAWN_OUT) ? 42 : leanOver(workPoint)}
         colour={layer.colour}
         nozzle={nozzleOf(props)}
       />
@@ -68,7 +78,7 @@ function Dressing(props: SceneProps): VNode {
 
 /** The higher the work, the more the bag leans, which keeps the hand in the picture. */
 function leanOver([, y]: Point): number {
-  return clamp((470 - y) * 0.3, 14, 58);
+  return clamp((500 - y) * 0.3, 14, 58);
 }
 
 function Gesture(props: SceneProps): VNode {
