@@ -1,23 +1,31 @@
 import { SAFE_BOX } from "../figure";
-import { add, type Point, pointAt, scaled, times } from "../kit/maths";
+import { add, type Point, scaled, times } from "../kit/maths";
 import { type Ingredient, PORTION_SIZE } from "./ingredient";
 
 type Item = Pick<Ingredient, "stature">;
 
-export type Arrangement<T> = { scale: number; spots: { at: Point; item: T }[] };
+export type Spot<T> = { at: Point; item: T };
+
+type Arrangement<T> = { scale: number; rows: Spot<T>[][] };
 
 /** All that a 16:9 card shows of the picture, less a margin at the sides. */
-const AREA = { width: 1010, height: 608 };
+const AREA = { width: 990, height: 608 };
 const LARGEST_SCALE = 2.3;
 
 /** How far a portion reaches above its origin, and below it. */
 const RISES = { tall: 222, usual: 150, low: 112 };
 const DROP = 52;
 
-/** The distance between rows is this share of the nearer one's height, which hides only shadows. */
-const CLOSENESS = 0.74;
+/** Neighbours may touch at the corners of their papers. */
+const PITCH = PORTION_SIZE * 0.94;
+const AISLE = 10;
+/** The share of a row's height that stays clear of the row behind. The rest rises between its things. */
+const CLOSENESS = 0.42;
 /** How much farther apart things may stand when there is room. */
 const LOOSEST = 1.3;
+
+/** Fewer rows fill the width better, so one more must make everything this much larger. */
+const WORTH_A_ROW = 1.09;
 
 function riseOf(items: readonly Item[]): number {
   return Math.max(...items.map(({ stature }) => RISES[stature ?? "usual"]));
@@ -25,29 +33,34 @@ function riseOf(items: readonly Item[]): number {
 
 /** Long and short rows in turn, so that each thing is seen between the two in front of it. */
 function rowsOf<T>(items: readonly T[], rowCount: number): T[][] {
-  const longerFirst = times(rowCount, (row) => row).toSorted((a, b) => (b % 2) - (a % 2));
-  const longer = longerFirst.slice(0, items.length % rowCount);
+  const spare = items.length % rowCount;
+  const longParity = spare > rowCount / 2 ? 0 : 1;
+  const longer = times(rowCount, (row) => row)
+    .toSorted((a, b) => ((a + longParity) % 2) - ((b + longParity) % 2))
+    .slice(0, spare);
   const waiting = [...items];
   return times(rowCount, (row) =>
     waiting.splice(0, Math.floor(items.length / rowCount) + (longer.includes(row) ? 1 : 0)),
   );
 }
 
-/** In portion widths from the middle. A row that would line up with the last moves by half of one. */
-function columnsOf(rows: readonly (readonly unknown[])[], row: number): number[] {
+/** In pitches from the middle. A row that would line up with the last moves by half of one. */
+function offsetOf(rows: readonly Item[][], row: number, column: number): number {
   const [first = 0, length = 0] = [rows[0]?.length, rows[row]?.length];
   const shift = ((first + length + row) % 2) / 2;
-  return times(length, (column) => column - (length - 1) / 2 + shift);
+  return column - (length - 1) / 2 + shift;
 }
 
 function inRows<T extends Item>(items: readonly T[], rowCount: number): Arrangement<T> {
   const rows = rowsOf(items, rowCount);
   const [headroom = 0, ...rises] = rows.map(riseOf);
   const depthOf = (row: number): number =>
-    rises.slice(0, row).reduce((sum, rise) => sum + (rise + DROP) * CLOSENESS, 0);
-  const columns = rows.flatMap((_, row) => columnsOf(rows, row));
+    rises.slice(0, row).reduce((sum, rise) => sum + DROP + AISLE + rise * CLOSENESS, 0);
+  const columns = rows.flatMap((things, row) =>
+    things.map((_, column) => offsetOf(rows, row, column)),
+  );
   const [left, right] = [Math.min(...columns), Math.max(...columns)];
-  const [width, depth] = [(right - left) * PORTION_SIZE, depthOf(rowCount)];
+  const [width, depth] = [(right - left) * PITCH, depthOf(rowCount)];
 
   const scale = Math.min(
     LARGEST_SCALE,
@@ -57,20 +70,18 @@ function inRows<T extends Item>(items: readonly T[], rowCount: number): Arrangem
   const across = Math.min(LOOSEST, (AREA.width / scale - PORTION_SIZE) / Math.max(1, width));
   const down = Math.min(LOOSEST, (AREA.height / scale - headroom - DROP) / Math.max(1, depth));
 
-  const points = rows.flatMap((_, row) =>
-    columnsOf(rows, row).map(
-      (column): Point => [
-        (column - (left + right) / 2) * PORTION_SIZE * across,
-        (depthOf(row) - depth / 2) * down + (headroom - DROP) / 2,
-      ],
-    ),
-  );
+  const pointOf = (row: number, column: number): Point => [
+    (offsetOf(rows, row, column) - (left + right) / 2) * PITCH * across,
+    (depthOf(row) - depth / 2) * down + (headroom - DROP) / 2,
+  ];
   return {
     scale,
-    spots: items.map((item, index) => ({
-      item,
-      at: add(SAFE_BOX.centre, scaled(pointAt(points, index), scale)),
-    })),
+    rows: rows.map((things, row) =>
+      things.map((item, column) => ({
+        item,
+        at: add(SAFE_BOX.centre, scaled(pointOf(row, column), scale)),
+      })),
+    ),
   };
 }
 
@@ -78,7 +89,7 @@ function inRows<T extends Item>(items: readonly T[], rowCount: number): Arrangem
 export function arrange<T extends Item>(items: readonly T[]): Arrangement<T> {
   const tallFirst = items.toSorted((a, b) => riseOf([b]) - riseOf([a]));
   return times(items.length, (index) => inRows(tallFirst, index + 1)).reduce(
-    (best, next) => (next.scale > best.scale ? next : best),
-    { scale: 0, spots: [] },
+    (best, next) => (next.scale > best.scale * WORTH_A_ROW ? next : best),
+    { scale: 0, rows: [] },
   );
 }

@@ -6,7 +6,7 @@ import type { PieceProps } from "../toppings/topping";
 /** `Portion` fits this width, and rises at most this far above its origin. */
 export const PORTION_SIZE = 240;
 
-export type PortionProps = { palette: Palette };
+export type PortionProps = { palette: Pick<Palette, "enamel" | "thread"> };
 
 export type Ingredient = {
   /** Of its stream, its heap or its flesh. */
@@ -25,5 +25,10 @@ export type DrawnIngredient = Ingredient & { id: string };
 
 /** Makes the portion a `stamp`, since the same butter and sugar appear in hundreds of pictures. */
 export function ingredient(drawing: Ingredient): Ingredient {
-  return { ...drawing, Portion: stamp<PortionProps>(drawing.Portion) };
+  const stamped = stamp<PortionProps>(drawing.Portion);
+  return {
+    ...drawing,
+    Portion: ({ palette: { enamel, thread }, ...placement }) =>
+      stamped({ palette: { enamel, thread }, ...placement }),
+  };
 }

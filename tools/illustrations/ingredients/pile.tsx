@@ -1,9 +1,9 @@
 import type { VNode } from "preact";
 import { At } from "../kit/at";
-import { darken, SHADOW } from "../kit/colour";
+import { brightness, darken, SHADOW } from "../kit/colour";
 import { Disc } from "../kit/cylinder";
 import { Glow, Shadow } from "../kit/light";
-import { add, backToFront, type Point, times } from "../kit/maths";
+import { add, backToFront, lerp, type Point, times } from "../kit/maths";
 import { onEllipse, TILT } from "../kit/projection";
 import { seeded } from "../kit/random";
 import { shapeOf } from "../toppings/laying";
@@ -12,6 +12,8 @@ import { DISHES } from "./containers/dishes";
 import { type Ingredient, ingredient } from "./ingredient";
 
 const GOLDEN_ANGLE = 137.5;
+/** A dish that holds more than this, as of rice, is poured like a powder. */
+const MOST_PIECES_TOLD_APART = 100;
 const STRAYS: Point[] = [
   [90, 28],
   [52, 48],
@@ -27,10 +29,20 @@ type Props = {
   size?: number;
   /** How far a piece may lean, in degrees. */
   lean?: number;
+  /** The colour of the shadows between pieces. */
+  shade?: string;
 };
 
 /** Pieces heaped around the origin, each shading those behind it. */
-export function Pile({ Piece, count, radius, height = 0, size = 1, lean = 30 }: Props): VNode {
+export function Pile({
+  Piece,
+  count,
+  radius,
+  height = 0,
+  size = 1,
+  lean = 30,
+  shade = SHADOW,
+}: Props): VNode {
   const random = seeded(count);
   const spots = times(count, (variant) => {
     const share = (variant + 0.5) / count;
@@ -46,8 +58,8 @@ export function Pile({ Piece, count, radius, height = 0, size = 1, lean = 30 }: 
             at={[2, height > 0 ? -reach * 0.3 : 0]}
             rx={reach}
             ry={reach * (height > 0 ? 0.8 : TILT)}
-            colour={SHADOW}
-            opacity={0.36}
+            colour={shade}
+            opacity={0.4}
           />
           <At turn={turn} scale={size}>
             <Piece variant={shapeOf(variant)} />
@@ -72,14 +84,18 @@ export function dishOf({ colour, dish, ...pieces }: Dishful): Ingredient {
   return ingredient({
     colour,
     stature: dish === "saucer" ? "low" : undefined,
-    falls: "pieces",
-    Piece,
+    ...(count > MOST_PIECES_TOLD_APART ? { falls: "powder" } : { falls: "pieces", Piece }),
     Portion: ({ palette }) => (
       <g>
         <Dish palette={palette}>
           <At at={[0, 10 + pieceRadius * 0.6]}>
             <Disc at={[0, -pieceRadius]} radius={spread * 0.9} fill={darken(colour, 0.35)} />
-            <Pile {...pieces} radius={spread} height={32} />
+            <Pile
+              {...pieces}
+              radius={spread}
+              height={32}
+              shade={darken(colour, lerp(0.9, 0.3, brightness(colour)))}
+            />
           </At>
         </Dish>
         {STRAYS.map((at, variant) => (

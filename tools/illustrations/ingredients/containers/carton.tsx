@@ -50,7 +50,7 @@ export function Carton({ card, ink, height, powder, children }: Props): VNode {
         <StandingShadow radius={64} height={height} />
         <path
           d={polygon([...projectAll(hinge, height), ...projectAll(flapEdge, height + 22)])}
-          fill={topFill(STONEWARE)}
+          fill={topFill(darken(STONEWARE, 0.22))}
         />
         <Prism
           outline={OUTLINE}

@@ -1,11 +1,11 @@
 import type { ComponentChildren, VNode } from "preact";
 import { lighten, mix, SHADOW } from "../../kit/colour";
 import { lerp, sample } from "../../kit/maths";
-import type { Palette } from "../../kit/palette";
 import { taper, wobble } from "../../kit/paths";
 import { PORCELAIN } from "../../kit/plate";
 import { arc } from "../../kit/projection";
 import { seeded } from "../../kit/random";
+import type { PortionProps } from "../ingredient";
 import { Pot, Stripe } from "./pot";
 import { meridianOf, profileOf, radiusAt } from "./profile";
 
@@ -17,7 +17,7 @@ const SAUCER = profileOf({ 0: 62, 8: 80, 28: 98 });
 export const STONEWARE = "#d9c9ad";
 export const OLIVE_WOOD = "#b98650";
 
-type DishProps = { palette: Palette; children?: ComponentChildren };
+type DishProps = PortionProps & { children?: ComponentChildren };
 
 export function SmallBowl({ palette, children }: DishProps): VNode {
   return (

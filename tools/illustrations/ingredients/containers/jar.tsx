@@ -32,6 +32,7 @@ export function jarOf(kind: "jam" | "paste", colour: string, emblem: VNode): Ing
   const ink = darken(colour, 0.15);
   return ingredient({
     colour,
+    stature: "tall",
     falls: "liquid",
     Portion: () => (
       <At scale={1.1}>

@@ -1,3 +1,4 @@
+import { At } from "../../kit/at";
 import { Shadow } from "../../kit/light";
 import {
   LooseStrawberry,
@@ -14,12 +15,12 @@ export default ingredient({
   falls: "pieces",
   Piece: ({ variant }) => <Strawberry shape={variant % STRAWBERRY_SHAPES} />,
   Portion: () => (
-    <g>
+    <At scale={0.9}>
       <LooseStrawberry at={[-8, -44]} shape={3} />
       <LooseStrawberry at={[56, -14]} shape={1} />
       <LooseStrawberry at={[-58, 8]} shape={0} />
       <Shadow at={[28, 36]} rx={38} ry={14} />
       <StrawberryHalf at={[16, 34]} turn={24} scale={0.92} shape={2} />
-    </g>
+    </At>
   ),
 });

@@ -17,6 +17,7 @@ const PRESERVED = [14, 42, 70].flatMap((height, layer) =>
 export function preservedCherries(liquid: string, stalk: boolean): Ingredient {
   return ingredient({
     colour: COLOURS.cerise,
+    stature: "tall",
     falls: "pieces",
     Piece: () => <Cherry stalk={stalk} scale={0.8} />,
     Portion: () => (

@@ -1,13 +1,21 @@
 import { Chunk } from "../../toppings/chunk";
+import { shapeOf } from "../../toppings/laying";
 import { COLOURS } from "../../vocabulary/colours";
 import { dishOf } from "../pile";
 
 export default dishOf({
   colour: COLOURS.amande,
   dish: "saucer",
-  count: 110,
-  size: 0.4,
+  count: 150,
+  size: 0.38,
+  lean: 90,
   Piece: ({ variant }) => (
-    <Chunk colour="#f3e2ba" skin={variant % 2 ? "#b0703c" : undefined} shape={variant} rough />
+    <Chunk
+      colour="#faeed0"
+      skin={variant % 3 ? "#b0703c" : undefined}
+      shape={variant}
+      scale={0.7 + shapeOf(variant) * 0.14}
+      rough={variant % 2 === 0}
+    />
   ),
 });

@@ -4,8 +4,8 @@ import { dishOf } from "../pile";
 
 export default dishOf({
   colour: COLOURS.praliné,
-  dish: "bowl",
-  count: 13,
-  size: 0.7,
+  dish: "saucer",
+  count: 7,
+  size: 0.72,
   Piece: () => <Walnut at={[0, -22]} />,
 });

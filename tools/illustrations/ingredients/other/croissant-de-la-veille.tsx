@@ -1,3 +1,4 @@
+import { DEEP_GOLDEN } from "../../forms/viennoiseries/bake";
 import { Croissant } from "../../forms/viennoiseries/croissant";
 import { COLOURS } from "../../vocabulary/colours";
 import { ingredient } from "../ingredient";
@@ -7,10 +8,5 @@ export default ingredient({
   stature: "low",
   falls: "pieces",
   Piece: () => <Croissant bake={DEEP_GOLDEN} scale={0.14} />,
-  Portion: () => (
-    <g>
-      <Croissant at={[14, -46]} bake={DEEP_GOLDEN} scale={0.26} />
-      <Croissant at={[-4, 6]} bake={DEEP_GOLDEN} scale={0.29} />
-    </g>
-  ),
+  Portion: () => <Croissant at={[0, -4]} bake={DEEP_GOLDEN} scale={0.3} />,
 });

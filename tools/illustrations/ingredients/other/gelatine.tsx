@@ -41,7 +41,7 @@ export default ingredient({
   falls: "pieces",
   Piece: ({ variant }) => <Leaf at={[0, -20]} turn={variant * 20 - 30} scale={0.48} />,
   Portion: () => (
-    <g transform="scale(1 0.66)">
+    <g transform="translate(0 8)scale(0.94 0.54)">
       <Leaf at={[-6, -56]} turn={-38} />
       <Leaf at={[4, -22]} turn={-15} />
       <Leaf at={[4, 16]} turn={8} />

@@ -27,7 +27,7 @@ export default ingredient({
           </Label>
         }
       >
-        <Texture of="craggy">
+        <Texture of="crust">
           <Disc at={[0, 7]} radius={60} fill={topFill(lit(COLOURS.marron, 0.25))} />
         </Texture>
       </Pot>

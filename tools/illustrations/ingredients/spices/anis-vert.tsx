@@ -1,8 +1,11 @@
-import { stamp } from "../../kit/at";
+import { At, stamp } from "../../kit/at";
+import { darken } from "../../kit/colour";
 import { lit, wallFill } from "../../kit/paint";
-import { dishOf } from "../pile";
+import { Spoonful } from "../containers/spoonful";
+import { ingredient } from "../ingredient";
+import { Pile } from "../pile";
 
-const ANISE = "#a8985c";
+const ANISE = "#b3a56c";
 
 const Aniseed = stamp(() => (
   <g>
@@ -16,11 +19,19 @@ const Aniseed = stamp(() => (
   </g>
 ));
 
-export default dishOf({
+export default ingredient({
   colour: ANISE,
-  dish: "wood",
-  count: 170,
-  size: 0.9,
-  lean: 80,
-  Piece: () => <Aniseed />,
+  stature: "low",
+  falls: "powder",
+  Portion: () => (
+    <g>
+      <Spoonful at={[-54, 2]} scale={1.15} colour={darken(ANISE, 0.2)} />
+      <At at={[-60, -10]}>
+        <Pile Piece={() => <Aniseed />} count={90} radius={42} height={38} size={0.7} lean={80} />
+      </At>
+      <At at={[42, 22]}>
+        <Pile Piece={() => <Aniseed />} count={34} radius={46} size={0.7} lean={60} />
+      </At>
+    </g>
+  ),
 });
