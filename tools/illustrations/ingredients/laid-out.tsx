@@ -5,7 +5,7 @@ import type { Palette } from "../kit/palette";
 import { arrange, type Spot } from "./arrangement";
 import { type Ingredient, PORTION_SIZE } from "./ingredient";
 
-const BOARD_MARGIN = PORTION_SIZE * 0.6;
+const BOARD_MARGIN = 22;
 const BOARD_HALF_DEPTH = 128;
 /** A portion reaches farther in front of its origin than behind it. */
 const BOARD_ADVANCE = 8;
@@ -16,7 +16,7 @@ function BoardUnder({ row, scale }: { row: Spot<Ingredient>[]; scale: number }):
   return (
     <Board
       at={add(towards(first, last, 0.5), [0, BOARD_ADVANCE * scale])}
-      halfWidth={distance(first, last) / 2 + BOARD_MARGIN * scale}
+      halfWidth={distance(first, last) / 2 + (PORTION_SIZE / 2) * scale + BOARD_MARGIN}
       halfDepth={BOARD_HALF_DEPTH * scale}
     />
   );
