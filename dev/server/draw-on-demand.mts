@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
-import { join } from "node:path";
+import { basename, dirname, join } from "node:path";
 import { type MediaSource, mediaFolder } from "@mitron/api";
-import { keyOf, type Original, toRenderJob } from "../../tools/catalogue/originals";
+import type { Original } from "../../tools/catalogue/originals";
 import type { Paths } from "../../tools/catalogue/paths";
 import type { RenderPool } from "../../tools/catalogue/render-pool";
 
@@ -18,11 +18,13 @@ export function drawOnDemand(paths: Paths, pool: RenderPool): MediaSource {
     );
     const original = originals[key];
     if (!original) return null;
+    if (original.kind === "copy")
+      return mediaFolder(dirname(original.file))(basename(original.file));
 
     // Kept under the key of what was really drawn, in case the drawing code has changed since.
-    const job = await toRenderJob(original);
-    const drawnKey = keyOf(job);
-    if (!(await findDrawn(drawnKey))) await pool.render(job, join(paths.draftMedia, drawnKey));
+    const drawnKey = await pool.keyOf(original);
+    const target = join(paths.draftMedia, drawnKey);
+    if (!(await findDrawn(drawnKey))) await pool.render({ original, target });
     return findDrawn(drawnKey);
   };
 

@@ -3,6 +3,7 @@ import { join } from "node:path";
 import { test } from "node:test";
 import { assemble } from "./assemble";
 import { writeWhole } from "./files";
+import { keyOf } from "./originals";
 import type { Paths } from "./paths";
 import { cookFile, scratchProject } from "./scratch-project";
 
@@ -20,7 +21,7 @@ Ajoutez le @lait{1%l} et le @sucre{150%g}, puis attendez ~repos{24-48%h}.
 const creamProject = (source = CREAM) => scratchProject({ "creme.cook": source });
 
 async function recipeIn(paths: Paths, id = "creme") {
-  const recipe = (await assemble(paths)).catalogue.recipes.find((row) => row.id === id);
+  const recipe = (await assemble(paths, keyOf)).catalogue.recipes.find((row) => row.id === id);
   assert(recipe);
   return recipe;
 }

@@ -2,7 +2,7 @@ import { type Catalogue, parseCatalogue } from "@mitron/domain/catalogue";
 import { buildSearchIndex } from "@mitron/domain/search";
 import { readContent } from "./content";
 import { collectFaults } from "./faults";
-import { shown } from "./files";
+import { cacheKeys, type KeyOf } from "./key-cache";
 import { createMediaPlan } from "./media-plan";
 import type { Original } from "./originals";
 import type { Paths } from "./paths";
@@ -11,19 +11,13 @@ import { toRecipeRow } from "./recipe-row";
 /** A catalogue with no media sizes yet, and what each of its media keys is to be made from. */
 export type Edition = { catalogue: Catalogue; originals: Map<string, Original> };
 
-/** Reads and checks all the content. It writes nothing, so a fault leaves the last good output. */
-export async function assemble(paths: Paths): Promise<Edition> {
+/** Reads and checks all the content. It touches no output, so a fault leaves the last good one. */
+export async function assemble(paths: Paths, keyOf: KeyOf): Promise<Edition> {
   const { tables, recipes: sources } = collectFaults((report) => readContent(paths, report));
-  const media = createMediaPlan(paths);
+  const keys = cacheKeys(keyOf, paths.keysFile);
+  const media = createMediaPlan(paths, keys.keyOf);
 
-  const recipes: Catalogue["recipes"] = [];
-  for (const source of sources) {
-    try {
-      recipes.push(await toRecipeRow(source, tables, media));
-    } catch (cause) {
-      throw new Error(`${shown(source.file)}: one of its pictures cannot be drawn`, { cause });
-    }
-  }
+  const recipes = await Promise.all(sources.map((source) => toRecipeRow(source, tables, media)));
   const categories = [...tables.categories].map(async ([id, name], sortOrder) => ({
     id,
     name,
@@ -45,5 +39,6 @@ export async function assemble(paths: Paths): Promise<Edition> {
     searchIndex: buildSearchIndex(recipes, tables.ingredients.rows),
     mediaSizes: {},
   } satisfies Catalogue);
+  keys.save();
   return { catalogue, originals: media.originals };
 }

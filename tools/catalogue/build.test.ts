@@ -7,12 +7,13 @@ import { splitCatalogue } from "@mitron/domain/catalogue";
 import type { CatalogueBundle } from "@mitron/domain/services";
 import { buildCatalogue } from "./build";
 import { readText, writeWhole } from "./files";
+import * as inThisProcess from "./originals";
 import { addFile, cookFile, scratchProject } from "./scratch-project";
 
 const SYRUP = cookFile("Chauffez le @sucre{100%g}.\n> Image : chauffer, sirop caramel, casserole");
 
 const paths = scratchProject({ "sirop.cook": SYRUP });
-const catalogue = await buildCatalogue(paths);
+const catalogue = await buildCatalogue(paths, inThisProcess);
 const index = join(paths.bundle, "index.ts");
 
 test("the bundle loads each part of the catalogue", () => {
@@ -29,7 +30,7 @@ test("only the thumbnail and the cover are drawn, bundled and measured", () => {
 
 test("building again leaves unchanged files alone", async () => {
   const before = statSync(index).mtimeMs;
-  await buildCatalogue(paths);
+  await buildCatalogue(paths, inThisProcess);
   assert.equal(statSync(index).mtimeMs, before);
 });
 
@@ -37,7 +38,7 @@ test("a withdrawn recipe's thumbnail and bundled text are removed", async () => 
   writeWhole(join(paths.thumbnails, "ancienne-0123.webp"), "a picture");
   writeWhole(join(paths.bundle, "parts/recipes/ancienne.json"), "{}");
 
-  await buildCatalogue(paths);
+  await buildCatalogue(paths, inThisProcess);
 
   assert.deepEqual(readdirSync(paths.thumbnails), Object.keys(catalogue.mediaSizes));
   assert.deepEqual(readdirSync(join(paths.bundle, "parts/recipes")), ["sirop.json"]);
@@ -47,7 +48,7 @@ test("a fault leaves the last good output", async (context) => {
   addFile(paths, "sirop.cook", SYRUP.replace("@sucre", "@sucer"));
   context.after(() => addFile(paths, "sirop.cook", SYRUP));
 
-  await assert.rejects(buildCatalogue(paths), /unknown ingredient/);
+  await assert.rejects(buildCatalogue(paths, inThisProcess), /unknown ingredient/);
 
   assert.deepEqual(JSON.parse(readText(paths.draftFile)), catalogue);
 });

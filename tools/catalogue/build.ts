@@ -2,10 +2,11 @@ import type { Catalogue } from "@mitron/domain/catalogue";
 import { assemble } from "./assemble";
 import { drawThumbnails, writeOutputs } from "./outputs";
 import type { Paths } from "./paths";
+import type { RenderPool } from "./render-pool";
 
 /** All that the app and the development server need. Full pictures wait for `npm run build`. */
-export async function buildCatalogue(paths: Paths): Promise<Catalogue> {
-  const edition = await assemble(paths);
-  await drawThumbnails(edition, paths);
+export async function buildCatalogue(paths: Paths, pool: RenderPool): Promise<Catalogue> {
+  const edition = await assemble(paths, pool.keyOf);
+  await drawThumbnails(edition, paths, pool);
   return writeOutputs(edition, paths);
 }

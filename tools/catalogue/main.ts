@@ -1,8 +1,10 @@
 import { parseArgs } from "node:util";
+import { buildCatalogue } from "./build";
 import { readContent } from "./content";
 import { collectFaults, Fault, runCommand } from "./faults";
 import { PROJECT_PATHS } from "./paths";
 import { proofOf } from "./proof";
+import { withRenderPool } from "./render-pool";
 
 function check(named: string[]): void {
   const files = named.length > 0 ? named : undefined;
@@ -15,9 +17,7 @@ function check(named: string[]): void {
 }
 
 async function build(): Promise<void> {
-  // Loaded here, so that checking a recipe needs none of the drawing code.
-  const { buildCatalogue } = await import("./build");
-  const { version, recipes } = await buildCatalogue(PROJECT_PATHS);
+  const { version, recipes } = await withRenderPool((pool) => buildCatalogue(PROJECT_PATHS, pool));
   console.log(`Built catalogue ${version}: ${recipes.length} recipes.`);
 }
 

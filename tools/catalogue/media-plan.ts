@@ -2,8 +2,9 @@ import { existsSync, readdirSync } from "node:fs";
 import { dirname, join } from "node:path";
 import type { Technique } from "@mitron/domain/catalogue";
 import type { Picture } from "../illustrations/picture";
+import type { KeyOf } from "./key-cache";
 import { idOf } from "./names";
-import { keyOf, type Original, toRenderJob } from "./originals";
+import type { Original } from "./originals";
 import type { Paths } from "./paths";
 import { recipeIdOf } from "./recipe-file";
 
@@ -25,17 +26,18 @@ const WIDTHS = { picture: 1080, thumbnail: 560, cover: 480 };
 const PHOTO = /^(.+?)(?:\.(\d+))?\.(?:jpe?g|png|webp)$/i;
 const FILM = /^(.+?)\.(\d+)\.(?:mp4|mov)$/i;
 
-export function createMediaPlan(paths: Paths): MediaPlan {
+export function createMediaPlan(paths: Paths, keyOf: KeyOf): MediaPlan {
   const originals = new Map<string, Original>();
   // A base's steps come up once for each recipe that inlines it.
-  const knownKeys = new Map<string, string>();
+  const askedKeys = new Map<string, Promise<string>>();
   const findPhoto = finderOf(PHOTO, paths);
   const findFilm = finderOf(FILM, paths);
 
   async function add(original: Original, prefix = ""): Promise<string> {
-    const description = prefix + JSON.stringify(original);
-    const key = knownKeys.get(description) ?? prefix + keyOf(await toRenderJob(original));
-    knownKeys.set(description, key);
+    const description = JSON.stringify(original);
+    const asked = askedKeys.get(description) ?? keyOf(original);
+    askedKeys.set(description, asked);
+    const key = prefix + (await asked);
     originals.set(key, original);
     return key;
   }

@@ -5,16 +5,20 @@ import type { Edition } from "./assemble";
 import { writeBundle } from "./bundle";
 import { prune, writeWhole } from "./files";
 import type { Paths } from "./paths";
-import { renderMissing } from "./render-pool";
+import { type RenderPool, renderMissing } from "./render-pool";
 
 /** Draws the thumbnails and covers that are missing. */
-export async function drawThumbnails(edition: Edition, paths: Paths): Promise<void> {
+export async function drawThumbnails(
+  edition: Edition,
+  paths: Paths,
+  pool: RenderPool,
+): Promise<void> {
   const files = thumbnailFilesOf(edition.catalogue, paths);
   const orders = [...edition.originals].flatMap(([key, original]) => {
     const target = files.get(key);
     return target ? [{ original, target }] : [];
   });
-  await renderMissing(orders, "Thumbnails");
+  await renderMissing(orders, pool, "Thumbnails");
 }
 
 /** By key, the media that are kept in the repository: thumbnails, covers, videos and posters. */

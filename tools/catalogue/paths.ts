@@ -9,6 +9,7 @@ export type Paths = {
   /** Committed: technique videos and their posters. */
   videos: string;
   bundle: string;
+  keysFile: string;
   /** For the development server: the catalogue, what its media are made from, and those drawn. */
   draftFile: string;
   originalsFile: string;
@@ -25,6 +26,7 @@ export function pathsUnder(root: string): Paths {
     thumbnails: join(root, "content/media/thumbnails"),
     videos: join(root, "content/media/videos"),
     bundle: join(root, "apps/expo/bundled"),
+    keysFile: join(root, ".cache/drawing-keys.json"),
     draftFile: join(root, ".cache/catalogue.json"),
     originalsFile: join(root, ".cache/originals.json"),
     draftMedia: join(root, ".cache/media"),

@@ -4,62 +4,76 @@ import { SingleBar } from "cli-progress";
 import Tinypool from "tinypool";
 import { Fault } from "./faults";
 import { shown } from "./files";
-import { type Original, toRenderJob } from "./originals";
-import type { RenderJob } from "./render";
+import type { keyOf, Order, Original, render } from "./originals";
 
-export type RenderPool = {
-  render(job: RenderJob, target: string): Promise<void>;
-  close(): Promise<void>;
-};
-type Order = { original: Original; target: string };
+/** The two tasks of originals.ts, run on all cores. */
+export type RenderPool = { keyOf: typeof keyOf; render: typeof render };
 
-export function createRenderPool(): RenderPool {
-  const pool = new Tinypool({
-    filename: new URL("./render.ts", import.meta.url).href,
+const TASKS = new URL("./originals.ts", import.meta.url).href;
+const IDLE_WORKER_MS = 60_000;
+
+export async function withRenderPool<T>(work: (pool: RenderPool) => Promise<T>): Promise<T> {
+  const workers = new Tinypool({
     // Processes, because tsx does not load TypeScript in Node 20's worker threads.
     runtime: "child_process",
     execArgv: ["--import", import.meta.resolve("tsx")],
+    env: process.env as Record<string, string>,
     minThreads: 0,
     maxThreads: availableParallelism(),
-    idleTimeout: 10_000,
+    idleTimeout: IDLE_WORKER_MS,
   });
-  return { render: (job, target) => pool.run({ job, target }), close: () => pool.destroy() };
+  // Ctrl-C ends idle workers too, which harms nothing. A busy worker's end rejects its task.
+  workers.on("error", () => {});
+
+  async function run<Result>(
+    name: keyof RenderPool,
+    input: unknown,
+    original: Original,
+  ): Promise<Result> {
+    try {
+      return await workers.run(input, { filename: TASKS, name });
+    } catch (error) {
+      // A drawing fails because of its code, which the stack locates.
+      const { message, stack } = error as Error;
+      throw new Fault(`${nameOf(original)}: ${original.kind === "drawing" ? stack : message}`);
+    }
+  }
+
+  try {
+    return await work({
+      keyOf: (original) => run("keyOf", original, original),
+      render: (order) => run("render", order, order.original),
+    });
+  } finally {
+    await workers.destroy();
+  }
 }
 
-/** Makes each target that does not exist yet, on all cores. */
-export async function renderMissing(orders: Order[], label: string): Promise<void> {
-  const queue = orders.filter(({ target }) => !existsSync(target));
-  if (queue.length === 0) return;
+export async function renderMissing(
+  orders: Order[],
+  pool: RenderPool,
+  label: string,
+): Promise<void> {
+  const missing = orders.filter(({ target }) => !existsSync(target));
+  if (missing.length === 0) return;
 
-  const pool = createRenderPool();
-  const failures: string[] = [];
   const progress = new SingleBar({
     format: `${label} [{bar}] {value}/{total}, {eta_formatted} left`,
     noTTYOutput: true,
     notTTYSchedule: 30_000,
     etaBuffer: 100,
   });
-
-  // Each lane draws one SVG at a time, so that thousands never wait in memory together.
-  async function runLane(): Promise<void> {
-    for (let order = queue.pop(); order; order = queue.pop()) {
-      try {
-        await pool.render(await toRenderJob(order.original), order.target);
-        progress.increment();
-      } catch (error) {
-        failures.push(`${nameOf(order.original)}: ${error}`);
-        queue.length = 0;
-      }
-    }
+  progress.start(missing.length, 0);
+  try {
+    await Promise.all(missing.map((order) => pool.render(order).then(() => progress.increment())));
+  } finally {
+    progress.stop();
   }
-
-  progress.start(queue.length, 0);
-  await Promise.all(Array.from({ length: availableParallelism() }, runLane));
-  progress.stop();
-  await pool.close();
-  if (failures.length > 0) throw new Fault(failures.join("\n"));
 }
 
 function nameOf(original: Original): string {
-  return original.kind === "drawing" ? JSON.stringify(original.picture) : shown(original.file);
+  if (original.kind !== "drawing") return shown(original.file);
+  const { picture } = original;
+  if (picture.kind === "cover") return `the cover of ${picture.categoryId}`;
+  return `${picture.recipeId}.cook, picture "${picture.kind === "step" ? picture.scene : picture.kind}"`;
 }

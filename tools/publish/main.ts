@@ -1,9 +1,12 @@
 import { runCommand } from "../catalogue/faults";
 import { PROJECT_PATHS } from "../catalogue/paths";
+import { withRenderPool } from "../catalogue/render-pool";
 import { publish } from "./publish";
 
 await runCommand(async () => {
-  const { version, recipes, mediaSizes } = await publish(PROJECT_PATHS);
+  const { version, recipes, mediaSizes } = await withRenderPool((pool) =>
+    publish(PROJECT_PATHS, pool),
+  );
   const sizes = Object.values(mediaSizes);
   const megabytes = Math.round(sizes.reduce((total, bytes) => total + bytes, 0) / 1_000_000);
   console.log(

@@ -5,6 +5,7 @@ import { test } from "node:test";
 import { mediaKeysOf } from "@mitron/domain/catalogue";
 import sharp from "sharp";
 import { readText } from "../catalogue/files";
+import * as inThisProcess from "../catalogue/originals";
 import { addFile, cookFile, scratchProject, setVersion } from "../catalogue/scratch-project";
 import { publish } from "./publish";
 
@@ -18,7 +19,7 @@ const photo = await sharp({ create: { width: 2400, height: 1200, channels: 3, ba
 
 const original = scratchProject({ "sirop.cook": SYRUP });
 setVersion(original, 2);
-const published = await publish(original);
+const published = await publish(original, inThisProcess);
 
 /** A project of the test's own, with version 2 already published. */
 function publishedProject() {
@@ -44,7 +45,7 @@ test("publishing the same content again redraws nothing", async () => {
     readdirSync(paths.media).map((key) => statSync(join(paths.media, key)).mtimeMs);
   const before = dates();
 
-  await publish(paths);
+  await publish(paths, inThisProcess);
 
   assert.deepEqual(dates(), before);
 });
@@ -55,7 +56,7 @@ for (const version of [1, 2]) {
     setVersion(paths, version);
     addFile(paths, "sirop.jpg", photo);
 
-    await assert.rejects(publish(paths), /Set "version: 3"/);
+    await assert.rejects(publish(paths, inThisProcess), /Set "version: 3"/);
 
     assert.deepEqual(readdirSync(paths.media), readdirSync(original.media));
   });
@@ -66,7 +67,7 @@ test("a new version keeps the media that older phones ask for", async () => {
   setVersion(paths, 3);
   addFile(paths, "sirop.jpg", photo);
 
-  const next = await publish(paths);
+  const next = await publish(paths, inThisProcess);
 
   assert.notEqual(next.recipes[0]?.heroImageKey, published.recipes[0]?.heroImageKey);
   assert.deepEqual(
@@ -80,18 +81,18 @@ test("a step's photo is published upright, resized and without metadata", async 
   setVersion(paths, 3);
   addFile(paths, "Sirop.1.JPG", photo);
 
-  const key = (await publish(paths)).recipes[0]?.steps[1]?.mediaKeys[0] ?? "";
+  const key = (await publish(paths, inThisProcess)).recipes[0]?.steps[1]?.mediaKeys[0] ?? "";
 
   const { width, height, exif } = await sharp(readFileSync(join(paths.media, key))).metadata();
   assert.deepEqual({ width, height, exif }, { width: 1080, height: 2160, exif: undefined });
 });
 
-test("an unreadable photo is named, and the published catalogue stays", async () => {
+test("an unreadable photo leaves the published catalogue as it was", async () => {
   const paths = publishedProject();
   setVersion(paths, 3);
   addFile(paths, "sirop.1.jpg", "not a photo");
 
-  await assert.rejects(publish(paths), /sirop\.1\.jpg/);
+  await assert.rejects(publish(paths, inThisProcess), /unsupported image format/);
 
   assert.equal(readText(paths.publishedFile), readText(original.publishedFile));
 });

@@ -8,15 +8,15 @@ import { readText, shown, writeWhole } from "../catalogue/files";
 import type { Original } from "../catalogue/originals";
 import { committedFilesOf, drawThumbnails, writeOutputs } from "../catalogue/outputs";
 import type { Paths } from "../catalogue/paths";
-import { renderMissing } from "../catalogue/render-pool";
+import { type RenderPool, renderMissing } from "../catalogue/render-pool";
 
 /** Fills the folder that the server reads. Earlier media stay, for phones that have not updated. */
-export async function publish(paths: Paths): Promise<Catalogue> {
-  const edition = await assemble(paths);
+export async function publish(paths: Paths, pool: RenderPool): Promise<Catalogue> {
+  const edition = await assemble(paths, pool.keyOf);
   checkVersion(edition.catalogue, paths.publishedFile);
 
-  await drawThumbnails(edition, paths);
-  await drawMedia(edition, paths);
+  await drawThumbnails(edition, paths, pool);
+  await drawMedia(edition, paths, pool);
 
   // Last, so that a published catalogue never names a file that is not there.
   const catalogue = writeOutputs(edition, paths);
@@ -47,12 +47,12 @@ function readPublished(file: string): { version: number } {
   }
 }
 
-async function drawMedia(edition: Edition, paths: Paths): Promise<void> {
+async function drawMedia(edition: Edition, paths: Paths, pool: RenderPool): Promise<void> {
   const committed = committedFilesOf(edition, paths);
   const orders = [...edition.originals].map(([key, source]) => {
     const file = committed.get(key);
     const original: Original = file ? { kind: "copy", file } : source;
     return { original, target: join(paths.media, key) };
   });
-  await renderMissing(orders, "Media");
+  await renderMissing(orders, pool, "Media");
 }
