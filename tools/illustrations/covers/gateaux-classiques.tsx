@@ -2,6 +2,7 @@ import type { VNode } from "preact";
 import { ForetNoireCake } from "../heroes/gateaux-classiques/foret-noire";
 import { FraisierCake } from "../heroes/gateaux-classiques/fraisier";
 import { MillefeuillePortion } from "../heroes/gateaux-classiques/millefeuille";
+import type { HeroProps } from "../heroes/hero";
 import { At } from "../kit/at";
 import { CakeStand, Plate } from "../kit/plate";
 

@@ -31,7 +31,7 @@ const CREAMS: readonly ColourName[] = [
 
 function inTin(layers: readonly DrawnLayer[]): Figure {
   const [body, ...above] = splitBody(layers, "doré");
-  const isRisen = !isBatter(body) && !CREAMS.includes(body.name);
+  const isRisen = body.progress === 1 && !isBatter(body) && !CREAMS.includes(body.name);
   const size = { ...BAKED, topRadius: 310, height: 146 };
   const top = isRisen ? cakeTop(size) : round(311, { at: [0, -BATTER_LEVEL] });
   const art = (

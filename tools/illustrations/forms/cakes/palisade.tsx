@@ -12,7 +12,7 @@ import { seeded } from "../../kit/random";
 export const FINGER = { width: 80, height: 215 };
 
 /** A sponge finger pearled with sugar, upright on the origin. */
-export const SpongeFinger = stamp(({ colour, shape }: { colour: string; shape: number }) => {
+const SpongeFinger = stamp(({ colour, shape }: { colour: string; shape: number }) => {
   const { width, height } = FINGER;
   const random = seeded(shape);
   const outline = polygon(rectangle(width / 2, height / 2, width / 2 - 1));

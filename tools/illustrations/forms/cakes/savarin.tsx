@@ -1,7 +1,7 @@
 import type { ComponentChildren, VNode } from "preact";
 import type { Figure } from "../../figure";
 import { At } from "../../kit/at";
-import { dim } from "../../kit/colour";
+import { darken, dim } from "../../kit/colour";
 import { Disc, roundWall } from "../../kit/cylinder";
 import { Shadow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
@@ -53,7 +53,8 @@ function draw({ layers, place }: FormProps): Figure {
       <Shadow rx={OUTER * 0.92} opacity={0.5} />
       {place === "moule" ? (
         <RingTin>
-          <At at={[0, isBatter(body) ? 26 : -14]}>{ring}</At>
+          <Disc at={[0, 30 - TIN_HEIGHT]} radius={OUTER} fill={darken(body.colour, 0.14)} />
+          <At at={[0, isBatter(body) ? 12 : -26]}>{ring}</At>
         </RingTin>
       ) : (
         ring

@@ -7,7 +7,7 @@ import { curve, line } from "../../kit/paths";
 import { onEllipse } from "../../kit/projection";
 import { Cord } from "./cord";
 
-export const COIL_WIDTH = 44;
+const COIL_WIDTH = 44;
 
 /** A disc piped from its centre outwards, lying on the origin with its shadow. */
 export const SpiralDisc = stamp(({ radius, colour }: { radius: number; colour: string }) => {

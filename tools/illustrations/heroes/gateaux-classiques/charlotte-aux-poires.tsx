@@ -10,6 +10,7 @@ import { dot } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
 import { onEllipse } from "../../kit/projection";
 import { COLOURS } from "../../vocabulary/colours";
+import type { HeroProps } from "../hero";
 
 const RADIUS = 275;
 const LEVEL = 186;

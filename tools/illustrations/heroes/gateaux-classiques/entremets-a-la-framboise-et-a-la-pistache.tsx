@@ -1,8 +1,9 @@
 import type { VNode } from "preact";
 import { At } from "../../kit/at";
+import { darken } from "../../kit/colour";
 import { Shadow } from "../../kit/light";
-import { add, backToFront, lerp, type Point, sample, sin, times } from "../../kit/maths";
-import { wallFill } from "../../kit/paint";
+import { add, along, backToFront, lerp, type Point, sample, sin, times } from "../../kit/maths";
+import { linear, type Stop } from "../../kit/paint";
 import { Plate } from "../../kit/plate";
 import { type Band, heightOf } from "../../kit/prism";
 import { onEllipse } from "../../kit/projection";
@@ -32,9 +33,13 @@ const CRESCENT = [
 ];
 
 function belt(wall: Wall): VNode {
+  const toneAt = (share: number): Stop => [
+    share,
+    darken(COLOURS.blond, (0.24 * Math.max(0, along(wall.points, share)[0])) / RADIUS),
+  ];
   return (
     <Texture of="crust">
-      <path d={beltOf(wall, 0, BELT_HEIGHT)} fill={wallFill(COLOURS.blond)} />
+      <path d={beltOf(wall, 0, BELT_HEIGHT)} fill={linear(sample(2, toneAt))} />
     </Texture>
   );
 }
@@ -48,7 +53,7 @@ export default function EntremetsFramboisePistache(): VNode {
         <LayerCake
           radius={RADIUS}
           bands={BANDS}
-          kept="whole"
+          kept={{ from: 93, to: 415 }}
           onSide={belt}
           finish={<MirrorShine radius={RADIUS} />}
         />

@@ -15,6 +15,7 @@ import { Texture } from "../../kit/texture";
 import type { Wall } from "../../kit/walls";
 import { Filled } from "../../places/filled";
 import dish from "../../places/plat";
+import type { HeroProps } from "../hero";
 
 const SKIN = "#e2a03e";
 const PRUNE = "#2e1418";

@@ -10,6 +10,7 @@ import { dot } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
 import { CitrusSlice } from "../../toppings/fruit/citrus";
 import { COLOURS } from "../../vocabulary/colours";
+import type { HeroProps } from "../hero";
 import { CrustCracks } from "./parts/crust-cracks";
 import { CutCake } from "./parts/cut-cake";
 import { LooseCrumbs } from "./parts/loose-crumbs";

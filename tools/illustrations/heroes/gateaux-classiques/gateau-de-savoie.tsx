@@ -4,6 +4,7 @@ import { type CakeSize, cakeTop } from "../../forms/cakes/round-cake";
 import { At } from "../../kit/at";
 import { CakeStand } from "../../kit/plate";
 import { COLOURS } from "../../vocabulary/colours";
+import type { HeroProps } from "../hero";
 import { CrustCracks } from "./parts/crust-cracks";
 import { CutCake } from "./parts/cut-cake";
 import { LooseCrumbs } from "./parts/loose-crumbs";

@@ -10,6 +10,7 @@ import { CakeStand } from "../../kit/plate";
 import { type Band, heightOf } from "../../kit/prism";
 import { onEllipse, project } from "../../kit/projection";
 import { Rosette } from "../../kit/rosette";
+import type { HeroProps } from "../hero";
 import { KEPT, LayerCake } from "./parts/layer-cake";
 
 const RADIUS = 335;

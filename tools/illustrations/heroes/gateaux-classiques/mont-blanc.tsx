@@ -19,7 +19,7 @@ export default function MontBlanc(): VNode {
         <At {...placement}>
           <DomeBase colour={COLOURS.lait} />
           <ChestnutThreads shape={shape} />
-          <SugarVeil at={[-2, 8 - DOME.height]} scale={0.45} rx={100} ry={66} thickness={0.92} />
+          <SugarVeil at={[-2, 13 - DOME.height]} scale={0.45} rx={100} ry={60} thickness={0.92} />
         </At>
       ))}
       <Chestnut at={[800, 610]} turn={14} scale={1.5} />

@@ -2,7 +2,7 @@ import type { ComponentChildren, VNode } from "preact";
 import { At } from "../../../kit/at";
 import { CastShadow } from "../../../kit/light";
 import { polar } from "../../../kit/maths";
-import { circle, sector } from "../../../kit/outlines";
+import { sector } from "../../../kit/outlines";
 import { clip } from "../../../kit/paint";
 import { polygon } from "../../../kit/paths";
 import { type Band, heightOf, Prism } from "../../../kit/prism";
@@ -13,7 +13,7 @@ type LayerCakeProps = {
   radius: number;
   bands: readonly Band[];
   /** The angles between which the cake is still there. */
-  kept?: typeof KEPT | "whole";
+  kept?: typeof KEPT;
   /** A glaze or a cream that hides the layers on the outside. */
   mask?: string;
   onCut?: (wall: Wall) => ComponentChildren;
@@ -32,7 +32,7 @@ export function beltOf({ points }: Pick<Wall, "points">, from: number, to: numbe
   return polygon([...projectAll(points, from), ...projectAll(points, to).toReversed()]);
 }
 
-/** A round entremets on the origin, with its shadow. Unless told otherwise, a wedge is gone. */
+/** A round entremets on the origin, with its shadow and a wedge gone. */
 export function LayerCake({
   radius,
   bands,
@@ -42,10 +42,9 @@ export function LayerCake({
   onSide,
   finish,
 }: LayerCakeProps): VNode {
-  const outline = kept === "whole" ? circle(radius) : sector(radius, kept.from, kept.to);
-  const cuts = kept === "whole" ? [] : [kept.from, kept.to];
+  const outline = sector(radius, kept.from, kept.to);
   const height = heightOf(bands);
-  const maskEdges = cuts.map((angle) =>
+  const maskEdges = [kept.from, kept.to].map((angle) =>
     beltOf({ points: [polar(radius - MASK_THICKNESS, angle), polar(radius, angle)] }, 0, height),
   );
   const decorate = (wall: Wall): VNode => (

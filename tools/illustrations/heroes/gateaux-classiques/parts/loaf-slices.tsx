@@ -19,7 +19,7 @@ const SECTION = loafSection(1);
 const THICKNESS = 34;
 
 /** A cut face, upright on the origin. Its children are caught in the crumb. */
-export function LoafFace({ colour, crumb, children }: SliceProps): VNode {
+function LoafFace({ colour, crumb, children }: SliceProps): VNode {
   const shape = polygon(SECTION);
   return (
     <g clip-path={clip(shape)}>
