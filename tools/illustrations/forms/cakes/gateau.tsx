@@ -31,7 +31,8 @@ const CREAMS: readonly ColourName[] = [
 
 function inTin(layers: readonly DrawnLayer[]): Figure {
   const [body, ...above] = splitBody(layers, "doré");
-  const isRisen = body.progress === 1 && !isBatter(body) && !CREAMS.includes(body.name);
+  // Cocoa names both a batter and its sponge, and only the batter is poured into a tin.
+  const isRisen = body.name !== "cacao" && !isBatter(body) && !CREAMS.includes(body.name);
   const size = { ...BAKED, topRadius: 310, height: 146 };
   const top = isRisen ? cakeTop(size) : round(311, { at: [0, -BATTER_LEVEL] });
   const art = (
