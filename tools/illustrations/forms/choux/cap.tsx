@@ -22,9 +22,9 @@ const AMBER = radial(
   [0.38, 0.32],
   0.72,
 );
-const RADIUS = CHOU_RADIUS + 3;
+const RADIUS = CHOU_RADIUS + 2;
 /** How far from the crown the chou was dipped, in degrees. */
-const DIP = 66;
+const DIP = 62;
 
 function onChou([x, y]: Point): Point {
   return add(CHOU_CENTRE, [x, y * SQUAT]);
@@ -39,6 +39,11 @@ function Reflections({ colour }: { colour: string }): VNode {
     <g>
       <Glow at={onChou([-34, -54])} rx={50} ry={26} turn={-30} opacity={0.4} />
       <Gloss along={curveOn(80, 208, 252)} width={7} opacity={0.92} />
+      <Gloss
+        along={[onChou([-80, -34]), onChou([-66, -21]), onChou([-42, -13])]}
+        width={3}
+        opacity={0.6}
+      />
       <path d={dot(onChou(polar(81, 261)), 4, 2.6)} fill="#ffffff" fill-opacity={0.85} />
       <path d={taper(curveOn(90, 305, 358), 6)} fill={lit(colour, 0.6)} fill-opacity={0.45} />
     </g>

@@ -7,8 +7,9 @@ import { linear, lit, radial } from "../../kit/paint";
 import { patch, taper } from "../../kit/paths";
 import { project } from "../../kit/projection";
 
-const COLUMN = 70;
-const ROW = 92;
+const COLUMN = 80;
+const ROW = 104;
+const MOUND = 34;
 
 // From the tail at the upper right to the round end at the lower left.
 const CREST: Point[] = [
@@ -55,7 +56,7 @@ const Teardrop = stamp(({ colour }: { colour: string }) => (
         [
           [0, lit(colour, 0.6)],
           [0.55, colour],
-          [1, darken(colour, 0.13)],
+          [1, darken(colour, 0.19)],
         ],
         [0.36, 0.5],
         0.56,
@@ -87,7 +88,11 @@ export function ChiboustWaves({ colour, at, radius, progress }: Props): VNode {
   return (
     <g>
       {backToFront(drops.slice(0, Math.ceil(drops.length * progress))).map((drop) => (
-        <Teardrop at={add(at, project(drop.at))} colour={colour} mirror={drop.mirror} />
+        <Teardrop
+          at={add(at, project(drop.at, MOUND * (1 - (distance(ORIGIN, drop.at) / radius) ** 2)))}
+          colour={colour}
+          mirror={drop.mirror}
+        />
       ))}
     </g>
   );

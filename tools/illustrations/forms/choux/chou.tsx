@@ -1,18 +1,7 @@
-import type { VNode } from "preact";
 import { stamp } from "../../kit/at";
 import { browning, darken, mix } from "../../kit/colour";
 import { Gloss, Glow, Soft, Volume } from "../../kit/light";
-import {
-  add,
-  distance,
-  heading,
-  ORIGIN,
-  type Point,
-  polar,
-  scaled,
-  sin,
-  towards,
-} from "../../kit/maths";
+import { add, distance, heading, ORIGIN, type Point, polar, sin, towards } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { ballFill, clip, linear, lit, radial } from "../../kit/paint";
 import { blob, dot, polygon, taper } from "../../kit/paths";
@@ -53,7 +42,7 @@ function tanAt(colour: string, [, y]: Point): string {
 
 /** Baked, burst into lobes, and standing on the origin with no shadow. */
 export const Chou = stamp(({ colour, shape }: Props) => {
-  const islets = crackle(LOBES, 0.13, `chou ${shape}`);
+  const islets = crackle(LOBES, 0.16, `chou ${shape}`);
   const lobes = islets.map(({ centre, edge }) => ({
     tan: tanAt(colour, centre),
     crust: blob(edge.map((point) => towards(CHOU_CENTRE, wrapped(point), 1.06))),
@@ -61,7 +50,7 @@ export const Chou = stamp(({ colour, shape }: Props) => {
   const swellings = islets.map(({ centre }) =>
     dot(towards(CHOU_CENTRE, wrapped(centre), 0.52), 52, 52 * SQUAT),
   );
-  const body = dot(add(CHOU_CENTRE, [0, 3]), 90, 90 * SQUAT) + swellings.join("");
+  const body = dot(add(CHOU_CENTRE, [0, 5]), 94, 88 * SQUAT) + swellings.join("");
   return (
     <Volume depth={20} shadeOpacity={0.6} lightOpacity={0.22}>
       <g clip-path={clip(body)}>
@@ -72,7 +61,7 @@ export const Chou = stamp(({ colour, shape }: Props) => {
               d={crust}
               fill={radial(
                 [
-                  [0, darken(tan, 0.17)],
+                  [0, darken(tan, 0.2)],
                   [0.55, tan],
                   [1, mix(tan, CRACK, 0.6)],
                 ],
@@ -86,10 +75,10 @@ export const Chou = stamp(({ colour, shape }: Props) => {
             rx={64}
             ry={54}
             colour={colour}
-            opacity={0.7}
+            opacity={0.5}
           />
         </Texture>
-        <Relief colour={colour} softness={4} height={5.5} shine={0}>
+        <Relief colour={colour} softness={5.5} height={10} shine={0}>
           <path d={lobes.map(({ crust }) => crust).join("")} />
         </Relief>
       </g>

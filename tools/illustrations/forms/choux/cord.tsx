@@ -81,7 +81,7 @@ export function Cord({ course, colour, raw, cracks }: Props): VNode {
     <Volume depth={radius * 0.36} shadeOpacity={raw ? 0.3 : 0.6} lightOpacity={0.3}>
       <g clip-path={clip(body)} fill="none">
         <Texture of={raw ? undefined : "crust"}>
-          <path d={body} fill={raw ? colour : lighten(colour, 0.16)} />
+          <path d={body} fill={raw ? colour : lighten(colour, 0.08)} />
           {!raw && (
             <g>
               <Soft blur={radius * 0.25} margin={0.5}>
@@ -95,7 +95,7 @@ export function Cord({ course, colour, raw, cracks }: Props): VNode {
         <Relief
           colour={colour}
           softness={radius * 0.06}
-          height={radius * (raw ? 0.1 : 0.045)}
+          height={radius * (raw ? 0.1 : 0.062)}
           shine={0}
         >
           <path
@@ -114,7 +114,7 @@ type RingProps = { colour: string; radius: number; thickness: number; raw?: bool
 
 /** A closed cord lying around the origin. `radius` is to the middle of the cord. */
 export const ChouxRing = stamp(({ colour, radius, thickness, raw = false }: RingProps) => {
-  const swell = raw ? 0.005 : 0.024;
+  const swell = raw ? 0.005 : 0.034;
   const course: Course = (share) => {
     const angle = 270 + share * 360;
     return {

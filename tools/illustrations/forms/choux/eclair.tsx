@@ -7,7 +7,7 @@ import { rectangle, turned } from "../../kit/outlines";
 import { lit } from "../../kit/paint";
 import { dot, polygon, taper } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
-import { Cord, type Course, middleOf, onCord } from "./cord";
+import { Cord, type Course, middleOf } from "./cord";
 import { type Cream, Opening } from "./opening";
 
 export const ECLAIR_RADIUS = 54;

@@ -1,8 +1,8 @@
 import type { VNode } from "preact";
 import { browning, darken } from "../../kit/colour";
 import { Gloss, Glow } from "../../kit/light";
-import { along, type Point, sample, times, towards } from "../../kit/maths";
-import { ballFill, clip, linear, lit } from "../../kit/paint";
+import { add, along, type Point, sample, times, towards } from "../../kit/maths";
+import { ballFill, lit, radial } from "../../kit/paint";
 import { blob, dot, taper, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { Texture } from "../../kit/texture";
@@ -16,33 +16,36 @@ type Props = {
   cream?: Cream;
 };
 
-const CRUMB = "#f9e4ae";
+const CRUMB = "#f3d594";
+
+/** One large pocket of steam and a few small ones, as offsets and sizes within the cavity. */
+const POCKETS: [offset: Point, size: number][] = [
+  [[-60, 22], 0.26],
+  [[-59, -14], 0.2],
+  [[-34, 38], 0.16],
+  [[-40, -36], 0.12],
+  [[15, -1], 0.8],
+];
 
 function Hollow({ edge, centre }: Props): VNode {
-  const random = seeded("membranes");
-  const membranes = times(7, (index) => {
-    const [from, to] = [along(edge, index / 7), along(edge, (index / 7 + 0.26) % 1)];
-    const sag = towards(towards(from, to, 0.5), centre, random.between(-0.15, 0.3));
-    return taper([from, sag, to], 1.6, 7);
-  }).join("");
+  const depth = radial(
+    [
+      [0, browning(0.16)],
+      [0.5, browning(0.34)],
+      [1, browning(0.72)],
+    ],
+    [0.66, 0.76],
+    0.82,
+  );
+  const pockets = POCKETS.map(([offset, size], index) =>
+    blob(wobble(edge, 7, index).map((point) => add(offset, towards(centre, point, size)))),
+  );
   return (
-    <g clip-path={clip(blob(edge))}>
-      <Texture of="dough">
-        <path
-          d={blob(edge)}
-          fill={linear(
-            [
-              [0.1, browning(0.62)],
-              [0.5, browning(0.34)],
-              [1, browning(0.14)],
-            ],
-            60,
-          )}
-        />
-      </Texture>
-      <path d={membranes} transform="translate(2 3)" fill={browning(0.7)} fill-opacity={0.3} />
-      <path d={membranes} fill={CRUMB} />
-    </g>
+    <Texture of="craggy">
+      {pockets.map((pocket) => (
+        <path d={pocket} fill={depth} stroke={CRUMB} stroke-width={2.5} />
+      ))}
+    </Texture>
   );
 }
 
@@ -76,11 +79,11 @@ function Filling({ edge, centre, cream: { colour, seeds } }: Required<Props>): V
 export function Opening({ edge, centre, cream }: Props): VNode {
   const cavity = wobble(
     edge.map((point) => towards(point, centre, 0.17)),
-    2.4,
+    3.6,
   );
   return (
     <g>
-      <Texture of="sponge">
+      <Texture of="crust">
         <path d={blob(edge)} fill={CRUMB} stroke={browning(0.5)} stroke-width={4} />
       </Texture>
       {cream ? (

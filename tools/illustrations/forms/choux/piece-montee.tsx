@@ -5,7 +5,7 @@ import { roundWall } from "../../kit/cylinder";
 import { round } from "../../kit/surface";
 import { perchesOn, showpieceOf } from "../cone";
 import { coloursOf, splitBody, Toppings } from "../layers";
-import { NOUGATINE_RADIUS, NougatineBase } from "./nougatine-base";
+import { NougatineBase } from "./nougatine-base";
 import { Puff } from "./puff";
 
 const CONE = {

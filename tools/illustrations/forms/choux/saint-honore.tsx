@@ -22,8 +22,8 @@ const LEAVES: Band[] = [
   ...[0.62, 0.3, 0.56, 0.24, 0.52, 0.28].map((share) => ({ colour: browning(share), height: 3.5 })),
   { colour: browning(0.42), height: 4, texture: "crust" },
 ];
-const RING_TOP = heightOf(LEAVES) + 44;
-export const CREAM_TOP = round(RING - 44, { at: [0, -RING_TOP - 16] });
+const RING_TOP = heightOf(LEAVES) + 30;
+export const CREAM_TOP = round(RING - 44, { at: [0, -RING_TOP - 8] });
 
 type Props = { colour: string; caramel?: string; cream?: ColourLayer };
 
@@ -41,7 +41,7 @@ export function SaintHonore({ colour, caramel, cream }: Props): VNode {
     <g>
       <Shadow rx={RADIUS * 0.92} />
       <Prism outline={circle(RADIUS)} bands={LEAVES} waver={1.3} />
-      <ChouxRing at={[0, -heightOf(LEAVES)]} colour={colour} radius={RING + 10} thickness={62} />
+      <ChouxRing at={[0, -heightOf(LEAVES)]} colour={colour} radius={RING + 10} thickness={50} />
       {cream && (
         <Disc at={[0, -RING_TOP]} radius={RING - 12} fill={topFill(darken(cream.colour, 0.03))} />
       )}

@@ -18,15 +18,19 @@ import { ChouxRing } from "./cord";
 export const WHEEL_RADIUS = 250;
 export const WHEEL_THICKNESS = 128;
 export const BASE_HEIGHT = 58;
-export const LID_LEVEL = 134;
-export const LID_THICKNESS = 112;
+export const LID_LEVEL = 128;
+export const LID_THICKNESS = 104;
 
-const VOLUTES = 17;
+const VOLUTES = 14;
 const RIDGES = 7;
 
 /** The back of a ring that lies at this height, for almonds and sugar. */
 export function backOf(level: number): Surface {
-  return round(WHEEL_RADIUS + 58, { at: [0, -level - 66], hole: 0.62 });
+  return round(WHEEL_RADIUS + 44, {
+    at: [0, -level - 52],
+    halfDepth: WHEEL_RADIUS + 60,
+    hole: 0.68,
+  });
 }
 
 export function WheelShadow(): VNode {

@@ -1,12 +1,11 @@
 import type { VNode } from "preact";
 import { At } from "../../kit/at";
-import { darken, SHADOW } from "../../kit/colour";
+import { darken, dim, SHADOW } from "../../kit/colour";
 import { roundWall } from "../../kit/cylinder";
 import { Glow, Shadow } from "../../kit/light";
 import { add } from "../../kit/maths";
 import { ballFill, wallFill } from "../../kit/paint";
 import { dot } from "../../kit/paths";
-import { round } from "../../kit/surface";
 import { inTurn } from "../../toppings/laying";
 import { COLOURS } from "../../vocabulary/colours";
 import { type Perch, perchesOn, showpieceOf } from "../cone";
@@ -14,11 +13,11 @@ import { type ColourLayer, coloursOf, splitBody, toppingsOf } from "../layers";
 import { type Flavour, Macaron } from "./macaron";
 
 const CONE = {
-  rows: [14, 12, 10, 8, 6, 4],
-  radius: 204,
+  rows: [16, 14, 12, 10, 8, 4],
+  radius: 222,
   topRadius: 50,
   rowHeight: 72,
-  elevation: 60,
+  elevation: 52,
 };
 const MACARON_SCALE = 0.47;
 const FIRST_ROW = 38;
@@ -44,7 +43,10 @@ export function Pyramid({ flavours, pearls = 0 }: Props): VNode {
   return (
     <g>
       <Shadow rx={CONE.radius + 20} opacity={0.5} />
-      <path d={roundWall(CONE.radius, SUMMIT - 30, 14)} fill={wallFill(COLOURS.amande)} />
+      <path
+        d={roundWall(CONE.radius, SUMMIT - 30, 14)}
+        fill={wallFill(dim(COLOURS.ivoire, 0.35))}
+      />
       <At at={[0, -FIRST_ROW]}>
         {perches.map((perch) => (
           <g>

@@ -76,7 +76,7 @@ function Foot(shell: ShellProps): VNode {
     return angles
       .filter((angle) => upturned || sin(angle) > -0.4)
       .map((angle) => {
-        const height = random.between(2, FOOT_HEIGHT - 3);
+        const height = random.between(1, FOOT_HEIGHT - 4);
         const [out, up] = ringOf(shell, [SHELL_RADIUS, height]);
         const width = size * random.between(0.5, 1.2);
         const at = posed(pose, [out + reach + random.around(1.4), up], angle);
@@ -84,14 +84,14 @@ function Foot(shell: ShellProps): VNode {
       })
       .join("");
   };
-  const frill = bubbles(3.2, -2, 2.3);
+  const frill = bubbles(3.2, -1, 2.3);
   const band = ringsOf(shell, [
-    [96, 0],
+    [97, 0],
     [97, FOOT_HEIGHT],
   ]);
   return (
     <g>
-      <path d={polygon(outlineOf(pose, band))} fill={edgeFill(darken(colour, 0.13))} />
+      <path d={polygon(outlineOf(pose, band))} fill={edgeFill(darken(colour, 0.19))} />
       <path d={frill} transform="translate(0.7 1.1)" fill={edgeFill(darken(colour, 0.24))} />
       <path d={frill} fill={edgeFill(lit(colour, 0.12))} />
       <path d={bubbles(1.5, -1, 0.9)} fill={darken(colour, 0.36)} fill-opacity={0.6} />

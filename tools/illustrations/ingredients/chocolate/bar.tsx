@@ -42,7 +42,7 @@ const Square = stamp(({ colour, facing }: Pick<Props, "colour" | "facing">) => {
 });
 
 /** Part of a bar, lying on the origin with no shadow. Each square is 46 wide. */
-const ChocolateBar = stamp(({ colour, columns, rows, facing }: Props) => {
+export const ChocolateBar = stamp(({ colour, columns, rows, facing }: Props) => {
   const squares = times(columns * rows, (index) => {
     const cell: Point = [
       (index % columns) - (columns - 1) / 2,

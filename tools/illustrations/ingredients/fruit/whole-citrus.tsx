@@ -48,7 +48,7 @@ export const WholeCitrus = stamp(({ fruit }: Props) => {
 });
 
 /** Leaning back on the origin with its shadow, its cut face to the viewer: 100 wide. */
-const CitrusHalf = stamp(({ fruit }: Props) => (
+export const CitrusHalf = stamp(({ fruit }: Props) => (
   <g>
     <Shadow at={[6, -4]} rx={44} ry={17} />
     <At at={[0, -46]} turn={-16}>

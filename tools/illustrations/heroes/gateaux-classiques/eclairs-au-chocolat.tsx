@@ -1,0 +1,16 @@
+import type { VNode } from "preact";
+import { Eclair } from "../../forms/choux/eclair";
+import { Plate } from "../../kit/plate";
+
+const ECLAIR = { colour: "#d99543", icing: "#47220f", scale: 1.45 };
+
+export default function EclairsAuChocolat(): VNode {
+  return (
+    <g>
+      <Plate at={[535, 490]} radius={465} />
+      <Eclair {...ECLAIR} at={[452, 372]} facing={-26} />
+      <Eclair {...ECLAIR} at={[540, 508]} facing={-26} />
+      <Eclair {...ECLAIR} at={[690, 612]} facing={28} cutOn={{ colour: "#7a4526" }} scale={1.32} />
+    </g>
+  );
+}
