@@ -23,6 +23,12 @@ const ON_THE_RACK: Box = { centre: [540, 492], width: 860, height: 470 };
 const ON_A_TRAY: Box = { centre: [540, 486], width: 740, height: 420 };
 const NEED_A_TRAY: readonly Place[] = ["cercle", "cadre", "papier", "plan de travail"];
 
+function risen(props: SceneProps): SceneProps {
+  const { subject } = props;
+  if (subject?.form.kind !== "solid" || !subject.form.inOven) return props;
+  return { ...props, subject: { ...subject, form: subject.form.inOven } };
+}
+
 function Baking(props: SceneProps): VNode {
   if (!NEED_A_TRAY.includes(props.place.name)) return stage(props, ON_THE_RACK).art;
   return (
@@ -45,7 +51,7 @@ function draw(props: SceneProps): VNode {
       </At>
       <OvenInside cavity={CAVITY} mode={step.ovenMode} rack={[340, 745]} />
       <g clip-path={clip(mouth)}>
-        <Baking {...props} />
+        <Baking {...risen(props)} />
       </g>
       <path
         d={mouth}
