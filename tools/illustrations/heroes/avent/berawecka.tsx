@@ -1,0 +1,87 @@
+import type { VNode } from "preact";
+import { AlmondEar } from "../../forms/viennoiseries/almond-ear";
+import { glazed, MAHOGANY } from "../../forms/viennoiseries/bake";
+import { Crumb } from "../../forms/viennoiseries/crumb";
+import { Crust } from "../../forms/viennoiseries/crust";
+import type { CutFruit } from "../../forms/viennoiseries/mosaic";
+import {
+  CUT_ALMOND,
+  CUT_FIG,
+  CUT_PEEL,
+  CUT_RAISIN,
+  Mosaic,
+} from "../../forms/viennoiseries/mosaic";
+import { oval, shifted, swept } from "../../forms/viennoiseries/silhouettes";
+import { At } from "../../kit/at";
+import { Board } from "../../kit/boards";
+import { CastShadow, Shadow } from "../../kit/light";
+import type { Point } from "../../kit/maths";
+import { scaled, sin } from "../../kit/maths";
+import { clip } from "../../kit/paint";
+import { wobble } from "../../kit/paths";
+import { Texture } from "../../kit/texture";
+import { Walnut } from "../../toppings/nuts/walnut";
+import { LyingSlice } from "../viennoiseries/lying-slice";
+
+const CRUMB = "#7c4522";
+const LENGTH: Point = [440, -190];
+const SECTION = wobble(oval({ rx: 140, ry: 92, roundness: 0.8, pinch: -0.12, turn: 6 }), 1.5);
+const PEAR: CutFruit = { flesh: "#cf9a52", skin: "#7a4420" };
+const FRUITS = [CUT_FIG, CUT_RAISIN, CUT_RAISIN, PEAR, PEAR, CUT_ALMOND, CUT_PEEL] as const;
+const SLICES: Point[] = [
+  [770, 560],
+  [600, 598],
+  [410, 618],
+];
+
+function Loaf(): VNode {
+  const body = swept(
+    SECTION,
+    LENGTH,
+    (share) => 1.03 + 0.02 * sin(share * 900) - 0.25 * share ** 8,
+  );
+  return (
+    <g>
+      <CastShadow
+        d={swept(oval({ at: [0, 70], rx: 135, ry: 24, turn: 6 }), scaled(LENGTH, 0.9))}
+        height={15}
+        opacity={0.55}
+      />
+      <Texture of="craggy">
+        <Crust d={body} bake={glazed(MAHOGANY)} depth={30} />
+        <g clip-path={clip(body)} opacity={0.42}>
+          <Mosaic
+            outline={[...SECTION, ...shifted(SECTION, LENGTH)]}
+            fruits={[CUT_RAISIN, CUT_RAISIN, CUT_FIG]}
+            size={26}
+            spacing={46}
+          />
+        </g>
+      </Texture>
+      <AlmondEar from={[100, -98]} to={[440, -226]} />
+      <Crumb outline={SECTION} bake={MAHOGANY} colour={CRUMB}>
+        <Mosaic outline={SECTION} fruits={FRUITS} size={25} spacing={29} />
+      </Crumb>
+    </g>
+  );
+}
+
+export default function Berawecka(): VNode {
+  return (
+    <g>
+      <Board at={[535, 450]} halfWidth={470} halfDepth={480} />
+      <At at={[320, 430]} scale={1.08}>
+        <Loaf />
+      </At>
+      {SLICES.map((at, index) => (
+        <At at={at} scale={1.05}>
+          <LyingSlice section={SECTION} thickness={12} bake={MAHOGANY} colour={CRUMB}>
+            <Mosaic outline={SECTION} fruits={FRUITS} size={24 + index} spacing={29} />
+          </LyingSlice>
+        </At>
+      ))}
+      <Shadow at={[160, 622]} rx={44} />
+      <Walnut at={[160, 606]} turn={-14} />
+    </g>
+  );
+}

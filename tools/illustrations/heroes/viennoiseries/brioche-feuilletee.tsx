@@ -1,0 +1,25 @@
+import type { VNode } from "preact";
+import { DEEP_GOLDEN } from "../../forms/viennoiseries/bake";
+import { LOAF, LoafShadow } from "../../forms/viennoiseries/loaf-tin";
+import { NanterreLoaf } from "../../forms/viennoiseries/nanterre";
+import { At } from "../../kit/at";
+import type { HeroProps } from "../hero";
+import { Platter } from "./platter";
+
+export default function BriocheFeuilletee({ palette }: HeroProps): VNode {
+  return (
+    <g>
+      <Platter
+        at={[535, 495]}
+        halfWidth={460}
+        halfDepth={270}
+        facing={LOAF.turn}
+        colour={palette.enamel}
+      />
+      <At at={[535, 510]} scale={1.06}>
+        <LoafShadow />
+        <NanterreLoaf bake={DEEP_GOLDEN} laminated />
+      </At>
+    </g>
+  );
+}

@@ -1,0 +1,31 @@
+import type { VNode } from "preact";
+import { DEEP_GOLDEN, GOLDEN } from "../../forms/viennoiseries/bake";
+import { LOAF, LoafShadow } from "../../forms/viennoiseries/loaf-tin";
+import { NanterreLoaf } from "../../forms/viennoiseries/nanterre";
+import { BRIOCHE_SECTION } from "../../forms/viennoiseries/tranches";
+import { At } from "../../kit/at";
+import { turned } from "../../kit/outlines";
+import { PORCELAIN } from "../../kit/plate";
+import { LyingSlice } from "./lying-slice";
+import { Platter } from "./platter";
+
+export default function BriocheNanterre(): VNode {
+  return (
+    <g>
+      <Platter
+        at={[535, 480]}
+        halfWidth={430}
+        halfDepth={370}
+        facing={LOAF.turn}
+        colour={PORCELAIN}
+      />
+      <At at={[480, 440]}>
+        <LoafShadow />
+        <NanterreLoaf bake={DEEP_GOLDEN} />
+      </At>
+      <At at={[690, 552]} scale={0.86}>
+        <LyingSlice section={turned(BRIOCHE_SECTION, -18)} thickness={28} bake={GOLDEN} />
+      </At>
+    </g>
+  );
+}
