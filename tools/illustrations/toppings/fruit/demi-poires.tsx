@@ -11,7 +11,7 @@ const HALVES = 6;
 /** The radius of the smallest tart that takes them at their full size. */
 const STAR_RADIUS = 250;
 /** Up to this radius, a surface is the syrup in which they poach, before they are sliced. */
-const PAN_RADIUS = 215;
+const PAN_RADIUS = 285;
 const LARGEST = 1.25;
 
 /** In a star, with their stalk ends towards the centre. */
