@@ -10,7 +10,7 @@ const { caramel, chocolate, lemon, pistachio, raspberry } = FLAVOURS;
 const MACARON = { scale: 1.2, tilt: 0.38 };
 const STOREY = 113;
 const STACKS: { at: Point; flavours: Flavour[] }[] = [
-  { at: [540, 490], flavours: [lemon, chocolate, raspberry] },
+  { at: [540, 490], flavours: [caramel, chocolate, raspberry] },
   { at: [288, 530], flavours: [raspberry, pistachio] },
   { at: [792, 530], flavours: [pistachio, caramel] },
 ];
@@ -30,7 +30,7 @@ export default function MacaronsCover(): VNode {
         )),
       )}
       <Resting {...MACARON} at={[446, 654]} flavour={chocolate} />
-      <Resting {...MACARON} at={[646, 660]} flavour={raspberry} lean={52} />
+      <Resting {...MACARON} at={[646, 660]} flavour={lemon} lean={52} />
     </g>
   );
 }

@@ -2,7 +2,7 @@ import { add, cos, distance, ORIGIN, type Point, polar, scaled, sin, times } fro
 import { type Seed, seeded } from "../kit/random";
 import { round, scatterOn } from "../kit/surface";
 
-export type Islet = { centre: Point; edge: Point[] };
+type Islet = { centre: Point; edge: Point[] };
 
 /** Of a crust in one piece. Smaller islets need fewer. */
 const CORNERS = 100;

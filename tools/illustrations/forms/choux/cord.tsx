@@ -12,7 +12,7 @@ import { UPRIGHT } from "../posed";
 import { CRACK } from "./chou";
 
 /** A cut across a cord: where it lies on the table, the way that it runs, and how thick it is. */
-export type Slice = { at: Point; direction: number; radius: number };
+type Slice = { at: Point; direction: number; radius: number };
 /** The slice at a share of a cord's length. */
 export type Course = (share: number) => Slice;
 
@@ -26,7 +26,7 @@ export function middleOf({ at, radius }: Slice): Point {
 }
 
 /** A point of the skin, from the right-hand flank at 0° over the back at 90°. */
-export function onCord(slice: Slice, angle: number): Point {
+function onCord(slice: Slice, angle: number): Point {
   const { direction, radius } = slice;
   const across = polar(radius * cos(angle), direction + 90);
   return add(middleOf(slice), project(across, radius * sin(angle) * UPRIGHT));

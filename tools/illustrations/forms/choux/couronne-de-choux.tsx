@@ -1,11 +1,15 @@
 import type { VNode } from "preact";
 import type { Figure } from "../../figure";
-import { add } from "../../kit/maths";
+import { add, backToFront } from "../../kit/maths";
 import { pointOn, round } from "../../kit/surface";
+import { ringOn } from "../../toppings/laying";
 import type { FormProps, SolidForm } from "../form";
 import { type ColourLayer, coloursOf, splitBody, Toppings } from "../layers";
+import { CARAMEL } from "./cap";
 import { isRaw } from "./chou";
 import { ChouxRing } from "./cord";
+import { NougatineBase } from "./nougatine-base";
+import { Puff } from "./puff";
 import {
   backOf,
   creamAt,
@@ -37,7 +41,21 @@ function Whole({ layer }: { layer: ColourLayer }): VNode {
   );
 }
 
-function draw({ layers }: FormProps): Figure {
+/** The first row of a croquembouche, tried out on its base. */
+function drawFirstRow({ layers }: FormProps): Figure {
+  const [{ colour }] = splitBody(layers, "doré");
+  const top = round(200);
+  const art = (
+    <NougatineBase>
+      {backToFront(ringOn(top, 1, 12)).map(({ at }, variant) => (
+        <Puff at={at} scale={0.5} variant={variant} colour={colour} icing={CARAMEL} />
+      ))}
+    </NougatineBase>
+  );
+  return { art, footprint: top, height: 0, top: round(270), workPoint: pointOn(top, [1, 0]) };
+}
+
+function drawWheel({ layers }: FormProps): Figure {
   const [body, ...above] = splitBody(layers, "doré");
   const [cream, lid] = coloursOf(above);
   const top = isRaw(body) ? RAW_BACK : backOf(lid ? LID_LEVEL : 0);
@@ -69,6 +87,12 @@ function draw({ layers }: FormProps): Figure {
         ? add(creamAt(cream.progress), [0, isThread ? 0 : -60])
         : pointOn(top, [0.7, 0.45]),
   };
+}
+
+/** A Paris-Brest never reaches its plate bare. */
+function draw(props: FormProps): Figure {
+  const isFirstRow = props.place === "assiette" && props.layers.length === 1;
+  return isFirstRow ? drawFirstRow(props) : drawWheel(props);
 }
 
 export default { kind: "solid", usualPlace: "plaque", draw } satisfies SolidForm;

@@ -28,7 +28,7 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   return { art, footprint: FOOTPRINT, height, top, workPoint: top.at };
 }
 
-const ON_A_TRAY = batchOf({ drawPiece, columns: 3, rows: 2 });
+const ON_A_TRAY = batchOf({ drawPiece, columns: 2, rows: 2 });
 
 /** A ring would leave most of a plate bare. */
 function drawSideBySide({ layers }: FormProps): Figure {

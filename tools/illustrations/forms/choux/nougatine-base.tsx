@@ -11,7 +11,7 @@ import { type Random, seeded } from "../../kit/random";
 import { round, scatterOn } from "../../kit/surface";
 import { COLOURS } from "../../vocabulary/colours";
 
-export const NOUGATINE_RADIUS = 262;
+const RADIUS = 262;
 
 const NOUGATINE = "#bb6c22";
 const THICKNESS = 16;
@@ -25,9 +25,9 @@ function Nibs({ spots, random }: { spots: Point[]; random: Random }): VNode {
 /** A dent de loup: a triangle stood on the edge, leaning outwards. */
 function Tooth({ angle }: { angle: number }): VNode {
   const random = seeded(angle);
-  const left = onEllipse(NOUGATINE_RADIUS - 4, angle + 180 / TEETH);
-  const right = onEllipse(NOUGATINE_RADIUS - 4, angle - 180 / TEETH);
-  const tip = onEllipse(NOUGATINE_RADIUS + 20, angle, [0, -66]);
+  const left = onEllipse(RADIUS - 4, angle + 180 / TEETH);
+  const right = onEllipse(RADIUS - 4, angle - 180 / TEETH);
+  const tip = onEllipse(RADIUS + 20, angle, [0, -66]);
   const colour = darken(NOUGATINE, (1 + cos(angle)) * 0.07);
   const spots = times(11, () =>
     towards(towards(left, right, random.between(0.12, 0.88)), tip, random.between(0.06, 0.7)),
@@ -52,25 +52,34 @@ function Tooth({ angle }: { angle: number }): VNode {
   );
 }
 
-/** A disc of nougatine on the origin, with its shadow and its ring of teeth around the children. */
+/** A disc of nougatine on the origin, with its shadow, under its children. */
 export function NougatineBase({ children }: { children: ComponentChildren }): VNode {
+  const spots = scatterOn(round(RADIUS), 380).map(({ at }) => at);
+  return (
+    <g>
+      <Shadow rx={RADIUS * 0.95} />
+      <Cylinder radius={RADIUS} height={THICKNESS} colour={NOUGATINE} />
+      <At at={[0, -THICKNESS]}>
+        <Nibs spots={spots} random={seeded("nougatine")} />
+        {children}
+      </At>
+    </g>
+  );
+}
+
+/** All round the edge of the disc, behind and in front of the children. */
+export function Teeth({ children }: { children: ComponentChildren }): VNode {
   const teeth = backToFront(
     times(TEETH, (index) => {
       const angle = ((index + 0.5) * 360) / TEETH;
-      return { angle, at: onEllipse(NOUGATINE_RADIUS, angle) };
+      return { angle, at: onEllipse(RADIUS, angle) };
     }),
   ).map(({ angle }) => <Tooth angle={angle} />);
-  const spots = scatterOn(round(NOUGATINE_RADIUS, { hole: 0.7 }), 200).map(({ at }) => at);
   return (
     <g>
-      <Shadow rx={NOUGATINE_RADIUS * 0.95} />
-      <Cylinder radius={NOUGATINE_RADIUS} height={THICKNESS} colour={NOUGATINE} />
-      <At at={[0, -THICKNESS]}>
-        <Nibs spots={spots} random={seeded("nougatine")} />
-        {teeth.slice(0, TEETH / 2)}
-        {children}
-        {teeth.slice(TEETH / 2)}
-      </At>
+      {teeth.slice(0, TEETH / 2)}
+      {children}
+      {teeth.slice(TEETH / 2)}
     </g>
   );
 }

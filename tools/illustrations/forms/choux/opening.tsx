@@ -20,11 +20,11 @@ const CRUMB = "#f3d594";
 
 /** One large pocket of steam and a few small ones, as offsets and sizes within the cavity. */
 const POCKETS: [offset: Point, size: number][] = [
-  [[-60, 22], 0.26],
-  [[-59, -14], 0.2],
-  [[-34, 38], 0.16],
-  [[-40, -36], 0.12],
-  [[15, -1], 0.8],
+  [[-69, 20], 0.26],
+  [[-68, -12], 0.16],
+
+  [[-48, -36], 0.12],
+  [[12, 0], 0.95],
 ];
 
 function Hollow({ edge, centre }: Props): VNode {
@@ -32,7 +32,7 @@ function Hollow({ edge, centre }: Props): VNode {
     [
       [0, browning(0.16)],
       [0.5, browning(0.34)],
-      [1, browning(0.72)],
+      [1, browning(0.8)],
     ],
     [0.66, 0.76],
     0.82,
@@ -41,7 +41,7 @@ function Hollow({ edge, centre }: Props): VNode {
     blob(wobble(edge, 7, index).map((point) => add(offset, towards(centre, point, size)))),
   );
   return (
-    <Texture of="craggy">
+    <Texture of="dough">
       {pockets.map((pocket) => (
         <path d={pocket} fill={depth} stroke={CRUMB} stroke-width={2.5} />
       ))}

@@ -5,7 +5,7 @@ import { roundWall } from "../../kit/cylinder";
 import { round } from "../../kit/surface";
 import { perchesOn, showpieceOf } from "../cone";
 import { coloursOf, splitBody, Toppings } from "../layers";
-import { NougatineBase } from "./nougatine-base";
+import { NougatineBase, Teeth } from "./nougatine-base";
 import { Puff } from "./puff";
 
 const CONE = {
@@ -24,13 +24,15 @@ export function Croquembouche({ colour, caramel }: { colour: string; caramel?: s
   const chou = { scale: CHOU_SCALE, colour, icing: caramel };
   return (
     <NougatineBase>
-      <At at={[0, -20]}>
-        <path d={roundWall(CONE.radius, SUMMIT - 20, 20)} fill={browning(0.88)} />
-      </At>
-      {perchesOn(CONE).map(({ at, pose, row, index }) => (
-        <Puff {...chou} at={at} pose={pose} variant={row + index} />
-      ))}
-      <Puff {...chou} at={[0, 4 - SUMMIT]} variant={0} />
+      <Teeth>
+        <At at={[0, -20]}>
+          <path d={roundWall(CONE.radius, SUMMIT - 20, 20)} fill={browning(0.88)} />
+        </At>
+        {perchesOn(CONE).map(({ at, pose, row, index }) => (
+          <Puff {...chou} at={at} pose={pose} variant={row + index} />
+        ))}
+        <Puff {...chou} at={[0, 4 - SUMMIT]} variant={0} />
+      </Teeth>
     </NougatineBase>
   );
 }

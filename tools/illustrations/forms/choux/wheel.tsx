@@ -17,19 +17,19 @@ import { ChouxRing } from "./cord";
 /** To the middle of the cord. */
 export const WHEEL_RADIUS = 250;
 export const WHEEL_THICKNESS = 128;
-export const BASE_HEIGHT = 58;
+const BASE_HEIGHT = 58;
 export const LID_LEVEL = 128;
-export const LID_THICKNESS = 104;
+export const LID_THICKNESS = 114;
 
-const VOLUTES = 14;
+const VOLUTES = 15;
 const RIDGES = 7;
 
 /** The back of a ring that lies at this height, for almonds and sugar. */
 export function backOf(level: number): Surface {
-  return round(WHEEL_RADIUS + 44, {
+  return round(WHEEL_RADIUS + 52, {
     at: [0, -level - 52],
-    halfDepth: WHEEL_RADIUS + 60,
-    hole: 0.68,
+    halfDepth: WHEEL_RADIUS + 84,
+    hole: 0.62,
   });
 }
 
@@ -71,18 +71,18 @@ export function WheelBase({ colour }: { colour: string }): VNode {
   );
 }
 
-/** One tall loop of cream from a star nozzle, standing on the origin: 124 wide. */
+/** One tall loop of cream from a star nozzle, standing on the origin: 140 wide. */
 const Volute = stamp(({ colour }: { colour: string }) => {
   const seam = (across: number): Point[] =>
     sample(9, (share): Point => {
-      const girth = 62 * Math.sqrt(sin(lerp(4, 176, share))) * sin(across * 90);
-      return [girth + 15 * cos(share * 180), lerp(26, -84, share) + girth * 0.22];
+      const girth = 70 * Math.sqrt(sin(lerp(4, 176, share))) * sin(across * 90);
+      return [girth + 9 * cos(share * 180), lerp(32, -84, share) + girth * 0.12];
     });
   const flank = (shade: number): string =>
     linear(
       [
-        [0, darken(colour, shade + 0.1)],
-        [0.4, darken(lit(colour, 0.3), shade)],
+        [0.28, darken(colour, shade + 0.2)],
+        [0.58, darken(lit(colour, 0.3), shade)],
         [1, darken(colour, shade + 0.1)],
       ],
       90,

@@ -4,17 +4,31 @@ import { Shadow } from "../../kit/light";
 import { ORIGIN } from "../../kit/maths";
 import { pointOn, round, type Surface } from "../../kit/surface";
 import { batchOf } from "../batch";
-import type { SolidForm } from "../form";
+import type { FormProps, SolidForm } from "../form";
 import { coloursOf, type DrawnLayer, splitBody, Toppings } from "../layers";
 import { LEVEL } from "../posed";
-import { PipedRound, SHELL_HEIGHT, SHELL_RADIUS, Shell, shellTop } from "./shell";
+import { LOW_TILT, PipedRound, SHELL_HEIGHT, SHELL_RADIUS, Shell, shellTop } from "./shell";
 
 type Look = { colour: string; filling?: string };
 
 const BATTER_HEIGHT = 24;
 
 function Batter({ colour }: Look): VNode {
-  return <PipedRound colour={colour} radius={SHELL_RADIUS - 4} height={BATTER_HEIGHT} />;
+  return (
+    <g>
+      <Shadow rx={SHELL_RADIUS * 0.88} />
+      <PipedRound colour={colour} radius={SHELL_RADIUS - 4} height={BATTER_HEIGHT} />
+    </g>
+  );
+}
+
+function MeringueCap({ colour }: Look): VNode {
+  return (
+    <g>
+      <Shadow rx={82} />
+      <PipedRound colour={colour} radius={88} height={64} />
+    </g>
+  );
 }
 
 /** Baked, standing on the origin with its shadow. */
@@ -22,7 +36,7 @@ export function RisenShell({ colour }: Look): VNode {
   return (
     <g>
       <Shadow rx={SHELL_RADIUS * 0.96} />
-      <Shell colour={colour} pose={LEVEL} />
+      <Shell at={[0, 3]} colour={colour} pose={{ ...LEVEL, tilt: LOW_TILT }} />
     </g>
   );
 }
@@ -55,14 +69,25 @@ function shellsOf(Body: (look: Look) => VNode, top: Surface): SolidForm {
 }
 
 const PIPED = shellsOf(Batter, shellTop(BATTER_HEIGHT));
+const MERINGUES = shellsOf(MeringueCap, { ...shellTop(SHELL_HEIGHT), dome: 20 });
 const RISEN = shellsOf(RisenShell, shellTop(SHELL_HEIGHT));
 const UPTURNED = shellsOf(UpturnedShell, shellTop(SHELL_HEIGHT + 24));
 
-/** No colour tells batter from baked shells, but only batter waits on a tray outside the oven. */
+/** White shells are plain meringue, which grows no foot. */
+function drawAs(usual: SolidForm, props: FormProps): Figure {
+  const [body, filling] = coloursOf(props.layers);
+  if (filling) return UPTURNED.draw(props);
+  return (body?.name === "blanc" ? MERINGUES : usual).draw(props);
+}
+
+/** No colour tells batter from baked shells: batter waits on a tray, and shells are laid out upturned. */
+function stageOf({ place, layers }: FormProps): SolidForm {
+  if (place === "plaque") return PIPED;
+  return coloursOf(layers).some(({ progress }) => progress < 1) ? UPTURNED : RISEN;
+}
+
 export default {
   ...RISEN,
-  draw: (props) => {
-    if (coloursOf(props.layers).length > 1) return UPTURNED.draw(props);
-    return (props.place === "plaque" ? PIPED : RISEN).draw(props);
-  },
+  draw: (props) => drawAs(stageOf(props), props),
+  inOven: { ...RISEN, draw: (props) => drawAs(RISEN, props) },
 } satisfies SolidForm;

@@ -84,7 +84,9 @@ export function drawGrandMacaron({ layers }: Pick<FormProps, "layers">): Figure 
       {isClosed && <Shell {...shell} at={raised(FLOOR, CROWN_HEIGHT).at} />}
     </g>
   );
-  const top = isClosed ? LID_TOP : middle;
+  const awaitsLid = cream?.progress === 1 && heart.length === 0;
+  const open = awaitsLid ? raised(FLOOR, CROWN_HEIGHT) : middle;
+  const top = isClosed ? LID_TOP : open;
   return {
     art,
     footprint: round(RADIUS),

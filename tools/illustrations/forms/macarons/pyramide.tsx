@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
 import { At } from "../../kit/at";
-import { darken, dim, SHADOW } from "../../kit/colour";
+import { darken, mix, SHADOW } from "../../kit/colour";
 import { roundWall } from "../../kit/cylinder";
 import { Glow, Shadow } from "../../kit/light";
 import { add } from "../../kit/maths";
@@ -45,7 +45,7 @@ export function Pyramid({ flavours, pearls = 0 }: Props): VNode {
       <Shadow rx={CONE.radius + 20} opacity={0.5} />
       <path
         d={roundWall(CONE.radius, SUMMIT - 30, 14)}
-        fill={wallFill(dim(COLOURS.ivoire, 0.35))}
+        fill={wallFill(mix(COLOURS.ivoire, SHADOW, 0.35))}
       />
       <At at={[0, -FIRST_ROW]}>
         {perches.map((perch) => (

@@ -4,10 +4,7 @@ import { Shadow } from "../../kit/light";
 import { cos, lerp, sin } from "../../kit/maths";
 import type { Pose } from "../posed";
 import { type Flavour, halfHeightOf, Macaron } from "./macaron";
-import { SHELL_RADIUS } from "./shell";
-
-/** A little lower than the table's own, to show more of the feet and the filling. */
-const USUAL_TILT = 0.42;
+import { LOW_TILT, SHELL_RADIUS } from "./shell";
 
 type Props = Partial<Pose> &
   Pick<Placement, "at" | "scale"> & {
@@ -19,7 +16,7 @@ type Props = Partial<Pose> &
 /** A macaron that lies, leans or stands on the origin, with its shadow: 200 wide. */
 export function Resting({
   flavour,
-  tilt = USUAL_TILT,
+  tilt = LOW_TILT,
   lean = 0,
   cut,
   children,
@@ -28,13 +25,14 @@ export function Resting({
   const half = halfHeightOf(flavour) * Math.sqrt(1 - tilt ** 2);
   const steepness = Math.abs(sin(lean));
   const rise = (half - 8) * cos(lean) + SHELL_RADIUS * 0.8 * steepness ** 2;
+  const isWhole = cut === undefined;
   const reach = lerp(94, 66, steepness);
   return (
     <At {...placement}>
       <Shadow
-        at={[sin(lean * 2) * 16, 2]}
+        at={[sin(lean * 2) * 16, isWhole ? 2 : -8]}
         rx={reach}
-        ry={reach * (cut === undefined ? 0.44 : 0.24)}
+        ry={reach * (isWhole ? 0.44 : 0.24)}
         opacity={0.5}
       />
       <At at={[0, -rise]}>

@@ -19,8 +19,10 @@ import {
   UPRIGHT,
 } from "../posed";
 
+/** A little lower than the table's own, to show more of the feet and the filling. */
+export const LOW_TILT = 0.42;
 export const SHELL_RADIUS = 100;
-export const FOOT_HEIGHT = 16;
+const FOOT_HEIGHT = 16;
 export const SHELL_HEIGHT = 42;
 export const DOME: Ring[] = [
   [97, FOOT_HEIGHT],

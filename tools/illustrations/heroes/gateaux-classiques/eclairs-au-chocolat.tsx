@@ -8,9 +8,9 @@ export default function EclairsAuChocolat(): VNode {
   return (
     <g>
       <Plate at={[535, 490]} radius={465} />
-      <Eclair {...ECLAIR} at={[452, 372]} facing={-26} />
-      <Eclair {...ECLAIR} at={[540, 508]} facing={-26} />
-      <Eclair {...ECLAIR} at={[690, 612]} facing={28} cutOn={{ colour: "#7a4526" }} scale={1.32} />
+      <Eclair {...ECLAIR} at={[484, 384]} facing={-26} />
+      <Eclair {...ECLAIR} at={[560, 520]} facing={-26} />
+      <Eclair {...ECLAIR} at={[700, 622]} facing={28} cutOn={{ colour: "#7a4526" }} scale={1.32} />
     </g>
   );
 }

@@ -35,8 +35,8 @@ export default function ParisBrest(): VNode {
           radius={WHEEL_RADIUS}
           thickness={LID_THICKNESS}
         />
-        {scatterOn(within(BACK, 8), 66, "almonds", 0.25).map(({ at }, index) => (
-          <AlmondFlake at={at} shape={index % 11} toasted={index % 4 > 0} scale={0.76} />
+        {scatterOn(within(BACK, 12), 64, "almonds", 0.25).map(({ at }, index) => (
+          <AlmondFlake at={at} shape={index % 11} toasted scale={0.76} />
         ))}
         <icingSugar.Over surface={BACK} progress={0.8} variant={0} />
       </At>

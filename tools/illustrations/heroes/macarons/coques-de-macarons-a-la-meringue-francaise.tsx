@@ -14,7 +14,7 @@ const IN_ROWS: Point[] = [
   [380, 318],
   [690, 318],
   [250, 470],
-  [540, 466],
+  [540, 450],
 ];
 
 export default function CoquesALaMeringueFrancaise(): VNode {
