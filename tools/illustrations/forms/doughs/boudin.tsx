@@ -1,13 +1,25 @@
 import type { VNode } from "preact";
 import type { Figure } from "../../figure";
 import { At } from "../../kit/at";
-import { darken } from "../../kit/colour";
+import { darken, mix } from "../../kit/colour";
 import { CastShadow } from "../../kit/light";
-import { distance, heading, lerp, ORIGIN, type Point, polar, sample, sin } from "../../kit/maths";
+import {
+  add,
+  distance,
+  heading,
+  lerp,
+  ORIGIN,
+  type Point,
+  polar,
+  sample,
+  sin,
+} from "../../kit/maths";
+import { circle } from "../../kit/outlines";
 import { clip, lit, wallFill } from "../../kit/paint";
-import { curve, dot, patch } from "../../kit/paths";
+import { curve, dot, patch, polygon, wobble } from "../../kit/paths";
 import { TILT } from "../../kit/projection";
-import { rectangular } from "../../kit/surface";
+import type { Surface } from "../../kit/surface";
+import { rectangular, round, scatterOn } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import type { SolidForm } from "../form";
 import { coloursOf, type DrawnLayer, splitBody, Toppings } from "../layers";
@@ -24,6 +36,22 @@ function endOf(radius: number, endWidth: number, x: number): Point[] {
     const [across, y] = polar(radius, (x > 0 ? -90 : 90) + share * 180);
     return [x + across * endWidth, y];
   });
+}
+
+/** Pieces of biscuit set flush in the log, as in a chocolate salami. */
+function Mosaic({
+  surface,
+  count,
+  colour,
+}: {
+  surface: Surface;
+  count: number;
+  colour: string;
+}): VNode {
+  const pieces = scatterOn(surface, count).map(({ at }, index) =>
+    polygon(wobble(circle(6 + (index % 4) * 2.5, 5), 4, index).map((corner) => add(at, corner))),
+  );
+  return <path d={pieces.join("")} fill={colour} />;
 }
 
 function CutEnd({ layers, radius }: { layers: readonly DrawnLayer[]; radius: number }): VNode {
@@ -44,6 +72,7 @@ export function drawLog(
   { halfLength, endWidth, slant }: View,
 ): Figure {
   const [{ colour }, ...others] = splitBody(layers, "pâte crue");
+  const biscuit = others.find(({ name }) => name === "miettes");
   const radius = coloursOf(others).length > 0 ? 92 : 68;
   const side = (sign: number): Point[] =>
     sample(
@@ -69,12 +98,29 @@ export function drawLog(
       <CastShadow d={body} height={14} opacity={0.45} />
       <Texture of="dough">
         <path d={body} fill={wallFill(colour, 90)} />
+        {biscuit && (
+          <Mosaic
+            surface={rectangular(halfLength, (radius - 14) / TILT)}
+            count={46}
+            colour={mix(biscuit.colour, colour, 0.55)}
+          />
+        )}
         <g transform={`translate(${-halfLength})scale(${endWidth} 1)`}>
           <CutEnd layers={layers} radius={radius} />
+          {biscuit && (
+            <Mosaic
+              surface={round(radius - 10, { halfDepth: (radius - 10) / TILT })}
+              count={20}
+              colour={biscuit.colour}
+            />
+          )}
         </g>
       </Texture>
       <g clip-path={clip(body + dot([-halfLength, 0], radius * endWidth, radius))}>
-        <Toppings layers={others} surface={rectangular(halfLength + radius, radius / TILT)} />
+        <Toppings
+          layers={others.filter((layer) => layer !== biscuit)}
+          surface={rectangular(halfLength + radius, radius / TILT)}
+        />
       </g>
     </At>
   );

@@ -93,7 +93,7 @@ function Faces({ plies }: { plies: readonly Ply[] }): VNode {
         ([x, height]) => height > from[1] + PLY && x < from[0] + PLY,
       ).length;
       const sheltered = overhead.some(([x, height]) => height > from[1] + PLY && x > from[0])
-        ? Math.min(0.14, cover * 0.01)
+        ? Math.min(0.24, cover * 0.016)
         : 0;
       const shade = (1 - cos(facing - SUN)) * 0.15 + sheltered;
       const corners = [

@@ -14,7 +14,7 @@ import { handMade, rolledRectangle, softened } from "./dough-slab";
 
 const CLOTH = rectangular(450, 400);
 const CLOTH_SHAPE = softened(rolledRectangle(CLOTH.halfWidth, CLOTH.halfDepth, "cloth"));
-const OUTLINE = handMade(rectangle(385, 320), 20, "voile");
+const OUTLINE = handMade(rectangle(375, 310), 32, "voile");
 const TOP = inset(CLOTH, 110);
 
 /** Its checks show through the dough, which is how a baker knows that it is thin enough. */
@@ -56,8 +56,8 @@ function Film({ colour }: { colour: string }): VNode {
         d={shape}
         fill={radial(
           [
-            [0, colour, 0.62],
-            [0.65, colour, 0.8],
+            [0, colour, 0.45],
+            [0.65, colour, 0.7],
             [1, colour, 0.97],
           ],
           [0.5, 0.5],

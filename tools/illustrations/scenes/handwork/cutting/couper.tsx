@@ -16,7 +16,7 @@ import { closeUp } from "../close-up";
 import { Motion, Touching, Working } from "../hands";
 import { falling } from "../shower";
 import { Overhang } from "../tins/overhang";
-import { Cut } from "./cut";
+import { Cut, Dividing } from "./cut";
 
 const POD = sample(
   11,
@@ -79,6 +79,7 @@ function Gesture({ props, staged }: { props: SceneProps; staged: Staged }): VNod
       </g>
     );
   }
+  if (uses(props, "corne")) return <Dividing on={workPoint} palette={props.palette} />;
   const isSmall = uses(props, "couteau-d-office") || isForm(props, "fruits", "panneaux");
   return (
     <g>

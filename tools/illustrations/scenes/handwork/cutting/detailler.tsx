@@ -97,7 +97,12 @@ export default {
         {cutter ? (
           <Stamping on={workPoint} />
         ) : (
-          <Blade props={props} on={isTrimmed ? pointOn(top, polar(1.06, 55)) : workPoint} />
+          <Blade
+            props={props}
+            on={
+              isTrimmed ? pointOn(top, polar(1.06, isForm(props, "disques") ? 130 : 60)) : workPoint
+            }
+          />
         )}
       </Bench>
     );

@@ -1,21 +1,48 @@
-import { add } from "../../../kit/maths";
+import type { VNode } from "preact";
+import { darken } from "../../../kit/colour";
+import type { Point } from "../../../kit/maths";
+import { add, polar } from "../../../kit/maths";
+import { lit } from "../../../kit/paint";
+import { taper } from "../../../kit/paths";
 import { PARING_KNIFE } from "../../../utensils/knives";
 import { SCISSORS } from "../../../utensils/scissors";
 import { TABLE_FORK } from "../../../utensils/stirrers";
 import type { Scene } from "../../scene";
-import { Bench, byUtensil, lastLayer, onBench, uses } from "../bench";
+import { Bench, bodyColour, byUtensil, isForm, lastLayer, onBench, uses } from "../bench";
 import { closeUp } from "../close-up";
 import { Motion, Working } from "../hands";
 import { Dividing } from "./cut";
 
+/** Two cuts that cross, which let a ball of dough relax. */
+function Incisions({ at, reach, colour }: { at: Point; reach: number; colour: string }): VNode {
+  const cuts = (width: number): string =>
+    [20, 160]
+      .map((angle) =>
+        taper(
+          [add(at, polar(reach, angle)), add(at, [0, -8]), add(at, polar(-reach, angle))],
+          width,
+        ),
+      )
+      .join("");
+  return (
+    <g>
+      <path d={cuts(reach * 0.2)} fill={lit(colour, 0.5)} />
+      <path d={cuts(reach * 0.1)} fill={darken(colour, 0.32)} />
+    </g>
+  );
+}
+
 export default {
   draw: (props) => {
     const isMarked = lastLayer(props).kind === "topping";
-    const { art, workPoint } = onBench(closeUp(props), isMarked ? 0.7 : 1);
+    const { art, top, workPoint } = onBench(closeUp(props), isMarked ? 0.7 : 1);
     const tool = byUtensil(props, { fourchette: TABLE_FORK, ciseaux: SCISSORS }) ?? PARING_KNIFE;
     return (
       <Bench {...props}>
         {art}
+        {isForm(props, "boule") && (
+          <Incisions at={workPoint} reach={top.halfWidth * 0.7} colour={bodyColour(props)} />
+        )}
         {uses(props, "corne") ? (
           <Dividing on={workPoint} palette={props.palette} />
         ) : (

@@ -1,22 +1,30 @@
+import type { VNode } from "preact";
+import type { Point } from "../../../kit/maths";
+import { add } from "../../../kit/maths";
 import { PARING_KNIFE } from "../../../utensils/knives";
-import type { Scene } from "../../scene";
-import { Bench, isForm, onBench } from "../bench";
+import { Probe } from "../../../utensils/thermometer";
+import type { Scene, SceneProps } from "../../scene";
+import { Bench, isForm, onBench, uses } from "../bench";
 import { closeUp } from "../close-up";
 import { Touching } from "../hands";
 import { Cut } from "./cut";
 
+function Test({ props, on }: { props: SceneProps; on: Point }): VNode {
+  const { celsius } = props.step;
+  if (celsius !== null && uses(props, "thermometre"))
+    return <Probe celsius={celsius} tip={on} length={130} />;
+  if (isForm(props, "carrés", "gouttes", "rosaces")) return <Touching pose="point" at={on} />;
+  return <Cut tool={PARING_KNIFE} on={on} slant={-42} reach={30} />;
+}
+
 export default {
   draw: (props) => {
     const { art, workPoint } = onBench(closeUp(props));
-    const isByTouch = isForm(props, "carrés", "gouttes", "rosaces");
+
     return (
       <Bench {...props}>
         {art}
-        {isByTouch ? (
-          <Touching pose="point" at={workPoint} />
-        ) : (
-          <Cut tool={PARING_KNIFE} on={workPoint} slant={-46} reach={30} />
-        )}
+        <Test props={props} on={add(workPoint, [0, 16])} />
       </Bench>
     );
   },

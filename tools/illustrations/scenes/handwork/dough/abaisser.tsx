@@ -1,4 +1,5 @@
 import type { VNode } from "preact";
+import type { Box } from "../../../figure";
 import { drawRolledOut } from "../../../forms/doughs/rolled-out";
 import { At } from "../../../kit/at";
 import { SHADOW } from "../../../kit/colour";
@@ -8,11 +9,14 @@ import { add } from "../../../kit/maths";
 import { rectangular } from "../../../kit/surface";
 import { PIN_HALF_LENGTH, PIN_RADIUS, RollingPin } from "../../../utensils/rolling-pin";
 import type { Scene, SceneProps } from "../../scene";
+import { stage } from "../../stage";
 import { Bench, isForm, onBench, pieceOf, showing } from "../bench";
 import { Motion, Palms } from "../hands";
 
-const PIN_SCALE = 0.95;
-const HANDS_APART = 265;
+const PIN_SCALE = 1.05;
+/** Narrower than the pin. */
+const UNDER_THE_PIN: Box = { centre: [490, 480], width: 740, height: 460 };
+const HANDS_APART = 290;
 /** Turned towards the viewer, since a strip is rolled along its length. */
 const STRIP = rectangular(190, 480, { turn: -14 });
 
@@ -41,9 +45,11 @@ export function RollingOut({ on }: { on: Point }): VNode {
 
 export default {
   draw: (props) => {
-    const { art, top, height } = onBench(lengthwise(props));
+    const sheet = lengthwise(props);
+    const { art, top, height, footprint } =
+      props.place.name === "plan de travail" ? stage(sheet, UNDER_THE_PIN) : onBench(sheet);
     const lift = isForm(props, "tarte") ? height : 0;
-    const centre = pieceOf(props) ? onBench(props).footprint.at : top.at;
+    const centre = pieceOf(props) ? footprint.at : top.at;
     return (
       <Bench {...props}>
         {art}

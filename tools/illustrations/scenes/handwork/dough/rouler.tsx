@@ -70,7 +70,7 @@ export default {
         )}
         <Motion
           from={[clamp(top.at[0] - top.halfWidth - 90, 70, 300), 560]}
-          by={[20, 100]}
+          by={isForm(props, "pains au chocolat") ? [110, 50] : [20, 100]}
           bothWays={!isOneWay}
         />
       </Bench>

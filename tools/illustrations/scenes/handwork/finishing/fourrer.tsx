@@ -14,7 +14,7 @@ import { applying, stage } from "../../stage";
 import { Bench, isForm, lastLayer, pieceOf, uses } from "../bench";
 import { sizedAt } from "../close-up";
 
-const HELD: Point = [430, 540];
+const HELD: Point = [430, 580];
 const OTHERS: Box = { centre: [380, 240], width: 600, height: 270 };
 
 export default {
@@ -29,7 +29,7 @@ export default {
       <Bench {...props}>
         {stage(empty, OTHERS).art}
         <Glow at={add(HELD, [30, 150])} rx={240} ry={50} colour={SHADOW} opacity={0.25} />
-        <Hand pose="cupped" at={add(HELD, [-50, 40])} turn={-16} scale={1.1} mirror />
+        <Hand pose="cupped" at={add(HELD, [-44, 18])} turn={-16} scale={1.1} mirror />
         {held?.art}
         <path
           d={dot(hole, 17, 20)}

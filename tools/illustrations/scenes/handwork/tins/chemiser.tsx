@@ -1,32 +1,21 @@
 import type { VNode } from "preact";
-import { Arrow } from "../../../kit/arrow";
-import { At } from "../../../kit/at";
 import { Tray } from "../../../kit/boards";
-import { LIGHT } from "../../../kit/colour";
-import { Disc } from "../../../kit/cylinder";
-import { Hand } from "../../../kit/hand";
-import { Shadow } from "../../../kit/light";
-import type { Point } from "../../../kit/maths";
-import { add, pointAt } from "../../../kit/maths";
-import { circle } from "../../../kit/outlines";
-import { ballFill, clip } from "../../../kit/paint";
-import { blob, curve, patch, wobble } from "../../../kit/paths";
-import { arc, onEllipse } from "../../../kit/projection";
-import type { Surface } from "../../../kit/surface";
+import { clip } from "../../../kit/paint";
 import { pathOf, pointOn } from "../../../kit/surface";
 import type { DrawnPlace, Support } from "../../../places/place";
 import plaque from "../../../places/plaque";
 import { LINING } from "../../../places/trough";
-import { MetalWall } from "../../../utensils/cutter";
-import { pastryBrush } from "../../../utensils/pastry-brush";
-import { GRAPHITE, PENCIL } from "../../../utensils/pencil";
 import type { Scene, SceneProps } from "../../scene";
 import { Bench, byUtensil, onBench, showing, uses, WORKTOP } from "../bench";
-import { BothHands, Working } from "../hands";
+import { BothHands } from "../hands";
+import { Acetate } from "./acetate";
 import { drawEmptyTin, Greased } from "./empty-tin";
+import { Greasing } from "./greasing";
 import { LiftedSheet } from "./lifted-sheet";
 import type { TinShape } from "./tin-shapes";
 import { RING_SHAPES, TIN_SHAPES } from "./tin-shapes";
+import { Tracing } from "./tracing";
+import { WrappedCone } from "./wrapped-cone";
 
 const BARE_TRAY: Support = {
   ...plaque,
@@ -45,58 +34,6 @@ const SHEETS = {
   "film-alimentaire": PLASTIC,
   "tapis-de-cuisson": { colour: "#d9a878", opacity: 1 },
 };
-
-/** A brush, or else fingers with a knob of the fat or a cloth. */
-function Greasing({ props, on }: { props: SceneProps; on: Point }): VNode {
-  const [fat] = props.ingredients;
-  const isBrushed = uses(props, "pinceau") || fat?.falls === "liquid";
-  return (
-    <g>
-      {isBrushed ? (
-        <Working tool={pastryBrush(fat?.colour)} on={on} slant={-42} />
-      ) : (
-        <Hand pose="hold" at={add(on, [0, -22])} scale={0.9}>
-          <Shadow at={[0, 34]} rx={54} ry={18} opacity={0.3} />
-          <path
-            d={blob(wobble(circle(48, 9), 7))}
-            transform="translate(0 6)scale(1.1 0.8)"
-            fill={ballFill(fat?.colour ?? LIGHT)}
-          />
-        </Hand>
-      )}
-      <Arrow along={arc(170, 110, 235, on)} />
-    </g>
-  );
-}
-
-function Acetate({ rim }: { rim: Surface }): VNode {
-  const edge = (lift: number): Point[] => arc(rim.halfWidth - 8, 165, 345, add(rim.at, [0, -lift]));
-  return (
-    <g>
-      <path d={patch(edge(30), edge(-70).toReversed())} fill="#ffffff" fill-opacity={0.42} />
-      <path
-        d={curve(arc(rim.halfWidth - 8, 30, 345, add(rim.at, [0, -30])))}
-        fill="none"
-        stroke="#ffffff"
-        stroke-width={3}
-      />
-      <path
-        d={curve(arc(rim.halfWidth - 8, 30, 170, add(rim.at, [0, -15])))}
-        fill="none"
-        stroke="#ffffff"
-        stroke-opacity={0.35}
-        stroke-width={26}
-        stroke-linecap="butt"
-      />
-      <Hand
-        pose="pinch"
-        at={onEllipse(rim.halfWidth - 8, 345, add(rim.at, [0, -14]))}
-        turn={10}
-        scale={0.9}
-      />
-    </g>
-  );
-}
 
 function LiningTin({ props, shape }: { props: SceneProps; shape: TinShape }): VNode {
   const [fat, dust] = props.ingredients;
@@ -132,43 +69,6 @@ function LiningTin({ props, shape }: { props: SceneProps; shape: TinShape }): VN
   );
 }
 
-function Tracing(props: SceneProps): VNode {
-  const { art, top } = onBench(props);
-  const isSmall = uses(props, "emporte-piece");
-  const centres: Point[] = isSmall
-    ? [
-        [-0.6, -0.5],
-        [0, -0.5],
-        [0.6, -0.5],
-        [-0.6, 0.4],
-        [0, 0.4],
-      ]
-    : [
-        [-0.5, 0],
-        [0.48, 0],
-      ];
-  const radius = top.halfWidth * (isSmall ? 0.22 : 0.45);
-  const guide = pointOn(top, pointAt(centres, centres.length));
-  return (
-    <g>
-      {art}
-      {centres.map((centre) => (
-        <Disc
-          at={pointOn(top, centre)}
-          radius={radius}
-          stroke={GRAPHITE}
-          stroke-opacity={0.75}
-          stroke-width={3}
-        />
-      ))}
-      <At at={guide}>
-        <MetalWall outline={circle(radius - 8)} height={48} />
-      </At>
-      <Working tool={PENCIL} on={onEllipse(radius, 55, guide)} slant={-42} />
-    </g>
-  );
-}
-
 function LiningFlat(props: SceneProps): VNode {
   const [fat, dust] = props.ingredients;
   const { art, top, rim, workPoint } = onBench(
@@ -194,6 +94,7 @@ function LiningFlat(props: SceneProps): VNode {
 
 function Gesture(props: SceneProps): VNode {
   const { name } = props.place;
+  if (uses(props, "cone-de-presentation")) return <WrappedCone />;
   if (name === "moule")
     return (
       <LiningTin

@@ -5,7 +5,7 @@ import { Glow } from "../../../kit/light";
 import type { Point } from "../../../kit/maths";
 import { add, lerp, pointAt, sample, sin } from "../../../kit/maths";
 import { linear } from "../../../kit/paint";
-import { line, patch, polygon } from "../../../kit/paths";
+import { line, patch } from "../../../kit/paths";
 import type { Surface } from "../../../kit/surface";
 import { pointOn } from "../../../kit/surface";
 
@@ -27,12 +27,18 @@ export function LiftedSheet({ over, colour, opacity, laid }: Props): VNode {
         -free * over.halfWidth * (0.75 + v * 0.25) * share ** 2,
       ]),
     );
-  const flat = [
-    [-1, -1],
-    [hinge + 0.01, -1],
-    [hinge + 0.01, 1],
-    [-1, 1],
-  ] as const;
+  const sheet = patch(
+    [pointOn(over, [-1, 1]), pointOn(over, [-1, -1])],
+    edge(-1),
+    edge(1).toReversed(),
+  );
+  const sheen = linear([
+    [0, lighten(colour, 0.4)],
+    [0.66, colour],
+    [0.84, lighten(colour, 0.7)],
+    [0.95, colour],
+    [1, mix(colour, SHADOW, 0.16)],
+  ]);
   return (
     <g>
       <Glow
@@ -42,24 +48,7 @@ export function LiftedSheet({ over, colour, opacity, laid }: Props): VNode {
         colour={SHADOW}
         opacity={0.4}
       />
-      <g fill-opacity={opacity}>
-        <path
-          d={polygon(flat.map((corner) => pointOn(over, corner)))}
-          fill={linear([
-            [0, lighten(colour, 0.4)],
-            [1, colour],
-          ])}
-        />
-        <path
-          d={patch(edge(-1), edge(1).toReversed())}
-          fill={linear([
-            [0, colour],
-            [0.5, lighten(colour, 0.7)],
-            [0.85, colour],
-            [1, mix(colour, SHADOW, 0.16)],
-          ])}
-        />
-      </g>
+      <path d={sheet} fill={sheen} fill-opacity={opacity} />
       <path
         d={line([pointOn(over, [-1, 1]), ...edge(1)])}
         fill="none"

@@ -134,11 +134,11 @@ export const TIN_SHAPES = {
     isPlate: true,
   },
   "moule-a-oeufs": {
-    outline: egg(104, 156),
-    depth: 44,
-    floor: 0.5,
+    outline: turned(egg(125, 165), -90),
+    depth: 26,
+    floor: 0.8,
     colour: POLYCARBONATE,
-    spots: grid(3, 2),
+    spots: grid(2, 2),
     isPlate: true,
   },
 } satisfies Record<string, TinShape>;
