@@ -27,7 +27,7 @@ export type Perch = {
   gap: Point;
 };
 
-const POSE_STEP = 15;
+const POSE_STEP = 30;
 
 /** Rounded, so that pieces which face alike share a stamp. */
 function facingOut(angle: number, elevation: number): Pose {
