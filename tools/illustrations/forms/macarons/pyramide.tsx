@@ -39,7 +39,7 @@ export function Pyramid({ flavours, pearls = 0 }: Props): VNode {
   const perches = perchesOn(CONE);
   const gaps = perches
     .slice(0, Math.round(perches.length * pearls))
-    .filter(({ angle }) => angle > 0 && angle < 150);
+    .filter(({ angle }) => angle > 0 && angle < 132);
   return (
     <g>
       <Shadow rx={CONE.radius + 20} opacity={0.5} />
