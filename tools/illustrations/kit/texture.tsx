@@ -11,6 +11,16 @@ const LEVEL = sin(ELEVATION);
 /** How much brighter than its own colour a bump may be. */
 const HEADROOM = 1.12;
 
+/**
+ * Copies the children as "source", for arithmetic to use instead of `SourceGraphic`. resvg may round
+ * that one a pixel larger than its other images, and then aborts the process.
+ */
+export const SOURCE = (
+  <feMerge result="source">
+    <feMergeNode in="SourceGraphic" />
+  </feMerge>
+);
+
 function grain(frequency: number, depth: number): string {
   // Blue answers the light most, so hollows turn warm instead of grey.
   const [red, green, blue] = [0.42, 0.62, 0.85].map(
@@ -19,10 +29,11 @@ function grain(frequency: number, depth: number): string {
   return filter(
     0.03,
     <>
+      {SOURCE}
       <feTurbulence type="fractalNoise" baseFrequency={frequency} numOctaves={2} />
       <feDiffuseLighting surfaceScale={depth}>{SUN}</feDiffuseLighting>
       <feColorMatrix values={`${red} ${green} ${blue} 0 0 0 0 1`} />
-      <feComposite in2="SourceGraphic" operator="arithmetic" k1={HEADROOM} />
+      <feComposite in2="source" operator="arithmetic" k1={HEADROOM} />
     </>,
   );
 }
