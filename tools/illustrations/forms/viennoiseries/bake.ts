@@ -58,7 +58,7 @@ export function toneOf(bake: Bake, exposure: number): string {
 }
 
 export function shadeOf(bake: Bake): string {
-  return isRaw(bake) ? darken(bake.dough, 0.34) : darken(browning(0.36 + bake.heat * 0.4), 0.3);
+  return isRaw(bake) ? darken(bake.dough, 0.44) : darken(browning(0.36 + bake.heat * 0.4), 0.3);
 }
 
 /** Deeper than "vanille", which would be lost against the dough. */

@@ -1,74 +1,77 @@
-import type { VNode } from "preact";
 import type { Figure } from "../../figure";
-import { At, stamp } from "../../kit/at";
-import { CastShadow, Volume } from "../../kit/light";
+import { stamp } from "../../kit/at";
+import { CastShadow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
-import { lerp, sin } from "../../kit/maths";
-import { rectangle, turned } from "../../kit/outlines";
-import { clip } from "../../kit/paint";
-import { blob, polygon } from "../../kit/paths";
+import { add, heading, pointAt, polar, times, towards } from "../../kit/maths";
+import { turned } from "../../kit/outlines";
+import { blob, taper } from "../../kit/paths";
 import { round } from "../../kit/surface";
+import { Relief } from "../../kit/texture";
 import { batchOf } from "../batch";
 import type { DrawnLayer } from "../layers";
-import { type BakeProps, bakeOf, has, shadeOf } from "./bake";
-import { Crust } from "./crust";
+import { type BakeProps, bakeOf, has, toneOf } from "./bake";
 import { garnished } from "./garnished";
 import { IcingSugar } from "./icing-sugar";
-import { oval, shifted, strand } from "./silhouettes";
+import { PiercedDough } from "./pierced-dough";
+import { oval } from "./silhouettes";
 
-/** From the left point, as Bézier curves. The long arm twists over the other point's short one. */
-const LONG_ARM: Point[] = [
-  [-246, 0],
-  [-150, -30],
-  [-40, -130],
-  [56, -44],
+const CORNERS: Point[] = [
+  [-262, 12],
+  [-44, -116],
+  [262, -12],
+  [44, 116],
 ];
-const SHORT_ARM: Point[] = [
-  [-246, 0],
-  [-150, 26],
-  [-70, 70],
-  [20, 80],
+const TEETH = 6;
+/** The fluted wheel leaves a wave along each side. */
+const EDGE = CORNERS.flatMap((corner, side) => {
+  const next = pointAt(CORNERS, (side + 1) % CORNERS.length);
+  return times(TEETH * 2, (step) =>
+    add(
+      towards(corner, next, (step + 0.5) / (TEETH * 2)),
+      polar(step % 2 ? 9 : 1, heading(corner, next) - 90),
+    ),
+  );
+});
+const SLIT = oval({ rx: 84, ry: 25, turn: -4, roundness: 0.7 }).toReversed();
+/** Where each side of the slit turns over. */
+const TWISTS: Point[][] = [
+  [
+    [-62, -20],
+    [-34, -52],
+    [16, -66],
+    [58, -88],
+  ],
+  [
+    [62, 20],
+    [34, 52],
+    [-16, 66],
+    [-58, 88],
+  ],
 ];
+const THICKNESS = 30;
 
 type Props = BakeProps & { dusted: boolean; facing?: number };
 
-function HalfKnot({ bake, dusted, facing = 0 }: Props): VNode {
-  const arms = (size: number): string =>
-    [LONG_ARM, SHORT_ARM]
-      .map((arm) => strand(turned(arm, facing), (share) => size * lerp(10, 45, sin(share * 168))))
-      .join("");
-  return (
-    <g>
-      <Volume depth={7} shade={shadeOf(bake)} lightOpacity={0}>
-        <Crust d={arms(1)} bake={{ ...bake, shine: 0.1 }} depth={13} paleFoot={1.5} />
-      </Volume>
-      {dusted && (
-        <g clip-path={clip(arms(1))}>
-          <IcingSugar softness={11}>
-            <path d={arms(0.42)} transform="translate(-3 -19)" fill-opacity={0.9} />
-          </IcingSugar>
-        </g>
-      )}
-    </g>
-  );
-}
-
 /** Lying on the origin, 510 long. */
 export const Bugne = stamp(({ bake, dusted, facing = 0 }: Props) => {
-  const right = <HalfKnot bake={bake} dusted={dusted} facing={facing + 180} />;
-  const nearTwist = polygon(turned(shifted(rectangle(120, 70), [0, 80]), facing));
+  const seen = (outline: Point[], height: number): Point[] =>
+    turned(outline, facing).map(([x, y]) => [x, y * 0.86 - height]);
+  const level = (height: number): string => blob(seen(EDGE, height)) + blob(seen(SLIT, height));
+  const twists = (width: number): string =>
+    TWISTS.map((twist) => taper(seen(twist, THICKNESS), width, width / 2)).join("");
   return (
     <g>
-      <CastShadow
-        d={blob(oval({ at: [0, -10], rx: 245, ry: 100, turn: facing, roundness: 1.4 }))}
-        height={11}
-        opacity={0.5}
-      />
-      <At at={[0, -24]}>
-        {right}
-        <HalfKnot bake={bake} dusted={dusted} facing={facing} />
-        <g clip-path={clip(nearTwist)}>{right}</g>
-      </At>
+      <CastShadow d={level(0)} height={11} opacity={0.55} />
+      <PiercedDough level={level} thickness={THICKNESS} bake={{ ...bake, shine: 0.1 }}>
+        <Relief colour={toneOf(bake, 0.6)} softness={9} height={20} shine={0}>
+          <path d={twists(44)} />
+        </Relief>
+        {dusted && (
+          <IcingSugar softness={19}>
+            <path d={level(THICKNESS + 22)} transform="translate(-20 0)" fill-opacity={0.66} />
+          </IcingSugar>
+        )}
+      </PiercedDough>
     </g>
   );
 });

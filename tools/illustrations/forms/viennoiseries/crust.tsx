@@ -2,6 +2,7 @@ import type { ComponentChildren, VNode } from "preact";
 import { channelsOf, LIGHT } from "../../kit/colour";
 import { sample } from "../../kit/maths";
 import { clip, url } from "../../kit/paint";
+import { SOURCE } from "../../kit/texture";
 import { type Bake, isRaw, shadeOf, toneOf } from "./bake";
 
 /** Inside a `Crust`, white takes all the oven's heat and black takes none. */
@@ -11,7 +12,7 @@ export const SHELTERED = "#000000";
 const GLINT_COLOUR = "#fff4d6";
 const WARM_LIGHT = "#ffb648";
 /** A faint sheen over the whole shoulder, and a sharp glint where it faces the light best. */
-const GLINT = "0 0 0 0 0 0.04 0.12 0.3 0.8 1 1 1 1 1 1 1 1 1 1 1 1";
+const GLINT = "0 0 0 0 0 0.05 0.13 0.27 0.62 1 1 1 1 1 1 1 1 1 1 1 1";
 /** Exposure to the heat, from outside the silhouette to deep within it. */
 const BROWN_ALL_OVER = "0.26 0.6 0.84 0.96 1";
 const BROWN_ON_TOP = "0.2 0.3 0.55 0.86 1";
@@ -53,7 +54,7 @@ function browningSteps({ bake, depth, paleFoot = 1.2, paleFlanks = false }: Baki
       </feComponentTransfer>
       <feComposite in2="patches" operator="arithmetic" k1={0.7} k2={0.52} />
       <feColorMatrix values={ALPHA_AS_GREY} />
-      <feComposite in2="SourceGraphic" operator="arithmetic" k1={1} />
+      <feComposite in2="source" operator="arithmetic" k1={1} />
       <feComponentTransfer result="browned">
         <feFuncR type="table" tableValues={table(0)} />
         <feFuncG type="table" tableValues={table(1)} />
@@ -94,7 +95,8 @@ export function Crust({ d, children, ...baking }: Props): VNode {
   // Wide margins, or the shifted blurs would show their cut edges.
   const oven = url(
     <filter x={-0.18} y={-0.32} width={1.3} height={1.64}>
-      <feGaussianBlur in="SourceAlpha" stdDeviation={baking.depth} result="soft" />
+      {SOURCE}
+      <feGaussianBlur stdDeviation={baking.depth} result="soft" />
       <feTurbulence type="fractalNoise" baseFrequency={0.1} numOctaves={2} result="blisters" />
       {browningSteps(baking)}
       {lightingSteps(baking)}

@@ -34,7 +34,7 @@ type Props = {
 export function Lamination({ from, to, leaves, bake, gap = 4 }: Props): VNode {
   const shade = shadeOf(bake);
   const hollow = isRaw(bake) ? shade : toneOf(bake, 0.92);
-  const opening = isRaw(bake) ? gap * 0.4 : gap;
+  const opening = isRaw(bake) ? gap * 0.5 : gap;
   const random = seeded(leaves);
   return (
     <Volume depth={16} shade={shade} shadeOpacity={0.36} lightOpacity={0}>

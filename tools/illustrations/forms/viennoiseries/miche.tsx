@@ -3,18 +3,16 @@ import type { Figure } from "../../figure";
 import { CastShadow, Glow, Shadow } from "../../kit/light";
 import { type Point, polar, times } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
-import { clip } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { round, scatterOn } from "../../kit/surface";
-import { Relief } from "../../kit/texture";
 import { COLOURS } from "../../vocabulary/colours";
 import type { SolidForm } from "../form";
 import type { DrawnLayer } from "../layers";
-import { type BakeProps, bakeOf, has, isRaw, toneOf } from "./bake";
+import { type BakeProps, bakeOf, has, isRaw } from "./bake";
 import { Bun } from "./bun";
-import { Crust } from "./crust";
 import { garnished } from "./garnished";
+import { PiercedDough } from "./pierced-dough";
 import { oval } from "./silhouettes";
 
 const FLAT_RADIUS = 370;
@@ -36,17 +34,7 @@ export function FlatLoaf({ bake, slit }: BakeProps & { slit: boolean }): VNode {
   return (
     <g>
       <CastShadow d={level(0)} height={12} opacity={0.45} />
-      <Crust
-        d={times(5, (step) => level((step * thickness) / 4)).join("")}
-        bake={{ ...bake, heat: bake.heat * 0.62, shine: 0 }}
-        depth={12}
-      />
-      <Crust d={level(thickness)} bake={bake} depth={20} paleFoot={0.5} paleFlanks />
-      <g clip-path={clip(level(thickness))}>
-        <Relief colour={toneOf(bake, 0.6)} softness={15} height={30} shine={0}>
-          <path d={level(thickness)} />
-        </Relief>
-      </g>
+      <PiercedDough level={level} thickness={thickness} bake={bake} />
     </g>
   );
 }

@@ -13,7 +13,7 @@ export const CUT_ALMOND: CutFruit = { flesh: "#f8ecd0", skin: "#a8672f" };
 export const CUT_RAISIN: CutFruit = { flesh: "#5e2c20", skin: "#3a1814" };
 export const CUT_PEEL: CutFruit = { flesh: "#ee9a2c", skin: "#cf7018" };
 export const CUT_FIG: CutFruit = { flesh: "#b9773a", skin: "#4c2418" };
-export const WHOLE_ALMOND: CutFruit = { flesh: "#b5733c", skin: "#a8672f" };
+export const WHOLE_ALMOND: CutFruit = { flesh: "#94552a", skin: "#7c421e" };
 
 type Props = {
   outline: readonly Point[];

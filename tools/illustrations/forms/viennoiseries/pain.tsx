@@ -6,9 +6,10 @@ import { round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import type { FormProps, SolidForm } from "../form";
 import { AlmondEar } from "./almond-ear";
-import { bakeOf, has } from "./bake";
+import { bakeOf, has, progressOf } from "./bake";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
+import { IcingSugar } from "./icing-sugar";
 import { CUT_FIG, CUT_PEEL, CUT_RAISIN, Mosaic, WHOLE_ALMOND } from "./mosaic";
 import { type Oval, oval } from "./silhouettes";
 
@@ -42,6 +43,13 @@ function draw({ layers }: FormProps): Figure {
       {has(layers, "fruits secs") && has(layers, "amandes") && (
         <AlmondEar from={[-250, -52]} to={[250, -140]} />
       )}
+      {has(layers, "sucre glace") && (
+        <IcingSugar softness={8}>
+          {[LOAF, HUMP].map((part) => (
+            <path d={blob(oval(part))} fill-opacity={progressOf(layers, "sucre glace") * 0.75} />
+          ))}
+        </IcingSugar>
+      )}
     </g>
   );
   const top = round(345, { halfDepth: 175, turn: -24, at: [0, -56], dome: 52 });
@@ -51,7 +59,7 @@ function draw({ layers }: FormProps): Figure {
       footprint: round(380, { halfDepth: 240 }),
       height: 130,
       top,
-      shows: STUDS.map(({ topping }) => topping),
+      shows: ["sucre glace", ...STUDS.map(({ topping }) => topping)],
     },
     layers,
   );

@@ -7,7 +7,7 @@ import { turned } from "../../kit/outlines";
 import { blob } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { round } from "../../kit/surface";
-import { Texture } from "../../kit/texture";
+import { SOURCE, Texture } from "../../kit/texture";
 import { COLOURS } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
 import type { DrawnLayer } from "../layers";
@@ -48,8 +48,9 @@ function FriedFace({ face, bake }: BakeProps & { face: Point[] }): VNode {
         numOctaves={3}
         result="marbling"
       />
-      <feGaussianBlur in="SourceAlpha" stdDeviation={9} />
-      <feComposite in2="marbling" operator="arithmetic" k1={4.2} k4={bake.heat * 2 - 2.7} />
+      {SOURCE}
+      <feGaussianBlur stdDeviation={9} />
+      <feComposite in2="marbling" operator="arithmetic" k1={3} k4={bake.heat * 2 - 2.1} />
       <feComposite in="SourceGraphic" operator="in" />
     </>
   );

@@ -1,8 +1,8 @@
 import type { Figure } from "../../figure";
 import { stamp } from "../../kit/at";
 import { CastShadow, Soft } from "../../kit/light";
-import { add, lerp, rotated, sin, times } from "../../kit/maths";
-import { blob } from "../../kit/paths";
+import type { Point } from "../../kit/maths";
+import { add, lerp, rotated, scaled, sin, times } from "../../kit/maths";
 import { seeded } from "../../kit/random";
 import { round, scatterOn } from "../../kit/surface";
 import { PearlSugar } from "../../toppings/sweets/sugar";
@@ -10,24 +10,34 @@ import type { FormProps, SolidForm } from "../form";
 import { type BakeProps, bakeOf, progressOf } from "./bake";
 import { Crust, SHELTERED } from "./crust";
 import { garnished } from "./garnished";
-import { oval } from "./silhouettes";
+import { bezier, strand } from "./silhouettes";
 
 const SLOPE = -13;
 const CROSSINGS = 9;
+/** From the near flank to the middle, as a Bézier curve. */
+const CROSSING: Point[] = [
+  [92, 22],
+  [10, 30],
+  [-84, -62],
+];
 
 /** Each strand comes up from one flank and dives under the next in the middle of the plait. */
 const STRANDS = times(CROSSINGS, (index) => {
   const position = lerp(1, -1, index / (CROSSINGS - 1));
   const side = index % 2 ? 1 : -1;
-  const size = 1.1 - 0.4 * position ** 2;
-  const at = rotated(
-    [420 * sin(position * 56), side * 46 * (1 - position ** 4 * 0.8) * size - 62],
-    SLOPE,
+  const size = 1.14 - 0.36 * position ** 2;
+  const centre: Point = [400 * sin(position * 56), side * 44 * (1 - position ** 4 * 0.85) * size];
+  const spine = CROSSING.map(([x, y]) =>
+    add(centre, scaled([x, y * side * (1 - position ** 4 * 0.7)], size)),
   );
-  const turn = SLOPE + side * 36 * (1 - position ** 2 * 0.4);
+  const seen = ([x, y]: Point): Point => rotated([x - 15, y - 62], SLOPE);
   return {
-    d: blob(oval({ at, rx: 126 * size, ry: 66 * size, turn })),
-    crest: round(108 * size, { halfDepth: 74 * size, turn: turn * 1.6, at: add(at, [8, -8]) }),
+    d: strand(spine.map(seen), (share) => size * lerp(46, 64, sin(share * 180))),
+    crest: round(108 * size, {
+      halfDepth: 74 * size,
+      turn: side * 40,
+      at: add(seen(bezier(spine, 0.5)), [0, -8]),
+    }),
   };
 });
 

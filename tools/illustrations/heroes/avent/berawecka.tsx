@@ -13,12 +13,12 @@ import {
 } from "../../forms/viennoiseries/mosaic";
 import { oval, shifted, swept } from "../../forms/viennoiseries/silhouettes";
 import { At } from "../../kit/at";
-import { Board } from "../../kit/boards";
 import { CastShadow, Shadow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import { scaled, sin } from "../../kit/maths";
 import { clip } from "../../kit/paint";
 import { wobble } from "../../kit/paths";
+import { Plate } from "../../kit/plate";
 import { Texture } from "../../kit/texture";
 import { Walnut } from "../../toppings/nuts/walnut";
 import { LyingSlice } from "../viennoiseries/lying-slice";
@@ -29,9 +29,9 @@ const SECTION = wobble(oval({ rx: 140, ry: 92, roundness: 0.8, pinch: -0.12, tur
 const PEAR: CutFruit = { flesh: "#cf9a52", skin: "#7a4420" };
 const FRUITS = [CUT_FIG, CUT_RAISIN, CUT_RAISIN, PEAR, PEAR, CUT_ALMOND, CUT_PEEL] as const;
 const SLICES: Point[] = [
-  [770, 560],
-  [600, 598],
-  [410, 618],
+  [770, 540],
+  [610, 590],
+  [420, 618],
 ];
 
 function Loaf(): VNode {
@@ -69,8 +69,8 @@ function Loaf(): VNode {
 export default function Berawecka(): VNode {
   return (
     <g>
-      <Board at={[535, 450]} halfWidth={470} halfDepth={480} />
-      <At at={[320, 430]} scale={1.08}>
+      <Plate at={[535, 470]} radius={485} />
+      <At at={[310, 435]} scale={1.05}>
         <Loaf />
       </At>
       {SLICES.map((at, index) => (
@@ -80,8 +80,8 @@ export default function Berawecka(): VNode {
           </LyingSlice>
         </At>
       ))}
-      <Shadow at={[160, 622]} rx={44} />
-      <Walnut at={[160, 606]} turn={-14} />
+      <Shadow at={[130, 692]} rx={44} />
+      <Walnut at={[130, 676]} turn={-14} />
     </g>
   );
 }

@@ -17,7 +17,7 @@ const BOWL = bowlOf({ radius: 135, height: 108, inside: PORCELAIN });
 export default function ManneleDeLaSaintNicolas({ palette }: HeroProps): VNode {
   return (
     <g>
-      <Paper at={[610, 430]} turn={-3} halfWidth={400} halfDepth={560} />
+      <Paper at={[555, 425]} turn={-7} halfWidth={335} halfDepth={530} />
       <At at={[175, 275]} scale={0.92}>
         <Filled vessel={BOWL} palette={palette}>
           <path
@@ -29,8 +29,8 @@ export default function ManneleDeLaSaintNicolas({ palette }: HeroProps): VNode {
           />
         </Filled>
       </At>
-      <Mannele at={[415, 455]} scale={0.95} facing={-4} bake={GOLDEN} raisins />
-      <Mannele at={[775, 385]} scale={0.95} facing={-10} bake={GOLDEN} raisins />
+      <Mannele at={[420, 365]} scale={0.93} facing={6} bake={GOLDEN} raisins />
+      <Mannele at={[740, 480]} scale={0.93} facing={-2} bake={GOLDEN} raisins />
       <WholeCitrus at={[110, 600]} fruit="orange" />
       <WholeCitrus at={[190, 690]} fruit="orange" />
     </g>

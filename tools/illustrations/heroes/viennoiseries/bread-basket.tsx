@@ -1,7 +1,7 @@
 import type { ComponentChildren, VNode } from "preact";
 import { shifted } from "../../forms/viennoiseries/silhouettes";
 import { stamp } from "../../kit/at";
-import { darken, lighten } from "../../kit/colour";
+import { darken, dim, lighten } from "../../kit/colour";
 import { Disc, roundWall } from "../../kit/cylinder";
 import { Shadow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
@@ -83,8 +83,10 @@ const HalfRim = stamp(({ from }: { from: number }) => (
   </g>
 ));
 
+type Props = { napkin: string; children: ComponentChildren };
+
 /** A wicker basket lined with a napkin, standing on the origin, 870 wide. */
-export function BreadBasket({ children }: { children: ComponentChildren }): VNode {
+export function BreadBasket({ napkin, children }: Props): VNode {
   return (
     <g>
       <Shadow at={[8, 4]} rx={FOOT_RADIUS + 24} opacity={0.45} />
@@ -92,9 +94,9 @@ export function BreadBasket({ children }: { children: ComponentChildren }): VNod
         at={OPENING.at}
         radius={RADIUS}
         fill={linear([
-          [0, "#cdbfa6"],
-          [0.55, "#f1e9d8"],
-          [1, "#faf5ea"],
+          [0, dim(napkin, 0.22)],
+          [0.55, napkin],
+          [1, lighten(napkin, 0.15)],
         ])}
       />
       <Shadow at={[-20, -70]} rx={320} opacity={0.35} />

@@ -1,35 +1,25 @@
 import type { VNode } from "preact";
-import { DEEP_GOLDEN, GOLDEN, toneOf } from "../../forms/viennoiseries/bake";
+import { DEEP_GOLDEN, GOLDEN } from "../../forms/viennoiseries/bake";
 import { Bun } from "../../forms/viennoiseries/bun";
 import { Crumb, strewnOver } from "../../forms/viennoiseries/crumb";
 import { Crust } from "../../forms/viennoiseries/crust";
 import { CUT_ALMOND, Mosaic } from "../../forms/viennoiseries/mosaic";
 import { swept } from "../../forms/viennoiseries/silhouettes";
 import { At } from "../../kit/at";
-import { Glow, Shadow, Soft } from "../../kit/light";
+import { Glow, Shadow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
-import { add, lerp, polar, sample, scaled } from "../../kit/maths";
+import { add } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { ballFill } from "../../kit/paint";
-import { blob, taper, wobble } from "../../kit/paths";
+import { blob, wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
 import { seeded } from "../../kit/random";
-import { inset, pointOn, round, scatterOn } from "../../kit/surface";
+import { round, scatterOn } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import { PinkPraline, PralineNib } from "../../toppings/sweets/sugar";
 
-const MELTED = "#dd3f5c";
-const TOP = round(292, { halfDepth: 300, at: [0, -66], dome: 96 });
-/** The crust splits here and there, and melted sugar runs in the cracks. */
-const TEARS = scatterOn(inset(TOP, 50), 8, "tears").map(({ local }, tear) =>
-  wobble(
-    sample(6, (share) =>
-      pointOn(TOP, add(scaled(local, 0.85), polar(lerp(-0.3, 0.3, share), tear * 67))),
-    ),
-    11,
-    tear,
-  ),
-);
+const MELTED = "#ea5277";
+const TOP = round(292, { halfDepth: 330, at: [0, -76], dome: 60 });
 /** The side of a quarter: upright at the middle of the loaf, sloping to its rim. */
 const QUARTER: Point[] = [
   [-150, -20],
@@ -51,25 +41,20 @@ function Puddle({ at, size, seed }: { at: Point; size: number; seed: number }): 
   return (
     <At at={at}>
       <Glow rx={size * 1.9} ry={size * 1.4} colour={MELTED} opacity={0.6} />
-      <path d={blob(edge)} fill={ballFill(MELTED)} fill-opacity={0.85} />
+      <path d={blob(edge)} fill={ballFill(MELTED)} fill-opacity={0.7} />
     </At>
   );
 }
 
 function Loaf(): VNode {
   const random = seeded("pralines");
-  const tears = (width: number): string => TEARS.map((tear) => taper(tear, width)).join("");
-  const spots = scatterOn(TOP, 22);
+  const spots = scatterOn(TOP, 30);
   return (
     <g>
       <Shadow at={[0, 14]} rx={305} opacity={0.5} />
       <Texture of="dough">
         <Bun at={[0, -40]} radius={315} height={225} bake={DEEP_GOLDEN} />
       </Texture>
-      <Soft blur={4.5}>
-        <path d={tears(54)} fill={toneOf(GOLDEN, 0.3)} fill-opacity={0.8} />
-        <path d={tears(28)} fill={MELTED} />
-      </Soft>
       {spots.map(({ at }, seed) => (
         <Puddle at={at} size={random.between(18, 36)} seed={seed} />
       ))}
@@ -84,7 +69,7 @@ function Loaf(): VNode {
             />
           ),
       )}
-      {scatterOn(TOP, 30, "nibs").map(({ at }, shape) => (
+      {scatterOn(TOP, 46, "nibs").map(({ at }, shape) => (
         <PralineNib at={at} shape={shape % 6} scale={random.between(0.4, 0.85)} />
       ))}
     </g>
@@ -117,7 +102,7 @@ export default function BriocheAuxPralinesRoses(): VNode {
   return (
     <g>
       <Plate at={[535, 505]} radius={465} />
-      <At at={[465, 430]}>
+      <At at={[480, 445]}>
         <Loaf />
       </At>
       <At at={[725, 622]}>

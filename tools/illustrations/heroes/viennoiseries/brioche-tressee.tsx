@@ -6,8 +6,8 @@ import { Platter, SLATE } from "./platter";
 export default function BriocheTressee(): VNode {
   return (
     <g>
-      <Platter at={[535, 450]} halfWidth={455} halfDepth={300} facing={-24} colour={SLATE} />
-      <Plait at={[548, 480]} scale={1.04} bake={DEEP_GOLDEN} sugared={1} />
+      <Platter at={[530, 460]} halfWidth={450} halfDepth={330} facing={-24} colour={SLATE} />
+      <Plait at={[528, 498]} scale={1.02} bake={DEEP_GOLDEN} sugared={1} />
     </g>
   );
 }

@@ -6,10 +6,10 @@ import { Rack } from "../../kit/boards";
 export default function BriochesATete(): VNode {
   return (
     <g>
-      <Rack at={[535, 530]} halfWidth={460} halfDepth={330} />
+      <Rack at={[535, 515]} halfWidth={460} halfDepth={380} />
       <BriocheATete at={[272, 460]} scale={1} bake={DEEP_GOLDEN} inTin />
       <BriocheATete at={[790, 480]} scale={1} bake={DEEP_GOLDEN} />
-      <BriocheATete at={[520, 625]} scale={1.27} bake={DEEP_GOLDEN} />
+      <BriocheATete at={[520, 610]} scale={1.27} bake={DEEP_GOLDEN} />
     </g>
   );
 }

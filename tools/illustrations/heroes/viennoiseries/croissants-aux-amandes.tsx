@@ -7,7 +7,6 @@ import { Crust } from "../../forms/viennoiseries/crust";
 import { IcingSugar } from "../../forms/viennoiseries/icing-sugar";
 import { bezier, oval, shifted, strand } from "../../forms/viennoiseries/silhouettes";
 import { stamp } from "../../kit/at";
-import { Tray } from "../../kit/boards";
 import { browning } from "../../kit/colour";
 import { add, sin, times } from "../../kit/maths";
 import { blob, wobble } from "../../kit/paths";
@@ -15,6 +14,8 @@ import { seeded } from "../../kit/random";
 import { round, scatterOn } from "../../kit/surface";
 import { AlmondFlake } from "../../toppings/nuts/almond";
 import { COLOURS } from "../../vocabulary/colours";
+import type { HeroProps } from "../hero";
+import { Platter } from "./platter";
 
 const FLAKES = 40;
 
@@ -56,12 +57,18 @@ const AlmondCroissant = stamp(() => {
   );
 });
 
-export default function CroissantsAuxAmandes(): VNode {
+export default function CroissantsAuxAmandes({ palette }: HeroProps): VNode {
   return (
     <g>
-      <Tray at={[535, 455]} halfWidth={485} halfDepth={490} />
-      <AlmondCroissant at={[530, 510]} turn={5} scale={1.1} />
-      {scatterOn(round(110, { at: [330, 636], halfDepth: 40 }), 5).map(({ at }, shape) => (
+      <Platter
+        at={[535, 500]}
+        halfWidth={450}
+        halfDepth={330}
+        facing={10}
+        colour={palette.enamel}
+      />
+      <AlmondCroissant at={[520, 495]} turn={5} scale={1.06} />
+      {scatterOn(round(110, { at: [300, 604], halfDepth: 40 }), 5).map(({ at }, shape) => (
         <AlmondFlake at={at} shape={shape} toasted />
       ))}
     </g>

@@ -9,8 +9,8 @@ export default function Croissants(): VNode {
     <g>
       <Plate at={[535, 500]} radius={470} />
       <Croissant at={[525, 428]} facing={-9} bake={DEEP_GOLDEN} />
-      <Flakes at={[390, 590]} radius={120} />
-      <HalfCroissant at={[660, 650]} scale={0.76} bake={DEEP_GOLDEN} />
+      <Flakes at={[340, 590]} radius={100} />
+      <HalfCroissant at={[620, 662]} scale={0.72} bake={DEEP_GOLDEN} />
     </g>
   );
 }

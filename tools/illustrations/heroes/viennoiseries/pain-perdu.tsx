@@ -27,7 +27,7 @@ export default function PainPerdu(): VNode {
       </At>
       <BriocheSlice at={[410, 490]} scale={1.42} facing={-32} bake={CARAMELISED} />
       <BriocheSlice at={[645, 475]} turn={11} scale={1.46} facing={14} bake={CARAMELISED} />
-      <VanillaPod at={[230, 690]} turn={12} scale={0.8} mirror />
+      <VanillaPod at={[215, 700]} turn={12} scale={0.8} mirror />
     </g>
   );
 }

@@ -2,13 +2,14 @@ import type { VNode } from "preact";
 import { DEEP_GOLDEN } from "../../forms/viennoiseries/bake";
 import { Navette } from "../../forms/viennoiseries/navettes";
 import { At } from "../../kit/at";
+import { COLOURS } from "../../vocabulary/colours";
 import { BreadBasket } from "./bread-basket";
 
 export default function PainsAuLait(): VNode {
   return (
     <g>
       <At at={[535, 535]}>
-        <BreadBasket>
+        <BreadBasket napkin={COLOURS.farine}>
           <Navette at={[-110, -170]} turn={-16} scale={1.05} bake={DEEP_GOLDEN} scored />
           <Navette at={[150, -150]} turn={46} scale={1.05} bake={DEEP_GOLDEN} scored />
           <Navette at={[-50, 0]} turn={8} scale={1.16} bake={DEEP_GOLDEN} scored />
