@@ -30,7 +30,7 @@ export async function runServer(libraryOf: (settings: Settings) => Library): Pro
   }
 }
 
-export async function startServer(library: Library, settings: Settings): Promise<RunningServer> {
+async function startServer(library: Library, settings: Settings): Promise<RunningServer> {
   const catalogue = loadCatalogue(library.catalogueFile);
   const app = createApp({ catalogue, media: library.media, logsRequests: settings.LOG_REQUESTS });
   const server = createServer(getRequestListener(app.fetch)).listen(settings.PORT, settings.HOST);
