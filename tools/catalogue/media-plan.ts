@@ -9,7 +9,7 @@ import type { Paths } from "./paths";
 import { recipeIdOf } from "./recipe-file";
 
 /** What a real photo or film may stand in for: a recipe file's hero, or one of its own steps. */
-export type Slot = { file: string; number?: number };
+type Slot = { file: string; number?: number };
 
 /** Gives out media keys, and remembers what each is to be made from. Nothing is rendered. */
 export type MediaPlan = {

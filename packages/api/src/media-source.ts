@@ -1,7 +1,7 @@
 import { stat } from "node:fs/promises";
 import { join } from "node:path";
 
-export type StoredFile = { path: string; bytes: number };
+type StoredFile = { path: string; bytes: number };
 
 /** Finds the file of a well-formed media key, or null when there is none. */
 export type MediaSource = (key: string) => Promise<StoredFile | null>;
