@@ -2,6 +2,7 @@ import type { Figure } from "../../figure";
 import { stamp } from "../../kit/at";
 import { CastShadow, Glow } from "../../kit/light";
 import { lerp, type Point, rotated, sin } from "../../kit/maths";
+import { xy } from "../../kit/paths";
 import { round } from "../../kit/surface";
 import { Raisin } from "../../toppings/fruit/dried-fruit";
 import { batchOf } from "../batch";
@@ -62,7 +63,7 @@ export const Mannele = stamp(({ bake, raisins, facing = 0 }: Props) => {
         seen(EYES_AND_BUTTONS).map((at, shape) => (
           <g>
             <Glow at={at} rx={24} ry={21} colour={shadeOf(bake)} opacity={0.7} />
-            <g transform={`translate(${at.join(" ")})scale(0.68 0.95)`}>
+            <g transform={`translate(${xy(at)})scale(0.68 0.95)`}>
               <Raisin shape={shape} />
             </g>
           </g>
@@ -73,7 +74,7 @@ export const Mannele = stamp(({ bake, raisins, facing = 0 }: Props) => {
 
 function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   const art = <Mannele at={[0, 10]} bake={bakeOf(layers)} raisins={has(layers, "raisins secs")} />;
-  const top = round(90, { halfDepth: 200, at: [0, -20] });
+  const top = round(190, { halfDepth: 200, at: [0, -20] });
   return garnished(
     {
       art,

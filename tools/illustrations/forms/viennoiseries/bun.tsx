@@ -14,7 +14,7 @@ const BELLY = 0.58;
 const DEEPEST = 52;
 
 /** A ball of dough that has settled. `at` is its centre where it is widest. */
-export function bunShape({ at = ORIGIN, radius, height }: Dome): string {
+function bunShape({ at = ORIGIN, radius, height }: Dome): string {
   const outline = circle(1, 14).map(
     ([u, v]): Point => [u * radius, v * (v < 0 ? height : radius * BELLY)],
   );

@@ -1,12 +1,12 @@
 import type { Figure } from "../../figure";
 import { stamp } from "../../kit/at";
-import { CastShadow } from "../../kit/light";
+import { CastShadow, Volume } from "../../kit/light";
 import { sin, times } from "../../kit/maths";
 import { dot } from "../../kit/paths";
 import { onEllipse } from "../../kit/projection";
 import { round } from "../../kit/surface";
 import type { FormProps, SolidForm } from "../form";
-import { type BakeProps, bakeOf, isRaw, progressOf } from "./bake";
+import { type BakeProps, bakeOf, isRaw, progressOf, shadeOf } from "./bake";
 import { CandiedJewels, RING_RADIUS, SugarBelt } from "./crown-jewels";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
@@ -26,7 +26,9 @@ export const Crown = stamp(({ bake, sugared, jewelled }: Props) => {
   return (
     <g>
       <CastShadow d={ring(0, 0.45)} height={14} opacity={0.5} />
-      <Crust d={ring(girth * 0.6, 0.96)} bake={bake} depth={girth * 0.33} paleFoot={1.5} />
+      <Volume depth={girth * 0.3} shade={shadeOf(bake)} shadeOpacity={0.4} lightOpacity={0.15}>
+        <Crust d={ring(girth * 0.6, 0.96)} bake={bake} depth={girth * 0.33} paleFoot={1.5} />
+      </Volume>
       <SugarBelt progress={sugared} />
       <CandiedJewels progress={jewelled} />
     </g>

@@ -85,8 +85,7 @@ function Sheen({ skin, bake, facing }: Lying & { skin: PlacedOval }): VNode {
 
 function OneRoll({ roll: { skin, foot }, bake, facing }: Lying & { roll: Roll }): VNode {
   const outline = (shape: Oval): Point[] => turned(oval(shape), facing);
-  const contour = (reach: number, height = 1): Point[] =>
-    outline({ ...skin, rx: skin.rx * reach, ry: skin.ry * height });
+  const contour = (reach: number): Point[] => outline({ ...skin, rx: skin.rx * reach });
   const seed = skin.at.join();
   const creases = sample(6, (share) => slivers(contour(lerp(0.25, 0.92, share)), 3, seed + share));
   return (

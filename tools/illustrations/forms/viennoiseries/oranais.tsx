@@ -21,14 +21,21 @@ const SQUARE = rounded([
   [340, -92],
   [50, 92],
 ]);
-const FAR_FLAP = oval({ at: [-26, -116], rx: 104, ry: 68, turn: -14, pinch: 0.3, roundness: 0.8 });
+const FAR_FLAP = oval({
+  at: [-30, -108],
+  rx: 112,
+  ry: 64,
+  turn: -11,
+  pinch: 0.34,
+  roundness: 0.62,
+});
 const NEAR_FLAP = oval({
-  at: [24, -26],
-  rx: 86,
-  ry: 122,
-  turn: -17,
-  pinch: -0.46,
-  roundness: 0.74,
+  at: [22, -28],
+  rx: 80,
+  ry: 112,
+  turn: -15,
+  pinch: -0.36,
+  roundness: 0.56,
 });
 const APRICOTS: Point[] = [
   [158, -62],

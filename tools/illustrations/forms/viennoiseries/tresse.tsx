@@ -32,7 +32,7 @@ const STRANDS = times(CROSSINGS, (index) => {
   );
   const seen = ([x, y]: Point): Point => rotated([x - 15, y - 62], SLOPE);
   return {
-    d: strand(spine.map(seen), (share) => size * lerp(46, 64, sin(share * 180))),
+    d: strand(spine.map(seen), (share) => size * lerp(48, 68, sin(share * 180))),
     crest: round(108 * size, {
       halfDepth: 74 * size,
       turn: side * 40,

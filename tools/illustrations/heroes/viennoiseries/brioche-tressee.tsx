@@ -7,7 +7,7 @@ export default function BriocheTressee(): VNode {
   return (
     <g>
       <Platter at={[530, 460]} halfWidth={450} halfDepth={330} facing={-24} colour={SLATE} />
-      <Plait at={[528, 498]} scale={1.02} bake={DEEP_GOLDEN} sugared={1} />
+      <Plait at={[552, 500]} bake={DEEP_GOLDEN} sugared={1} />
     </g>
   );
 }

@@ -14,8 +14,7 @@ import { seeded } from "../../kit/random";
 import { round, scatterOn } from "../../kit/surface";
 import { AlmondFlake } from "../../toppings/nuts/almond";
 import { COLOURS } from "../../vocabulary/colours";
-import type { HeroProps } from "../hero";
-import { Platter } from "./platter";
+import { Platter, SLATE } from "./platter";
 
 const FLAKES = 40;
 
@@ -57,16 +56,10 @@ const AlmondCroissant = stamp(() => {
   );
 });
 
-export default function CroissantsAuxAmandes({ palette }: HeroProps): VNode {
+export default function CroissantsAuxAmandes(): VNode {
   return (
     <g>
-      <Platter
-        at={[535, 500]}
-        halfWidth={450}
-        halfDepth={330}
-        facing={10}
-        colour={palette.enamel}
-      />
+      <Platter at={[535, 500]} halfWidth={450} halfDepth={330} facing={10} colour={SLATE} />
       <AlmondCroissant at={[520, 495]} turn={5} scale={1.06} />
       {scatterOn(round(110, { at: [300, 604], halfDepth: 40 }), 5).map(({ at }, shape) => (
         <AlmondFlake at={at} shape={shape} toasted />
