@@ -4,27 +4,20 @@ import { Mannele } from "../../forms/viennoiseries/bonshommes";
 import { WholeCitrus } from "../../ingredients/fruit/whole-citrus";
 import { At } from "../../kit/at";
 import { radial } from "../../kit/paint";
-import { PORCELAIN } from "../../kit/plate";
+import { Plate, PORCELAIN } from "../../kit/plate";
 import { pathOf } from "../../kit/surface";
 import { bowlOf } from "../../places/bowl";
 import { Filled } from "../../places/filled";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
-import { Platter } from "../viennoiseries/platter";
 
 const BOWL = bowlOf({ radius: 135, height: 108, inside: PORCELAIN });
 
 export default function ManneleDeLaSaintNicolas({ palette }: HeroProps): VNode {
   return (
     <g>
-      <Platter
-        at={[605, 425]}
-        halfWidth={350}
-        halfDepth={500}
-        facing={14}
-        colour={palette.enamel}
-      />
-      <At at={[160, 275]} scale={0.9}>
+      <Plate at={[555, 460]} radius={475} />{" "}
+      <At at={[170, 255]} scale={0.85}>
         <Filled vessel={BOWL} palette={palette}>
           <path
             d={pathOf(BOWL.surfaceAt(0.85))}
@@ -35,10 +28,10 @@ export default function ManneleDeLaSaintNicolas({ palette }: HeroProps): VNode {
           />
         </Filled>
       </At>
-      <Mannele at={[465, 372]} scale={0.88} facing={6} bake={glazed(GOLDEN)} raisins />
-      <Mannele at={[760, 475]} scale={0.88} facing={-2} bake={glazed(GOLDEN)} raisins />
-      <WholeCitrus at={[85, 560]} fruit="orange" />
-      <WholeCitrus at={[110, 690]} fruit="orange" />
+      <Mannele at={[395, 445]} scale={0.88} facing={4} bake={glazed(GOLDEN)} raisins />
+      <Mannele at={[725, 470]} scale={0.88} facing={-12} bake={glazed(GOLDEN)} raisins />
+      <WholeCitrus at={[90, 660]} fruit="orange" />
+      <WholeCitrus at={[190, 706]} fruit="orange" />
     </g>
   );
 }
