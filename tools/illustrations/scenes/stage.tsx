@@ -75,9 +75,11 @@ export function setOut(setting: Setting): Staged {
 }
 
 /** The subject in its place, filling a box, with its landmarks in the picture's coordinates. */
-export function stage(setting: Setting, box: Box = SAFE_BOX): Staged {
+export function stage(setting: Setting, box: Box = SAFE_BOX, largestScale = Infinity): Staged {
   const staged = setOut(setting);
-  const { at, scale } = framing(staged, box);
+  const shrink = Math.min(1, largestScale / framing(staged, box).scale);
+  const room = { ...box, width: box.width * shrink, height: box.height * shrink };
+  const { at, scale } = framing(staged, room);
   return {
     ...movedFigure(staged, at, scale),
     rim: staged.rim && movedSurface(staged.rim, at, scale),
