@@ -4,12 +4,12 @@ import { drawRolledOut } from "../../../forms/doughs/rolled-out";
 import { coloursOf } from "../../../forms/layers";
 import { At } from "../../../kit/at";
 import type { Point } from "../../../kit/maths";
-import { add, clamp, polar, scaled } from "../../../kit/maths";
+import { add, polar, scaled } from "../../../kit/maths";
 import { project } from "../../../kit/projection";
 import { rectangular } from "../../../kit/surface";
 import type { FormName } from "../../../vocabulary/forms";
 import type { Scene, SceneProps } from "../../scene";
-import { aloneOf, Bench, bodyColour, isForm, onBench, showing } from "../bench";
+import { aloneOf, Bench, bodyColour, isForm, onBench, pieceOf, showing } from "../bench";
 import { closeUp } from "../close-up";
 import { Motion, Palms, Touching } from "../hands";
 
@@ -69,7 +69,7 @@ export default {
           <Touching pose="flat" at={add(palm, [50, 0])} turn={118} scale={0.86} mirror />
         )}
         <Motion
-          from={[clamp(top.at[0] - top.halfWidth - 90, 70, 300), 560]}
+          from={pieceOf(props) ? [220, 560] : [640, 590]}
           by={isForm(props, "pains au chocolat") ? [110, 50] : [20, 100]}
           bothWays={!isOneWay}
         />

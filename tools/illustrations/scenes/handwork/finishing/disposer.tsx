@@ -18,6 +18,7 @@ import { applying, stage } from "../../stage";
 import { Bench, byUtensil, isForm, lastLayer, onBench, partWay, pieceOf, uses } from "../bench";
 import { BothHands, Motion, Touching, Working } from "../hands";
 
+const NEARLY_FULL = 0.82;
 const HOVER = 96;
 /** Forms whose upper layers may be a sheet of sponge, meringue or pastry. */
 const STACKS: FormName[] = [
@@ -33,6 +34,7 @@ const STACKS: FormName[] = [
 /** Forms built up from many parts, each placed with one hand. */
 const ASSEMBLED: FormName[] = [
   "pyramide",
+  "couronne de choux",
   "pièce montée",
   "saint-honoré",
   "maison",
@@ -46,12 +48,11 @@ const ASSEMBLED: FormName[] = [
 
 /** The whole batch is under way, so the spots after the hand's are still empty. */
 function LayingPieces(props: SceneProps): VNode {
-  const progress = partWay(props, 1);
   const subject = props.subject && {
     ...props.subject,
-    layers: props.subject.layers.map((layer) => ({ ...layer, progress })),
+    layers: props.subject.layers.map((layer) => ({ ...layer, progress: NEARLY_FULL })),
   };
-  const { art, top, workPoint } = onBench({ ...props, subject }, progress);
+  const { art, top, workPoint } = onBench({ ...props, subject }, NEARLY_FULL);
   const lifter = byUtensil(props, { palette: paletteKnife(), "spatule-coudee": offsetSpatula() });
   return (
     <g>
@@ -59,7 +60,7 @@ function LayingPieces(props: SceneProps): VNode {
       {lifter ? (
         <Working tool={lifter} on={add(pointOn(top, [1, 0]), [44, 6])} slant={-16} />
       ) : (
-        <Touching pose="hold" at={add(workPoint, [14, 0])} />
+        <Touching pose="hold" at={add(workPoint, [30, 0])} turn={10} scale={0.84} />
       )}
       <Motion from={add(workPoint, [-120, -190])} by={[14, 100]} />
     </g>
@@ -86,7 +87,7 @@ function Garnishing({
 }
 
 function Stacking(props: SceneProps): VNode {
-  const { art, top } = stage(applying(props, 0), { centre: [540, 520], width: 760, height: 380 });
+  const { art, top } = stage(applying(props, 0), { centre: [540, 520], width: 840, height: 450 });
   const sheet = raised(top, HOVER);
   return (
     <g>
@@ -123,6 +124,7 @@ function SettingDown(props: SceneProps): VNode {
   const { art, top, workPoint } = onBench(props);
   if (
     isForm(props, "entremets", "entremets carré", "rectangle", "tarte") &&
+    lastLayer(props).kind === "colour" &&
     props.place.kind === "vessel"
   ) {
     return (
@@ -155,7 +157,9 @@ function Gesture(props: SceneProps): VNode {
       "plat-de-service",
       "grille",
       "spatule-coudee",
-    ) || isForm(props, "fruits", "macarons", "couronne");
+    ) ||
+    isForm(props, "fruits", "macarons") ||
+    (isForm(props, "couronne") && props.place.name === "moule");
   if (layer.kind === "topping" && layer.Piece && (!isMoved || isForm(props, "vrac")))
     return <Garnishing {...props} Garnish={layer.Piece} />;
   if (pieceOf(props)) return <LayingPieces {...props} />;

@@ -26,14 +26,15 @@ function Sprinkle({
 }): VNode {
   const layer = lastLayer(props);
 
-  if (layer.kind === "colour" || !layer.Piece)
+  const { Piece, height } = layer.kind === "topping" ? layer : { Piece: undefined, height: 0 };
+  if (!Piece)
     return <Shower from={from} to={to} spread={80} colour={layer.colour} grain={2.8} count={130} />;
   return (
     <g>
-      {falling({ from, to, spread: 90, mouth: 20, count: layer.height < FINE ? 26 : 9 }).map(
+      {falling({ from, to, spread: 90, mouth: 20, count: height < FINE ? 26 : 9 }).map(
         (at, index) => (
           <At at={add(at, [0, 14])} turn={((index * 47) % 70) - 35} scale={clamp(scale, 0.6, 0.9)}>
-            <layer.Piece variant={index} />
+            <Piece variant={index} />
           </At>
         ),
       )}

@@ -18,7 +18,7 @@ import { WITHIN_REACH } from "../bench";
 import type { TinShape } from "./tin-shapes";
 
 /** What a tin is being lined with, by colour. */
-export type Coats = { fat?: string; dust?: string; floor?: string };
+type Coats = { fat?: string; dust?: string; floor?: string };
 
 const PLATE = rectangle(410, 385, 34);
 
