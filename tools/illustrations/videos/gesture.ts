@@ -2,12 +2,14 @@ import type { VNode } from "preact";
 import { clamp } from "../kit/maths";
 import type { Palette } from "../kit/palette";
 
-/** `time` runs from 0 to 1, where the loop must meet its start again. */
+/** `time` runs from 0 to 1. The video then fades back to its first frame. */
 export type FrameProps = { time: number; palette: Palette };
 
 export type Gesture = {
   /** The length of the loop, from 3 to 6. */
   seconds: number;
+  /** The moment that its poster shows. Halfway if absent. */
+  posterTime?: number;
   /** The whole picture, background included. */
   Frame(props: FrameProps): VNode;
 };
