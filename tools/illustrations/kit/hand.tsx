@@ -16,8 +16,8 @@ const COTTON = linear(
 );
 const SEAM = "#b9afa2";
 
-const Flesh = stamp(({ pose }: { pose: PoseName }) => {
-  const { far, palm, near, creases, wrist, arm }: Pose = POSES[pose];
+const Flesh = stamp(({ pose }: { pose: Pose }) => {
+  const { far, palm, near, creases, wrist, arm } = pose;
   return (
     <Volume depth={12} shade={SKIN_SHADE} shadeOpacity={0.5} lightOpacity={0.3}>
       {far.map(Digit)}
@@ -68,17 +68,17 @@ function partsInFront({ near, palm, palmInFront }: Pose): string {
   );
 }
 
-const Grasp = stamp(({ pose }: { pose: PoseName }) => (
+const Grasp = stamp(({ pose }: { pose: Pose }) => (
   <g clip-path={partsInFront(POSES[pose])}>
     <Flesh pose={pose} />
   </g>
 ));
 
-type Props = Placement & { pose: PoseName; children?: ComponentChildren };
+type Props = Placement & { children?: ComponentChildren };
 
-/** The children are what it holds, drawn around its origin. `mirror` gives the other hand. */
-export function Hand({ pose, children, ...placement }: Props): VNode {
-  const { wrist, arm }: Pose = POSES[pose];
+/** A hand in a pose of its own, such as one on its way between two others. */
+export function PosedHand({ pose, children, ...placement }: Props & { pose: Pose }): VNode {
+  const { wrist, arm } = pose;
   return (
     <At {...placement}>
       <Flesh pose={pose} />
@@ -87,4 +87,9 @@ export function Hand({ pose, children, ...placement }: Props): VNode {
       <Sleeve at={wrist} turn={arm} />
     </At>
   );
+}
+
+/** The children are what it holds, drawn around its origin. `mirror` gives the other hand. */
+export function Hand({ pose, ...props }: Props & { pose: PoseName }): VNode {
+  return <PosedHand pose={POSES[pose]} {...props} />;
 }
