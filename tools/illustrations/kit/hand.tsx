@@ -69,7 +69,7 @@ function partsInFront({ near, palm, palmInFront }: Pose): string {
 }
 
 const Grasp = stamp(({ pose }: { pose: Pose }) => (
-  <g clip-path={partsInFront(POSES[pose])}>
+  <g clip-path={partsInFront(pose)}>
     <Flesh pose={pose} />
   </g>
 ));
