@@ -8,9 +8,9 @@ import { add } from "../../../kit/maths";
 import { PARING_KNIFE } from "../../../utensils/knives";
 import { PEELER } from "../../../utensils/peeler";
 import { Wielding } from "../../../utensils/tool";
-import type { Scene, SceneProps } from "../../scene";
+import type { SceneProps } from "../../scene";
 import { stage } from "../../stage";
-import { Bench, uses } from "../bench";
+import { atTheBench, uses } from "../bench";
 import { HalfPeeled, PEEL_ROOT, PEELABLE } from "./peeled-fruit";
 
 const FRUIT: Point = [450, 380];
@@ -42,11 +42,4 @@ function Peeling(props: SceneProps): VNode {
   );
 }
 
-export default {
-  usualPlaces: { none: "planche" },
-  draw: (props) => (
-    <Bench {...props}>
-      <Peeling {...props} />
-    </Bench>
-  ),
-} satisfies Scene;
+export default atTheBench(Peeling, { none: "planche" });

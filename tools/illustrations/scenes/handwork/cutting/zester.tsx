@@ -11,9 +11,9 @@ import type { CitrusName } from "../../../toppings/fruit/citrus";
 import { Zest } from "../../../toppings/fruit/citrus";
 import { GRATER } from "../../../utensils/grater";
 import { Wielding } from "../../../utensils/tool";
-import type { Scene, SceneProps } from "../../scene";
+import type { SceneProps } from "../../scene";
 import { stage } from "../../stage";
-import { Bench, uses } from "../bench";
+import { atTheBench, uses } from "../bench";
 import { Motion } from "../hands";
 import { falling } from "../shower";
 
@@ -55,11 +55,4 @@ function Zesting(props: SceneProps): VNode {
   );
 }
 
-export default {
-  usualPlaces: { none: "cul-de-poule" },
-  draw: (props) => (
-    <Bench {...props}>
-      <Zesting {...props} />
-    </Bench>
-  ),
-} satisfies Scene;
+export default atTheBench(Zesting, { none: "cul-de-poule" });

@@ -5,8 +5,8 @@ import { add } from "../../../kit/maths";
 import { pointOn } from "../../../kit/surface";
 import { Dipped } from "../../dipped";
 import { Churning } from "../../mixing/churning";
-import type { Scene, SceneProps } from "../../scene";
-import { Bench, bodyColour, isForm, onBench } from "../bench";
+import type { SceneProps } from "../../scene";
+import { atTheBench, bodyColour, isForm, onBench } from "../bench";
 import { BothHands, Motion, Touching } from "../hands";
 import { PressedDough } from "./pressed-dough";
 
@@ -54,10 +54,4 @@ function Kneading(props: SceneProps): VNode {
   );
 }
 
-export default {
-  draw: (props) => (
-    <Bench {...props}>
-      <Kneading {...props} />
-    </Bench>
-  ),
-} satisfies Scene;
+export default atTheBench(Kneading);

@@ -13,9 +13,18 @@ import { Texture } from "../../../kit/texture";
 import type { PieceProps } from "../../../toppings/topping";
 import { offsetSpatula, paletteKnife } from "../../../utensils/palette-knife";
 import type { FormName } from "../../../vocabulary/forms";
-import type { Scene, SceneProps } from "../../scene";
+import type { SceneProps } from "../../scene";
 import { applying, stage } from "../../stage";
-import { Bench, byUtensil, isForm, lastLayer, onBench, partWay, pieceOf, uses } from "../bench";
+import {
+  atTheBench,
+  byUtensil,
+  isForm,
+  lastLayer,
+  onBench,
+  partWay,
+  pieceOf,
+  uses,
+} from "../bench";
 import { BothHands, Motion, Touching, Working } from "../hands";
 
 const NEARLY_FULL = 0.82;
@@ -168,10 +177,4 @@ function Gesture(props: SceneProps): VNode {
   return isSheet && isForm(props, ...STACKS) ? <Stacking {...props} /> : <SettingDown {...props} />;
 }
 
-export default {
-  draw: (props) => (
-    <Bench {...props}>
-      <Gesture {...props} />
-    </Bench>
-  ),
-} satisfies Scene;
+export default atTheBench(Gesture);

@@ -10,9 +10,9 @@ import { onEllipse } from "../../../kit/projection";
 import { pointOn } from "../../../kit/surface";
 import { Piping } from "../../../utensils/piping-bag";
 import type { FormName } from "../../../vocabulary/forms";
-import type { Scene, SceneProps } from "../../scene";
+import type { SceneProps } from "../../scene";
 import type { Staged } from "../../stage";
-import { Bench, isForm, lastLayer, onBench, partWay } from "../bench";
+import { atTheBench, isForm, lastLayer, onBench, partWay } from "../bench";
 import { FillingBag, nozzleOf } from "./filling-bag";
 
 /** Piped in a line, with the bag held low. */
@@ -90,10 +90,4 @@ function Gesture(props: SceneProps): VNode {
   return isSpiral ? <Spiral {...props} /> : <Dressing {...props} />;
 }
 
-export default {
-  draw: (props) => (
-    <Bench {...props}>
-      <Gesture {...props} />
-    </Bench>
-  ),
-} satisfies Scene;
+export default atTheBench(Gesture);

@@ -6,9 +6,9 @@ import type { Point } from "../../../kit/maths";
 import { add } from "../../../kit/maths";
 import { Dust } from "../../mixing/falling";
 import { InStrainer } from "../../mixing/straining";
-import type { Scene, SceneProps } from "../../scene";
+import type { SceneProps } from "../../scene";
 import { applying, stage } from "../../stage";
-import { Bench, lastLayer, partWay } from "../bench";
+import { atTheBench, lastLayer, partWay } from "../bench";
 import { Motion } from "../hands";
 
 const UNDER_THE_SIEVE: Box = { centre: [470, 510], width: 820, height: 420 };
@@ -41,10 +41,4 @@ function Dusting(props: SceneProps): VNode {
   );
 }
 
-export default {
-  draw: (props) => (
-    <Bench {...props}>
-      <Dusting {...props} />
-    </Bench>
-  ),
-} satisfies Scene;
+export default atTheBench(Dusting);

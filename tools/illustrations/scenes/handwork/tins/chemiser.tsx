@@ -5,8 +5,8 @@ import { pathOf, pointOn } from "../../../kit/surface";
 import type { DrawnPlace, Support } from "../../../places/place";
 import plaque from "../../../places/plaque";
 import { LINING } from "../../../places/trough";
-import type { Scene, SceneProps } from "../../scene";
-import { Bench, byUtensil, onBench, showing, uses, WORKTOP } from "../bench";
+import type { SceneProps } from "../../scene";
+import { atTheBench, byUtensil, onBench, showing, uses, WORKTOP } from "../bench";
 import { BothHands } from "../hands";
 import { Acetate } from "./acetate";
 import { drawEmptyTin, Greased } from "./empty-tin";
@@ -119,11 +119,4 @@ function Gesture(props: SceneProps): VNode {
   );
 }
 
-export default {
-  usualPlaces: { none: "moule" },
-  draw: (props) => (
-    <Bench {...props}>
-      <Gesture {...props} />
-    </Bench>
-  ),
-} satisfies Scene;
+export default atTheBench(Gesture, { none: "moule" });

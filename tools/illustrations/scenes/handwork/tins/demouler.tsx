@@ -18,9 +18,9 @@ import type { DrawnPlace } from "../../../places/place";
 import { LINING } from "../../../places/trough";
 import { MetalWall } from "../../../utensils/cutter";
 import type { FormName } from "../../../vocabulary/forms";
-import type { Scene, SceneProps } from "../../scene";
+import type { SceneProps } from "../../scene";
 import { stage } from "../../stage";
-import { aloneOf, Bench, isForm, onBench, pieceOf, showing, uses } from "../bench";
+import { aloneOf, atTheBench, isForm, onBench, pieceOf, showing, uses } from "../bench";
 import { sizedAt } from "../close-up";
 import { BothHands, Motion, Touching } from "../hands";
 import { drawEmptyTin } from "./empty-tin";
@@ -135,10 +135,4 @@ function Gesture(props: SceneProps): VNode {
   );
 }
 
-export default {
-  draw: (props) => (
-    <Bench {...props}>
-      <Gesture {...props} />
-    </Bench>
-  ),
-} satisfies Scene;
+export default atTheBench(Gesture);

@@ -18,7 +18,7 @@ const PAPER = "#f3ebdc";
 const CLAY = "#cdbfa8";
 const PLEATS = 44;
 
-const Bean = stamp(() => (
+export const Bean = stamp(() => (
   <g>
     <Glow at={[4, 8]} rx={24} ry={17} colour={SHADOW} opacity={0.45} />
     <circle r={15} fill={ballFill(CLAY)} />
