@@ -1,0 +1,3 @@
+import { cutterBatch } from "./cutter-batch";
+
+export default cutterBatch("heart", 22);

@@ -1,0 +1,85 @@
+import type { VNode } from "preact";
+import type { Figure } from "../../../figure";
+import { inset, raised, type Surface } from "../../../kit/surface";
+import type { ColourName } from "../../../vocabulary/colours";
+import { type ColourLayer, type DrawnLayer, Toppings, toppingHeight } from "../../layers";
+import type { FinishName } from "./coatings";
+import { CutBiscuit, type Look, lieOf } from "./cut-biscuit";
+import type { Matter } from "./cutout";
+
+const MATTERS: Partial<Record<ColourName, Matter>> = {
+  "pâte crue": "raw",
+  "jaune pâle": "raw",
+  amande: "raw",
+  ivoire: "raw",
+  noisette: "raw",
+  épices: "raw",
+  rose: "raw",
+  orange: "smooth",
+  blanc: "smooth",
+  "chocolat noir": "smooth",
+};
+
+const FINISHES: Partial<Record<DrawnLayer["name"], FinishName>> = {
+  dorure: "eggWash",
+  sucre: "crystals",
+  "sucre glace": "icingSugar",
+  "filets blancs": "piping",
+};
+
+const FACINGS = [-5, 4, 0];
+const BARE_EDGE = 10;
+
+export function matterOf({ name }: ColourLayer): Matter {
+  return MATTERS[name] ?? "baked";
+}
+
+export function hasLayer(layers: readonly DrawnLayer[], wanted: DrawnLayer["name"]): boolean {
+  return layers.some(({ name }) => name === wanted);
+}
+
+/** Nobody lays a tray quite straight. */
+export function facingOf(variant: number): number {
+  return FACINGS[variant % FACINGS.length] ?? 0;
+}
+
+/** The landmarks of a drawing whose top is level. */
+export function levelFigure(art: VNode, footprint: Surface, height: number): Figure {
+  const top = raised(footprint, height);
+  return { art, footprint, height, top, workPoint: top.at };
+}
+
+type Piece = {
+  look: Omit<Look, "colour">;
+  footprint: Surface;
+  body: ColourLayer;
+  /** Only its toppings are drawn: each form says what a second colour is. */
+  above: readonly DrawnLayer[];
+  variant: number;
+  /** Lies on the biscuit, under its toppings. */
+  filling?: VNode;
+};
+
+export function cutPiece({ look, footprint, body, above, variant, filling }: Piece): Figure {
+  const { thickness } = lieOf(look);
+  const matter = matterOf(body);
+  const bare = matter === "smooth" ? "polish" : undefined;
+  const finish = above.map(({ name }) => FINISHES[name]).findLast(Boolean) ?? bare;
+  const loose = above.filter(({ name }) => !FINISHES[name]);
+  const art = (
+    <g>
+      <CutBiscuit
+        colour={body.colour}
+        matter={matter}
+        finish={finish}
+        facing={facingOf(variant)}
+        {...look}
+      />
+      <g transform={`translate(0 ${-thickness})`}>
+        {filling}
+        <Toppings layers={loose} surface={inset(footprint, BARE_EDGE)} variant={variant} />
+      </g>
+    </g>
+  );
+  return { ...levelFigure(art, footprint, thickness), height: thickness + toppingHeight(loose) };
+}
