@@ -1,0 +1,53 @@
+import type { Figure } from "../../figure";
+import { stamp } from "../../kit/at";
+import { darken } from "../../kit/colour";
+import { Gloss, Shadow } from "../../kit/light";
+import { ballFill } from "../../kit/paint";
+import { taper } from "../../kit/paths";
+import { round } from "../../kit/surface";
+import { batchOf } from "../batch";
+import { type DrawnLayer, splitBody } from "../layers";
+import { toppedPiece } from "./piece";
+
+const MOUND =
+  "M-72-6C-72-36-44-54-16-61-6-64 0-69 3-77 12-73 14-65 24-60 50-50 72-34 72-6 72 18 38 33 0 33-38 33-72 18-72-6Z";
+
+const Mound = stamp(({ colour }: { colour: string }) => (
+  <g>
+    <Shadow rx={68} />
+    <path d={MOUND} fill={ballFill(colour)} />
+    <path
+      d={taper(
+        [
+          [-18, -52],
+          [4, -47],
+          [24, -57],
+        ],
+        4,
+      )}
+      fill={darken(colour, 0.2)}
+      fill-opacity={0.5}
+    />
+    <Gloss
+      along={[
+        [-58, -10],
+        [-50, -30],
+        [-30, -45],
+      ]}
+      width={4}
+      opacity={0.65}
+    />
+  </g>
+));
+
+function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
+  const [{ colour }, ...above] = splitBody(layers, "pâte crue");
+  const top = round(60, { at: [0, -16], halfDepth: 70, dome: 26 });
+  return toppedPiece(
+    { body: <Mound colour={colour} />, footprint: round(100), height: 77, top },
+    above,
+    variant,
+  );
+}
+
+export default batchOf({ drawPiece, columns: 3, rows: 3 });

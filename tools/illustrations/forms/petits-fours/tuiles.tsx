@@ -1,0 +1,207 @@
+import type { ComponentChildren, VNode } from "preact";
+import type { Figure } from "../../figure";
+import { stamp } from "../../kit/at";
+import { browning } from "../../kit/colour";
+import { Glow } from "../../kit/light";
+import {
+  add,
+  cos,
+  distance,
+  ORIGIN,
+  type Point,
+  polar,
+  rotated,
+  sample,
+  scaled,
+  sin,
+  towards,
+} from "../../kit/maths";
+import { linear, radial, url } from "../../kit/paint";
+import { blob, polygon } from "../../kit/paths";
+import { TILT } from "../../kit/projection";
+import { seeded } from "../../kit/random";
+import { round, scatterOn } from "../../kit/surface";
+import { Texture } from "../../kit/texture";
+import { batchOf } from "../batch";
+import { crackle } from "../crackle";
+import type { DrawnLayer } from "../layers";
+import { type Attitude, OnPlane, oriented, seen, type Vertex } from "./attitude";
+import { Shadowed } from "./piece";
+import { mottle, Sculpted, type Skin, through } from "./sculpted";
+
+const RADIUS = 108;
+/** Of the pin that it cooled on. */
+const BEND = 84;
+const WRAP = (RADIUS / BEND) * (180 / Math.PI);
+const HEIGHT = BEND * (1 - cos(WRAP));
+export const FLAKE = "M-22 0C-22-10-10-13-2-12 8-11 18-6 24 0 18 6 8 11-2 12-10 13-22 10-22 0Z";
+
+type Props = Attitude & { variant?: number };
+
+/** From the flat disc to the bent one. */
+function draped([x, y]: Point): Vertex {
+  const angle = (y / RADIUS) * WRAP;
+  return [x, BEND * sin(angle), BEND * (cos(angle) - cos(WRAP))];
+}
+
+function edgeAt(share: number, variant: number): Point {
+  return polar(RADIUS + 5 * mottle(polar(110, share * 360), variant), share * 360);
+}
+
+function isInView([, y]: Point, attitude: Attitude): boolean {
+  const angle = (y / RADIUS) * WRAP;
+  const [, forwards, up] = oriented([0, sin(angle), cos(angle)], attitude);
+  return forwards + up * TILT > 0.04;
+}
+
+/** An almond flake sunk in its batter, from above. */
+export function BakedFlake({ heat }: { heat: number }): VNode {
+  return (
+    <g>
+      <path d={FLAKE} fill="none" stroke={browning(0.66)} stroke-opacity={0.25} stroke-width={5} />
+      <path
+        d={FLAKE}
+        fill={radial([
+          [0.3, browning(heat * 0.3)],
+          [1, browning(heat)],
+        ])}
+        stroke={browning(heat + 0.36)}
+      />
+    </g>
+  );
+}
+
+/** The shade under a tuile is what shows that it arches. */
+function Arched({
+  attitude,
+  children,
+}: {
+  attitude: Attitude;
+  children: ComponentChildren;
+}): VNode {
+  return (
+    <g>
+      <Glow
+        at={add(seen([-RADIUS * 0.2, 0, 0], attitude), [6, 0])}
+        rx={RADIUS}
+        ry={RADIUS * 0.5}
+        colour={browning(0.92)}
+        opacity={0.62}
+      />
+      <Shadowed>{children}</Shadowed>
+    </g>
+  );
+}
+
+type WaferProps = Props & { heats: number[]; shine: number; children?: ComponentChildren };
+
+function Wafer({ variant = 0, heats, shine, children, ...attitude }: WaferProps): VNode {
+  const skin: Skin = (u, v) => {
+    const point = scaled(edgeAt(u, variant), 1 - v);
+    return {
+      at: draped(point),
+      colour: browning(through(heats, v) + 0.08 * mottle(point, variant)),
+    };
+  };
+  const rim = polygon(sample(57, (share) => seen(draped(edgeAt(share, variant)), attitude)));
+  return (
+    <g>
+      <Texture of="crust">
+        <path
+          d={rim}
+          fill={linear(
+            [
+              [0, browning(0.82)],
+              [1, browning(0.58)],
+            ],
+            90,
+          )}
+          stroke={browning(0.55)}
+          stroke-width={3}
+        />
+        <Sculpted skin={skin} facets={[56, 18]} attitude={attitude} shine={shine} />
+      </Texture>
+      {children}
+    </g>
+  );
+}
+
+export const AlmondTuile = stamp(({ variant = 0, ...attitude }: Props) => {
+  const random = seeded(variant);
+  const flakes = scatterOn(round(1), 27, variant, 0.7).map(({ local }) =>
+    scaled(local, RADIUS * 0.92),
+  );
+  return (
+    <Arched attitude={attitude}>
+      <Wafer
+        {...attitude}
+        variant={variant}
+        heats={[0.68, 0.44, 0.3, 0.24, 0.22, 0.2]}
+        shine={0.25}
+      >
+        {flakes
+          .filter((centre) => isInView(centre, attitude))
+          .map((centre) => {
+            const turn = random.between(0, 360);
+            const heat = random.between(0, 0.16) + (0.16 * distance(ORIGIN, centre)) / RADIUS;
+            return (
+              <OnPlane
+                place={(point) =>
+                  seen(draped(add(centre, rotated(scaled(point, 0.85), turn))), attitude)
+                }
+              >
+                <BakedFlake heat={heat} />
+              </OnPlane>
+            );
+          })}
+      </Wafer>
+    </Arched>
+  );
+});
+
+export const LaceTuile = stamp(({ variant = 0, ...attitude }: Props) => {
+  const random = seeded(variant);
+  const holes = crackle(170, 0.02, variant)
+    .filter(
+      ({ centre }) => distance(ORIGIN, centre) < 0.98 && isInView(scaled(centre, RADIUS), attitude),
+    )
+    .map(({ centre, edge }) => {
+      const size = random.between(0.4, 0.98);
+      return blob(
+        edge.map((point) =>
+          seen(draped(scaled(towards(centre, point, size), RADIUS * 0.96)), attitude),
+        ),
+      );
+    })
+    .join("");
+  const pierced = url(
+    <mask>
+      <circle r={RADIUS * 2} fill="#ffffff" />
+      <path d={holes} />
+    </mask>,
+  );
+  return (
+    <Arched attitude={attitude}>
+      <g mask={pierced}>
+        <Wafer {...attitude} variant={variant} heats={[0.64, 0.47, 0.4, 0.35]} shine={0.4}>
+          <path d={holes} transform="translate(-0.8 -1.2)" fill={browning(0.76)} />
+          <path d={holes} transform="translate(0.7 1)" fill={browning(0.08)} />
+        </Wafer>
+      </g>
+    </Arched>
+  );
+});
+
+function drawPiece(layers: readonly DrawnLayer[]): Figure {
+  const Tuile = layers.some(({ name }) => name === "trous") ? LaceTuile : AlmondTuile;
+  const top = round(60, { at: [0, -HEIGHT] });
+  return {
+    art: <Tuile facing={-72} rise={-12} />,
+    footprint: round(98),
+    height: HEIGHT,
+    top,
+    workPoint: top.at,
+  };
+}
+
+export default batchOf({ drawPiece, columns: 3, rows: 2 });

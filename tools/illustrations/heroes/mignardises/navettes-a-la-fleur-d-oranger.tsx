@@ -1,0 +1,101 @@
+import type { VNode } from "preact";
+import { type Attitude, seen } from "../../forms/petits-fours/attitude";
+import { Shadowed } from "../../forms/petits-fours/piece";
+import { mottle, Sculpted, type Skin, through } from "../../forms/petits-fours/sculpted";
+import eauDeFleur from "../../ingredients/bottles/eau-de-fleur-d-oranger";
+import { stamp } from "../../kit/at";
+import { browning } from "../../kit/colour";
+import { lerp, type Point, sample, sin, times } from "../../kit/maths";
+import { circle } from "../../kit/outlines";
+import { ballFill, linear, topFill } from "../../kit/paint";
+import { dot, patch, wobble } from "../../kit/paths";
+import { Plate } from "../../kit/plate";
+import { COLOURS } from "../../vocabulary/colours";
+import type { HeroProps } from "../hero";
+
+const HALF_LENGTH = 130;
+/** Across its middle: up the far side, down into the slit, and over the near side. */
+const HULL = {
+  depths: [-32, -40, -34, -23, -14, 0, 14, 23, 34, 40, 32],
+  heights: [0, 12, 28, 36, 30, 17, 30, 36, 28, 12, 0],
+  heats: [0.5, 0.3, 0.34, 0.42, 0.08, 0.24, 0.08, 0.42, 0.34, 0.3, 0.5],
+};
+
+const BOAT: Skin = (u, v) => {
+  const girth = Math.abs(sin(u * 180)) ** 0.8;
+  const point: Point = [lerp(-1, 1, u) * HALF_LENGTH, through(HULL.depths, v) * girth];
+  const heat = lerp(0.6, through(HULL.heats, v), Math.min(1, girth * 1.4)) + 0.05 * mottle(point);
+  return {
+    at: [...point, lerp(15, through(HULL.heights, v), girth) + mottle(point, 1)],
+    colour: browning(heat),
+  };
+};
+
+/** A pointed band along the top, between two distances from the keel. */
+function slitOf(attitude: Attitude, far: number, near: number): string {
+  const lip = (depth: number): Point[] =>
+    wobble(
+      sample(15, (share) => {
+        const [x, , height] = BOAT(lerp(0.11, 0.89, share), 0.3).at;
+        return seen([x, depth * sin(share * 180), height], attitude);
+      }),
+      0.5,
+      depth,
+    );
+  return patch(lip(far), lip(near).toReversed());
+}
+
+const Navette = stamp((attitude: Attitude) => (
+  <Shadowed texture="crust">
+    <Sculpted skin={BOAT} facets={[32, 40]} attitude={attitude} shine={0.2} />
+    <path
+      d={slitOf(attitude, -15, 17)}
+      fill={linear(
+        [
+          [0, browning(0.2)],
+          [1, browning(0.02)],
+        ],
+        90,
+      )}
+      stroke={browning(0.5)}
+      stroke-width={0.8}
+    />
+    <path d={slitOf(attitude, -2, 12)} fill={browning(0.3)} />
+    <path d={slitOf(attitude, 4, 9)} fill={browning(0.66)} />
+  </Shadowed>
+));
+
+const Blossom = stamp(() => (
+  <Shadowed>
+    <path d="M0 0C30-50 90-46 120-26 96 10 40 26 0 0Z" fill={ballFill("#5d8546")} />
+    {times(5, (index) => (
+      <path
+        d="M0 0C14-19 46-17 58 0 46 17 14 19 0 0Z"
+        transform={`scale(1 0.8)rotate(${index * 72 + 10})`}
+        fill={topFill(COLOURS.blanc)}
+      />
+    ))}
+    <path
+      d={circle(13, 11)
+        .map((at) => dot(at, 3))
+        .join("")}
+      fill={COLOURS["jaune d'œuf"]}
+    />
+    <circle r={6} fill={COLOURS.pistache} />
+  </Shadowed>
+));
+
+export default function NavettesALaFleurDOranger({ palette }: HeroProps): VNode {
+  return (
+    <g>
+      <eauDeFleur.Portion palette={palette} at={[150, 360]} scale={1.15} />
+      <Plate at={[570, 485]} radius={440} />
+      <Navette at={[520, 345]} facing={-14} tip={16} scale={1.8} />
+      <Navette at={[355, 470]} facing={-36} tip={16} scale={1.8} />
+      <Navette at={[790, 450]} facing={38} tip={16} scale={1.8} />
+      <Navette at={[650, 625]} facing={-14} tip={16} scale={1.9} />
+      <Navette at={[550, 500]} facing={-24} tip={28} rise={6} scale={2} />
+      <Blossom at={[160, 660]} />
+    </g>
+  );
+}
