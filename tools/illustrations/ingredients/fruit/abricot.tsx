@@ -7,7 +7,7 @@ import { FruitLeaf } from "./leaf";
 import { WholeStoneFruit } from "./whole-stone-fruit";
 
 const SKIN: Tones = ["#ffd484", "#f6a63a", "#d9741e", "#d47a2a"];
-const APRICOT = { rx: 47, ry: 46, skin: SKIN, blush: "#e8562e" };
+export const APRICOT = { rx: 47, ry: 46, skin: SKIN, blush: "#e8562e" };
 
 export default ingredient({
   colour: COLOURS.abricot,

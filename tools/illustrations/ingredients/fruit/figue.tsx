@@ -10,7 +10,7 @@ import { ingredient } from "../ingredient";
 const OUTLINE = "M-6-112C-8-84-52-78-52-38-52-10-26 3 0 3S52-10 52-38C52-78 10-84 7-112Z";
 const SKIN: Tones = ["#a07ca0", "#643a62", "#3a1e3e", "#46264a"];
 
-const Fig = stamp(() => {
+export const Fig = stamp(() => {
   const ribs = sample(8, (share) => {
     const across = lerp(-1, 1, share);
     return taper(

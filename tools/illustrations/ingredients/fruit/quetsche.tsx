@@ -5,7 +5,7 @@ import { ingredient } from "../ingredient";
 import { WholeStoneFruit } from "./whole-stone-fruit";
 
 const SKIN: Tones = ["#8f7cb4", "#54366e", "#2f1a42", "#3c2248"];
-const PLUM = { rx: 36, ry: 47, skin: SKIN, blush: "#8f9cd0" };
+export const PLUM = { rx: 36, ry: 47, skin: SKIN, blush: "#8f9cd0" };
 
 export default ingredient({
   colour: SKIN[1],

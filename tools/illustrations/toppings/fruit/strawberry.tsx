@@ -148,7 +148,7 @@ export const StrawberryHalf = stamp(({ shape }: Props) => {
 });
 
 /** The green collar, for the origin of a berry that has not been hulled. */
-const Calyx = stamp(() => (
+export const Calyx = stamp(() => (
   <g
     fill={linear(
       [

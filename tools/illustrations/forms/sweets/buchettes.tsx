@@ -1,0 +1,23 @@
+import type { Figure } from "../../figure";
+import { round } from "../../kit/surface";
+import { leanOf } from "../../toppings/laying";
+import { batchOf } from "../batch";
+import type { DrawnLayer } from "../layers";
+import { LOG, SmallLog } from "./small-log";
+import { hasLayer, isCoated, outerColour, sweetFigure } from "./sweet";
+
+function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
+  const unsugared = isCoated(layers) ? "glossy" : "matt";
+  const finish = hasLayer(layers, "sucre glace") ? "bark" : unsugared;
+  const art = (
+    <SmallLog
+      colour={outerColour(layers)}
+      shape={variant % 3}
+      finish={finish}
+      turn={leanOf(variant) / 4}
+    />
+  );
+  return sweetFigure(art, round(LOG.halfLength, { halfDepth: LOG.thickness }), LOG.thickness * 0.8);
+}
+
+export default batchOf({ drawPiece, columns: 3, rows: 4 });

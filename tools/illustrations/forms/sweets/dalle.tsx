@@ -1,0 +1,63 @@
+import type { VNode } from "preact";
+import type { Figure } from "../../figure";
+import { CastShadow } from "../../kit/light";
+import { ORIGIN } from "../../kit/maths";
+import { rectangle, turned } from "../../kit/outlines";
+import { Prism } from "../../kit/prism";
+import { arrangeOn, inset, pathOf, raised, rectangular, type Surface } from "../../kit/surface";
+import { shapeOf } from "../../toppings/laying";
+import { Pieces } from "../../toppings/topping";
+import type { FormProps, SolidForm } from "../form";
+import { type DrawnLayer, splitBody } from "../layers";
+import { LayersOn, Spread } from "../spread";
+import { NougatNuts, SunkHazelnut } from "./set-nuts";
+import { hasLayer, sweetFigure } from "./sweet";
+
+const UNMOULDED = rectangular(280, 270, { turn: -14 });
+const THICKNESS = 62;
+const HAZELNUT_SPACING = 112;
+
+/** Hazelnuts are set in rows, one for each square to come. */
+function Garnish({ layers, top }: { layers: readonly DrawnLayer[]; top: Surface }): VNode {
+  const hazelnuts = layers.find(({ name }) => name === "noisettes");
+  if (!hazelnuts) return <LayersOn layers={layers} surface={top} />;
+  return (
+    <Pieces
+      spots={arrangeOn(inset(top, HAZELNUT_SPACING / 2), HAZELNUT_SPACING)}
+      progress={hazelnuts.progress}
+      scale={1.1}
+      Piece={({ variant }) => <SunkHazelnut shape={shapeOf(variant)} />}
+    />
+  );
+}
+
+function draw({ layers, place, room }: FormProps): Figure {
+  const [body, ...above] = splitBody(layers, "chocolat noir");
+  if (place === "cadre" || place === "plat") {
+    const level = { ...room, at: ORIGIN };
+    const poured = (
+      <g>
+        <Spread colour={body.colour} surface={level} progress={body.progress} />
+        <Garnish layers={above} top={level} />
+      </g>
+    );
+    return sweetFigure(poured, level, 0);
+  }
+  const outline = turned(rectangle(UNMOULDED.halfWidth, UNMOULDED.halfDepth), UNMOULDED.turn);
+  const art = (
+    <g>
+      <CastShadow d={pathOf(UNMOULDED)} />
+      <Prism
+        outline={outline}
+        bands={[{ colour: body.colour, height: THICKNESS }]}
+        decorate={(wall) =>
+          hasLayer(above, "amandes") && <NougatNuts wall={wall} height={THICKNESS} />
+        }
+      />
+      <Garnish layers={above} top={raised(UNMOULDED, THICKNESS)} />
+    </g>
+  );
+  return sweetFigure(art, UNMOULDED, THICKNESS);
+}
+
+export default { kind: "solid", usualPlace: "cadre", draw } satisfies SolidForm;

@@ -1,0 +1,22 @@
+import { type Figure, movedFigure } from "../../figure";
+import { ORIGIN } from "../../kit/maths";
+import { pointOn, round } from "../../kit/surface";
+import type { FormProps, SolidForm } from "../form";
+import { EasterEgg, EGG } from "./easter-egg";
+import { outerColour } from "./sweet";
+
+const ENLARGEMENT = 2;
+
+function draw({ layers }: FormProps): Figure {
+  const waist = round(EGG.radius, { at: [0, -EGG.height / 2] });
+  const egg: Figure = {
+    art: <EasterEgg colour={outerColour(layers)} />,
+    footprint: round(EGG.radius),
+    height: EGG.height,
+    top: waist,
+    workPoint: pointOn(waist, [0.9, 0]),
+  };
+  return movedFigure(egg, ORIGIN, ENLARGEMENT);
+}
+
+export default { kind: "solid", usualPlace: "papier", draw } satisfies SolidForm;

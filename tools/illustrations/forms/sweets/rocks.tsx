@@ -1,0 +1,171 @@
+import { stamp } from "../../kit/at";
+import { brightness, browning, darken, lighten, mix } from "../../kit/colour";
+import { Gloss, Glow, Shadow } from "../../kit/light";
+import { add, backToFront, lerp, type Point, polar, sample, scaled, times } from "../../kit/maths";
+import { circle } from "../../kit/outlines";
+import { linear } from "../../kit/paint";
+import { blob, dot, line, wobble } from "../../kit/paths";
+import { onEllipse } from "../../kit/projection";
+import { seeded } from "../../kit/random";
+import { shapeOf } from "../../toppings/laying";
+import { evenly, specks } from "../../toppings/shading";
+import { BALL_CENTRE, RolledBall } from "./rolled-ball";
+import { coatFill, warmed } from "./sweet";
+
+// Each of these stands on the origin with its shadow, about 170 wide.
+
+type Props = { colour: string; shape: number };
+
+/** A nib of almond under the coating: lit on one side, melting into the shell on the other. */
+const Knob = stamp(({ colour, shape }: Props) => {
+  const edge = wobble(circle(11, 5), 3.4, shape);
+  return (
+    <g>
+      <Glow at={[5, 7]} rx={17} ry={14} colour={darken(colour, 0.65)} opacity={0.75} />
+      <path
+        d={blob(edge)}
+        fill={linear(evenly(warmed(colour, 0.34), warmed(colour, 0.06), darken(colour, 0.3)), 50)}
+      />
+      <Gloss along={edge.slice(2).map((point) => scaled(point, 0.6))} width={1.5} opacity={0.55} />
+    </g>
+  );
+});
+
+/** A ball that bristles with chopped nuts under its chocolate. */
+export const NuttyRock = stamp(({ colour, shape }: Props) => {
+  const random = seeded(shape);
+  const knobs = times(46, (index) => {
+    const [x, y] = add(polar(76 * Math.sqrt(1 - (index / 46) ** 1.3), index * 137.5 + shape * 40), [
+      random.around(5),
+      random.around(5),
+    ]);
+    const tone =
+      x + y < -25 ? warmed(colour, 0.15) : x + y < 45 ? warmed(colour, 0.04) : darken(colour, 0.2);
+    return (
+      <Knob
+        at={add(BALL_CENTRE, [x, y * 0.92])}
+        colour={tone}
+        shape={shapeOf(index)}
+        scale={random.between(0.65, 1.2)}
+        turn={random.around(25)}
+      />
+    );
+  });
+  return (
+    <g>
+      <RolledBall colour={colour} shape={shape} glossy={false} />
+      {knobs}
+    </g>
+  );
+});
+
+const Flake = stamp(({ colour, shape }: Props) => {
+  const edge = wobble(
+    circle(1, 11).map(([u, v]): Point => [u * 33, v * 21]),
+    4.5,
+    shape,
+  );
+  return (
+    <g>
+      <Glow at={[4, 13]} rx={42} ry={26} colour={darken(colour, 0.7)} opacity={0.8} />
+      <path d={blob(edge)} transform="translate(0.5 2.6)" fill={darken(colour, 0.35)} />
+      <path
+        d={blob(edge)}
+        fill={linear(evenly(warmed(colour, 0.36), colour, warmed(colour, 0.2)), 70)}
+        stroke={warmed(colour, 0.42)}
+        stroke-width={0.9}
+      />
+      <path
+        d={specks({ rx: 24, ry: 14 }, 10, 2.2, shape)}
+        transform="translate(0.8 1.2)"
+        fill={darken(colour, 0.35)}
+      />
+      <path d={specks({ rx: 24, ry: 14 }, 10, 2.2, shape)} fill={warmed(colour, 0.26)} />
+      <Gloss
+        along={edge.slice(5, 9).map((point) => scaled(point, 0.8))}
+        width={1.5}
+        opacity={0.6}
+      />
+    </g>
+  );
+});
+
+/** From the table up. */
+const TIERS = [
+  { radius: 62, height: 14, count: 10 },
+  { radius: 48, height: 42, count: 8 },
+  { radius: 28, height: 68, count: 5 },
+  { radius: 8, height: 88, count: 2 },
+];
+
+/** Coated flakes, loosely heaped. */
+export const FlakyRock = stamp(({ colour, shape }: Props) => {
+  const random = seeded(shape);
+  const flakes = TIERS.flatMap(({ radius, height, count }) =>
+    backToFront(
+      times(count, (index) => ({
+        at: onEllipse(radius, (index * 360) / count + random.around(18), [
+          0,
+          random.around(5) - height,
+        ]),
+      })),
+    ),
+  );
+  return (
+    <g>
+      <Shadow rx={84} />
+      <path d={dot([0, -34], 62, 52)} fill={darken(colour, 0.5)} />
+      {flakes.map(({ at }, index) => (
+        <Flake
+          at={at}
+          colour={colour}
+          shape={shapeOf(index)}
+          turn={random.around(42) + (at[0] * at[1]) / 70}
+          scale={random.between(0.85, 1.1)}
+        />
+      ))}
+    </g>
+  );
+});
+
+/** A shaggy cone of coconut. The oven catches its tip first. */
+export const CoconutRock = stamp(({ colour, shape, height }: Props & { height: number }) => {
+  const random = seeded(shape);
+  const tip = brightness(colour) < 0.85 ? browning(0.68) : colour;
+  const skyline: Point[] = [
+    [-52, -height * 0.5],
+    [-14, -height],
+    [14, -height],
+    [52, -height * 0.5],
+  ];
+  const outline = blob(
+    wobble([...sample(6, (share) => onEllipse(76, share * 180)), ...skyline], 4, shape),
+  );
+  const shreds = (): string =>
+    times(80, () => {
+      const level = random.between(0, 1) ** 1.4;
+      const at = onEllipse(lerp(78, 16, level ** 1.2), random.between(-10, 190), [
+        0,
+        -level * height,
+      ]);
+      return line([at, add(at, polar(8, random.around(180)))]);
+    }).join("");
+  return (
+    <g>
+      <Shadow rx={76} />
+      <path d={outline} fill={coatFill(lighten(colour, 0.3))} />
+      <path
+        d={outline}
+        fill={linear(
+          [
+            [0, tip],
+            [0.55, tip, 0],
+          ],
+          90,
+        )}
+      />
+      <path d={shreds()} stroke={darken(mix(colour, tip, 0.5), 0.16)} stroke-width={2.6} />
+      <path d={shreds()} stroke={lighten(colour, 0.6)} stroke-width={2.8} />
+    </g>
+  );
+});
