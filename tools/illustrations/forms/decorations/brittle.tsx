@@ -1,0 +1,141 @@
+import type { VNode } from "preact";
+import { At, Flat, stamp } from "../../kit/at";
+import { browning, darken, LIGHT, SHADOW } from "../../kit/colour";
+import { Gloss, Glow } from "../../kit/light";
+import { distance, ORIGIN, type Point, pointAt } from "../../kit/maths";
+import { turned } from "../../kit/outlines";
+import { clip, linear, lit, radial } from "../../kit/paint";
+import { polygon, wobble } from "../../kit/paths";
+import { Prism } from "../../kit/prism";
+import { projectAll } from "../../kit/projection";
+import { round, scatterOn } from "../../kit/surface";
+import { leanOf, shapeOf } from "../../toppings/laying";
+import { specks } from "../../toppings/shading";
+import { Nibs } from "./nibs";
+
+const THICKNESS = 11;
+const NIB_SCALE = 0.85;
+const TRIANGLE_CUT: Point[] = [
+  [0, -130],
+  [82, 90],
+  [-82, 90],
+];
+const BROKEN: Point[] = [
+  [-20, -105],
+  [78, -40],
+  [62, 70],
+  [-30, 96],
+  [-84, 10],
+];
+
+type FaceProps = { outline: readonly Point[]; colour: string };
+
+function NougatineFace({ outline, colour }: FaceProps): VNode {
+  const shape = polygon(outline);
+  const reach = Math.max(...outline.map((corner) => distance(ORIGIN, corner)));
+  const shine = linear(
+    [
+      [0.15, LIGHT, 0],
+      [0.34, LIGHT, 0.42],
+      [0.42, LIGHT, 0.04],
+      [0.48, LIGHT, 0.2],
+      [0.56, colour, 0],
+      [1, darken(colour, 0.4), 0.45],
+    ],
+    35,
+  );
+  return (
+    <g>
+      <path d={shape} fill={darken(colour, 0.1)} />
+      <g clip-path={clip(shape)}>
+        <Nibs
+          radius={Math.ceil(reach / NIB_SCALE)}
+          caramel={colour}
+          scale={NIB_SCALE}
+          turn={pointAt(outline, 0)[0]}
+        />
+      </g>
+      <path d={shape} fill={shine} stroke={lit(colour, 0.55)} stroke-width={1.5} />
+    </g>
+  );
+}
+
+/** Any shape cut from the sheet, lying on the origin. */
+export function NougatineSlab({ outline, colour }: FaceProps): VNode {
+  return (
+    <g>
+      <path
+        d={polygon(projectAll(outline))}
+        transform="translate(5 5)"
+        fill={SHADOW}
+        fill-opacity={0.28}
+      />
+      <Prism outline={outline} bands={[{ colour: darken(colour, 0.24), height: THICKNESS }]} />
+      <Flat at={[0, -THICKNESS]}>
+        <NougatineFace outline={outline} colour={colour} />
+      </Flat>
+    </g>
+  );
+}
+
+/** About 220 wide. Even shapes are cut triangles, odd ones are broken. */
+export const NougatineShard = stamp(({ colour, shape }: { colour: string; shape: number }) => {
+  const outline = shape % 2 === 0 ? TRIANGLE_CUT : wobble(BROKEN, 20, shape);
+  return <NougatineSlab outline={turned(outline, shape * 53 + 70)} colour={colour} />;
+});
+
+/** A triangle standing on its base, 220 high. */
+export const NougatineSail = stamp(({ colour }: { colour: string }) => (
+  <At at={[0, -90]}>
+    <Glow at={[24, 88]} rx={120} ry={22} colour={SHADOW} />
+    <path d="M0-130l9-2 82 216-9 6Z" fill={darken(colour, 0.42)} />
+    <NougatineFace outline={TRIANGLE_CUT} colour={colour} />
+  </At>
+));
+
+const FLAKE = "M-30 0C-30-14-14-18 0-16 14-14 26-7 33 0 26 7 14 14 0 16-14 18-30 14-30 0Z";
+
+/** A flaked almond baked in syrup, 62 long, centred on the origin. Higher shapes are darker. */
+export const CandiedFlake = stamp(({ shape }: { shape: number }) => {
+  const heat = 0.3 + shape * 0.05;
+  return (
+    <g>
+      <path d={FLAKE} transform="translate(2 5)" fill={SHADOW} fill-opacity={0.28} />
+      <path d={FLAKE} transform="translate(0 2.4)" fill={browning(heat + 0.36)} />
+      <path
+        d={FLAKE}
+        fill={radial(
+          [
+            [0, browning(heat - 0.22)],
+            [0.65, browning(heat - 0.04)],
+            [1, browning(heat + 0.2)],
+          ],
+          [0.42, 0.45],
+          0.58,
+        )}
+      />
+      <Gloss
+        along={[
+          [-24, -3],
+          [-13, -11],
+          [8, -10],
+        ]}
+        width={1.8}
+      />
+      <path
+        d={specks({ at: [2, 1], rx: 20, ry: 10 }, 9, 0.8, shape)}
+        fill={LIGHT}
+        fill-opacity={0.75}
+      />
+    </g>
+  );
+});
+
+/** A few of them, stuck together around the origin. */
+export const FlakeCluster = stamp(({ shape }: { shape: number }) => (
+  <g>
+    {scatterOn(round(70, { dome: 14 }), 9, shape).map(({ at }, index) => (
+      <CandiedFlake at={at} shape={shapeOf(index + shape)} turn={leanOf(index + shape) * 1.4} />
+    ))}
+  </g>
+));

@@ -1,0 +1,11 @@
+import { shapeOf } from "../../toppings/laying";
+import { batchOf } from "../batch";
+import { Mushroom } from "./mushroom";
+import { roundPiece } from "./piece";
+
+export default batchOf({
+  columns: 4,
+  rows: 2,
+  drawPiece: (_, variant) =>
+    roundPiece(<Mushroom at={[0, 40]} shape={shapeOf(variant)} scale={0.92} />, 90, 130),
+});

@@ -1,0 +1,22 @@
+import { round } from "../../kit/surface";
+import { shapeOf } from "../../toppings/laying";
+import { batchOf } from "../batch";
+import { splitBody } from "../layers";
+import { FlakeCluster, NougatineShard } from "./brittle";
+import { roundPiece } from "./piece";
+
+export default batchOf({
+  columns: 3,
+  rows: 3,
+  drawPiece: (layers, variant) => {
+    const [{ colour }, nuts] = splitBody(layers, "caramel clair");
+    const shape = shapeOf(variant);
+    const art =
+      nuts?.name === "amandes effilées" ? (
+        <FlakeCluster shape={shape} scale={1.15} />
+      ) : (
+        <NougatineShard colour={colour} shape={shape} />
+      );
+    return { ...roundPiece(art, 110, 12), footprint: round(115, { halfDepth: 80 }) };
+  },
+});

@@ -1,0 +1,141 @@
+import { stamp } from "../../kit/at";
+import { dim, lighten, mix, SHADOW } from "../../kit/colour";
+import { Shadow, Soft } from "../../kit/light";
+import { clamp, lerp, type Point, pointAt, polar, sin, times, towards } from "../../kit/maths";
+import { linear } from "../../kit/paint";
+import { type CurvedSheet, Facets, leaning } from "./facets";
+
+/** A ring of petals. The profile is a Bézier curve of radius and height, from the foot to the edge. */
+type Whorl = { petals: number; span: number; start: number; profile: Point[] };
+
+const WHORLS: Whorl[] = [
+  {
+    petals: 1,
+    span: 520,
+    start: 60,
+    profile: [
+      [8, 0],
+      [30, 30],
+      [18, 80],
+      [9, 112],
+    ],
+  },
+  {
+    petals: 2,
+    span: 260,
+    start: 150,
+    profile: [
+      [10, 0],
+      [44, 20],
+      [27, 80],
+      [26, 108],
+    ],
+  },
+  {
+    petals: 3,
+    span: 175,
+    start: 70,
+    profile: [
+      [12, 0],
+      [64, 10],
+      [26, 104],
+      [62, 100],
+    ],
+  },
+  {
+    petals: 5,
+    span: 112,
+    start: 42,
+    profile: [
+      [14, 0],
+      [84, 0],
+      [46, 104],
+      [104, 68],
+    ],
+  },
+];
+
+function onBezier(points: readonly Point[], share: number): Point {
+  if (points.length === 1) return pointAt(points, 0);
+  return onBezier(
+    points.slice(1).map((next, index) => towards(pointAt(points, index), next, share)),
+    share,
+  );
+}
+
+type RoseProps = { colour: string; lean: number; facing: number; isOpen?: boolean };
+
+function petalOf(
+  { span, profile }: Whorl,
+  angle: number,
+  { colour, lean, facing }: RoseProps,
+): CurvedSheet {
+  const reachAt = (across: number, up: number): number =>
+    up ** 0.55 * lerp(0.55, 1, Math.sqrt(1 - Math.abs(2 * across - 1) ** 2.6));
+  return {
+    vertexAt: (across, up) => {
+      const [radius, height] = onBezier(profile, reachAt(across, up));
+      // One side is tucked under its neighbour, and the other lies over the next.
+      const tucked = radius + lerp(-7, 7, across);
+      const frill = 2 * up ** 3 * sin(across * 900 + angle);
+      return leaning(
+        [...polar(tucked, angle + (across - 0.5) * span), height + frill],
+        lean,
+        facing,
+      );
+    },
+    colourAt: (light, across, up) => {
+      const buried = clamp((0.95 - reachAt(across, up)) * 1.7, 0, 1);
+      const shade = clamp(buried * 0.6 + (0.8 - light) * 0.36, 0, 1);
+      return lighten(
+        mix(lighten(colour, 0.22), mix(colour, "#96203f", 0.72), shade),
+        up ** 14 * 0.6,
+      );
+    },
+  };
+}
+
+/** Standing on the origin with its shadow, 210 wide, and leaning towards the viewer. */
+export const MarzipanRose = stamp((props: RoseProps) => {
+  const { isOpen = true } = props;
+  const petals = (isOpen ? WHORLS : WHORLS.slice(0, -1)).flatMap((whorl) =>
+    times(whorl.petals, (index) =>
+      petalOf(whorl, whorl.start + (index * 360) / whorl.petals, props),
+    ),
+  );
+  return (
+    <g>
+      <Shadow at={[4, 10]} rx={isOpen ? 80 : 46} opacity={0.34} />
+      <Soft blur={0.45} margin={0.03}>
+        <Facets sheets={petals} columns={24} rows={11} />
+      </Soft>
+    </g>
+  );
+});
+
+const LEAF = "M0 0C24-52 100-52 160-4 108 46 28 48 0 0Z";
+const VEINS = `M6 0Q80-10 150-4${[24, 50, 76, 102].map((x) => `M${x + 26} ${x / 9 - 34}L${x} -4L${x + 26} ${28 - x / 9}`).join("")}`;
+
+/** Its stalk is on the origin and its tip 160 to the right. */
+export const MarzipanLeaf = stamp(({ colour }: { colour: string }) => (
+  <g>
+    <path d={LEAF} transform="translate(4 9)" fill={SHADOW} fill-opacity={0.18} />
+    <path d={LEAF} transform="translate(0 4)" fill={dim(colour, 0.35)} />
+    <path
+      d={LEAF}
+      fill={linear(
+        [
+          [0, lighten(colour, 0.36)],
+          [0.46, dim(colour, 0.1)],
+          [0.52, lighten(colour, 0.24)],
+          [1, dim(colour, 0.08)],
+        ],
+        90,
+      )}
+    />
+    <g fill="none" stroke-width={2}>
+      <path d={VEINS} transform="translate(1 1.6)" stroke={lighten(colour, 0.45)} />
+      <path d={VEINS} stroke={dim(colour, 0.3)} />
+    </g>
+  </g>
+));
