@@ -3,10 +3,11 @@ import type { Figure } from "../../figure";
 import { darken } from "../../kit/colour";
 import { Disc, roundWall } from "../../kit/cylinder";
 import { Shadow } from "../../kit/light";
+import { add } from "../../kit/maths";
 import { clip, linear, lit, metalFill, radial, wallFill } from "../../kit/paint";
 import { curve, dot, taper } from "../../kit/paths";
 import { arc, TILT } from "../../kit/projection";
-import { clipAbove, pointOn, round } from "../../kit/surface";
+import { clipAbove, pointOn, raised, round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import {
   type ColourLayer,
@@ -18,15 +19,15 @@ import {
   toppingHeight,
 } from "../layers";
 import { LayersOn } from "../spread";
+import { FlutedTin, FlutedWall, flutedRim } from "./flutes";
 
-export type ShellSize = { radius: number; height: number; thickness: number };
+export type ShellSize = { radius: number; height: number; thickness: number; isFluted?: boolean };
 
-function Shell({ dough, size }: { dough: ColourLayer; size: ShellSize }): VNode {
-  const { colour } = dough;
-  const { radius, height, thickness } = size;
-  const inner = radius - thickness;
+type ShellProps = { dough: ColourLayer; size: ShellSize };
+
+function StraightWall({ colour, radius, height }: ShellSize & { colour: string }): VNode {
   return (
-    <Texture of={doughTexture(dough)}>
+    <g>
       <path d={roundWall(radius - 3, height + 1, radius)} fill={wallFill(colour)} />
       {[0.14, 0.28, 0.42].map((share) => (
         <path
@@ -35,9 +36,22 @@ function Shell({ dough, size }: { dough: ColourLayer; size: ShellSize }): VNode 
           fill-opacity={0.07}
         />
       ))}
-      <Disc
-        at={[0, -height]}
-        radius={radius}
+    </g>
+  );
+}
+
+/** Empty, on the origin, with no shadow. */
+export function Shell({ dough, size }: ShellProps): VNode {
+  const { colour } = dough;
+  const { radius, height, thickness, isFluted } = size;
+  const inner = radius - thickness;
+  const OuterWall = isFluted ? FlutedWall : StraightWall;
+  const rim = isFluted ? flutedRim(radius, height) : dot([0, -height], radius, radius * TILT);
+  return (
+    <Texture of={doughTexture(dough)}>
+      <OuterWall {...size} colour={colour} />
+      <path
+        d={rim}
         fill={linear([
           [0, lit(colour, 0.42)],
           [1, lit(colour, 0.15)],
@@ -59,12 +73,17 @@ function Shell({ dough, size }: { dough: ColourLayer; size: ShellSize }): VNode 
           )}
         />
       </g>
-      <path d={taper(arc(radius - 2, 50, 180, [0, -height]), 5)} fill={lit(colour, 0.55)} />
+      <path
+        d={taper(arc(isFluted ? inner + 3 : radius - 2, 50, 180, [0, -height]), 5)}
+        fill={lit(colour, 0.55)}
+      />
     </Texture>
   );
 }
 
-function Ring({ radius, height }: ShellSize): VNode {
+/** A ring, or a fluted tin around a fluted shell. */
+export function Tin({ radius, height, isFluted }: Omit<ShellSize, "thickness">): VNode {
+  if (isFluted) return <FlutedTin radius={radius + 3} height={height - 6} />;
   return (
     <g>
       <path d={roundWall(radius + 4, height - 2)} fill={metalFill()} />
@@ -78,8 +97,8 @@ function Ring({ radius, height }: ShellSize): VNode {
   );
 }
 
-/** A straight-sided shell of the first layer, filled with the others. */
-export function drawTart(layers: readonly DrawnLayer[], size: ShellSize, inRing = false): Figure {
+/** A shell of the first layer, filled with the others. */
+export function drawTart(layers: readonly DrawnLayer[], size: ShellSize, inTin = false): Figure {
   const [dough, ...filling] = splitBody(layers, "doré");
   const { radius, height, thickness } = size;
   const inner = radius - thickness;
@@ -90,7 +109,7 @@ export function drawTart(layers: readonly DrawnLayer[], size: ShellSize, inRing 
     <g>
       <Shadow rx={radius * 0.97} opacity={0.55} />
       <Shell dough={dough} size={size} />
-      {inRing && <Ring {...size} />}
+      {inTin && <Tin {...size} />}
       <g clip-path={clip(dot([0, -height], inner, inner * TILT))}>
         <LayersOn layers={filling.slice(0, buried)} surface={top} />
       </g>
@@ -105,5 +124,21 @@ export function drawTart(layers: readonly DrawnLayer[], size: ShellSize, inRing 
     height: height + toppingHeight(filling) / 2,
     top,
     workPoint: pointOn(top, [0.15, 0]),
+  };
+}
+
+/** The same tart under something that rises this much above it. */
+export function topped(tart: Figure, cover: VNode, rise = 0): Figure {
+  return {
+    ...tart,
+    art: (
+      <g>
+        {tart.art}
+        {cover}
+      </g>
+    ),
+    height: tart.height + rise,
+    top: raised(tart.top, rise),
+    workPoint: add(tart.workPoint, [0, -rise]),
   };
 }
