@@ -1,0 +1,24 @@
+import type { VNode } from "preact";
+import { SNOW } from "../../forms/biscuits/cut/coatings";
+import { GingerbreadHouse } from "../../forms/biscuits/house/maison";
+import { At } from "../../kit/at";
+import { Glow } from "../../kit/light";
+import { specks } from "../../toppings/shading";
+import { COLOURS } from "../../vocabulary/colours";
+import { EnamelPlate } from "../macarons/parts/stoneware";
+import { NIGHT_BLUE } from "./biscuit-props/festive-colours";
+import { FirSprig } from "./biscuit-props/fir-sprig";
+
+export default function MaisonEnPainDEpices(): VNode {
+  return (
+    <g>
+      <At at={[540, 585]}>
+        <EnamelPlate radius={400} colour={NIGHT_BLUE} />
+        <Glow rx={400} colour={SNOW} opacity={1} />
+        <path d={specks({ rx: 350, ry: 170 }, 1200, 1.1, 0)} fill={SNOW} fill-opacity={0.8} />
+        <GingerbreadHouse scale={0.82} colour={COLOURS["brun doré"]} piped sweets snow />
+      </At>
+      <FirSprig at={[135, 690]} turn={205} scale={0.85} />
+    </g>
+  );
+}
