@@ -1,5 +1,4 @@
-import { aCatalogue } from "../../../../test/node/sample-catalogue";
-import { aLine, aRecipe, aStep, flour } from "../../../../test/support/builders";
+import { aCatalogue, aLine, aRecipe, aStep, flour } from "../../../../test/support/builders";
 import { parseCatalogue, type Recipe } from ".";
 
 test("a sound catalogue is returned as it is", () => {

@@ -3,18 +3,25 @@ import type { Span } from "./spans";
 export const NIGHT_STARTS_HOUR = 22;
 export const NIGHT_ENDS_HOUR = 6;
 
+export type Hours = { first: number; last: number };
+
+export const WAKING_HOURS: Hours = { first: NIGHT_ENDS_HOUR, last: NIGHT_STARTS_HOUR };
+
+/** Nobody is got up at six for what could as well be done the evening before. */
+export const EASY_HOURS: Hours = { first: 8, last: 21 };
+
 /**
- * The waking hours of each day from the eve of `from` to the morrow of `to`. They are read off the
+ * These hours of each day from the eve of `from` to the morrow of `to`. They are read off the
  * local calendar, since a night lasts an hour more or less when the clocks change.
  */
-export function daytimesAround(from: number, to: number): Span[] {
+export function daytimesAround(from: number, to: number, hours: Hours): Span[] {
   const first = new Date(from);
   const momentAt = (day: number, hour: number): number =>
     new Date(first.getFullYear(), first.getMonth(), first.getDate() + day, hour).getTime();
 
   const daytimes: Span[] = [];
   for (let day = -1; momentAt(day - 1, 0) <= to; day += 1) {
-    daytimes.push({ from: momentAt(day, NIGHT_ENDS_HOUR), to: momentAt(day, NIGHT_STARTS_HOUR) });
+    daytimes.push({ from: momentAt(day, hours.first), to: momentAt(day, hours.last) });
   }
   return daytimes;
 }

@@ -1,4 +1,11 @@
-import { daytimeStarts, daytimesAround, sleepLost } from "./daytime";
+import {
+  daytimeStarts,
+  daytimesAround,
+  EASY_HOURS,
+  type Hours,
+  sleepLost,
+  WAKING_HOURS,
+} from "./daytime";
 import { intersect, latestUpTo, notBefore, type Span, shift } from "./spans";
 import { MINUTE_MS, type Task, totalMs } from "./tasks";
 
@@ -20,7 +27,23 @@ type Choice = { task: Task; starts: Span[] };
  * must fit between `now` and `serveAt` at their shortest.
  */
 export function schedule(tasks: Task[], serveAt: number, now: number): ScheduledTask[] {
-  const daytimes = daytimesAround(Math.max(now, serveAt - totalMs(tasks, "longestMs")), serveAt);
+  const easy = scheduleWithin(EASY_HOURS, tasks, serveAt, now);
+  return easy.some(({ atNight }) => atNight)
+    ? scheduleWithin(WAKING_HOURS, tasks, serveAt, now)
+    : easy;
+}
+
+function scheduleWithin(
+  hours: Hours,
+  tasks: Task[],
+  serveAt: number,
+  now: number,
+): ScheduledTask[] {
+  const daytimes = daytimesAround(
+    Math.max(now, serveAt - totalMs(tasks, "longestMs")),
+    serveAt,
+    hours,
+  );
 
   let limit = serveAt;
   const started = possibleStarts(tasks, { from: now, to: serveAt }, daytimes).map((choice) => {
@@ -42,7 +65,7 @@ export function firstRestfulServing(tasks: Task[], wanted: number, now: number):
   const longestMs = totalMs(tasks, "longestMs");
   const from = Math.max(now + TIME_TO_ACCEPT_MS, wanted - longestMs);
   const to = Math.max(now, wanted) + START_WINDOW_MS;
-  const daytimes = daytimesAround(from, to + longestMs);
+  const daytimes = daytimesAround(from, to + longestMs, WAKING_HOURS);
 
   let moments = [{ from, to }];
   for (const task of tasks) {
