@@ -1,10 +1,12 @@
 import { router } from "expo-router";
 
+export const cookingPath = (id: string): string => `/recipe/${id}/cook`;
+
 // `navigate` rather than `push`, so that a double tap opens one screen.
 
 export const openCategory = (id: string): void => router.navigate(`/category/${id}`);
 export const openRecipe = (id: string): void => router.navigate(`/recipe/${id}`);
-export const openCooking = (id: string): void => router.navigate(`/recipe/${id}/cook`);
+export const openCooking = (id: string): void => router.navigate(cookingPath(id));
 export const openNote = (id: string): void => router.navigate(`/recipe/${id}/note`);
 export const openPlan = (id: string): void => router.navigate(`/recipe/${id}/plan`);
 export const openLesson = (id: string): void => router.navigate(`/lesson/${id}`);

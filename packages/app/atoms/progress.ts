@@ -12,21 +12,9 @@ export const underWayAtom = atom((get) =>
   get(progressAtom).filter(({ isFinished }) => !isFinished),
 );
 
-type Place = ForRecipe & { batch: Batch; stepIndex: number };
+type Place = ForRecipe & { batch: Batch; stepIndex: number; isFinished?: boolean };
 
-export const keepPlaceAtom = atom(
-  null,
-  (_get, set, { recipeId, title, batch, stepIndex }: Place): void => {
-    set(progressAtom, (all) =>
-      withRecord(all, { recipeId, title, batch, stepIndex, isFinished: false }),
-    );
-  },
-);
-
-export const finishRecipeAtom = atom(null, (_get, set, recipeId: string): void => {
-  set(progressAtom, (all) =>
-    all.map((progress) =>
-      progress.recipeId === recipeId ? { ...progress, isFinished: true } : progress,
-    ),
-  );
+export const keepPlaceAtom = atom(null, (_get, set, place: Place): void => {
+  const { recipeId, title, batch, stepIndex, isFinished = false } = place;
+  set(progressAtom, (all) => withRecord(all, { recipeId, title, batch, stepIndex, isFinished }));
 });

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useMessages } from "../messages/bilingual";
 import { commonMessages } from "../messages/common";
 import { goBack } from "../navigation";
-import { TimerBar } from "./timers/timer-bar";
+import { TimerBar } from "./timing/timer-bar";
 
 type PageProps = {
   children: ReactNode;

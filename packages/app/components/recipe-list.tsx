@@ -26,7 +26,8 @@ export function RecipeList({ recipes, layout, header, empty }: Props): ReactElem
     <FlashList
       ref={list}
       data={recipes}
-      keyExtractor={(recipe) => recipe.id}
+      // By position, so that a screen reader meets the cards in their new order after a sort.
+      keyExtractor={(_recipe, position) => String(position)}
       renderItem={({ item }) => <SummaryCard recipe={item} layout={layout} className="m-2 grow" />}
       numColumns={layout === "tall" && width >= TABLET_WIDTH ? 2 : 1}
       ListHeaderComponent={header}

@@ -3,9 +3,13 @@ import { StatusBar } from "expo-status-bar";
 import { useSetAtom } from "jotai";
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster } from "sonner-native";
 import { launchAtom } from "../atoms/launch";
 import { useForegroundTracking } from "./foreground";
+
+/** Toasts show under a screen's header, so that Back stays in reach. */
+const HEADER_HEIGHT = 60;
 
 const TOAST_LOOK = {
   titleStyle: { color: colours.ink, fontSize: 15 },
@@ -15,6 +19,7 @@ const TOAST_LOOK = {
 /** The router supplies the safe area, and the entry point the services. */
 export function AppProvider({ children }: { children: ReactNode }): ReactElement {
   const launch = useSetAtom(launchAtom);
+  const insets = useSafeAreaInsets();
   useForegroundTracking();
   useEffect(() => {
     launch();
@@ -24,7 +29,7 @@ export function AppProvider({ children }: { children: ReactNode }): ReactElement
     <GestureHandlerRootView>
       <StatusBar style="dark" />
       <SheetHost>{children}</SheetHost>
-      <Toaster theme="light" toastOptions={TOAST_LOOK} />
+      <Toaster theme="light" offset={insets.top + HEADER_HEIGHT} toastOptions={TOAST_LOOK} />
     </GestureHandlerRootView>
   );
 }

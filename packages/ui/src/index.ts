@@ -4,7 +4,7 @@ export { Card, RuledCard, SOFT_SHADOW } from "./elements/card";
 export { Badge, Chip, Wrap } from "./elements/chip";
 export { Confirmation } from "./elements/confirmation";
 export { EmptyNotice } from "./elements/empty-notice";
-export { BareInput, Field, FieldError } from "./elements/field";
+export { Field, FieldError, TextBox } from "./elements/field";
 export { type Glyph, Icon } from "./elements/icon";
 export { Panel } from "./elements/panel";
 export { ProgressBar } from "./elements/progress-bar";

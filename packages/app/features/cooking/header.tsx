@@ -5,7 +5,7 @@ import { useAtom } from "jotai";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { notesAtom } from "../../atoms/notes";
-import { TimersButton } from "../../components/timers/timers-button";
+import { TimersButton } from "../../components/timing/timers-button";
 import { useIsOnScreen } from "../../hooks/use-is-on-screen";
 import { useRecord } from "../../hooks/use-record";
 import { useMessages } from "../../messages/bilingual";

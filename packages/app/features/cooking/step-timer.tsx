@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { toast } from "sonner-native";
 import { startTimerAtom, type TimerOrigin, timersAtom } from "../../atoms/timers";
-import { Countdown } from "../../components/timers/countdown";
+import { Countdown } from "../../components/timing/countdown";
 import { useMessages } from "../../messages/bilingual";
 import { cookingMessages } from "../../messages/cooking";
 import { timerMessages } from "../../messages/timers";

@@ -3,7 +3,7 @@ import type { Batch } from "@mitron/domain/quantities";
 import { useSetAtom } from "jotai";
 import { useMemo, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
-import { finishRecipeAtom, keepPlaceAtom, progressAtom } from "../../atoms/progress";
+import { keepPlaceAtom, progressAtom } from "../../atoms/progress";
 import type { TimerOrigin } from "../../atoms/timers";
 import { type OpenRecipe, type ScaledLine, scaledLines } from "../../catalogue/scaled-lines";
 import { useRecord } from "../../hooks/use-record";
@@ -33,7 +33,6 @@ export function useSession(open: OpenRecipe): Session {
   const { stepLabel } = useMessages(timerMessages);
   const progress = useRecord(progressAtom, recipeId);
   const keepPlace = useSetAtom(keepPlaceAtom);
-  const finish = useSetAtom(finishRecipeAtom);
   const [isVideoPlaying, setVideoPlaying] = useState(!useReducedMotion());
 
   const batch = progress?.batch ?? { yield: recipe.baseYield, basis: null };
@@ -49,8 +48,8 @@ export function useSession(open: OpenRecipe): Session {
   );
 
   function goTo(target: number): void {
-    if (target >= steps.length) finish(recipeId);
-    else if (target >= 0) keepPlace({ recipeId, title, batch, stepIndex: target });
+    if (target < 0 || target > steps.length) return;
+    keepPlace({ recipeId, title, batch, stepIndex: target, isFinished: target === steps.length });
   }
 
   return {

@@ -1,4 +1,4 @@
-import { BareInput, Button, Card, Confirmation, FieldError, Text } from "@mitron/ui";
+import { Button, Confirmation, FieldError, Text, TextBox } from "@mitron/ui";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { BackHeader, Page } from "../../components/page";
@@ -57,16 +57,15 @@ export function NoteEditor(recipe: ForRecipe): ReactElement {
             {length} / {MAX_CHARACTERS}
           </Text>
         </View>
-        <Card className="flex-1">
-          <BareInput
-            multiline
-            autoFocus={!hasSavedNote}
-            aria-label={myNote}
-            placeholder={messages.placeholder}
-            value={text}
-            onChangeText={type}
-          />
-        </Card>
+        <TextBox
+          multiline
+          autoFocus={!hasSavedNote}
+          className="flex-1"
+          label={myNote}
+          placeholder={messages.placeholder}
+          value={text}
+          onChangeText={type}
+        />
         <FieldError message={excess > 0 ? messages.tooLong(excess) : null} />
       </View>
       {blockedExit && (

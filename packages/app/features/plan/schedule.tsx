@@ -1,12 +1,12 @@
 import type { Recipe } from "@mitron/domain/catalogue";
 import type { PlanBlock } from "@mitron/domain/planning";
-import { BAR_FONT_SCALE, Group, LinkRow, Panel, RuledCard, Text } from "@mitron/ui";
+import { Group, Panel, RuledCard } from "@mitron/ui";
 import { CheckIcon } from "@mitron/ui/icons";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { useMessages } from "../../messages/bilingual";
 import { planMessages } from "../../messages/plan";
 import { timeMessages } from "../../messages/time";
+import { BlockRow } from "./block-row";
 
 type Props = {
   recipe: Recipe;
@@ -31,7 +31,7 @@ export function Schedule({ recipe, blocks, serveAt, onStartAt }: Props): ReactEl
                 <BlockRow
                   key={`${block.stepIndex}-${block.start}`}
                   block={block}
-                  baseTitle={recipe.preparations[block.preparationIndex]?.base?.title}
+                  recipe={recipe}
                   onPress={() => onStartAt(block.stepIndex)}
                 />
               ))}
@@ -40,47 +40,5 @@ export function Schedule({ recipe, blocks, serveAt, onStartAt }: Props): ReactEl
       ))}
       <Panel icon={CheckIcon} title={messages.ready(time.day(serveAt), time.clock(serveAt))} />
     </>
-  );
-}
-
-type RowProps = { block: PlanBlock; baseTitle?: string; onPress: () => void };
-
-function BlockRow({
-  block: { title, start, end, wait, atNight },
-  baseTitle,
-  onPress,
-}: RowProps): ReactElement {
-  const messages = useMessages(planMessages);
-  const time = useMessages(timeMessages);
-  const between = (from: number, to: number): string =>
-    time.duration(Math.ceil((to - from) / 60_000));
-  const phases = [
-    end > start && messages.work(between(start, end)),
-    wait && messages.waits[wait.kind](between(end, wait.end)),
-  ];
-
-  const clock = (
-    <View className="min-w-16">
-      <Text
-        look="strong"
-        maxFontSizeMultiplier={BAR_FONT_SCALE}
-        className={atNight ? "text-warning" : "text-brand"}
-      >
-        {time.clock(start)}
-      </Text>
-      {atNight && (
-        <Text look="detail" maxFontSizeMultiplier={BAR_FONT_SCALE} className="text-warning">
-          {messages.atNight}
-        </Text>
-      )}
-    </View>
-  );
-  return (
-    <LinkRow
-      before={clock}
-      title={baseTitle ? `${baseTitle} · ${title}` : title}
-      caption={phases.filter(Boolean).join(messages.andThen)}
-      onPress={onPress}
-    />
   );
 }

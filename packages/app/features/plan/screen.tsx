@@ -2,7 +2,7 @@ import { Button, Card, SwitchRow, Text } from "@mitron/ui";
 import type { ReactElement } from "react";
 import type { OpenRecipe } from "../../catalogue/scaled-lines";
 import { BackHeader, Page, PageScroll } from "../../components/page";
-import { AlertAccessNotice } from "../../components/timers/alert-access-notice";
+import { AlertAccessNotice } from "../../components/timing/alert-access-notice";
 import { useBatch } from "../../hooks/use-batch";
 import { useStartCooking } from "../../hooks/use-start-cooking";
 import { describeBatch } from "../../messages/batch";

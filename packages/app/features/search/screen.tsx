@@ -1,5 +1,5 @@
 import { EMPTY_QUERY } from "@mitron/domain/search";
-import { BareInput, EmptyNotice, Icon, RoundButton, Text } from "@mitron/ui";
+import { EmptyNotice, Icon, RoundButton, Text, TextBox } from "@mitron/ui";
 import { ArrowLeftIcon, SearchIcon, SearchXIcon, SlidersHorizontalIcon } from "@mitron/ui/icons";
 import { type ReactElement, useState } from "react";
 import { Keyboard, View } from "react-native";
@@ -45,19 +45,18 @@ export function SearchScreen(): ReactElement {
     <Page avoidsKeyboard>
       <View className="flex-row items-center py-2 pl-1 pr-4">
         <RoundButton icon={ArrowLeftIcon} label={common.back} onPress={goBack} />
-        <View className="mr-2 flex-1 flex-row items-center rounded-2xl border border-outline bg-card pl-3">
-          <Icon glyph={SearchIcon} />
-          <BareInput
-            autoFocus
-            autoCorrect={false}
-            role="searchbox"
-            returnKeyType="search"
-            aria-label={messages.title}
-            placeholder={messages.placeholder}
-            value={text}
-            onChangeText={setText}
-          />
-        </View>
+        <TextBox
+          autoFocus
+          autoCorrect={false}
+          role="searchbox"
+          returnKeyType="search"
+          className="mr-2 flex-1 rounded-2xl pl-3"
+          before={<Icon glyph={SearchIcon} />}
+          label={messages.title}
+          placeholder={messages.placeholder}
+          value={text}
+          onChangeText={setText}
+        />
         <RoundButton
           look="primary"
           icon={SlidersHorizontalIcon}

@@ -1,11 +1,12 @@
-import type { AlertTap } from "@mitron/domain/services";
+import type { AlertKind, AlertTarget } from "@mitron/domain/services";
+import { useRouter } from "expo-router";
 import { useStore } from "jotai";
 import { useEffect } from "react";
 import { plansAtom } from "../../atoms/plans";
 import { keepPlaceAtom, progressAtom } from "../../atoms/progress";
 import type { AppStore } from "../../atoms/services";
 import { isTimersPanelOpenAtom } from "../../atoms/timers";
-import { openCooking } from "../../navigation";
+import { cookingPath } from "../../navigation";
 import { useServices } from "../../provider/services";
 import { recordFor } from "../../storage/by-recipe";
 
@@ -13,18 +14,27 @@ import { recordFor } from "../../storage/by-recipe";
 export function AlertTaps(): null {
   const { alerts } = useServices();
   const store = useStore();
-  useEffect(() => alerts.onTap((tap) => follow(tap, store)), [alerts, store]);
+  // The imported `router` is not ready in time for the tap that launches the app.
+  const router = useRouter();
+
+  useEffect(
+    () =>
+      alerts.onTap(({ kind, target }) => {
+        store.set(isTimersPanelOpenAtom, target === null);
+        if (!target) return;
+        moveToStep(store, kind, target);
+        router.navigate(cookingPath(target.recipeId));
+      }),
+    [alerts, store, router],
+  );
   return null;
 }
 
-function follow({ kind, target }: AlertTap, store: AppStore): void {
-  store.set(isTimersPanelOpenAtom, target === null);
-  if (!target) return;
-
+function moveToStep(store: AppStore, kind: AlertKind, target: AlertTarget): void {
   const progress = recordFor(store.get(progressAtom), target.recipeId);
   const isUnderWay = progress?.isFinished === false;
   const source =
     kind === "timer" || isUnderWay ? progress : recordFor(store.get(plansAtom), target.recipeId);
-  if (source) store.set(keepPlaceAtom, { ...source, stepIndex: target.stepIndex });
-  openCooking(target.recipeId);
+  if (source)
+    store.set(keepPlaceAtom, { ...source, stepIndex: target.stepIndex, isFinished: false });
 }

@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { toast } from "sonner-native";
 import { summariesByIdAtom } from "../../atoms/catalogue";
 import { addTimeAtom, timersAtom } from "../../atoms/timers";
-import { Countdown } from "../../components/timers/countdown";
+import { Countdown } from "../../components/timing/countdown";
 import { useMessages } from "../../messages/bilingual";
 import { commonMessages } from "../../messages/common";
 import { timerMessages } from "../../messages/timers";

@@ -2,7 +2,7 @@ import { useAtom, useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { isTimersPanelOpenAtom, timersAtom } from "../../atoms/timers";
 import { Sheet } from "../../components/sheet";
-import { AlertAccessNotice } from "../../components/timers/alert-access-notice";
+import { AlertAccessNotice } from "../../components/timing/alert-access-notice";
 import { useMessages } from "../../messages/bilingual";
 import { timerMessages } from "../../messages/timers";
 import { TimerCard } from "./card";

@@ -2,7 +2,7 @@ import { BAR_FONT_SCALE, Heading, Icon, Text } from "@mitron/ui";
 import { SearchIcon } from "@mitron/ui/icons";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
-import { TimersButton } from "../../../components/timers/timers-button";
+import { TimersButton } from "../../../components/timing/timers-button";
 import { useMessages } from "../../../messages/bilingual";
 import { homeMessages } from "../../../messages/home";
 import { openSearch } from "../../../navigation";

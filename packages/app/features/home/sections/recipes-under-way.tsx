@@ -2,7 +2,7 @@ import { RoundButton, RuledCard, Section } from "@mitron/ui";
 import { XIcon } from "@mitron/ui/icons";
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactElement } from "react";
-import { finishRecipeAtom, underWayAtom } from "../../../atoms/progress";
+import { keepPlaceAtom, underWayAtom } from "../../../atoms/progress";
 import { RecordRow } from "../../../components/record-row";
 import { useMessages } from "../../../messages/bilingual";
 import { homeMessages } from "../../../messages/home";
@@ -11,7 +11,7 @@ import { openCooking } from "../../../navigation";
 export function RecipesUnderWay(): ReactElement | null {
   const messages = useMessages(homeMessages);
   const underWay = useAtomValue(underWayAtom);
-  const finish = useSetAtom(finishRecipeAtom);
+  const keepPlace = useSetAtom(keepPlaceAtom);
   if (underWay.length === 0) return null;
 
   return (
@@ -26,7 +26,7 @@ export function RecipesUnderWay(): ReactElement | null {
               <RoundButton
                 icon={XIcon}
                 label={messages.putAway(progress.title)}
-                onPress={() => finish(progress.recipeId)}
+                onPress={() => keepPlace({ ...progress, isFinished: true })}
               />
             }
             onPress={openCooking}

@@ -79,7 +79,7 @@ function DownloadControls({ missingBytes, totalBytes }: MediaStock): ReactElemen
         <Button
           icon={DownloadIcon}
           label={hasFailed ? common.retry : messages.download}
-          onPress={download}
+          onPress={() => void download()}
         />
       )}
       {presentBytes > 0 && (

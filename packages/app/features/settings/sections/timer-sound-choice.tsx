@@ -4,7 +4,7 @@ import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
 import { changeSettingsAtom, settingsAtom } from "../../../atoms/settings";
-import { AlertAccessNotice } from "../../../components/timers/alert-access-notice";
+import { AlertAccessNotice } from "../../../components/timing/alert-access-notice";
 import { useMessages } from "../../../messages/bilingual";
 import { settingsMessages } from "../../../messages/settings";
 import { useServices } from "../../../provider/services";
