@@ -3,8 +3,7 @@ import { createServer, type Server, type ServerResponse } from "node:http";
 import type { AddressInfo } from "node:net";
 import { gzipSync } from "node:zlib";
 import { createCatalogueApi } from "@mitron/domain/catalogue";
-import { aLine, anIngredient, aRecipe } from "../support/builders";
-import { aCatalogue } from "./sample-catalogue";
+import { aCatalogue, aLine, anIngredient, aRecipe } from "../support/builders";
 
 const json = JSON.stringify(aCatalogue());
 let server: Server;

@@ -1,5 +1,5 @@
+import { aCatalogue } from "../support/builders";
 import { runRealServer } from "./real-server";
-import { aCatalogue } from "./sample-catalogue";
 
 const published = { "catalogue.json": JSON.stringify(aCatalogue()) };
 

@@ -1,7 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { createCatalogueApi } from "@mitron/domain/catalogue";
+import { aCatalogue } from "../support/builders";
 import { type RealServer, runRealServer } from "./real-server";
-import { aCatalogue } from "./sample-catalogue";
 
 const catalogue = aCatalogue();
 const video = randomBytes(300_000);

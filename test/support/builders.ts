@@ -1,4 +1,12 @@
-import type { Ingredient, IngredientLine, Recipe, Step, Unit } from "@mitron/domain/catalogue";
+import type {
+  Catalogue,
+  Ingredient,
+  IngredientLine,
+  Recipe,
+  Step,
+  Unit,
+} from "@mitron/domain/catalogue";
+import { buildSearchIndex } from "@mitron/domain/search";
 import { foldWords } from "@mitron/domain/text";
 
 /** Its id follows its name, as in the catalogue. */
@@ -126,4 +134,22 @@ export function aRecipe(fields: Partial<Recipe> = {}): Recipe {
 
 function idOf(name: string): string {
   return foldWords(name).join("-");
+}
+
+/** Valid unless `fields` makes it otherwise. Its search index follows its recipes. */
+export function aCatalogue(fields: Partial<Catalogue> = {}): Catalogue {
+  const { recipes = [aRecipe()] } = fields;
+  return {
+    version: 12,
+    categories: [
+      { id: "mignardises", name: "Mignardises", sortOrder: 0, coverImageKey: "cover.webp" },
+    ],
+    ingredients: pantry,
+    recipes,
+    techniques: [],
+    utensils: [],
+    searchIndex: buildSearchIndex(recipes, pantry),
+    mediaSizes: {},
+    ...fields,
+  };
 }
