@@ -1,17 +1,16 @@
 import { stamp } from "../../kit/at";
-import { brightness, darken, lighten } from "../../kit/colour";
-import { CastShadow, Gloss, Soft } from "../../kit/light";
+import { brightness, darken, lighten, mix, SHADOW } from "../../kit/colour";
+import { CastShadow, Gloss, Glow, Soft } from "../../kit/light";
 import { distance, lerp, type Point, pointAt, sample, towards } from "../../kit/maths";
 import { rectangle, turned } from "../../kit/outlines";
 import { clip, linear } from "../../kit/paint";
 import { polygon, xy } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
-import { Texture } from "../../kit/texture";
-import { evenly } from "../../toppings/shading";
+import { evenly, specks } from "../../toppings/shading";
 import { Crystals, warmed } from "./sweet";
 
 /** How far each finish rounds the edges. */
-const ROUNDING = { cut: 4, glossy: 13, sugared: 12, powdered: 24 };
+const ROUNDING = { cut: 4, glossy: 13, sugared: 12, powdered: 26 };
 
 export type BlockFinish = keyof typeof ROUNDING;
 
@@ -74,7 +73,12 @@ export const Block = stamp(({ colour, finish, height, facing, halfLength = BLOCK
     [foot.near, foot.left, top.left, top.far, top.right, foot.right],
     rounding,
   );
-  const shade = lerp(0.42, 0.1, brightness(colour));
+  const shaded = (amount: number): string =>
+    mix(
+      darken(colour, amount * lerp(0.3, 0.05, brightness(colour))),
+      SHADOW,
+      amount * lerp(0.34, 0.15, brightness(colour)),
+    );
   // The faces reach past the silhouette, so that blurring softens only the edges between them.
   const face = (...corners: Point[]): string =>
     polygon([top.near, ...corners.map((corner) => towards(top.near, corner, 1.15))]);
@@ -82,26 +86,37 @@ export const Block = stamp(({ colour, finish, height, facing, halfLength = BLOCK
     <g>
       <CastShadow d={polygon(projectAll(outline))} height={8} opacity={0.5} />
       <g clip-path={clip(silhouette)}>
-        <Texture of={finish === "powdered" ? "powder" : undefined}>
+        <path d={silhouette} fill={linear(evenly(warmed(colour, 0.08), shaded(0.4)), 80)} />
+        <Soft blur={rounding / 4.5} margin={0.02}>
           <path
-            d={silhouette}
-            fill={linear(evenly(warmed(colour, 0.08), darken(colour, shade * 0.3)), 80)}
+            d={face(top.right, foot.right, foot.near)}
+            fill={linear(evenly(shaded(1.1), shaded(0.6)), 60)}
           />
-          <Soft blur={rounding / 4.5} margin={0.02}>
-            <path
-              d={face(top.right, foot.right, foot.near)}
-              fill={linear(evenly(darken(colour, shade), darken(colour, shade * 0.6)), 60)}
-            />
-            <path
-              d={face(top.left, top.far, top.right)}
-              fill={
-                finish === "glossy"
-                  ? mirrorFill(colour)
-                  : linear(evenly(warmed(colour, 0.34), warmed(colour, 0.16)), 40)
-              }
-            />
-          </Soft>
-        </Texture>
+          <path
+            d={face(top.left, top.far, top.right)}
+            fill={
+              finish === "glossy"
+                ? mirrorFill(colour)
+                : linear(evenly(warmed(colour, 0.34), warmed(colour, 0.16)), 40)
+            }
+          />
+        </Soft>
+
+        <Glow
+          at={towards(top.left, foot.near, 0.55)}
+          rx={52}
+          ry={26}
+          turn={16}
+          colour={warmed(colour, 0.5)}
+          opacity={0.3}
+        />
+        {finish === "powdered" && (
+          <path
+            d={specks({ at: [0, -height / 2], rx: 100, ry: 100 }, 700, 0.6)}
+            fill="#ffffff"
+            fill-opacity={0.6}
+          />
+        )}
         {finish === "sugared" && (
           <Crystals at={[0, -height / 2]} rx={112} ry={104} size={1.4} turn={facing * 4} />
         )}

@@ -12,7 +12,7 @@ import { coatFill, warmed } from "./sweet";
 
 const STRAWBERRY_COAT =
   "M-44-33C-34-42-22-38-8-43S30-42 44-35C43-60 24-99 0-100-24-99-43-58-44-33Z";
-export const CHERRY_COAT =
+const CHERRY_COAT =
   "M-1-68C-2-57-8-57-16-54-29-49-34-39-34-28-34-9-19 3 0 3S34-9 34-28C34-39 29-49 18-54 11-57 7-58 7-68Q3-71-1-68Z";
 
 /** Lying on the origin with its tip to the right and its shadow, 130 long. */
@@ -21,11 +21,11 @@ export const DippedStrawberry = stamp(({ colour, shape }: { colour: string; shap
     <Shadow at={[0, -2]} rx={52} ry={16} />
     <path
       d={blob(wobble(projectAll(circle(36, 9)), 2, shape))}
-      transform="translate(22 -4)scale(1.1 0.66)"
+      transform="translate(12 -5)scale(1 0.55)"
       fill={coatFill(colour)}
     />
     <At at={[-38, -50]} turn={108}>
-      <Calyx at={[0, 6]} scale={1.25} />
+      <Calyx at={[0, 7]} turn={14} scale={0.9} />
       <Strawberry shape={shape} />
       <path
         d={STRAWBERRY_COAT}
@@ -52,7 +52,7 @@ export const DippedStrawberry = stamp(({ colour, shape }: { colour: string; shap
         width={1}
         opacity={0.4}
       />
-      <Calyx at={[0, 3]} scale={0.85} />
+      <Calyx at={[0, 5]} scale={0.7} />
     </At>
   </g>
 ));
@@ -60,9 +60,9 @@ export const DippedStrawberry = stamp(({ colour, shape }: { colour: string; shap
 /** Sitting on the origin in its own small pool, coated up to its stalk: 70 wide. */
 export const DippedCherry = stamp(({ colour }: { colour: string }) => (
   <g>
-    <Shadow rx={33} ry={14} />
-    <ellipse cy={1} rx={31} ry={12} fill={wallFill(darken(colour, 0.1))} />
-    <ellipse cy={-2} rx={31} ry={11} fill={coatFill(warmed(colour, 0.12))} />
+    <Shadow at={[0, -2]} rx={31} ry={13} />
+    <ellipse cy={-3} rx={30} ry={12} fill={wallFill(darken(colour, 0.1))} />
+    <ellipse cy={-5} rx={30} ry={12} fill={coatFill(warmed(colour, 0.12))} />
     <Cherry stalk />
     <path d={CHERRY_COAT} fill={coatFill(colour)} />
     <Shine at={[0, -27]} rx={33} ry={29} bounce={warmed(colour, 0.35)} />

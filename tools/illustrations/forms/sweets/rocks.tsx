@@ -4,7 +4,7 @@ import { Gloss, Glow, Shadow } from "../../kit/light";
 import { add, backToFront, lerp, type Point, polar, sample, scaled, times } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { linear } from "../../kit/paint";
-import { blob, dot, line, wobble } from "../../kit/paths";
+import { blob, dot, line, polygon, wobble } from "../../kit/paths";
 import { onEllipse } from "../../kit/projection";
 import { seeded } from "../../kit/random";
 import { shapeOf } from "../../toppings/laying";
@@ -18,27 +18,32 @@ type Props = { colour: string; shape: number };
 
 /** A nib of almond under the coating: lit on one side, melting into the shell on the other. */
 const Knob = stamp(({ colour, shape }: Props) => {
-  const edge = wobble(circle(11, 5), 3.4, shape);
+  const edge = wobble(circle(11, 5), 5, shape);
   return (
     <g>
       <Glow at={[5, 7]} rx={17} ry={14} colour={darken(colour, 0.65)} opacity={0.75} />
       <path
-        d={blob(edge)}
-        fill={linear(evenly(warmed(colour, 0.34), warmed(colour, 0.06), darken(colour, 0.3)), 50)}
+        d={polygon(edge)}
+        stroke={colour}
+        stroke-opacity={0.55}
+        stroke-width={3}
+        fill={linear(evenly(warmed(colour, 0.4), warmed(colour, 0.06), darken(colour, 0.3)), 50)}
       />
       <Gloss along={edge.slice(2).map((point) => scaled(point, 0.6))} width={1.5} opacity={0.55} />
     </g>
   );
 });
 
+const KNOBS = 38;
+
 /** A ball that bristles with chopped nuts under its chocolate. */
 export const NuttyRock = stamp(({ colour, shape }: Props) => {
   const random = seeded(shape);
-  const knobs = times(46, (index) => {
-    const [x, y] = add(polar(76 * Math.sqrt(1 - (index / 46) ** 1.3), index * 137.5 + shape * 40), [
-      random.around(5),
-      random.around(5),
-    ]);
+  const knobs = times(KNOBS, (index) => {
+    const [x, y] = add(
+      polar(76 * Math.sqrt(1 - (index / KNOBS) ** 1.3), index * 137.5 + shape * 40),
+      [random.around(7), random.around(7)],
+    );
     const tone =
       x + y < -25 ? warmed(colour, 0.15) : x + y < 45 ? warmed(colour, 0.04) : darken(colour, 0.2);
     return (
@@ -46,7 +51,7 @@ export const NuttyRock = stamp(({ colour, shape }: Props) => {
         at={add(BALL_CENTRE, [x, y * 0.92])}
         colour={tone}
         shape={shapeOf(index)}
-        scale={random.between(0.65, 1.2)}
+        scale={random.between(0.55, 1.35)}
         turn={random.around(25)}
       />
     );
@@ -59,10 +64,10 @@ export const NuttyRock = stamp(({ colour, shape }: Props) => {
   );
 });
 
-const Flake = stamp(({ colour, shape }: Props) => {
+export const Flake = stamp(({ colour, shape }: Props) => {
   const edge = wobble(
-    circle(1, 11).map(([u, v]): Point => [u * 33, v * 21]),
-    4.5,
+    circle(1, 17).map(([u, v]): Point => [u * 33, v * 21]),
+    4.2,
     shape,
   );
   return (
@@ -82,7 +87,7 @@ const Flake = stamp(({ colour, shape }: Props) => {
       />
       <path d={specks({ rx: 24, ry: 14 }, 10, 2.2, shape)} fill={warmed(colour, 0.26)} />
       <Gloss
-        along={edge.slice(5, 9).map((point) => scaled(point, 0.8))}
+        along={edge.slice(8, 14).map((point) => scaled(point, 0.8))}
         width={1.5}
         opacity={0.6}
       />
@@ -92,10 +97,10 @@ const Flake = stamp(({ colour, shape }: Props) => {
 
 /** From the table up. */
 const TIERS = [
-  { radius: 62, height: 14, count: 10 },
-  { radius: 48, height: 42, count: 8 },
-  { radius: 28, height: 68, count: 5 },
-  { radius: 8, height: 88, count: 2 },
+  { radius: 64, height: 16, count: 11 },
+  { radius: 54, height: 40, count: 10 },
+  { radius: 30, height: 62, count: 6 },
+  { radius: 10, height: 78, count: 2 },
 ];
 
 /** Coated flakes, loosely heaped. */
@@ -120,8 +125,8 @@ export const FlakyRock = stamp(({ colour, shape }: Props) => {
           at={at}
           colour={colour}
           shape={shapeOf(index)}
-          turn={random.around(42) + (at[0] * at[1]) / 70}
-          scale={random.between(0.85, 1.1)}
+          turn={random.around(55) + (at[0] * at[1]) / 60}
+          scale={random.between(0.72, 1)}
         />
       ))}
     </g>

@@ -3,7 +3,7 @@ import { darken } from "../../kit/colour";
 import { Glow, Shadow } from "../../kit/light";
 import { add, type Point, polar, times } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
-import { clip } from "../../kit/paint";
+import { clip, linear } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { Texture } from "../../kit/texture";
@@ -36,7 +36,7 @@ export const RolledBall = stamp(({ colour, shape, glossy }: Props & { glossy: bo
 export const Truffle = stamp(({ colour, shape }: Props) => {
   const random = seeded(shape);
   const outline = ballOutline(shape, 5);
-  const powder = warmed(colour, 0.14);
+  const powder = warmed(colour, 0.08);
   const dents = times(13, (index) => (
     <At
       at={add(BALL_CENTRE, polar(20 * Math.sqrt(index), index * 137 + shape * 50))}
@@ -48,10 +48,20 @@ export const Truffle = stamp(({ colour, shape }: Props) => {
   ));
   return (
     <g>
-      <Shadow rx={72} ry={27} opacity={0.55} />
+      <Shadow rx={72} ry={27} opacity={0.6} />
       <Texture of="powder">
         <path d={outline} fill={coatFill(powder)} />
         <g clip-path={clip(outline)}>{dents}</g>
+        <path
+          d={outline}
+          fill={linear(
+            [
+              [0.35, "#2a140c", 0],
+              [1, "#2a140c", 0.55],
+            ],
+            68,
+          )}
+        />
       </Texture>
       <path
         d={specks({ at: [-8, -78], rx: 64, ry: 58 }, 170, 0.9, shape)}

@@ -26,7 +26,7 @@ const SECTIONS = {
   almond: { d: "M-19 0C-19-13 4-13 22 0 4 12-19 13-19 0Z", skin: "#9c5a28", flesh: "#efd3a0" },
   pistachio: { d: "M-13 0C-13-10 8-11 14 0 9 10-13 10-13 0Z", skin: "#8a5a54", flesh: "#9db84e" },
   hazelnut: { d: "M-13 0C-13-15 9-16 14-1 12 15-13 15-13 0Z", skin: "#a8662c", flesh: "#f0dab0" },
-  biscuit: { d: "M-19-6 6-8 20-5 16 6-4 7-16 5Z", skin: "#c98c44", flesh: "#ecc680" },
+  biscuit: { d: "M-17-8 4-12 18-7 13 4 3 12-15 8Z", skin: "#c98c44", flesh: "#ecc680" },
 };
 
 export type Inclusion = keyof typeof SECTIONS;

@@ -50,8 +50,8 @@ function Bark({ colour, shape, outline }: Omit<Props, "finish"> & { outline: str
             [
               [0, "#ffffff", 0.92],
               [0.35, "#ffffff", 0.96],
-              [0.7, "#f3e6da", 0.8],
-              [1, "#e0c8b4", 0.4],
+              [0.7, "#fbead8", 0.86],
+              [1, "#e8c8a8", 0.55],
             ],
             86,
           )}
@@ -78,7 +78,7 @@ function Bark({ colour, shape, outline }: Omit<Props, "finish"> & { outline: str
 
 /** A short roll lying across the origin, with its shadow. */
 export const SmallLog = stamp(({ colour, shape, finish }: Props) => {
-  const outline = blob(wobble(SILHOUETTE, finish === "bark" ? 3 : 1, shape));
+  const outline = blob(wobble(SILHOUETTE, finish === "bark" ? 4.5 : 1, shape));
   return (
     <g>
       <Shadow at={[0, -2]} rx={96} ry={18} opacity={0.55} />
