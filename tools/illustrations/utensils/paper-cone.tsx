@@ -12,7 +12,7 @@ const HELD_AT = 168;
 /** Upright and folded shut, with its point on the origin. What it holds shows through. */
 const PaperCone = stamp(({ colour }: { colour: string }) => (
   <g>
-    <path d={CONE} fill={wallFill(PAPER)} />
+    <path d={CONE} fill={wallFill(PAPER)} stroke={darken(PAPER, 0.25)} stroke-width={2.5} />
     <path
       d={CONE}
       fill={linear(

@@ -1,11 +1,11 @@
 import type { Figure } from "../../figure";
 import { movedFigure } from "../../figure";
 import type { Point } from "../../kit/maths";
-import { clamp } from "../../kit/maths";
+import { clamp, scaled } from "../../kit/maths";
 import { project } from "../../kit/projection";
 import { raised, rectangular } from "../../kit/surface";
 import type { SceneProps } from "../scene";
-import { pieceOf, showing } from "./bench";
+import { isForm, pieceOf, showing } from "./bench";
 
 const WAITING: Point[] = [
   [-290, -270],
@@ -13,6 +13,7 @@ const WAITING: Point[] = [
   [290, -270],
 ];
 const WAITING_REACH = 122;
+const BITE_SIZED = 0.66;
 const IN_HAND: Point = [0, 150];
 const IN_HAND_REACH = 165;
 
@@ -30,16 +31,20 @@ export function sizedAt(piece: Figure, spot: Point, reach: number): Figure {
 export function closeUp(props: SceneProps): SceneProps {
   const piece = pieceOf(props);
   if (!piece || props.place.kind === "vessel") return props;
+  const size = isForm(props, "fruits", "billes", "rochers", "doigts", "bûchettes") ? BITE_SIZED : 1;
+  // Cut fruit lies in front, where the arms do not hide it.
+  const side = isForm(props, "fruits") ? -1 : 1;
   const slenderness = clamp(
     Math.sqrt(piece.footprint.halfWidth / piece.footprint.halfDepth),
     1,
     1.45,
   );
-  const inHand = sizedAt(piece, IN_HAND, IN_HAND_REACH * slenderness);
+  const inHand = sizedAt(piece, scaled(IN_HAND, side), IN_HAND_REACH * slenderness * size);
   const art = (
     <g>
       {WAITING.map(
-        (spot, index) => sizedAt(pieceOf(props, index + 1) ?? piece, spot, WAITING_REACH).art,
+        (spot, index) =>
+          sizedAt(pieceOf(props, index + 1) ?? piece, scaled(spot, side), WAITING_REACH * size).art,
       )}
       {inHand.art}
     </g>

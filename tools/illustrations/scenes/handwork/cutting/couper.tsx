@@ -83,7 +83,12 @@ function Gesture({ props, staged }: { props: SceneProps; staged: Staged }): VNod
   const isSmall = uses(props, "couteau-d-office") || isForm(props, "fruits", "panneaux");
   return (
     <g>
-      <Touching pose="hold" at={add(workPoint, [-150, -6])} turn={6} mirror />
+      <Touching
+        pose="hold"
+        at={add(workPoint, [isForm(props, "vrac") ? -240 : -120, 10])}
+        turn={6}
+        mirror
+      />
       <Cut
         tool={isSmall ? { ...PARING_KNIFE, tip: [-280, 22] } : CHEF_KNIFE}
         on={add(workPoint, [10, 10])}

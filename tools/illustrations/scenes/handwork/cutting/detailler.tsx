@@ -1,8 +1,9 @@
 import type { VNode } from "preact";
+import { SHAPES } from "../../../forms/biscuits/cut/cutter-shapes";
 import { Hand } from "../../../kit/hand";
 import type { Point } from "../../../kit/maths";
-import { add, cos, polar, sin, times } from "../../../kit/maths";
-import { circle, fluted } from "../../../kit/outlines";
+import { add, polar, scaled } from "../../../kit/maths";
+import { circle } from "../../../kit/outlines";
 import { pointOn } from "../../../kit/surface";
 import { CHEF_KNIFE, PARING_KNIFE, SERRATED_KNIFE } from "../../../utensils/knives";
 import { PASTRY_WHEEL } from "../../../utensils/pastry-wheel";
@@ -17,27 +18,16 @@ import { Cut, Dividing } from "./cut";
 import type { Stock } from "./stock";
 import { cutFrom } from "./stock";
 
+/** The size of a cutter, for a biscuit of 1. */
+const CUTTER_SCALE = 0.82;
+
 const CUTTERS: Partial<Record<FormName, Point[]>> = {
-  ronds: fluted(84, 16, 7),
-  palets: circle(84),
-  étoiles: times(10, (index) => polar(index % 2 === 0 ? 92 : 46, index * 36 - 90)),
-  losanges: [
-    [92, 0],
-    [0, 72],
-    [-92, 0],
-    [0, -72],
-  ],
-  calissons: times(36, (index) => [
-    90 * cos(index * 10),
-    52 * sin(index * 10) * Math.abs(sin(index * 10)),
-  ]),
-  cœurs: times(48, (index) => {
-    const angle = index * 7.5;
-    return [
-      86 * sin(angle) ** 3,
-      -70 * cos(angle) + 27 * cos(2 * angle) + 11 * cos(3 * angle) + 5 * cos(4 * angle),
-    ];
-  }),
+  ronds: SHAPES.fluted[0],
+  palets: SHAPES.round[0],
+  étoiles: SHAPES.star[0],
+  losanges: SHAPES.diamond[0],
+  cœurs: SHAPES.heart[0],
+  calissons: circle(1, 36).map(([x, y]) => [110 * x, 64 * y * Math.abs(y)]),
 };
 
 const STOCKS: Partial<Record<FormName, Stock>> = {
@@ -56,7 +46,9 @@ const STOCKS: Partial<Record<FormName, Stock>> = {
 
 function cutterOf(props: SceneProps): Point[] | undefined {
   const isStamped = uses(props, "emporte-piece", "cercles-a-tartelettes");
-  return props.subject && isStamped ? CUTTERS[props.subject.name] : undefined;
+  return props.subject && isStamped
+    ? CUTTERS[props.subject.name]?.map((point) => scaled(point, CUTTER_SCALE))
+    : undefined;
 }
 
 function Blade({ props, on }: { props: SceneProps; on: Point }): VNode {

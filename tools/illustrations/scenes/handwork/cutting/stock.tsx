@@ -8,15 +8,15 @@ import { At } from "../../../kit/at";
 import { WOOD } from "../../../kit/boards";
 import { SHADOW } from "../../../kit/colour";
 import type { Point } from "../../../kit/maths";
-import { ORIGIN } from "../../../kit/maths";
+import { ORIGIN, sample, towards } from "../../../kit/maths";
 import { clip } from "../../../kit/paint";
-import { polygon } from "../../../kit/paths";
+import { polygon, taper } from "../../../kit/paths";
 import { projectAll } from "../../../kit/projection";
 import type { Surface } from "../../../kit/surface";
 import { pointOn, rectangular } from "../../../kit/surface";
 import { Cutter } from "../../../utensils/cutter";
 import type { SceneProps } from "../../scene";
-import { pieceOf } from "../bench";
+import { isForm, pieceOf } from "../bench";
 import { sizedAt } from "../close-up";
 
 // What is left to cut lies on the right of the bench, and the pieces already cut on the left.
@@ -44,7 +44,14 @@ function stockOf(stock: Stock, props: SceneProps): Figure {
   const whole = { layers, place: props.place.name, room: BENCH, palette: props.palette };
   if (stock === "ball") return movedFigure(boule.draw(whole), [205, 40], 0.88);
   if (stock === "log")
-    return { ...movedFigure(drawLog(layers, END_ON), [110, 20], 0.82), workPoint: [190, 14] };
+    return {
+      ...movedFigure(
+        drawLog(isForm(props, "damiers") ? layers.slice(0, 1) : layers, END_ON),
+        [110, 20],
+        0.82,
+      ),
+      workPoint: [190, 14],
+    };
   const thickness = stock === "slab" ? 56 : 12;
   const sheet = movedFigure(drawRolledOut(layers, { ...SHEET, at: ORIGIN }, thickness), SHEET.at);
   return { ...sheet, workPoint: pointOn(sheet.top, [-0.35, 0.3]) };
@@ -75,6 +82,18 @@ function Holes({
   );
 }
 
+/** The cuts already made across a sheet, and the one under way. */
+function cutsOn(sheet: Surface): string {
+  const cut = (from: Point, to: Point): string =>
+    taper(
+      sample(3, (share) => pointOn(sheet, towards(from, to, share))),
+      4,
+      2,
+    );
+  const lengthwise = [-0.38, 0.38].map((u) => cut([u, -1.08], [u, 1.08]));
+  return lengthwise.join("") + cut([-1.16, 0.7], [1.16, 0.7]) + cut([-1.16, 0.3], [-0.35, 0.3]);
+}
+
 function floorOf({ place, palette }: SceneProps): string {
   if (place.name === "plan de travail") return palette.table;
   return place.name === "planche" ? WOOD : "#f0e8d8";
@@ -87,6 +106,9 @@ export function cutFrom(stock: Stock, props: SceneProps, cutter?: Point[]): Figu
   const art = (
     <g>
       {left.art}
+      {!cutter && (stock === "sheet" || stock === "slab") && (
+        <path d={cutsOn(left.top)} fill={SHADOW} fill-opacity={0.35} />
+      )}
       {cutter && <Holes sheet={left.top} outline={cutter} floor={floorOf(props)} />}
       {cutter && (
         <At at={workPoint}>
@@ -96,7 +118,8 @@ export function cutFrom(stock: Stock, props: SceneProps, cutter?: Point[]): Figu
       {CUT_PIECES.map((spot, index) => {
         const piece = pieceOf(props, index);
         return (
-          piece && sizedAt(piece, spot, stock === "log" || stock === "slab" ? 64 : PIECE_REACH).art
+          piece &&
+          sizedAt(piece, spot, isForm(props, "palets", "cubes") && !cutter ? 64 : PIECE_REACH).art
         );
       })}
     </g>

@@ -32,7 +32,7 @@ function Shaping({ props, staged }: { props: SceneProps; staged: Staged }): VNod
       />
     );
   }
-  if (isForm(props, "boule", "pain", "œufs")) {
+  if (isForm(props, "boule", "pain")) {
     return (
       <BothHands
         pose="flat"
@@ -45,7 +45,10 @@ function Shaping({ props, staged }: { props: SceneProps; staged: Staged }): VNod
   if (isForm(props, "boules", "billes", "pâton"))
     return <Touching pose="flat" at={add(workPoint, [64, -30])} turn={-14} scale={1} />;
   const isThin = (pieceOf(props)?.height ?? height) < THIN;
-  const reach = props.subject?.form.kind === "mixture" ? 0.3 : Math.min(0.86, 270 / top.halfWidth);
+  const reach =
+    props.subject?.form.kind === "mixture" || isForm(props, "roses")
+      ? 0.6
+      : Math.min(0.86, 270 / top.halfWidth);
   return (
     <BothHands
       pose={isThin ? "pinch" : "hold"}

@@ -6,12 +6,25 @@ import { heapedSpoon } from "../../../utensils/heaped-spoon";
 import { TABLE_FORK } from "../../../utensils/stirrers";
 import { Wielding } from "../../../utensils/tool";
 import type { Scene, SceneProps } from "../../scene";
-import { Bench, isForm, lastLayer, onBench, partWay, uses } from "../bench";
+import {
+  Bench,
+  bodyColour,
+  isForm,
+  lastLayer,
+  onBench,
+  partlyLaid,
+  partWay,
+  pieceOf,
+  uses,
+} from "../bench";
 import { FillingBag } from "./filling-bag";
 
 function Spooning(props: SceneProps): VNode {
-  const { colour, name } = lastLayer(props);
-  const { art, workPoint } = onBench(props, partWay(props, 0.55));
+  const { name, kind } = lastLayer(props);
+  const isMixedIn = kind === "topping" && pieceOf(props) !== undefined;
+  const colour = isMixedIn ? bodyColour(props) : lastLayer(props).colour;
+  const progress = partWay(props, 0.55);
+  const { art, workPoint } = onBench(isMixedIn ? partlyLaid(props, progress) : props, progress);
   const isThread = isForm(props, "cage", "fils") || name.startsWith("filets");
   const tip = add(workPoint, [34, isThread ? -110 : -74]);
   const lip = add(tip, [-34, 22]);

@@ -21,6 +21,7 @@ import {
   isForm,
   lastLayer,
   onBench,
+  partlyLaid,
   partWay,
   pieceOf,
   uses,
@@ -55,13 +56,8 @@ const ASSEMBLED: FormName[] = [
   "roulé",
 ];
 
-/** The whole batch is under way, so the spots after the hand's are still empty. */
 function LayingPieces(props: SceneProps): VNode {
-  const subject = props.subject && {
-    ...props.subject,
-    layers: props.subject.layers.map((layer) => ({ ...layer, progress: NEARLY_FULL })),
-  };
-  const { art, top, workPoint } = onBench({ ...props, subject }, NEARLY_FULL);
+  const { art, top, workPoint } = onBench(partlyLaid(props, NEARLY_FULL), NEARLY_FULL);
   const lifter = byUtensil(props, { palette: paletteKnife(), "spatule-coudee": offsetSpatula() });
   return (
     <g>

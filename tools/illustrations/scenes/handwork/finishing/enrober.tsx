@@ -21,7 +21,7 @@ import { aloneOf, Bench, isForm, lastLayer, onBench, uses } from "../bench";
 import { sizedAt } from "../close-up";
 import { Touching, Working } from "../hands";
 
-const BATH_BOX: Box = { centre: [430, 500], width: 640, height: 430 };
+const BATH_BOX: Box = { centre: [430, 530], width: 600, height: 400 };
 const FINISHED: Point[] = [
   [930, 1030],
   [840, 1270],
@@ -38,7 +38,7 @@ function Dipping({ props, piece }: { props: SceneProps; piece: Figure }): VNode 
   const { colour } = lastLayer(props);
   const { art, top } = stage(bathOf(props, appareil), BATH_BOX);
   const isLong = isForm(props, "éclairs", "bâtonnets");
-  const foot = add(top.at, [30, -120]);
+  const foot = add(top.at, [30, -178]);
   const lifted = movedFigure(sizedAt(piece, ORIGIN, isLong ? 170 : 92), foot);
   const landing = add(top.at, [26, 30]);
   const isOnFork = uses(props, "fourchette-a-tremper");
@@ -71,7 +71,7 @@ function Rolling({ props, piece }: { props: SceneProps; piece: Figure }): VNode 
     kind === "colour" ? bathOf(props, liquide) : { ...props, subject: null },
   );
   const at = (spot: Point): Figure =>
-    movedFigure(sizedAt(piece, ORIGIN, top.halfWidth * 0.26), pointOn(top, spot));
+    movedFigure(sizedAt(piece, ORIGIN, Math.min(80, top.halfWidth * 0.26)), pointOn(top, spot));
   const turned = at([0.3, 0.15]);
   return (
     <g>

@@ -43,18 +43,24 @@ export default {
   draw: (props) => {
     const spread = coloursOf(props.subject?.layers ?? []).at(-1);
     const { colour, kind } = lastLayer(props);
-    const { art, top, workPoint } = onBench(props, kind === "colour" ? partWay(props, 0.62) : 1);
+    const tool = toolOf(props, spread?.colour ?? colour);
+    const isScraped = tool === TRIANGLE;
+    const { art, top, ...staged } = onBench(
+      props,
+      kind === "colour" && !isScraped ? partWay(props, 0.62) : 1,
+    );
+    const workPoint = isScraped ? top.at : staged.workPoint;
     return (
       <Bench {...props}>
         {art}
-        {spread && top.halfDepth > BROAD && (
+        {spread && !isScraped && top.halfDepth > BROAD && (
           <Tracks
             at={workPoint}
             reach={Math.min(top.halfWidth, top.halfDepth)}
             colour={spread.colour}
           />
         )}
-        <Working tool={toolOf(props, spread?.colour ?? colour)} on={workPoint} slant={-17} />
+        <Working tool={tool} on={workPoint} slant={-17} />
         <Motion from={add(workPoint, [-150, -64])} by={[220, -34]} bow={22} bothWays />
       </Bench>
     );

@@ -20,7 +20,7 @@ import { MetalWall } from "../../../utensils/cutter";
 import type { FormName } from "../../../vocabulary/forms";
 import type { SceneProps } from "../../scene";
 import { stage } from "../../stage";
-import { aloneOf, atTheBench, isForm, onBench, pieceOf, showing, uses } from "../bench";
+import { aloneOf, atTheBench, isForm, onBench, partlyLaid, pieceOf, showing, uses } from "../bench";
 import { sizedAt } from "../close-up";
 import { BothHands, Motion, Touching } from "../hands";
 import { drawEmptyTin } from "./empty-tin";
@@ -29,6 +29,8 @@ import type { TinShape } from "./tin-shapes";
 import { TIN_SHAPES } from "./tin-shapes";
 
 const UNDER_THE_TIN: Box = { centre: [540, 560], width: 900, height: 440 };
+const BEFORE_THE_TIN: Box = { centre: [560, 540], width: 780, height: 420 };
+const ALL_BUT_DONE = 0.99;
 const GAP = 76;
 
 const TINS: Partial<Record<FormName, TinShape>> = {
@@ -102,13 +104,13 @@ function Lifting({ props, isRing }: { props: SceneProps; isRing: boolean }): VNo
 
 function Emptying(props: SceneProps): VNode {
   const shape = (props.subject && TINS[props.subject.name]) ?? TIN_SHAPES["moule-a-muffins"];
-  const { art, workPoint } = stage(props, { centre: [610, 530], width: 760, height: 390 });
+  const { art, workPoint } = stage(partlyLaid(props, ALL_BUT_DONE), BEFORE_THE_TIN);
   return (
     <g>
       {movedFigure(drawEmptyTin(shape, {}), [300, 220], 0.58).art}
       {art}
-      <Touching pose="hold" at={add(workPoint, [14, 0])} />
-      <Motion from={[130, 370]} by={[90, 110]} bow={-26} />
+      <Touching pose="hold" at={add(workPoint, [30, 0])} turn={-10} scale={0.8} />
+      <Motion from={[70, 370]} by={[90, 110]} bow={-26} />
     </g>
   );
 }

@@ -26,7 +26,7 @@ export const Bean = stamp(() => (
 ));
 
 /** Crumpled paper that stands up out of the shell. */
-function Frill({ rim, isNear }: { rim: Surface; isNear: boolean }): VNode {
+export function Frill({ rim, isNear }: { rim: Surface; isNear: boolean }): VNode {
   const random = seeded("frill");
   const foot = times(PLEATS, (index) => pointOn(rim, polar(0.9, (index * 360) / PLEATS)));
   const head = times(PLEATS, (index) =>
