@@ -18,7 +18,7 @@ const TURNS = "M-120-12C-130-12-130 11-120 11-113 11-113-7-119-7";
 /** A rolled wafer lying across the origin, 250 long, open at its left end. */
 export const Cigarette = stamp(({ variant = 0 }: { variant?: number }) => {
   const random = seeded(variant);
-  const heats = [0.56, 0.3, 0.17, 0.14, 0.17, 0.3, 0.58];
+  const heats = [0.48, 0.2, 0.1, 0.07, 0.1, 0.2, 0.5];
   const seamAt: Point = [random.around(8), random.around(4)];
   return (
     <g>
@@ -47,7 +47,7 @@ export const Cigarette = stamp(({ variant = 0 }: { variant?: number }) => {
               <path
                 d={SEAM}
                 transform={`translate(0 ${-width / 2})`}
-                stroke={browning(0.54)}
+                stroke={browning(0.46)}
                 stroke-opacity={0.2}
                 stroke-width={width}
               />
@@ -69,7 +69,7 @@ export const Cigarette = stamp(({ variant = 0 }: { variant?: number }) => {
               [0, browning(0.6), 0.25],
               [0.26, LIGHT, 0.42],
               [0.5, browning(0.3), 0],
-              [1, browning(0.75), 0.5],
+              [1, browning(0.56), 0.5],
             ],
             90,
           )}

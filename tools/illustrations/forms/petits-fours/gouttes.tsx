@@ -2,9 +2,11 @@ import type { Figure } from "../../figure";
 import { stamp } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { Gloss, Shadow } from "../../kit/light";
+import type { Point } from "../../kit/maths";
 import { ballFill } from "../../kit/paint";
 import { taper } from "../../kit/paths";
 import { round } from "../../kit/surface";
+import type { ColourName } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
 import { type DrawnLayer, splitBody } from "../layers";
 import { toppedPiece } from "./piece";
@@ -40,14 +42,24 @@ const Mound = stamp(({ colour }: { colour: string }) => (
   </g>
 ));
 
+const AS_DROPPED: Point = [1, 1];
+/** Width and height: pink almond paste is pinched into a cone, and what is runny settles. */
+const PROPORTIONS: Partial<Record<ColourName, Point>> = {
+  rose: [0.66, 1.4],
+  abricot: [1, 0.72],
+  "chocolat noir": [1, 0.66],
+};
+
 function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
-  const [{ colour }, ...above] = splitBody(layers, "pâte crue");
-  const top = round(60, { at: [0, -16], halfDepth: 70, dome: 26 });
-  return toppedPiece(
-    { body: <Mound colour={colour} />, footprint: round(100), height: 77, top },
-    above,
-    variant,
+  const [{ name, colour }, ...above] = splitBody(layers, "pâte crue");
+  const [wide, tall] = PROPORTIONS[name] ?? AS_DROPPED;
+  const top = round(60 * wide, { at: [0, -16 * tall], halfDepth: 70, dome: 26 * tall });
+  const body = (
+    <g transform={`scale(${wide} ${tall})`}>
+      <Mound colour={colour} />
+    </g>
   );
+  return toppedPiece({ body, footprint: round(100), height: 77 * tall, top }, above, variant);
 }
 
 export default batchOf({ drawPiece, columns: 3, rows: 3 });

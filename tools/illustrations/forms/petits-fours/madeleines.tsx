@@ -1,6 +1,6 @@
 import type { Figure } from "../../figure";
 import { At, stamp } from "../../kit/at";
-import { browning } from "../../kit/colour";
+import { browning, lighten } from "../../kit/colour";
 import {
   add,
   along,
@@ -15,7 +15,8 @@ import {
   times,
   towards,
 } from "../../kit/maths";
-import { polygon } from "../../kit/paths";
+import { polygon, taper } from "../../kit/paths";
+import { projectAll } from "../../kit/projection";
 import { round } from "../../kit/surface";
 import type { ColourName } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
@@ -27,7 +28,7 @@ import { mottle, Sculpted, type Skin, through } from "./sculpted";
 
 const RIBS = 8;
 const SHELL_DEPTH = 34;
-const HUMP = 42;
+const HUMP = 48;
 const GILT = "#b8a074";
 
 function ribAt(across: number): number {
@@ -65,7 +66,7 @@ function humpOf(rise: number, heat: number): Skin {
     const point = towards(towards(edge, [14, 0], v), oval, Math.min(0.8, v * 1.6));
     const height =
       through([0, 7, 8, 8, 8, 8, 8], v) + rise * through([0, 0.08, 0.26, 0.62, 0.85, 0.97, 1], v);
-    const tone = through([0.64, 0.46, 0.32, 0.32, 0.24, 0.14, 0.1], v) + 0.05 * mottle(point);
+    const tone = through([0.66, 0.46, 0.32, 0.3, 0.19, 0.1, 0.08], v) + 0.05 * mottle(point);
     return { at: [...point, height], colour: browning(tone * heat) };
   };
 }
@@ -108,12 +109,24 @@ export const Madeleine = stamp(({ facing = 0, tip = 0 }: Attitude) => (
   </At>
 ));
 
+const ShellHollow = stamp(() => {
+  const grooves = times(RIBS - 1, (index) =>
+    taper(projectAll(sample(5, (length) => onFan(length, (index + 1) / RIBS))), 2.5, 1),
+  );
+  return (
+    <g>
+      <Hollow outline={OUTLINE} metal={GILT} />
+      <path d={grooves.join("")} fill={lighten(GILT, 0.4)} />
+    </g>
+  );
+});
+
 const FOOTPRINT = round(108, { halfDepth: 80 });
 const TOP = round(56, { at: [10, -10], dome: 20 });
 const RISEN = { rise: HUMP, heat: 1, scale: 1 };
 const RISING: Partial<Record<ColourName, typeof RISEN>> = {
   "pâte crue": { rise: 16, heat: 0.25, scale: 0.78 },
-  biscuit: { rise: -7, heat: 0.6, scale: 0.97 },
+  biscuit: { rise: -10, heat: 0.7, scale: 0.97 },
 };
 
 function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
@@ -134,6 +147,6 @@ function drawInHollow(layers: readonly DrawnLayer[], variant: number): Figure {
 
 export default moulded(batchOf({ drawPiece, columns: 3, rows: 2 }), {
   filled: { drawPiece: drawInHollow, columns: 3, rows: 3 },
-  empty: <Hollow outline={OUTLINE.map((point) => scaled(point, 1.08))} metal={GILT} />,
+  empty: <ShellHollow scale={1.08} />,
   plate: GILT,
 });

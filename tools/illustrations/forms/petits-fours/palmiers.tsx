@@ -23,7 +23,7 @@ const BAND = 37;
 const THICKNESS = 15;
 const LEAVES = 7;
 /** A slice is this much narrower before the oven opens it. */
-const UNRISEN = 0.5;
+const UNRISEN = 0.62;
 const HEATS: Partial<Record<ColourName, number>> = { "pâte crue": 0, blond: 0.2, doré: 0.32 };
 const CARAMELISED = 0.4;
 
@@ -89,7 +89,7 @@ export const Palmier = stamp(
       ([x, y]: Point): Point =>
         seen([isRaw ? x * UNRISEN : x, y, height], attitude);
     const leaves = leavesOf(variant);
-    const furrow = browning(0.22 + heat * 1.3);
+    const furrow = browning(0.36 + heat * 0.95);
     return (
       <Shadowed texture={isRaw ? "dough" : "crust"}>
         {sample(7, (share) => (
@@ -121,7 +121,7 @@ export const Palmier = stamp(
 
 function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   const [{ name }, ...above] = splitBody(layers, "caramel clair");
-  const top = round(50, { at: [0, -THICKNESS], halfDepth: 80 });
+  const top = round(34, { at: [0, -THICKNESS], halfDepth: 50 });
   return toppedPiece(
     {
       body: <Palmier heat={HEATS[name]} />,

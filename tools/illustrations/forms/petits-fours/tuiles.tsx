@@ -1,7 +1,7 @@
 import type { ComponentChildren, VNode } from "preact";
 import type { Figure } from "../../figure";
 import { stamp } from "../../kit/at";
-import { browning } from "../../kit/colour";
+import { browning, SHADOW } from "../../kit/colour";
 import { Glow } from "../../kit/light";
 import {
   add,
@@ -82,11 +82,11 @@ function Arched({
   return (
     <g>
       <Glow
-        at={add(seen([-RADIUS * 0.2, 0, 0], attitude), [6, 0])}
+        at={add(seen([-RADIUS * 0.08, 0, 0], attitude), [6, 0])}
         rx={RADIUS}
         ry={RADIUS * 0.5}
-        colour={browning(0.92)}
-        opacity={0.62}
+        colour={SHADOW}
+        opacity={0.55}
       />
       <Shadowed>{children}</Shadowed>
     </g>
@@ -196,7 +196,7 @@ function drawPiece(layers: readonly DrawnLayer[]): Figure {
   const Tuile = layers.some(({ name }) => name === "trous") ? LaceTuile : AlmondTuile;
   const top = round(60, { at: [0, -HEIGHT] });
   return {
-    art: <Tuile facing={-72} rise={-12} />,
+    art: <Tuile facing={-72} rise={-5} />,
     footprint: round(98),
     height: HEIGHT,
     top,

@@ -19,7 +19,7 @@ import { EnamelPlate } from "../macarons/parts/stoneware";
 const HALF_LENGTH = 112;
 const HALF_WIDTH = 36;
 const HEIGHT = 50;
-const LEAVES = 9;
+const LEAVES = 7;
 const ICING = "#f6e6c4";
 
 function Leaves({ wall }: { wall: Wall }): VNode {
@@ -28,14 +28,14 @@ function Leaves({ wall }: { wall: Wall }): VNode {
     const height = (((index % LEAVES) + 0.7) * HEIGHT) / LEAVES;
     const start = Math.floor(index / LEAVES) * 0.33 + random.around(0.12) - 0.06;
     const spine = sample(6, (share) =>
-      project(along(wall.points, start + share * 0.46), height + random.around(0.9)),
+      project(along(wall.points, start + share * 0.46), height + random.around(1.5)),
     );
-    return taper(spine, random.between(0.8, 3));
+    return taper(spine, random.between(0.8, 4));
   }).join("");
   return (
     <g>
       <path d={gaps} transform="translate(0 -1.6)" fill={browning(0.03)} />
-      <path d={gaps} fill={browning(0.64)} fill-opacity={0.85} />
+      <path d={gaps} fill={browning(0.7)} fill-opacity={0.85} />
     </g>
   );
 }
@@ -65,8 +65,8 @@ const Allumette = stamp(({ facing = 0, variant = 0 }: BiscuitProps) => (
     <Prism
       outline={turned(rectangle(HALF_LENGTH, HALF_WIDTH), facing)}
       bands={[
-        { colour: browning(0.5), height: 7 },
-        { colour: browning(0.29), height: HEIGHT - 7, texture: "crust" },
+        { colour: browning(0.55), height: 7 },
+        { colour: browning(0.36), height: HEIGHT - 7, texture: "crust" },
       ]}
       decorate={(wall) => <Leaves wall={wall} />}
     />

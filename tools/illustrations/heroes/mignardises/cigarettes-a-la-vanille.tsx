@@ -34,7 +34,7 @@ export default function CigarettesALaVanille({ palette }: HeroProps): VNode {
         facing={-6}
         colour={palette.enamel}
       />
-      <At at={[740, 535]}>
+      <At at={[760, 550]}>
         <Glassware profile={TUMBLER}>
           {STANDING.map((placement, variant) => (
             <Cigarette {...placement} variant={variant} scale={1.55} />

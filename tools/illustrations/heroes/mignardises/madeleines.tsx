@@ -8,11 +8,11 @@ export default function Madeleines({ palette }: HeroProps): VNode {
   return (
     <g>
       <Plate at={[550, 470]} radius={460} />
-      <Madeleine at={[450, 345]} facing={190} tip={-10} scale={1.6} />
-      <Madeleine at={[760, 410]} facing={-16} tip={10} scale={1.6} />
-      <MadeleineShell at={[315, 450]} facing={-128} rise={30} scale={1.6} />
-      <MadeleineShell at={[545, 465]} facing={-78} rise={34} scale={1.65} />
-      <Madeleine at={[750, 575]} facing={-24} tip={8} scale={1.6} />
+      <Madeleine at={[440, 330]} facing={190} tip={4} scale={1.6} />
+      <Madeleine at={[760, 410]} facing={-16} tip={-4} scale={1.6} />
+      <MadeleineShell at={[305, 470]} facing={-132} rise={22} scale={1.6} />
+      <MadeleineShell at={[540, 495]} facing={-80} rise={27} scale={1.65} />
+      <Madeleine at={[765, 590]} facing={-24} tip={-8} scale={1.6} />
       <citron.Portion palette={palette} at={[175, 690]} />
     </g>
   );

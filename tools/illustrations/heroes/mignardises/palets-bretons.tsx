@@ -56,8 +56,8 @@ export default function PaletsBretons({ palette }: HeroProps): VNode {
       </At>
       <Palet at={[225, 620]} scale={1.55} />
       <Palet at={[235, 550]} scale={1.55} variant={2} />
-      <LooseCrumbs at={[620, 690]} colour={browning(0.3)} />
-      <Palet at={[490, 700]} scale={1.55} facing={-10} cut />
+      <LooseCrumbs at={[640, 680]} colour={browning(0.3)} />
+      <Palet at={[490, 685]} scale={1.55} facing={-10} cut />
     </g>
   );
 }

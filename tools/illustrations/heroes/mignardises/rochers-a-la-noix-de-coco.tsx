@@ -3,13 +3,12 @@ import { seen } from "../../forms/petits-fours/attitude";
 import { Shadowed } from "../../forms/petits-fours/piece";
 import { mottle, Sculpted, type Skin, through } from "../../forms/petits-fours/sculpted";
 import { stamp } from "../../kit/at";
+import { Tray } from "../../kit/boards";
 import { browning, darken, lighten, mix } from "../../kit/colour";
 import { clamp, cos, type Point, polar, times } from "../../kit/maths";
 import { xy } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { Texture } from "../../kit/texture";
-import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
 
 const RADII = [66, 78, 66, 48, 30, 15, 0];
 const HEIGHTS = [0, 14, 46, 80, 110, 131, 138];
@@ -75,10 +74,10 @@ const SPOTS: Point[] = [
   [540, 620],
 ];
 
-export default function RochersALaNoixDeCoco({ palette }: HeroProps): VNode {
+export default function RochersALaNoixDeCoco(): VNode {
   return (
     <g>
-      <EnamelPlate at={[540, 510]} radius={465} colour={palette.enamel} />
+      <Tray at={[540, 510]} halfWidth={465} halfDepth={400} lined={false} />
       {SPOTS.map((at, variant) => (
         <Rocher at={at} variant={variant} scale={1.6 + variant * 0.04} />
       ))}

@@ -2,8 +2,9 @@ import type { VNode } from "preact";
 import type { BiscuitProps } from "../../forms/petits-fours/biscuit";
 import { AlmondTuile } from "../../forms/petits-fours/tuiles";
 import type { Placement } from "../../kit/at";
-import { Plate } from "../../kit/plate";
 import { LooseAlmonds } from "../gateaux-classiques/parts/loose-nuts";
+import type { HeroProps } from "../hero";
+import { EnamelPlate } from "../macarons/parts/stoneware";
 
 const ROOF: (BiscuitProps & Placement)[] = [
   { at: [450, 365], facing: -104 },
@@ -13,12 +14,12 @@ const ROOF: (BiscuitProps & Placement)[] = [
   { at: [535, 605], facing: -76 },
 ];
 
-export default function TuilesAuxAmandes(): VNode {
+export default function TuilesAuxAmandes({ palette }: HeroProps): VNode {
   return (
     <g>
-      <Plate at={[545, 480]} radius={465} />
+      <EnamelPlate at={[545, 480]} radius={475} colour={palette.enamel} />
       {ROOF.map((lying, variant) => (
-        <AlmondTuile {...lying} rise={-11} scale={1.8} variant={variant} />
+        <AlmondTuile {...lying} rise={-3} scale={1.8} variant={variant} />
       ))}
       <LooseAlmonds at={[150, 690]} scale={1.15} />
     </g>
