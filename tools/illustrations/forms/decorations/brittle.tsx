@@ -1,15 +1,15 @@
 import type { VNode } from "preact";
 import { At, Flat, stamp } from "../../kit/at";
 import { browning, darken, LIGHT, SHADOW } from "../../kit/colour";
-import { Gloss, Glow } from "../../kit/light";
+import { Glow } from "../../kit/light";
 import { distance, ORIGIN, type Point, pointAt } from "../../kit/maths";
 import { turned } from "../../kit/outlines";
-import { clip, linear, lit, radial } from "../../kit/paint";
+import { clip, linear, lit } from "../../kit/paint";
 import { polygon, wobble } from "../../kit/paths";
 import { Prism } from "../../kit/prism";
 import { projectAll } from "../../kit/projection";
 import { round, scatterOn } from "../../kit/surface";
-import { leanOf, shapeOf } from "../../toppings/laying";
+import { inTurn, leanOf, shapeOf } from "../../toppings/laying";
 import { specks } from "../../toppings/shading";
 import { Nibs } from "./nibs";
 
@@ -93,40 +93,30 @@ export const NougatineSail = stamp(({ colour }: { colour: string }) => (
   </At>
 ));
 
-const FLAKE = "M-30 0C-30-14-14-18 0-16 14-14 26-7 33 0 26 7 14 14 0 16-14 18-30 14-30 0Z";
+const FLAKES = [
+  "M-31 0C-31-10-16-14 0-13 16-12 31-8 31 0 31 7 16 11 0 12-16 13-31 10-31 0Z",
+  "M-31 0C-31-12-14-16 2-15L20-12 14-4 21 1 15 12C-8 17-31 13-31 0Z",
+  "M-32-4C-24-12-12-7 2-8 16-9 26-14 32-7 30 5 14 10 0 10-16 10-30 6-32-4Z",
+] as const;
 
 /** A flaked almond baked in syrup, 62 long, centred on the origin. Higher shapes are darker. */
 export const CandiedFlake = stamp(({ shape }: { shape: number }) => {
-  const heat = 0.3 + shape * 0.05;
+  const heat = 0.2 + shape * 0.055;
+  const outline = inTurn(FLAKES, shape);
+  const toast = linear(
+    [
+      [0, browning(heat - 0.14)],
+      [0.6, browning(heat)],
+      [1, browning(heat + 0.26)],
+    ],
+    shape * 150,
+  );
   return (
     <g>
-      <path d={FLAKE} transform="translate(2 5)" fill={SHADOW} fill-opacity={0.28} />
-      <path d={FLAKE} transform="translate(0 2.4)" fill={browning(heat + 0.36)} />
-      <path
-        d={FLAKE}
-        fill={radial(
-          [
-            [0, browning(heat - 0.22)],
-            [0.65, browning(heat - 0.04)],
-            [1, browning(heat + 0.2)],
-          ],
-          [0.42, 0.45],
-          0.58,
-        )}
-      />
-      <Gloss
-        along={[
-          [-24, -3],
-          [-13, -11],
-          [8, -10],
-        ]}
-        width={1.8}
-      />
-      <path
-        d={specks({ at: [2, 1], rx: 20, ry: 10 }, 9, 0.8, shape)}
-        fill={LIGHT}
-        fill-opacity={0.75}
-      />
+      <path d={outline} transform="translate(2 4)" fill={browning(0.9)} fill-opacity={0.3} />
+      <path d={outline} fill={toast} stroke={browning(heat + 0.36)} stroke-width={1.3} />
+      <Glow at={[-8, -2]} rx={16} ry={4} turn={-24} opacity={0.75} />
+      <path d={specks({ at: [-3, 0], rx: 20, ry: 8 }, 10, 0.8, shape)} fill={LIGHT} />
     </g>
   );
 });

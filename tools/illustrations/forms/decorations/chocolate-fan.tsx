@@ -15,18 +15,18 @@ export const ChocolateFan = stamp(({ colour, lean, facing }: Props) => {
   const fan: CurvedSheet = {
     vertexAt: (across, up) => {
       const fold = across * PLEATS * 360 + 50 * sin(across * 700 + facing);
-      const reach = up ** 0.35 * (REACH + 6 * sin(across * 1000 + facing));
-      const [x, height] = polar(reach, 90 + (across - 0.5) * OPENING - 2.4 * sin(2 * fold));
+      const reach = (1 - (1 - up) ** 2) * (REACH + 6 * sin(across * 1000 + facing));
+      const [x, height] = polar(reach, 90 + (across - 0.5) * OPENING + 1.1 * sin(2 * fold));
       return leaning([x, reach * 0.1 * sin(fold) + x ** 2 / 600, height], lean, facing);
     },
     colourAt: (light, _, up) => {
       const body = mix(
-        darken(colour, 0.4),
+        darken(colour, 0.5),
         mix(colour, SHEEN, 0.16),
-        clamp(light * 0.6 + 0.2 + up * 0.3, 0, 1),
+        clamp(light * 0.9 + up * 0.3, 0, 1),
       );
-      return mix(body, SHEEN, Math.max(0, light) ** 5 * 0.55 + up ** 30 * 2);
+      return mix(body, SHEEN, Math.max(0, light) ** 5 * 0.55 + up ** 30 * 3.4);
     },
   };
-  return <Facets sheets={[fan]} columns={PLEATS * 10} rows={8} />;
+  return <Facets sheets={[fan]} columns={PLEATS * 14} rows={7} />;
 });

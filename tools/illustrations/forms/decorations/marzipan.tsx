@@ -106,8 +106,8 @@ export const MarzipanRose = stamp((props: RoseProps) => {
   return (
     <g>
       <Shadow at={[4, 10]} rx={isOpen ? 80 : 46} opacity={0.34} />
-      <Soft blur={0.45} margin={0.03}>
-        <Facets sheets={petals} columns={24} rows={11} />
+      <Soft blur={0.6} margin={0.03}>
+        <Facets sheets={petals} columns={24} rows={14} />
       </Soft>
     </g>
   );
