@@ -8,7 +8,7 @@ import { radial, wallFill } from "../../kit/paint";
 import { dot } from "../../kit/paths";
 import { onEllipse } from "../../kit/projection";
 import { seeded } from "../../kit/random";
-import { round } from "../../kit/surface";
+import { round, scatterOn } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import aniseed from "../../toppings/grains/graines-d-anis";
 import { COLOURS } from "../../vocabulary/colours";
@@ -17,7 +17,7 @@ import { HOLLY_RED } from "./biscuit-props/festive-colours";
 import { FirSprig } from "./biscuit-props/fir-sprig";
 
 const FOOT = { radius: 92, height: 30 };
-const CAP = "M-100-34C-100-84-52-112 0-112S100-84 100-34A100 50 0 0 1-100-34Z";
+const CAP = "M-100-34C-100-76-54-100 0-100S100-76 100-34A100 50 0 0 1-100-34Z";
 const CAP_FILL = radial(
   [
     [0, "#fffdf7"],
@@ -48,6 +48,9 @@ const AniseDome = stamp(({ variant }: { variant: number }) => {
       random.between(1, 3.4),
     ),
   );
+  const seeds = scatterOn(round(80, { at: [0, -36], dome: 22 }), 7, variant).map(({ at }) =>
+    dot(at, 3, 1.3),
+  );
   return (
     <g>
       <Shadow rx={FOOT.radius} opacity={0.5} />
@@ -64,14 +67,8 @@ const AniseDome = stamp(({ variant }: { variant: number }) => {
         fill={browning(0.7)}
         fill-opacity={0.35}
       />
-      <Texture of="powder">
-        <path d={CAP} fill={CAP_FILL} />
-      </Texture>
-      <aniseed.Over
-        surface={round(70, { at: [0, -44], dome: 20, scale: 0.8 })}
-        progress={0.5}
-        variant={variant}
-      />
+      <path d={CAP} fill={CAP_FILL} />
+      <path d={seeds.join("")} fill={aniseed.colour} fill-opacity={0.55} />
     </g>
   );
 });
@@ -80,6 +77,7 @@ export default function Anisbredele(): VNode {
   return (
     <g>
       <EnamelPlate at={[535, 475]} radius={470} colour={HOLLY_RED} />
+      <aniseed.Over surface={round(380, { at: [535, 490], scale: 1.3 })} progress={1} variant={0} />
       {SPOTS.map((at, index) => (
         <AniseDome at={at} scale={1.15} variant={index} />
       ))}

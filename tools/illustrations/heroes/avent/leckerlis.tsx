@@ -78,7 +78,7 @@ export default function Leckerlis(): VNode {
           <Leckerli at={add(at, [0, -storey * THICKNESS * SCALE])} scale={SCALE} facing={facing} />
         )),
       )}
-      <LooseAlmonds at={[110, 715]} />
+      <LooseAlmonds at={[120, 680]} />
     </g>
   );
 }

@@ -12,11 +12,11 @@ import { FirSprig } from "./biscuit-props/fir-sprig";
 export default function MaisonEnPainDEpices(): VNode {
   return (
     <g>
-      <At at={[540, 585]}>
-        <EnamelPlate radius={400} colour={NIGHT_BLUE} />
-        <Glow rx={400} colour={SNOW} opacity={1} />
-        <path d={specks({ rx: 350, ry: 170 }, 1200, 1.1, 0)} fill={SNOW} fill-opacity={0.8} />
-        <GingerbreadHouse scale={0.82} colour={COLOURS["brun doré"]} piped sweets snow />
+      <At at={[540, 592]}>
+        <EnamelPlate radius={360} colour={NIGHT_BLUE} />
+        <Glow rx={360} colour={SNOW} opacity={1} />
+        <path d={specks({ rx: 310, ry: 150 }, 1200, 1.1, 0)} fill={SNOW} fill-opacity={0.8} />
+        <GingerbreadHouse scale={0.78} colour={COLOURS["brun doré"]} piped sweets snow />
       </At>
       <FirSprig at={[135, 690]} turn={205} scale={0.85} />
     </g>

@@ -3,12 +3,13 @@ import { CutBiscuit } from "../../forms/biscuits/cut/cut-biscuit";
 import type { ShapeName } from "../../forms/biscuits/cut/cutter-shapes";
 import { CinnamonStick } from "../../ingredients/spices/cinnamon";
 import { At, Flat } from "../../kit/at";
-import { browning } from "../../kit/colour";
+import { Board, Paper } from "../../kit/boards";
+import { browning, mix } from "../../kit/colour";
 import { Shadow } from "../../kit/light";
-import { Plate } from "../../kit/plate";
 import { round } from "../../kit/surface";
 import { CitrusSlice } from "../../toppings/fruit/citrus";
 import choppedAlmonds from "../../toppings/nuts/amandes-hachees";
+import { COLOURS } from "../../vocabulary/colours";
 import { PLATEFUL } from "./biscuit-props/plateful";
 
 const CUTTERS: ShapeName[] = [
@@ -24,18 +25,19 @@ const CUTTERS: ShapeName[] = [
 export default function Schwowebredele(): VNode {
   return (
     <g>
-      <Plate at={[535, 470]} radius={470} />
+      <Board at={[535, 455]} halfWidth={455} halfDepth={440} />
+      <Paper at={[535, 455]} turn={-3} halfWidth={415} halfDepth={390} />
       {PLATEFUL.map(({ facing, tilt, ...placement }, index) => (
         <At {...placement}>
           <CutBiscuit
             shape={CUTTERS[index] ?? "diamond"}
-            colour={browning(0.58)}
+            colour={mix(browning(0.55), COLOURS.noisette, 0.4)}
             finish="eggWash"
             facing={facing}
             tilt={tilt}
           />
           <choppedAlmonds.Over
-            surface={round(62, { at: [0, -15], scale: 0.62 })}
+            surface={round(68, { at: [0, -15], scale: 0.72 })}
             progress={1}
             variant={index}
           />

@@ -1,12 +1,19 @@
 import type { VNode } from "preact";
 import { JamSandwich } from "../../forms/biscuits/cut/lunettes";
+import { At } from "../../kit/at";
+import { Shadow } from "../../kit/light";
+import type { Point } from "../../kit/maths";
 import { times } from "../../kit/maths";
+import { Raspberry } from "../../toppings/fruit/raspberry";
 import { COLOURS } from "../../vocabulary/colours";
 import { EnamelPlate } from "../macarons/parts/stoneware";
 import { FIR_GREEN } from "./biscuit-props/festive-colours";
-import { FirSprig } from "./biscuit-props/fir-sprig";
 
 export const SPITZBUB = { colour: COLOURS.blond, jam: COLOURS.framboise, dusted: true };
+const BERRY_SPOTS: Point[] = [
+  [75, 660],
+  [155, 705],
+];
 const SCALE = 1.55;
 
 export default function Spitzbuben(): VNode {
@@ -23,7 +30,12 @@ export default function Spitzbuben(): VNode {
       ))}
       <JamSandwich {...SPITZBUB} at={[315, 575]} scale={SCALE} />
       <JamSandwich {...SPITZBUB} at={[625, 545]} scale={SCALE * 1.06} tilt={0.8} turn={10} />
-      <FirSprig at={[130, 680]} turn={205} scale={0.85} />
+      {BERRY_SPOTS.map((at, shape) => (
+        <At at={at} scale={1.25}>
+          <Shadow rx={24} />
+          <Raspberry shape={shape} />
+        </At>
+      ))}
     </g>
   );
 }

@@ -1,34 +1,26 @@
 import type { VNode } from "preact";
 import { Spritz } from "../../forms/biscuits/shaped/serpentins";
-import { Tray } from "../../kit/boards";
-import type { Point } from "../../kit/maths";
-import { COLOURS } from "../../vocabulary/colours";
+import { browning } from "../../kit/colour";
+import { PORCELAIN } from "../../kit/plate";
 import { LooseHazelnuts } from "../gateaux-classiques/parts/loose-nuts";
+import { Platter } from "../viennoiseries/platter";
 
-const SPOTS: Point[] = [
-  [355, 330],
-  [715, 318],
-  [310, 462],
-  [690, 455],
-  [385, 596],
-  [760, 585],
-];
+const POSES = [
+  { at: [340, 345], facing: -8 },
+  { at: [730, 350], facing: 10 },
+  { at: [290, 545], facing: 6 },
+  { at: [790, 540], facing: -14 },
+  { at: [540, 460], facing: -24 },
+] as const;
 
 export default function Spritzbredele(): VNode {
   return (
     <g>
-      <Tray at={[540, 440]} halfWidth={480} halfDepth={490} />
-      {SPOTS.map((at, index) => (
-        <Spritz
-          at={at}
-          scale={1.42}
-          facing={index % 2 === 0 ? -12 : -4}
-          tilt={0.64}
-          colour={COLOURS.blond}
-          dipped
-        />
+      <Platter at={[540, 440]} halfWidth={460} halfDepth={440} facing={0} colour={PORCELAIN} />
+      {POSES.map((pose) => (
+        <Spritz {...pose} scale={1.42} tilt={0.64} colour={browning(0.29)} dipped />
       ))}
-      <LooseHazelnuts at={[150, 630]} />
+      <LooseHazelnuts at={[135, 675]} />
     </g>
   );
 }

@@ -5,7 +5,7 @@ import { COLOURS } from "../../../vocabulary/colours";
 import { batchOf } from "../../batch";
 import { coloursOf, type DrawnLayer, splitBody } from "../../layers";
 import type { Motif } from "./carvings";
-import { Embossing } from "./coatings";
+import { Embossing } from "./carvings";
 import { CutBiscuit, lieOf } from "./cut-biscuit";
 import { cutPiece, facingOf, hasLayer, levelFigure } from "./cut-piece";
 import { type Lie, riseOf } from "./cutout";
@@ -14,7 +14,7 @@ import { Dab } from "./dab";
 const FOOTPRINT = rectangular(92, 90);
 const MOTIFS: Motif[] = ["flower", "heart", "fir", "heart"];
 const CAP = 22;
-const FOOT = 15;
+const FOOT = 22;
 
 type SpringerleProps = Partial<Lie> & { colour: string; motif: Motif; risen?: boolean };
 

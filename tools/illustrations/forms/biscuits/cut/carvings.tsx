@@ -1,8 +1,12 @@
 import type { VNode } from "preact";
 import { At } from "../../../kit/at";
+import { darken } from "../../../kit/colour";
+import { Soft } from "../../../kit/light";
 import { add, lerp, ORIGIN, type Point, polar, rotated, sample, times } from "../../../kit/maths";
 import { rectangle } from "../../../kit/outlines";
+import { lit } from "../../../kit/paint";
 import { dot, polygon, taper } from "../../../kit/paths";
+import { type Lie, OnFace } from "./cutout";
 import { SHAPES } from "./cutter-shapes";
 
 function leaf(from: Point, angle: number, length: number, width: number): string {
@@ -57,12 +61,34 @@ const MOTIFS = {
 export type Motif = keyof typeof MOTIFS;
 
 /** The picture in a springerle mould, from above, in a beaded frame 160 wide. */
-export function Carving({ motif, colour }: { motif: Motif; colour: string }): VNode {
+function Carving({ motif, colour }: { motif: Motif; colour: string }): VNode {
   return (
     <g fill={colour} stroke={colour} stroke-width={0}>
       <path d={BEADS} />
       <path d={polygon(rectangle(67, 67))} fill="none" stroke-width={4} />
       {MOTIFS[motif]}
     </g>
+  );
+}
+
+type EmbossingProps = { lie: Lie; colour: string; motif: Motif };
+
+export function Embossing({ lie, colour, motif }: EmbossingProps): VNode {
+  const passes: [Point, string][] = [
+    [[2.6, 2.6], darken(colour, 0.1)],
+    [[1.3, 1.2], darken(colour, 0.26)],
+    [[-1.2, -2], lit(colour, 0.85)],
+    [[0, -0.9], lit(colour, 0.3)],
+  ];
+  return (
+    <Soft blur={0.5} margin={0.05}>
+      {passes.map(([at, tone]) => (
+        <At at={at}>
+          <OnFace lie={lie}>
+            <Carving motif={motif} colour={tone} />
+          </OnFace>
+        </At>
+      ))}
+    </Soft>
   );
 }

@@ -1,14 +1,13 @@
 import type { VNode } from "preact";
 import { At } from "../../../kit/at";
 import { darken, mix } from "../../../kit/colour";
-import { Gloss, Glow, Soft, Volume } from "../../../kit/light";
-import { add, lerp, type Point, polar, sample, scaled, times } from "../../../kit/maths";
-import { clip, lit } from "../../../kit/paint";
-import { dot, taper } from "../../../kit/paths";
+import { filter, Gloss, Glow, Soft, Volume } from "../../../kit/light";
+import { lerp, type Point, polar, sample, scaled, times } from "../../../kit/maths";
+import { clip } from "../../../kit/paint";
+import { dot } from "../../../kit/paths";
 import { type Seed, seeded } from "../../../kit/random";
 import { Threads } from "../../../toppings/finishes/lines";
 import { COLOURS } from "../../../vocabulary/colours";
-import { Carving, type Motif } from "./carvings";
 import { faceOf, type Lie, OnFace, onFace } from "./cutout";
 import type { Contours } from "./cutter-shapes";
 
@@ -26,19 +25,44 @@ export function grains(count: number, size: number, seed: Seed): string {
   ).join("");
 }
 
+/** A value for `filter` that leaves a coat in cloudy patches, different on each biscuit. */
+function mottling(frequency: number, { facing }: Lie): string {
+  return filter(
+    0.05,
+    <>
+      <feTurbulence
+        type="fractalNoise"
+        baseFrequency={`${frequency} ${frequency * 2}`}
+        numOctaves={4}
+        seed={Math.abs(facing)}
+      />
+      <feColorMatrix values="0 0 0 0 1 0 0 0 0 1 0 0 0 0 1 0 0 0 2.2 -0.6" />
+      <feComposite in="SourceGraphic" operator="in" />
+      <feGaussianBlur stdDeviation={0.5} />
+    </>,
+  );
+}
+
 function shrunk(contours: Contours, factor: number): Point[][] {
   return [contours[0].map((point) => scaled(point, factor))];
 }
 
+/** Light on a level, wet top. */
 function Sheen({ lie, opacity }: { lie: Lie; opacity: number }): VNode {
-  const centre = onFace(lie, [0, 0]);
-  const streak = (radius: number, from: number, to: number): Point[] =>
-    sample(5, (share) => onFace({ ...lie, facing: 0 }, polar(radius, lerp(from, to, share))));
   return (
-    <g>
-      <Glow at={add(centre, [-24, -12])} rx={58} ry={22} turn={-22} opacity={opacity * 0.55} />
-      <Gloss along={streak(46, 192, 250)} width={2.6} opacity={opacity} />
-    </g>
+    <OnFace lie={{ ...lie, facing: -38 }}>
+      <Glow at={[0, -24]} rx={84} ry={26} opacity={opacity * 0.42} />
+      <Gloss
+        along={sample(3, (share) => [lerp(-36, 26, share), -32])}
+        width={2.6}
+        opacity={opacity * 0.8}
+      />
+      <Gloss
+        along={sample(3, (share) => [lerp(-6, 34, share), -20])}
+        width={1.8}
+        opacity={opacity * 0.5}
+      />
+    </OnFace>
   );
 }
 
@@ -50,6 +74,12 @@ export function Icing({ contours, lie, colour }: CoatProps): VNode {
       <At at={[0, -3]}>
         <Volume depth={4} shade={darken(colour, 0.2)} shadeOpacity={0.6} lightOpacity={0.3}>
           <path d={pool} fill={colour} stroke={colour} stroke-width={6} />
+          <path
+            d={pool}
+            filter={mottling(0.02, lie)}
+            fill={darken(colour, 0.07)}
+            fill-opacity={0.5}
+          />
         </Volume>
         <Sheen lie={lie} opacity={0.6} />
       </At>
@@ -57,47 +87,15 @@ export function Icing({ contours, lie, colour }: CoatProps): VNode {
   );
 }
 
-export function Embossing({
-  lie,
-  colour,
-  motif,
-}: Omit<CoatProps, "contours"> & { motif: Motif }): VNode {
-  const passes: [Point, string][] = [
-    [[2.6, 2.6], darken(colour, 0.1)],
-    [[1.3, 1.2], darken(colour, 0.26)],
-    [[-1.2, -2], lit(colour, 0.85)],
-    [[0, -0.9], lit(colour, 0.3)],
-  ];
-  return (
-    <Soft blur={0.5} margin={0.05}>
-      {passes.map(([at, tone]) => (
-        <At at={at}>
-          <OnFace lie={lie}>
-            <Carving motif={motif} colour={tone} />
-          </OnFace>
-        </At>
-      ))}
-    </Soft>
-  );
-}
-
 function EggWash({ contours, lie, colour }: CoatProps): VNode {
+  const washed = faceOf(lie, shrunk(contours, 0.9));
+  const gold = darken(mix(colour, COLOURS.abricot, 0.75), 0.03);
   return (
     <g>
-      <Soft blur={3}>
-        <path
-          d={faceOf(lie, shrunk(contours, 0.88))}
-          fill={darken(mix(colour, COLOURS["jaune d'œuf"], 0.6), 0.07)}
-          fill-opacity={0.72}
-        />
+      <Soft blur={2}>
+        <path d={washed} fill={gold} fill-opacity={0.7} />
       </Soft>
-      <Glow
-        at={onFace(lie, [14, 14])}
-        rx={70}
-        ry={70 * lie.tilt}
-        colour={darken(colour, 0.36)}
-        opacity={0.45}
-      />
+      <path d={washed} filter={mottling(0.016, lie)} fill={darken(gold, 0.26)} fill-opacity={0.5} />
       <Sheen lie={lie} opacity={0.8} />
     </g>
   );
@@ -118,37 +116,22 @@ function IcingSugar({ contours, lie }: CoatProps): VNode {
 function Crystals({ lie }: CoatProps): VNode {
   return (
     <g fill={SNOW}>
-      <Glow at={onFace(lie, [-15, -15])} rx={110} ry={100 * lie.tilt} opacity={0.13} />
-      <path d={grains(900, 0.9, "fine")} fill-opacity={0.5} />
+      <Glow at={onFace(lie, [-15, -15])} rx={110} ry={100 * lie.tilt} opacity={0.2} />
+      <path d={grains(1700, 0.8, "fine")} fill-opacity={0.55} />
       <path d={grains(320, 1.3, "coarse")} fill-opacity={0.88} />
     </g>
   );
 }
 
-/** Thin icing brushed on hot, which dries in white streaks. */
+/** Thin icing brushed on hot, which dries in white marbling. */
 function Frost({ contours, lie }: CoatProps): VNode {
-  const random = seeded(lie.facing);
-  const streak = (width: number): string => {
-    const [x, y, length] = [random.around(120), random.around(62), random.between(30, 100)];
-    return taper(
-      sample(5, (share): Point => [x + lerp(-length, length, share), y + random.around(1.5)]),
-      width,
-    );
-  };
+  const iced = faceOf(lie, contours);
   return (
-    <g fill={SNOW}>
-      <Soft blur={2.5}>
-        <path d={faceOf(lie, shrunk(contours, 0.95))} fill-opacity={0.26} />
-        <OnFace lie={lie}>
-          {times(10, () => (
-            <path d={streak(20)} fill-opacity={0.26} />
-          ))}
-        </OnFace>
-      </Soft>
-      <OnFace lie={lie}>
-        <path d={times(34, () => streak(1.8)).join("")} fill-opacity={0.36} />
-      </OnFace>
-      <path d={grains(200, 0.8, "frost")} fill-opacity={0.5} />
+    <g fill={COLOURS.lait}>
+      <path d={iced} fill={COLOURS.beurre} fill-opacity={0.22} />
+      <path d={iced} filter={mottling(0.024, lie)} fill-opacity={0.7} />
+      <path d={grains(400, 0.7, "frost")} fill-opacity={0.5} />
+      <Sheen lie={lie} opacity={0.6} />
     </g>
   );
 }

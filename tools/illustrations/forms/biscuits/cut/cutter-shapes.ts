@@ -98,7 +98,6 @@ export const SHAPES = {
   oblong: [rectangle(106, 64, 8)],
   pinked: [pinked(rectangle(105, 60))],
   stick: [rectangle(120, 22, 10)],
-  tongue: [rectangle(140, 54, 53)],
 } satisfies Record<string, Contours>;
 
 export type ShapeName = keyof typeof SHAPES;

@@ -1,6 +1,6 @@
 import type { Figure } from "../../../figure";
 import { stamp } from "../../../kit/at";
-import { add, type Point, times } from "../../../kit/maths";
+import { add, backToFront, type Point, times } from "../../../kit/maths";
 import { rectangle, turned } from "../../../kit/outlines";
 import { clip } from "../../../kit/paint";
 import { polygon, wobble } from "../../../kit/paths";
@@ -14,7 +14,7 @@ import type { SolidForm } from "../../form";
 import { coloursOf, type DrawnLayer, splitBody } from "../../layers";
 import { lieOf } from "./cut-biscuit";
 import { facingOf, hasLayer, levelFigure, matterOf } from "./cut-piece";
-import { Cutout, faceOf, type Lie, type Matter, Sides, Underneath } from "./cutout";
+import { Cutout, faceOf, type Lie, type Matter, onFace, Sides, Underneath } from "./cutout";
 
 type Doughs = { light: string; dark: string };
 
@@ -30,21 +30,24 @@ type SliceProps = Doughs & Partial<Lie> & { matter: Matter; darkCorners: boolean
 
 export const Chequered = stamp(({ light, dark, matter, darkCorners, ...rest }: SliceProps) => {
   const lie = lieOf(rest);
-  const edge = rectangle(HALF, HALF, 5);
-  const cells = CELLS.filter((_, index) => (index % 2 === 0) === darkCorners).map((centre, index) =>
-    wobble(rectangle(CELL / 2 + 0.6, CELL / 2 + 0.6, 5), 0.4, index).map((point) =>
+  const edge = rectangle(HALF, HALF);
+  const cells = CELLS.map((centre, index) => ({
+    at: onFace(lie, centre),
+    outline: wobble(rectangle(CELL / 2 + 0.6, CELL / 2 + 0.6), 0.8, index).map((point) =>
       add(point, centre),
     ),
-  );
+    isDark: (index % 2 === 0) === darkCorners,
+  }));
+  const darkCells = cells.filter(({ isDark }) => isDark).map(({ outline }) => outline);
   const aroundFace = polygon(rectangle(2 * HALF, 2 * HALF).toReversed()) + faceOf(lie, [edge]);
   return (
     <Cutout contours={[edge]} lie={lie} colour={light} matter={matter}>
       <g clip-path={clip(aroundFace)}>
-        {cells.map((cell) => (
-          <Sides contours={[cell]} lie={lie} colour={dark} />
+        {backToFront(cells).map(({ outline, isDark }) => (
+          <Sides contours={[outline]} lie={lie} colour={isDark ? dark : light} />
         ))}
       </g>
-      <path d={faceOf(lie, cells)} fill={dark} />
+      <path d={faceOf(lie, darkCells)} fill={dark} />
     </Cutout>
   );
 });

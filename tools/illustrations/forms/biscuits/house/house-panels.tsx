@@ -39,14 +39,19 @@ function doorway(radius: number): Point[] {
   ];
 }
 
-const WINDOW_CENTRES: Point[] = [
-  [-104, 22],
-  [104, 22],
-];
-const WINDOWS = WINDOW_CENTRES.map((centre) => moved(rectangle(46, 44), centre));
-const GLAZING_BARS = WINDOW_CENTRES.flatMap((centre) =>
-  [0, 90].map((angle) => moved([polar(-44, angle), polar(44, angle)], centre)),
+const WINDOW_CENTRE: Point = [0, 16];
+const WINDOW = moved(rectangle(54, 54), WINDOW_CENTRE);
+const DOORWAY = doorway(50);
+const GLAZING_BARS = [0, 90].map((angle) =>
+  moved([polar(-54, angle), polar(54, angle)], WINDOW_CENTRE),
 );
+const GABLE_EDGE: Point[] = [
+  [0, -GABLE.halfHeight],
+  [GABLE.halfWidth, EAVES],
+  [GABLE.halfWidth, GABLE.halfHeight],
+  [-GABLE.halfWidth, GABLE.halfHeight],
+  [-GABLE.halfWidth, EAVES],
+];
 
 function heart(at: Point, scale: number): Point[] {
   const [edge] = SHAPES.heart;
@@ -70,17 +75,10 @@ const SCALLOPS = times(TILES.rows, (row) => {
 type Panel = { contours: Contours; threads: Point[][]; pearls: Point[] };
 
 export const PANELS = {
+  back: { contours: [GABLE_EDGE], threads: [], pearls: [] },
+  door: { contours: [DOORWAY], threads: [heart([0, 122], 0.2)], pearls: [[28, 170]] },
   gable: {
-    contours: [
-      [
-        [0, -GABLE.halfHeight],
-        [GABLE.halfWidth, EAVES],
-        [GABLE.halfWidth, GABLE.halfHeight],
-        [-GABLE.halfWidth, GABLE.halfHeight],
-        [-GABLE.halfWidth, EAVES],
-      ],
-      doorway(50).toReversed(),
-    ],
+    contours: [GABLE_EDGE, DOORWAY.toReversed()],
     threads: [doorway(56), heart([0, -56], 0.5), heart([-134, 120], 0.24), heart([134, 120], 0.24)],
     pearls: [
       ...doorway(78),
@@ -88,12 +86,9 @@ export const PANELS = {
     ],
   },
   wall: {
-    contours: [
-      rectangle(WALL.halfWidth, WALL.halfHeight),
-      ...WINDOWS.map((window) => window.toReversed()),
-    ],
-    threads: [...WINDOWS.flatMap(sidesOf), ...GLAZING_BARS],
-    pearls: sample(13, (share) => towards([-190, 92], [190, 92], share)),
+    contours: [rectangle(WALL.halfWidth, WALL.halfHeight), WINDOW.toReversed()],
+    threads: [...sidesOf(WINDOW), heart([-136, 20], 0.3), heart([136, 20], 0.3), ...GLAZING_BARS],
+    pearls: [],
   },
   roof: { contours: [rectangle(ROOF.halfWidth, ROOF.halfHeight)], threads: SCALLOPS, pearls: [] },
 } satisfies Record<string, Panel>;

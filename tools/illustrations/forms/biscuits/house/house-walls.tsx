@@ -116,11 +116,20 @@ export function Seam({
   );
 }
 
-/** The four walls glued together, standing around the origin with their shadow. */
-export const HouseWalls = stamp(({ colour, piped }: { colour: string; piped: boolean }) => {
+type WallsProps = { colour: string; piped: boolean; roofed?: boolean };
+
+/** The four walls glued together around the origin, with their shadow. A roof darkens the inside. */
+export const HouseWalls = stamp(({ colour, piped, roofed }: WallsProps) => {
   const [x, y] = [GABLE.halfWidth, WALL.halfWidth];
   const gable = { panel: "gable", depth: inHouse([0, -THICKNESS]) } as const;
   const wall = { panel: "wall", depth: inHouse([-THICKNESS, 0]) } as const;
+  const inside = [
+    inHouse([-x, y]),
+    inHouse([x, y]),
+    inHouse([x, -y]),
+    inHouse([x, -y], EAVES_HEIGHT),
+    inHouse([-x, y], EAVES_HEIGHT),
+  ];
   const nearCorners: Point[] = [
     [-x, y],
     [x, -y],
@@ -133,9 +142,10 @@ export const HouseWalls = stamp(({ colour, piped }: { colour: string; piped: boo
         height={22}
         opacity={0.55}
       />
-      <StandingPanel {...gable} plane={gablePlane(-1)} colour={darken(colour, 0.18)} />
+      <StandingPanel {...gable} panel="back" plane={gablePlane(-1)} colour={darken(colour, 0.18)} />
       <StandingPanel {...wall} plane={wallPlane(-1)} colour={darken(colour, 0.38)} />
       <Seam from={inHouse([-x, -y])} to={inHouse([-x, -y], EAVES_HEIGHT)} />
+      {roofed && <path d={polygon(inside)} fill={darken(colour, 0.85)} />}
       <StandingPanel {...wall} plane={wallPlane(1)} colour={darken(colour, 0.22)} piped={piped} />
       <StandingPanel {...gable} plane={gablePlane(1)} colour={colour} piped={piped} />
       {nearCorners.map((corner) => (

@@ -1,11 +1,10 @@
 import type { VNode } from "preact";
 import type { Figure } from "../../../figure";
 import { stamp } from "../../../kit/at";
-import { darken, SHADOW } from "../../../kit/colour";
+import { SHADOW } from "../../../kit/colour";
 import { Glow } from "../../../kit/light";
-import { add, distance, lerp, type Point, sample, times, towards } from "../../../kit/maths";
-import { linear } from "../../../kit/paint";
-import { dot, polygon, xy } from "../../../kit/paths";
+import { add, distance, lerp, type Point, polar, sample, times, towards } from "../../../kit/maths";
+import { dot, xy } from "../../../kit/paths";
 import { seeded } from "../../../kit/random";
 import { rectangular, round } from "../../../kit/surface";
 import { Almond } from "../../../toppings/nuts/almond";
@@ -14,7 +13,7 @@ import type { FormProps, SolidForm } from "../../form";
 import { splitBody } from "../../layers";
 import { SNOW } from "../cut/coatings";
 import { hasLayer } from "../cut/cut-piece";
-import { GABLE, PANELS, ROOF } from "./house-panels";
+import { GABLE, ROOF, WALL } from "./house-panels";
 import {
   EAVES_HEIGHT,
   FACING,
@@ -48,6 +47,16 @@ const LEFT_EAVE = roofPlane(-1)([-ROOF.halfWidth, ROOF.halfHeight]);
 const NEAR_EAVE = NEAR_SLOPE([-ROOF.halfWidth, ROOF.halfHeight]);
 const FAR_EAVE = NEAR_SLOPE([ROOF.halfWidth, ROOF.halfHeight]);
 
+const ALMOND_SPOTS = [
+  ...[-160, -116, 116, 160].map((x) => inHouse([x, WALL.halfWidth + 14], 26)),
+  ...sample(7, (share) => inHouse([GABLE.halfWidth + 14, lerp(-180, 180, share)], 26)),
+];
+
+function doorAjar([x, y]: Point): Point {
+  const hinge: Point = [-50, WALL.halfWidth];
+  return inHouse(add(hinge, polar(x - hinge[0], 22)), GABLE.halfHeight - y);
+}
+
 function Icicles({ from, to }: { from: Point; to: Point }): VNode {
   const random = seeded(Math.round(to[0]));
   const drips = sample(Math.round(distance(from, to) / 26), (share) => {
@@ -66,17 +75,9 @@ function Icicles({ from, to }: { from: Point; to: Point }): VNode {
 function Sweets(): VNode {
   return (
     <g>
-      {[-116, 24].map((y) =>
-        sample(7, (share) => (
-          <Almond
-            shape={0}
-            at={NEAR_SLOPE([lerp(-214, 214, share), y])}
-            turn={62}
-            scale={0.6}
-            blanched
-          />
-        )),
-      )}
+      {ALMOND_SPOTS.map((at) => (
+        <Almond at={at} shape={0} turn={-90} scale={0.72} blanched />
+      ))}
       {times(7, (index) => (
         <PinkPraline
           at={add(towards(FAR_PEAK, PEAK, index / 6), [0, -18])}
@@ -123,21 +124,12 @@ type HouseProps = { colour: string; piped: boolean; sweets: boolean; snow: boole
 /** Standing around the origin with its shadow, 680 wide and 620 high. */
 export const GingerbreadHouse = stamp(({ colour, piped, sweets, snow }: HouseProps) => {
   const roof = { panel: "roof", depth: [0, ROOF_DEPTH], colour, piped } as const;
-  const [, doorway] = PANELS.gable.contours;
   return (
     <g>
-      <HouseWalls colour={colour} piped={piped} />
-      <path
-        d={polygon(doorway.map(gablePlane(1)))}
-        fill={linear(
-          [
-            [0, darken(colour, 0.7)],
-            [1, darken(colour, 0.45)],
-          ],
-          70,
-        )}
-      />
-      <path d={dot(gablePlane(1)([28, 160]), 6)} fill={SNOW} />
+      <HouseWalls colour={colour} piped={piped} roofed />
+      {sweets && (
+        <StandingPanel panel="door" plane={doorAjar} depth={[9, -3]} colour={colour} piped />
+      )}
       <StandingPanel {...roof} plane={roofPlane(-1)} />
       <StandingPanel {...roof} plane={NEAR_SLOPE} />
       <Seam from={FAR_PEAK} to={FAR_EAVE} />

@@ -13,11 +13,12 @@ import { EAVES_HEIGHT, HouseWalls, inHouse, RIDGE_HEIGHT } from "./house-walls";
 
 const THICKNESS = { card: 3, dough: 16 };
 const LAID_OUT: { panel: PanelName; spot: Point }[] = [
-  { panel: "roof", spot: [-330, -250] },
-  { panel: "roof", spot: [290, -250] },
-  { panel: "gable", spot: [-470, 200] },
-  { panel: "gable", spot: [-30, 200] },
-  { panel: "wall", spot: [440, 220] },
+  { panel: "roof", spot: [-330, -290] },
+  { panel: "roof", spot: [290, -290] },
+  { panel: "back", spot: [-470, 230] },
+  { panel: "gable", spot: [-30, 230] },
+  { panel: "wall", spot: [440, 80] },
+  { panel: "wall", spot: [440, 370] },
 ];
 
 type LyingProps = { panel: PanelName; colour: string; matter: Matter; piped: boolean };
@@ -52,7 +53,7 @@ function draw({ layers, place }: FormProps): Figure {
     </g>
   );
   return {
-    ...levelFigure(art, rectangular(690, 450), THICKNESS.dough),
+    ...levelFigure(art, rectangular(690, 500), THICKNESS.dough),
     workPoint: project([150, 260], THICKNESS.dough),
   };
 }

@@ -1,15 +1,16 @@
 import type { ComponentChildren, VNode } from "preact";
+import { CutBiscuit } from "../../../forms/biscuits/cut/cut-biscuit";
 import { At } from "../../../kit/at";
-import { darken } from "../../../kit/colour";
+import { browning, darken, SHADOW } from "../../../kit/colour";
 import { Disc, roundWall } from "../../../kit/cylinder";
 import { Gloss, Glow, Shadow } from "../../../kit/light";
-import { lerp, type Point, polar, sample, times } from "../../../kit/maths";
+import { lerp, polar, sample, times } from "../../../kit/maths";
 import { circle } from "../../../kit/outlines";
 import { metalFill, wallFill } from "../../../kit/paint";
 import { curve, dot, polygon } from "../../../kit/paths";
 import { OnWall } from "../../../kit/prism";
 import { arc } from "../../../kit/projection";
-import { clipAbove, round } from "../../../kit/surface";
+import { clipAbove, round, scatterOn } from "../../../kit/surface";
 import { wallsOf } from "../../../kit/walls";
 
 const RADIUS = 360;
@@ -17,6 +18,7 @@ const HEIGHT = 135;
 const GOLD = "#d6b062";
 const CREAM = "#f3e6c8";
 const STAR = polygon(times(16, (index) => polar(index % 2 === 0 ? 27 : 12, index * 22.5)));
+const LOWER_LAYER = scatterOn(round(RADIUS - 85, { at: [0, 66] }), 13, "tin", 0);
 
 type Props = { colour: string; children: ComponentChildren };
 
@@ -47,7 +49,11 @@ export function BiscuitTin({ colour, children }: Props): VNode {
       </At>
       <Disc radius={RADIUS} fill={metalFill(GOLD, 180)} />
       <g clip-path={clipAbove(round(RADIUS))}>
-        <Disc at={[0, 52]} radius={RADIUS} fill={darken(CREAM, 0.55)} />
+        <Disc at={[0, 52]} radius={RADIUS} fill={browning(0.95)} />
+        {LOWER_LAYER.map(({ at }) => (
+          <CutBiscuit at={at} shape="fluted" colour={browning(0.45)} scale={0.95} />
+        ))}
+        <Disc at={[0, 52]} radius={RADIUS} fill={SHADOW} fill-opacity={0.42} />
       </g>
       <Disc radius={RADIUS} stroke={GOLD} stroke-width={9} />
       <g clip-path={clipAbove(round(RADIUS - 7))}>{children}</g>
@@ -55,14 +61,3 @@ export function BiscuitTin({ colour, children }: Props): VNode {
     </g>
   );
 }
-
-/** Where the top biscuits lie in the tin, in painting order. */
-export const IN_TIN: { at: Point; turn: number; facing: number }[] = [
-  { at: [-110, -80], turn: -8, facing: 14 },
-  { at: [110, -84], turn: 8, facing: -12 },
-  { at: [-240, 10], turn: -14, facing: -8 },
-  { at: [245, 6], turn: 12, facing: 16 },
-  { at: [-135, 110], turn: 6, facing: 20 },
-  { at: [135, 108], turn: -8, facing: -16 },
-  { at: [0, 18], turn: -3, facing: 6 },
-];
