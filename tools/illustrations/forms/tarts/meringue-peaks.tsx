@@ -9,7 +9,7 @@ import { round, type Spot, scatterOn } from "../../kit/surface";
 import { Relief } from "../../kit/texture";
 import { Mottle } from "./mottle";
 
-export const MERINGUE = "#fdf6e6";
+const MERINGUE = "#fdf6e6";
 export const MERINGUE_DEPTH = 58;
 
 const PEAK =

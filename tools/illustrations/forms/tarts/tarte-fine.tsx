@@ -6,9 +6,10 @@ import { lit, radial, wallFill } from "../../kit/paint";
 import { pointOn, round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import type { FormProps, SolidForm } from "../form";
-import { doughTexture, splitBody, toppingHeight } from "../layers";
+import { type DrawnLayer, doughTexture, splitBody, toppingHeight } from "../layers";
 import { LayersOn } from "../spread";
 import { has } from "../viennoiseries/bake";
+import { FigRose } from "./fig-rose";
 import { Tin, topped } from "./tart-shell";
 import { APPLES_HEIGHT, UpturnedApples } from "./upturned-apples";
 
@@ -17,6 +18,11 @@ const THIN = 14;
 /** What is baked in a ring is a thick sablé. */
 const THICK = 36;
 const BARE_BORDER = 44;
+
+/** Figs stand in quarters elsewhere, but lie in slices on a thin tart. */
+function laidFlat(layer: DrawnLayer): DrawnLayer {
+  return layer.name === "figues" ? { ...layer, Over: FigRose, height: 20 } : layer;
+}
 
 function draw({ layers, place }: FormProps): Figure {
   const [dough, ...above] = splitBody(layers, "doré");
@@ -48,7 +54,7 @@ function draw({ layers, place }: FormProps): Figure {
     return topped(disc, <UpturnedApples at={top.at} radius={RADIUS - 14} />, APPLES_HEIGHT);
   }
   return {
-    ...topped(disc, <LayersOn layers={above} surface={top} />),
+    ...topped(disc, <LayersOn layers={above.map(laidFlat)} surface={top} />),
     height: height + toppingHeight(above) / 2,
   };
 }

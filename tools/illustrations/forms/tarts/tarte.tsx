@@ -11,6 +11,8 @@ import { drawTart, type ShellSize, topped } from "./tart-shell";
 export const TART: ShellSize = { radius: 330, height: 68, thickness: 20 };
 export const FLUTED_TART: ShellSize = { radius: 340, height: 68, thickness: 30, isFluted: true };
 
+const CUSTARD_DEPTH = 15;
+
 function underMeringue(tart: Figure, { name, progress }: ColourLayer): Figure {
   const radius = tart.top.halfWidth * Math.sqrt(progress);
   const baked = name === "blond";
@@ -26,7 +28,10 @@ function underMeringue(tart: Figure, { name, progress }: ColourLayer): Figure {
   return topped(tart, meringue, MERINGUE_DEPTH);
 }
 
-/** Over fruit, white or blond is a meringue, and the shell's own dough is a crown of veils. */
+/**
+ * Over fruit, vanilla is a custard that runs between the pieces, white or blond is a meringue, and
+ * the shell's own dough is a crown of veils.
+ */
 function draw({ layers, place }: FormProps): Figure {
   const tartOf = (contents: readonly DrawnLayer[]): Figure =>
     drawTart(
@@ -40,6 +45,8 @@ function draw({ layers, place }: FormProps): Figure {
     return tartOf(layers);
 
   const below = layers.slice(0, coverIndex);
+  if (cover.name === "vanille" && fruit.height > CUSTARD_DEPTH)
+    return tartOf([...below.slice(0, -1), cover, fruit]);
   if (cover.name === "blanc" || cover.name === "blond") return underMeringue(tartOf(below), cover);
   if (cover.name !== layers[0]?.name) return tartOf(layers);
   const tart = tartOf(below);

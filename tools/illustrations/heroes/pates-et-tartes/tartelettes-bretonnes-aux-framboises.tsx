@@ -10,7 +10,7 @@ import { SableBreton } from "./parts/sable-breton";
 
 const PALET_HEIGHT = 40;
 
-export const RaspberryTartlet = stamp(() => (
+const RaspberryTartlet = stamp(() => (
   <g>
     <Shadow rx={TARTLET.radius} opacity={0.5} />
     <SableBreton radius={TARTLET.radius * 2 + 8} height={PALET_HEIGHT * 2} scale={0.5} />
