@@ -17,10 +17,15 @@ const UNMOULDED = rectangular(280, 270, { turn: -14 });
 const THICKNESS = 62;
 const HAZELNUT_SPACING = 112;
 
+function stillVisible(layers: readonly DrawnLayer[]): DrawnLayer[] {
+  const cover = layers.findLastIndex(({ kind, progress }) => kind === "colour" && progress === 1);
+  return layers.slice(Math.max(0, cover));
+}
+
 /** Hazelnuts are set in rows, one for each square to come. */
 function Garnish({ layers, top }: { layers: readonly DrawnLayer[]; top: Surface }): VNode {
   const hazelnuts = layers.find(({ name }) => name === "noisettes");
-  if (!hazelnuts) return <LayersOn layers={layers} surface={top} />;
+  if (!hazelnuts) return <LayersOn layers={stillVisible(layers)} surface={top} />;
   return (
     <Pieces
       spots={arrangeOn(inset(top, HAZELNUT_SPACING / 2), HAZELNUT_SPACING)}

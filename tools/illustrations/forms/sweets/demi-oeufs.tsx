@@ -2,22 +2,30 @@ import type { Figure } from "../../figure";
 import { round } from "../../kit/surface";
 import { batchOf } from "../batch";
 import type { FormProps, SolidForm } from "../form";
-import type { DrawnLayer } from "../layers";
-import { EGG_RIM, EggShell } from "./easter-egg";
+import { EGG_RIM, EggShell, UpturnedShell } from "./easter-egg";
 import { drawMould, Hollow } from "./mould";
 import { outerColour, sweetFigure } from "./sweet";
 
-function drawPiece(layers: readonly DrawnLayer[]): Figure {
-  return sweetFigure(<EggShell colour={outerColour(layers)} />, round(150, { halfDepth: 138 }), 62);
+const FOOTPRINT = round(150, { halfDepth: 138 });
+
+function shellsOf(Shell: typeof EggShell): SolidForm {
+  return batchOf({
+    drawPiece: (layers) => sweetFigure(<Shell colour={outerColour(layers)} />, FOOTPRINT, 62),
+    columns: 2,
+    rows: 2,
+  });
 }
 
-const unmoulded = batchOf({ drawPiece, columns: 2, rows: 2 });
+const open = shellsOf(EggShell);
+const upturned = shellsOf(UpturnedShell);
 
+/** Shells lie on their rims to drain on a rack, or to melt flat in a pan. */
 function draw(props: FormProps): Figure {
-  if (props.place !== "moule") return unmoulded.draw(props);
+  if (props.place === "grille" || props.place === "poêle") return upturned.draw(props);
+  if (props.place !== "moule") return open.draw(props);
   return drawMould({ outline: EGG_RIM, columns: 2, rows: 2 }, props.layers, (layers) => (
     <Hollow outline={EGG_RIM} colour={outerColour(layers)} />
   ));
 }
 
-export default { ...unmoulded, usualPlace: "moule", tins: ["moule"], draw } satisfies SolidForm;
+export default { ...open, usualPlace: "moule", tins: ["moule"], draw } satisfies SolidForm;

@@ -19,12 +19,12 @@ const WINDOW =
 /** The rim of a half, seen from above, with its point to the right. */
 export const EGG_RIM = circle(1, 48).map(([u, v]): Point => [u * 150, v * 138 * (1 - 0.2 * u)]);
 
-/** Upright on its foot of chocolate at the origin, with its shadow. */
-export const EasterEgg = stamp(({ colour }: { colour: string }) => (
+/** Upright on the origin with its shadow, on a foot of chocolate unless `footless`. */
+export const EasterEgg = stamp(({ colour, footless }: { colour: string; footless?: boolean }) => (
   <g>
     <Glow at={[44, 0]} rx={130} ry={42} colour={SHADOW} opacity={0.4} />
     <Shadow rx={58} ry={26} />
-    <Cylinder radius={56} height={13} colour={warmed(colour, 0.06)} />
+    {!footless && <Cylinder radius={56} height={13} colour={warmed(colour, 0.06)} />}
     <path d={SILHOUETTE} fill={coatFill(colour)} />
     <Glow at={[-44, -184]} rx={42} ry={84} turn={16} opacity={0.2} />
     <path
@@ -77,5 +77,26 @@ export const EggShell = stamp(({ colour }: { colour: string }) => (
     <At at={[0, -62]}>
       <Hollow outline={EGG_RIM} colour={colour} />
     </At>
+  </g>
+));
+
+/** The same half, resting on its rim. */
+export const UpturnedShell = stamp(({ colour }: { colour: string }) => (
+  <g>
+    <Shadow rx={140} ry={62} />
+    <path
+      d="M-150 0C-150-76-90-118-26-118 60-118 150-62 150 0 150 36 60 70-26 70-96 70-150 42-150 0Z"
+      fill={coatFill(colour)}
+    />
+    <Glow at={[-62, -56]} rx={70} ry={36} turn={-24} opacity={0.22} />
+    <Gloss
+      along={[
+        [-118, -22],
+        [-92, -68],
+        [-36, -90],
+      ]}
+      width={7}
+      opacity={0.65}
+    />
   </g>
 ));

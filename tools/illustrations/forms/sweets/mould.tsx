@@ -9,11 +9,12 @@ import { linear, metalFill, radial } from "../../kit/paint";
 import { polygon } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { pointOn, raised, rectangular } from "../../kit/surface";
+import { TIN_SHAPES } from "../../scenes/handwork/tins/tin-shapes";
 import { evenly } from "../../toppings/shading";
 import type { DrawnLayer } from "../layers";
 import { warmed } from "./sweet";
 
-const POLYCARBONATE = "#c9d6dc";
+const POLYCARBONATE = TIN_SHAPES["moule-a-chocolats"].colour;
 const PLATE = rectangular(410, 340);
 const THICKNESS = 40;
 

@@ -7,10 +7,11 @@ import { outerColour } from "./sweet";
 
 const ENLARGEMENT = 2;
 
-function draw({ layers }: FormProps): Figure {
+/** An egg is given its foot when it is set down on paper. */
+function draw({ layers, place }: FormProps): Figure {
   const waist = round(EGG.radius, { at: [0, -EGG.height / 2] });
   const egg: Figure = {
-    art: <EasterEgg colour={outerColour(layers)} />,
+    art: <EasterEgg colour={outerColour(layers)} footless={place !== "papier"} />,
     footprint: round(EGG.radius),
     height: EGG.height,
     top: waist,
@@ -19,4 +20,4 @@ function draw({ layers }: FormProps): Figure {
   return movedFigure(egg, ORIGIN, ENLARGEMENT);
 }
 
-export default { kind: "solid", usualPlace: "papier", draw } satisfies SolidForm;
+export default { kind: "solid", usualPlace: "plan de travail", draw } satisfies SolidForm;

@@ -2,6 +2,7 @@ import type { VNode } from "preact";
 import type { Figure } from "../../figure";
 import { circle } from "../../kit/outlines";
 import { round } from "../../kit/surface";
+import { TIN_SHAPES } from "../../scenes/handwork/tins/tin-shapes";
 import { batchOf } from "../batch";
 import type { FormProps, SolidForm } from "../form";
 import { type DrawnLayer, Toppings } from "../layers";
@@ -10,7 +11,7 @@ import { CoconutRock, FlakyRock, NuttyRock } from "./rocks";
 import { hasLayer, isCoated, outerColour, sweetFigure } from "./sweet";
 
 const RADIUS = 86;
-const NON_STICK = "#70747a";
+const NON_STICK = TIN_SHAPES["moule-a-mini-muffins"].colour;
 
 function Rock({ layers, variant }: { layers: readonly DrawnLayer[]; variant: number }): VNode {
   const look = { colour: outerColour(layers), shape: variant % 3 };

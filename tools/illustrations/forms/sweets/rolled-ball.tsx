@@ -13,7 +13,7 @@ import { coatFill, warmed } from "./sweet";
 export const BALL_RADIUS = 80;
 export const BALL_CENTRE: Point = [0, -66];
 
-export function ballOutline(shape: number, roughness: number): string {
+function ballOutline(shape: number, roughness: number): string {
   return blob(
     wobble(circle(BALL_RADIUS, 13), roughness, shape).map(([x, y]) =>
       add(BALL_CENTRE, [x, y * 0.94]),

@@ -29,7 +29,7 @@ const SECTIONS = {
   biscuit: { d: "M-17-8 4-12 18-7 13 4 3 12-15 8Z", skin: "#c98c44", flesh: "#ecc680" },
 };
 
-export type Inclusion = keyof typeof SECTIONS;
+type Inclusion = keyof typeof SECTIONS;
 
 /** A nut or a bit of biscuit as the knife leaves it in a cut face, centred on the origin. */
 export const CutThrough = stamp(({ kind }: { kind: Inclusion }) => {
