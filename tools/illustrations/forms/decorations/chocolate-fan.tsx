@@ -16,8 +16,8 @@ export const ChocolateFan = stamp(({ colour, lean, facing }: Props) => {
     vertexAt: (across, up) => {
       const fold = across * PLEATS * 360 + 50 * sin(across * 700 + facing);
       const reach = (1 - (1 - up) ** 2) * (REACH + 6 * sin(across * 1000 + facing));
-      const [x, height] = polar(reach, 90 + (across - 0.5) * OPENING + 1.1 * sin(2 * fold));
-      return leaning([x, reach * 0.1 * sin(fold) + x ** 2 / 600, height], lean, facing);
+      const [x, height] = polar(reach, 90 + (across - 0.5) * OPENING - 0.8 * sin(2 * fold));
+      return leaning([x, reach * 0.075 * sin(fold) + x ** 2 / 600, height], lean, facing);
     },
     colourAt: (light, _, up) => {
       const body = mix(

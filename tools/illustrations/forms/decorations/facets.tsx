@@ -4,7 +4,7 @@ import { polygon } from "../../kit/paths";
 import { project, TILT } from "../../kit/projection";
 
 /** Across the table, towards the viewer, and up. */
-export type Vertex = readonly [x: number, y: number, z: number];
+type Vertex = readonly [x: number, y: number, z: number];
 
 /** A thin, curved sheet. Both of its coordinates run from 0 to 1. */
 export type CurvedSheet = {

@@ -1,8 +1,9 @@
 import { stamp } from "../../kit/at";
 import { dim, lighten, mix, SHADOW } from "../../kit/colour";
 import { Shadow, Soft } from "../../kit/light";
-import { clamp, lerp, type Point, pointAt, polar, sin, times, towards } from "../../kit/maths";
+import { clamp, lerp, type Point, polar, sin, times } from "../../kit/maths";
 import { linear } from "../../kit/paint";
+import { bezier } from "../viennoiseries/silhouettes";
 import { type CurvedSheet, Facets, leaning } from "./facets";
 
 /** A ring of petals. The profile is a Bézier curve of radius and height, from the foot to the edge. */
@@ -55,15 +56,15 @@ const WHORLS: Whorl[] = [
   },
 ];
 
-function onBezier(points: readonly Point[], share: number): Point {
-  if (points.length === 1) return pointAt(points, 0);
-  return onBezier(
-    points.slice(1).map((next, index) => towards(pointAt(points, index), next, share)),
-    share,
-  );
-}
+const BUD_WHORLS = 2;
 
-type RoseProps = { colour: string; lean: number; facing: number; isOpen?: boolean };
+type RoseProps = {
+  colour: string;
+  lean: number;
+  facing: number;
+  /** The rows of petals around its bud, from 0 to 2. */
+  rows?: number;
+};
 
 function petalOf(
   { span, profile }: Whorl,
@@ -74,7 +75,7 @@ function petalOf(
     up ** 0.55 * lerp(0.55, 1, Math.sqrt(1 - Math.abs(2 * across - 1) ** 2.6));
   return {
     vertexAt: (across, up) => {
-      const [radius, height] = onBezier(profile, reachAt(across, up));
+      const [radius, height] = bezier(profile, reachAt(across, up));
       // One side is tucked under its neighbour, and the other lies over the next.
       const tucked = radius + lerp(-7, 7, across);
       const frill = 2 * up ** 3 * sin(across * 900 + angle);
@@ -97,15 +98,15 @@ function petalOf(
 
 /** Standing on the origin with its shadow, 210 wide, and leaning towards the viewer. */
 export const MarzipanRose = stamp((props: RoseProps) => {
-  const { isOpen = true } = props;
-  const petals = (isOpen ? WHORLS : WHORLS.slice(0, -1)).flatMap((whorl) =>
+  const { rows = WHORLS.length - BUD_WHORLS } = props;
+  const petals = WHORLS.slice(0, BUD_WHORLS + rows).flatMap((whorl) =>
     times(whorl.petals, (index) =>
       petalOf(whorl, whorl.start + (index * 360) / whorl.petals, props),
     ),
   );
   return (
     <g>
-      <Shadow at={[4, 10]} rx={isOpen ? 80 : 46} opacity={0.34} />
+      <Shadow at={[4, 10]} rx={28 + rows * 26} opacity={0.34} />
       <Soft blur={0.6} margin={0.03}>
         <Facets sheets={petals} columns={24} rows={14} />
       </Soft>

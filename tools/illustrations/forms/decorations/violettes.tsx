@@ -13,6 +13,6 @@ export default batchOf({
         <LyingPansy variant={variant} isSugared={layers.some(({ name }) => name === "sucre")} />
       </g>
     );
-    return roundPiece(art, 100, 16);
+    return { ...roundPiece(art, 100, 16), workPoint: [88, 44] };
   },
 });

@@ -14,9 +14,10 @@ const HEAPED_ON: readonly Place[] = ["planche", "plan de travail", "marbre", "as
 const HEAP_RADIUS = 290;
 /** Larger than life, so that a nut can be told from a raisin on a phone. */
 const ENLARGED = 1.25;
+const NIBS_ENLARGED = 1.6;
 
-function groundOf({ place, room }: FormProps): Surface {
-  const scale = room.scale * ENLARGED;
+function groundOf({ layers, place, room }: FormProps): Surface {
+  const scale = room.scale * (layers[0]?.name === "amandes hachées" ? NIBS_ENLARGED : ENLARGED);
   if (HEAPED_ON.includes(place)) return round(HEAP_RADIUS, { dome: 46, scale });
   const dome = SPREAD_ON.includes(place) ? 0 : room.halfWidth * 0.2;
   return { ...room, at: ORIGIN, dome, scale };

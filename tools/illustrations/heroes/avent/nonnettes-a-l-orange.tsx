@@ -11,6 +11,7 @@ import { round, scatterOn } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import { CitrusSlice } from "../../toppings/fruit/citrus";
 import { leanOf } from "../../toppings/laying";
+import { COLOURS } from "../../vocabulary/colours";
 import { PouredOver } from "../decoration/parts/poured-over";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../macarons/parts/stoneware";
@@ -36,7 +37,7 @@ const CUT_FACE = "M-136 0-150-108C-146-132-70-140 0-140S146-132 150-108L136 0Z";
 const ShowingThrough = stamp(() => (
   <g>
     {scatterOn(round(118, { at: [0, -122] }), 16).map(({ at }, index) => (
-      <Glow at={at} rx={26 + (index % 4) * 9} colour={CRUMB} opacity={0.26} />
+      <Glow at={at} rx={38 + (index % 4) * 7} colour={COLOURS.miel} opacity={0.16} />
     ))}
   </g>
 ));
