@@ -1,5 +1,5 @@
 import { At, stamp } from "../../kit/at";
-import { darken, SHADOW } from "../../kit/colour";
+import { darken, mix, SHADOW } from "../../kit/colour";
 import { Gloss, Glow, Shadow } from "../../kit/light";
 import { circle } from "../../kit/outlines";
 import { wallFill } from "../../kit/paint";
@@ -8,10 +8,13 @@ import { projectAll } from "../../kit/projection";
 import { Cherry } from "../../toppings/fruit/cherry";
 import { Calyx, Strawberry } from "../../toppings/fruit/strawberry";
 import { Shine } from "../../toppings/shading";
+import { COLOURS } from "../../vocabulary/colours";
 import { coatFill, warmed } from "./sweet";
 
 const STRAWBERRY_COAT =
   "M-44-33C-34-42-22-38-8-43S30-42 44-35C43-60 24-99 0-100-24-99-43-58-44-33Z";
+const FONDANT_COAT =
+  "M-21-52C-30-46-33-38-33-28-33-9-19 4 0 4S33-9 33-28C33-38 30-46 22-52 20-30-19-30-21-52Z";
 const CHERRY_COAT =
   "M-1-68C-2-57-8-57-16-54-29-49-34-39-34-28-34-9-19 3 0 3S34-9 34-28C34-39 29-49 18-54 11-57 7-58 7-68Q3-71-1-68Z";
 
@@ -66,5 +69,14 @@ export const DippedCherry = stamp(({ colour }: { colour: string }) => (
     <Cherry stalk />
     <path d={CHERRY_COAT} fill={coatFill(colour)} />
     <Shine at={[0, -27]} rx={33} ry={29} bounce={warmed(colour, 0.35)} />
+  </g>
+));
+
+/** Fondant stops short of the stalk, and the fruit tints it. */
+export const FondantCherry = stamp(() => (
+  <g>
+    <Shadow at={[0, -2]} rx={29} ry={12} />
+    <Cherry stalk />
+    <path d={FONDANT_COAT} fill={coatFill(mix(COLOURS.blanc, COLOURS.rose, 0.2))} />
   </g>
 ));

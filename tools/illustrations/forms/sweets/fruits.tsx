@@ -15,10 +15,11 @@ import { PearHalf } from "../../toppings/fruit/pear";
 import { ApricotHalf, QuetscheHalf } from "../../toppings/fruit/stone-fruit";
 import { LooseStrawberry, STRAWBERRY_SHAPES } from "../../toppings/fruit/strawberry";
 import { facingOf, leanOf, shapeOf } from "../../toppings/laying";
+import { COLOURS } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
 import type { SolidForm } from "../form";
 import type { DrawnLayer } from "../layers";
-import { DippedCherry, DippedStrawberry } from "./dipped-fruit";
+import { DippedCherry, DippedStrawberry, FondantCherry } from "./dipped-fruit";
 import { StuffedFruit } from "./stuffed-fruit";
 import { hasLayer, sweetFigure } from "./sweet";
 
@@ -66,6 +67,17 @@ function wholeOrCut(whole: VNode, Cut: typeof FigQuarter): Fruit {
   return { radius: 58, height: 64, Art };
 }
 
+function CherryArt({ variant, coat }: FruitProps): VNode {
+  if (coat === COLOURS.blanc) return <FondantCherry />;
+  if (coat) return <DippedCherry colour={coat} />;
+  return (
+    <g>
+      <Shadow at={[0, -2]} rx={27} ry={11} />
+      <Cherry stalk turn={leanOf(variant) / 3} />
+    </g>
+  );
+}
+
 const STRAWBERRY: Fruit = {
   radius: 60,
   height: 52,
@@ -81,19 +93,7 @@ const STRAWBERRY: Fruit = {
 
 const FRUITS: Partial<Record<DrawnLayer["name"], Fruit>> = {
   fraises: STRAWBERRY,
-  cerises: {
-    radius: 50,
-    height: 90,
-    Art: ({ variant, coat }) =>
-      coat ? (
-        <DippedCherry colour={coat} />
-      ) : (
-        <g>
-          <Shadow at={[0, -2]} rx={27} ry={11} />
-          <Cherry stalk turn={leanOf(variant) / 3} />
-        </g>
-      ),
-  },
+  cerises: { radius: 50, height: 90, Art: CherryArt },
   "demi-poires": {
     radius: 84,
     height: 30,
