@@ -26,7 +26,7 @@ test("a recipe is chosen, scaled and cooked to the end by voice", async () => {
 
   await control(page, "Dev panel").click();
   await say(page, "minuteur lait 5 secondes");
-  await sees(page, "Terminé · lait");
+  await sees(page, "lait · Terminé");
   await say(page, "stop minuteur");
   const [, stepCount] = (await page.getByText(/^Étape\s1\//).textContent()).split("/");
   for (let step = 0; step < Number(stepCount); step += 1) await say(page, "suivant");

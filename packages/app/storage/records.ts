@@ -27,7 +27,6 @@ export const planSchema = forRecipeSchema.extend({
   blocks: z.array(planBlockSchema),
   hasReminders: z.boolean(),
 });
-export type KeptPlan = z.infer<typeof planSchema>;
 
 export const shareRecordSchema = z.object({
   id: z.string(),

@@ -15,7 +15,7 @@ export const MIXTURE_FORMS = {
   compote: "Lumpy and wet",
 } as const;
 
-export const DOUGH_FORMS = {
+const DOUGH_FORMS = {
   boule: "One ball of dough",
   pâton: "A thick flat block",
   abaisse: "A thin round sheet",
@@ -31,7 +31,7 @@ export const DOUGH_FORMS = {
   bandelettes: "Narrow strips",
 } as const;
 
-export const TART_FORMS = {
+const TART_FORMS = {
   tarte: "A shell, then what fills it",
   "tarte haute": "The same, deep: flan, fromage blanc",
   "tarte fine": "A flat disc with no wall",
@@ -39,7 +39,7 @@ export const TART_FORMS = {
   galette: "Two closed discs, slightly domed",
 } as const;
 
-export const DISH_FORMS = {
+const DISH_FORMS = {
   gratin: "Layers in a baking dish: crumble, clafoutis",
   ramequins: "Layers in small dishes",
   verrines: "Layers seen through glasses",
@@ -47,7 +47,7 @@ export const DISH_FORMS = {
   tasses: "A drink in cups",
 } as const;
 
-export const DECORATION_FORMS = {
+const DECORATION_FORMS = {
   flaque: "A thin spread pool: chocolate on marble, nougatine",
   éclats: "Broken shards",
   copeaux: "Curls",
@@ -61,7 +61,7 @@ export const DECORATION_FORMS = {
   vrac: "A loose layer of its toppings, with no body: nuts on a tray",
 } as const;
 
-export const CAKE_FORMS = {
+const CAKE_FORMS = {
   gâteau: "One round baked cake or turned-out cream",
   entremets: "A round stack, each layer seen from the side",
   "entremets carré": "A square or rectangular stack",
@@ -78,7 +78,7 @@ export const CAKE_FORMS = {
   "petits gâteaux": "Individual round cakes",
 } as const;
 
-export const CHOUX_FORMS = {
+const CHOUX_FORMS = {
   choux: "Round choux; a second colour is an iced cap",
   éclairs: "Éclairs; a second colour is their icing",
   religieuses: "Choux, icing, collar",
@@ -87,7 +87,7 @@ export const CHOUX_FORMS = {
   "pièce montée": "A cone of choux",
 } as const;
 
-export const MACARON_FORMS = {
+const MACARON_FORMS = {
   coques: "Single shells; a second colour is a dot of filling",
   macarons: "Shell colour, then filling, closed",
   "grand macaron": "One large shell, then what it carries; the first colour again closes it",
@@ -95,7 +95,7 @@ export const MACARON_FORMS = {
   craquelés: "Rustic cracked rounds",
 } as const;
 
-export const VIENNOISERIE_FORMS = {
+const VIENNOISERIE_FORMS = {
   croissants: "Croissants",
   "pains au chocolat": "Rolled rectangles with two bars",
   escargots: "Spiral slices: dough, then filling",
@@ -116,7 +116,7 @@ export const VIENNOISERIE_FORMS = {
   tranches: "Slices of a loaf",
 } as const;
 
-export const BISCUIT_FORMS = {
+const BISCUIT_FORMS = {
   ronds: "Thin rounds",
   palets: "Thick rounds",
   lunettes: "Rounds with a hole; a second colour is the jam seen through it",
@@ -144,7 +144,7 @@ export const BISCUIT_FORMS = {
   maison: "A gingerbread house",
 } as const;
 
-export const SWEET_FORMS = {
+const SWEET_FORMS = {
   billes: "Small balls; a second colour coats them",
   rochers: "Rough heaps; a second colour coats them",
   cubes: "Cubes; a second colour coats them",

@@ -46,7 +46,7 @@ export function TimerBar(): ReactElement | null {
             className="max-w-full text-xs font-medium text-card"
           >
             {timer.number} ·{" "}
-            {timer.state === "running" ? timer.label : `${messages[timer.state]} · ${timer.label}`}
+            {timer.state === "running" ? timer.label : `${timer.label} · ${messages[timer.state]}`}
           </Text>
           <Countdown
             timer={timer}

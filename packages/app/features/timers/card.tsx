@@ -57,7 +57,7 @@ export function TimerCard({ timer }: { timer: Timer }): ReactElement {
             look="outline"
             label={messages.addMinute}
             aria-label={named(messages.addMinute)}
-            className="px-3"
+            className="px-2"
             onPress={addMinute}
           />
           {state === "running" && (

@@ -5,12 +5,10 @@ export {
   batchForAmount,
   batchForIngredient,
   canBeBasis,
-  type IngredientRefusal,
   ingredientTotal,
 } from "./ingredient-batch";
-export { amountOf, measureOf, sharedUnit, totalSize } from "./measure";
-export { batchForMould, type MouldRefusal, parseSize, suggestMould } from "./mould-batch";
+export { amountOf, measureOf, sharedUnit } from "./measure";
+export { batchForMould, parseSize, suggestMould } from "./mould-batch";
 export { roundAmount, withoutFloatNoise } from "./rounding";
 export { speakLine } from "./speak";
 export { batchForTypedMould } from "./typed-mould";
-export type { TypingRefusal } from "./typed-number";

@@ -4,7 +4,6 @@ export { addFreeItem, clearTicked, deleteLine, toggleLine, undoDeletion } from "
 export { type AisleGroup, linesByAisle, type ShoppingLine } from "./lines";
 export {
   EMPTY_LIST,
-  type ShoppingItem,
   type ShoppingList,
   type ShoppingRecipe,
   shoppingItemSchema,

@@ -20,7 +20,7 @@ export type TimerChange = { timers: Timer[]; refusal: TimerRefusal | null };
 
 const TIMER_NUMBERS = Array.from({ length: MAX_TIMERS }, (_, index) => index + 1);
 
-export function checkDuration(seconds: number): "too-short" | "too-long" | null {
+function checkDuration(seconds: number): "too-short" | "too-long" | null {
   if (seconds > MAX_TIMER_SECONDS) return "too-long";
   return seconds >= MIN_TIMER_SECONDS ? null : "too-short";
 }

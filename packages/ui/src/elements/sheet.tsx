@@ -22,7 +22,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { XIcon } from "../icons";
 import { announce } from "./announce";
 import { RoundButton } from "./button";
-import { Heading } from "./text";
+import { BAR_FONT_SCALE, Heading } from "./text";
 
 export const InsideSheet = createContext(false);
 const SetOpenCount = createContext<Dispatch<SetStateAction<number>>>(() => {});
@@ -93,20 +93,23 @@ export function SheetFrame({
       keyboardBlurBehavior="restore"
     >
       <BottomSheetScrollView
+        role="dialog"
+        aria-label={title}
+        aria-modal
+        onAccessibilityEscape={onClose}
+        stickyHeaderIndices={[0]}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}
       >
-        <View
-          role="dialog"
-          aria-label={title}
-          aria-modal
-          onAccessibilityEscape={onClose}
-          className="w-full max-w-2xl gap-4 self-center px-4"
-        >
-          <View className="flex-row items-center gap-2">
-            <Heading className="flex-1">{title}</Heading>
+        <View>
+          <View className="w-full max-w-2xl flex-row items-center gap-2 self-center bg-card px-4 pb-2">
+            <Heading maxFontSizeMultiplier={BAR_FONT_SCALE} className="flex-1">
+              {title}
+            </Heading>
             <RoundButton look="soft" icon={XIcon} label={closeLabel} onPress={onClose} />
           </View>
+        </View>
+        <View className="w-full max-w-2xl gap-4 self-center px-4 pt-2">
           <InsideSheet value>{children}</InsideSheet>
         </View>
       </BottomSheetScrollView>
