@@ -24,7 +24,7 @@ const CELLS = times(
   9,
   (index): Point => [((index % 3) - 1) * CELL, (Math.floor(index / 3) - 1) * CELL],
 );
-const LOG = { halfLength: 240, facing: 48, storey: 52 };
+const LOG = { halfLength: 240, facing: -40, storey: 52 };
 
 type SliceProps = Doughs & Partial<Lie> & { matter: Matter; darkCorners: boolean };
 
@@ -53,7 +53,7 @@ export const Chequered = stamp(({ light, dark, matter, darkCorners, ...rest }: S
 });
 
 /** The nine raw strips, stacked and not yet sliced. */
-export const ChequeredLog = stamp(({ light, dark }: Doughs) => (
+const ChequeredLog = stamp(({ light, dark }: Doughs) => (
   <g>
     <Underneath d={polygon(projectAll(turned(rectangle(HALF, LOG.halfLength), LOG.facing)))} />
     <Texture of="dough">
@@ -61,7 +61,7 @@ export const ChequeredLog = stamp(({ light, dark }: Doughs) => (
         <Prism
           outline={turned(
             rectangle(CELL / 2, LOG.halfLength).map((corner) =>
-              add(corner, [(column - 1) * CELL, 0]),
+              add(corner, [(1 - column) * CELL, 0]),
             ),
             LOG.facing,
           )}

@@ -1,10 +1,12 @@
 import type { VNode } from "preact";
 import { SHAPES } from "../../../forms/biscuits/cut/cutter-shapes";
+import { At } from "../../../kit/at";
 import { Hand } from "../../../kit/hand";
 import type { Point } from "../../../kit/maths";
 import { add, polar, scaled } from "../../../kit/maths";
 import { circle } from "../../../kit/outlines";
 import { pointOn } from "../../../kit/surface";
+import { Cutter } from "../../../utensils/cutter";
 import { CHEF_KNIFE, PARING_KNIFE, SERRATED_KNIFE } from "../../../utensils/knives";
 import { PASTRY_WHEEL } from "../../../utensils/pastry-wheel";
 import { SCISSORS } from "../../../utensils/scissors";
@@ -52,6 +54,7 @@ function cutterOf(props: SceneProps): Point[] | undefined {
 }
 
 function Blade({ props, on }: { props: SceneProps; on: Point }): VNode {
+  if (isForm(props, "lunettes")) return <Hollowing on={on} />;
   if (uses(props, "corne")) return <Dividing on={on} palette={props.palette} />;
   if (isForm(props, "copeaux", "éventails"))
     return <Working tool={TRIANGLE} on={add(on, [70, 0])} slant={-22} />;
@@ -71,6 +74,17 @@ function Stamping({ on }: { on: Point }): VNode {
     <g>
       <Hand pose="hold" at={add(on, [24, -54])} scale={0.95} />
       <Motion from={add(on, [-130, -210])} by={[0, 100]} />
+    </g>
+  );
+}
+
+function Hollowing({ on }: { on: Point }): VNode {
+  return (
+    <g>
+      <At at={on}>
+        <Cutter outline={circle(62)} height={56} />
+      </At>
+      <Stamping on={on} />
     </g>
   );
 }

@@ -1,6 +1,7 @@
 import type { VNode } from "preact";
 import type { Figure } from "../../../figure";
 import { movedFigure } from "../../../figure";
+import damiers from "../../../forms/biscuits/cut/damiers";
 import { drawLog, END_ON } from "../../../forms/doughs/boudin";
 import boule from "../../../forms/doughs/boule";
 import { drawRolledOut } from "../../../forms/doughs/rolled-out";
@@ -43,13 +44,11 @@ function stockOf(stock: Stock, props: SceneProps): Figure {
   const layers = props.subject?.layers ?? [];
   const whole = { layers, place: props.place.name, room: BENCH, palette: props.palette };
   if (stock === "ball") return movedFigure(boule.draw(whole), [205, 40], 0.88);
+  if (isForm(props, "damiers"))
+    return { ...movedFigure(damiers.draw(whole), [205, 50], 0.85), workPoint: [235, -22] };
   if (stock === "log")
     return {
-      ...movedFigure(
-        drawLog(isForm(props, "damiers") ? layers.slice(0, 1) : layers, END_ON),
-        [110, 20],
-        0.82,
-      ),
+      ...movedFigure(drawLog(layers, END_ON), [110, 20], 0.82),
       workPoint: [190, 14],
     };
   const thickness = stock === "slab" ? 56 : 12;
