@@ -1,0 +1,48 @@
+import { stamp } from "../../kit/at";
+import { browning } from "../../kit/colour";
+import { Disc } from "../../kit/cylinder";
+import { radial } from "../../kit/paint";
+import { round } from "../../kit/surface";
+import { specks } from "../../toppings/shading";
+import { Sheen } from "../mixtures/wet";
+import { Scorch } from "./scorch";
+
+const AMBER = "#eeb24a";
+
+function fadingOut(colour: string): string {
+  return radial([
+    [0.8, colour],
+    [1, colour, 0.25],
+  ]);
+}
+
+/** The pane of caramel on a crème brûlée, centred on the origin. */
+export const BurntSugar = stamp(({ radius }: { radius: number }) => {
+  const blisters = specks(
+    { rx: radius * 0.9, ry: radius * 0.44 },
+    radius * 0.4,
+    radius / 190,
+    "blisters",
+  );
+  return (
+    <g>
+      <Disc
+        radius={radius}
+        fill={radial([
+          [0.75, AMBER],
+          [0.95, "#f6d27c"],
+          [1, browning(0.55)],
+        ])}
+      />
+      <Scorch size={radius * 0.27} cover={0.51}>
+        <Disc radius={radius} fill={fadingOut("#c56c1a")} />
+      </Scorch>
+      <Scorch size={radius * 0.27} cover={0.35}>
+        <Disc radius={radius} fill={fadingOut("#64240a")} />
+      </Scorch>
+      <path d={blisters} transform="translate(1 1.5)" fill={browning(0.9)} fill-opacity={0.4} />
+      <path d={blisters} fill="#ffe9b0" fill-opacity={0.65} />
+      <Sheen colour={AMBER} surface={round(radius)} />
+    </g>
+  );
+});

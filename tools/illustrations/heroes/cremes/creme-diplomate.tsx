@@ -1,0 +1,38 @@
+import type { VNode } from "preact";
+import { colourLayer } from "../../forms/layers";
+import { drawTart } from "../../forms/tarts/tart-shell";
+import { At } from "../../kit/at";
+import { Shadow } from "../../kit/light";
+import { CakeStand } from "../../kit/plate";
+import { arrangeOn, inset } from "../../kit/surface";
+import { Blueberry } from "../../toppings/fruit/blueberry";
+import { Raspberry } from "../../toppings/fruit/raspberry";
+import { leanOf } from "../../toppings/laying";
+import type { HeroProps } from "../hero";
+import { Kiss } from "./parts/piped";
+import { Seeds } from "./parts/spooned";
+
+const DIPLOMATE = "#fcebb8";
+const SHELL = { radius: 330, height: 62, thickness: 18 };
+
+export default function CremeDiplomate({ palette }: HeroProps): VNode {
+  const tart = drawTart([colourLayer("doré"), colourLayer("vanille")], SHELL);
+  return (
+    <g>
+      <At at={[545, 425]}>
+        <CakeStand radius={375} colour={palette.enamel} />
+        {tart.art}
+        {arrangeOn(inset(tart.top, 62), 126).map(({ at }, index) => (
+          <At at={at} scale={1.1} turn={leanOf(index) / 9}>
+            <Kiss colour={DIPLOMATE} />
+            <Seeds at={[0, -26]} rx={52} ry={44} turn={index * 50} scale={0.75} />
+          </At>
+        ))}
+      </At>
+      <Shadow at={[170, 668]} rx={34} />
+      <Raspberry at={[170, 672]} shape={0} scale={1.3} />
+      <Shadow at={[255, 694]} rx={26} />
+      <Blueberry at={[255, 698]} shape={1} scale={1.4} />
+    </g>
+  );
+}
