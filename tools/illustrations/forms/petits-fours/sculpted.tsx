@@ -100,18 +100,17 @@ export function Sculpted({
       v: (row + 0.5) / rows,
     };
   });
-  // Smoothed edges would leave a hairline between facets.
+  // The stroke closes the hairline between facets.
   return (
-    <g filter={SMOOTHED} shape-rendering="crispEdges">
+    <g filter={SMOOTHED} stroke-width={0.9} stroke-linejoin="bevel">
       {facets
         .filter(({ normal }) => agreement(normal, TO_THE_VIEWER) > 0.001)
         .toSorted((a, b) => a.nearness - b.nearness)
-        .map(({ corners, normal, u, v }) => (
-          <path
-            d={polygon(corners.map(([x, y, z]) => project([x, y], z)))}
-            fill={shaded(skin(u, v).colour, normal, shine)}
-          />
-        ))}
+        .map(({ corners, normal, u, v }) => {
+          const colour = shaded(skin(u, v).colour, normal, shine);
+          const outline = corners.map(([x, y, z]) => project([x, y], z));
+          return <path d={polygon(outline)} fill={colour} stroke={colour} />;
+        })}
     </g>
   );
 }

@@ -16,7 +16,7 @@ import {
   sin,
   towards,
 } from "../../kit/maths";
-import { linear, radial, url } from "../../kit/paint";
+import { linear, url } from "../../kit/paint";
 import { blob, polygon } from "../../kit/paths";
 import { TILT } from "../../kit/projection";
 import { seeded } from "../../kit/random";
@@ -26,6 +26,7 @@ import { batchOf } from "../batch";
 import { crackle } from "../crackle";
 import type { DrawnLayer } from "../layers";
 import { type Attitude, OnPlane, oriented, seen, type Vertex } from "./attitude";
+import { BakedFlake } from "./baked-flake";
 import { Shadowed } from "./piece";
 import { mottle, Sculpted, type Skin, through } from "./sculpted";
 
@@ -34,7 +35,6 @@ const RADIUS = 108;
 const BEND = 84;
 const WRAP = (RADIUS / BEND) * (180 / Math.PI);
 const HEIGHT = BEND * (1 - cos(WRAP));
-export const FLAKE = "M-22 0C-22-10-10-13-2-12 8-11 18-6 24 0 18 6 8 11-2 12-10 13-22 10-22 0Z";
 
 type Props = Attitude & { variant?: number };
 
@@ -52,23 +52,6 @@ function isInView([, y]: Point, attitude: Attitude): boolean {
   const angle = (y / RADIUS) * WRAP;
   const [, forwards, up] = oriented([0, sin(angle), cos(angle)], attitude);
   return forwards + up * TILT > 0.04;
-}
-
-/** An almond flake sunk in its batter, from above. */
-export function BakedFlake({ heat }: { heat: number }): VNode {
-  return (
-    <g>
-      <path d={FLAKE} fill="none" stroke={browning(0.66)} stroke-opacity={0.25} stroke-width={5} />
-      <path
-        d={FLAKE}
-        fill={radial([
-          [0.3, browning(heat * 0.3)],
-          [1, browning(heat)],
-        ])}
-        stroke={browning(heat + 0.36)}
-      />
-    </g>
-  );
 }
 
 /** The shade under a tuile is what shows that it arches. */
@@ -192,8 +175,12 @@ export const LaceTuile = stamp(({ variant = 0, ...attitude }: Props) => {
   );
 });
 
+export function tuileOf(layers: readonly DrawnLayer[]): typeof AlmondTuile {
+  return layers.some(({ name }) => name === "trous") ? LaceTuile : AlmondTuile;
+}
+
 function drawPiece(layers: readonly DrawnLayer[]): Figure {
-  const Tuile = layers.some(({ name }) => name === "trous") ? LaceTuile : AlmondTuile;
+  const Tuile = tuileOf(layers);
   const top = round(60, { at: [0, -HEIGHT] });
   return {
     art: <Tuile facing={-72} rise={-5} />,

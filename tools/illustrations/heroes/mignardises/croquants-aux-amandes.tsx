@@ -1,8 +1,8 @@
 import type { VNode } from "preact";
 import { OnTop } from "../../forms/petits-fours/attitude";
+import { FLAKE } from "../../forms/petits-fours/baked-flake";
 import type { BiscuitProps } from "../../forms/petits-fours/biscuit";
 import { Shadowed } from "../../forms/petits-fours/piece";
-import { FLAKE } from "../../forms/petits-fours/tuiles";
 import { At, type Placement, stamp } from "../../kit/at";
 import { browning } from "../../kit/colour";
 import { lerp, type Point, sample, times } from "../../kit/maths";

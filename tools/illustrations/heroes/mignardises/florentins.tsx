@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
 import { type Attitude, seen, type Vertex } from "../../forms/petits-fours/attitude";
+import { BakedFlake } from "../../forms/petits-fours/baked-flake";
 import { Biscuit, type BiscuitProps, type BiscuitShape } from "../../forms/petits-fours/biscuit";
-import { BakedFlake } from "../../forms/petits-fours/tuiles";
 import { At, stamp } from "../../kit/at";
 import { Gloss, Glow } from "../../kit/light";
 import { lerp, polar, sample } from "../../kit/maths";
