@@ -11,6 +11,7 @@ import type { Staged } from "../../stage";
 import { Bench, byUtensil, isForm, onBench, pieceOf } from "../bench";
 import { closeUp } from "../close-up";
 import { BothHands, Touching } from "../hands";
+import { Draping } from "./draping";
 
 const THIN = 45;
 
@@ -61,6 +62,13 @@ function Shaping({ props, staged }: { props: SceneProps; staged: Staged }): VNod
 
 export default {
   draw: (props) => {
+    if (isForm(props, "tuiles")) {
+      return (
+        <Bench {...props}>
+          <Draping {...props} />
+        </Bench>
+      );
+    }
     const staged = onBench(closeUp(props));
     const { at, halfWidth } = staged.top;
     return (

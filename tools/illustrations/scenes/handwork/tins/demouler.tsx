@@ -17,6 +17,7 @@ import papier from "../../../places/papier";
 import type { DrawnPlace } from "../../../places/place";
 import { LINING } from "../../../places/trough";
 import { MetalWall } from "../../../utensils/cutter";
+import { GlovedHand } from "../../../utensils/gloved-hand";
 import type { FormName } from "../../../vocabulary/forms";
 import type { SceneProps } from "../../scene";
 import { stage } from "../../stage";
@@ -104,12 +105,14 @@ function Lifting({ props, isRing }: { props: SceneProps; isRing: boolean }): VNo
 
 function Emptying(props: SceneProps): VNode {
   const shape = (props.subject && TINS[props.subject.name]) ?? TIN_SHAPES["moule-a-muffins"];
+  // Cannelés are turned out while their caramel still boils.
+  const Taking = isForm(props, "cannelés") ? GlovedHand : Touching;
   const { art, workPoint } = stage(partlyLaid(props, ALL_BUT_DONE), BEFORE_THE_TIN);
   return (
     <g>
       {movedFigure(drawEmptyTin(shape, {}), [300, 220], 0.58).art}
       {art}
-      <Touching pose="hold" at={add(workPoint, [30, 0])} turn={-10} scale={0.8} />
+      <Taking pose="hold" at={add(workPoint, [30, 0])} turn={-10} scale={0.8} />
       <Motion from={[70, 370]} by={[90, 110]} bow={-26} />
     </g>
   );
