@@ -13,7 +13,7 @@ const RISE = 0.24;
 const SHAPES = 6;
 
 /** One crumb, with two grains that broke off it. */
-const Crumb = stamp(({ colour, shape }: { colour: string; shape: number }) => {
+export const Crumb = stamp(({ colour, shape }: { colour: string; shape: number }) => {
   const random = seeded(shape);
   const lump = blob(wobble(circle(11, 9), 3.6, shape));
   const grain = (size: number): string =>
