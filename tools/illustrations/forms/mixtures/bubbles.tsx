@@ -5,7 +5,7 @@ import { radial } from "../../kit/paint";
 import { seeded } from "../../kit/random";
 import { type Surface, scatterOn } from "../../kit/surface";
 
-const Bubble = stamp(({ colour }: { colour: string }) => (
+export const Bubble = stamp(({ colour }: { colour: string }) => (
   <g>
     <ellipse cx={1} cy={1.5} rx={12} ry={6} fill={darken(colour, 0.3)} fill-opacity={0.35} />
     <path
@@ -30,7 +30,7 @@ const Bubble = stamp(({ colour }: { colour: string }) => (
   </g>
 ));
 
-const BUBBLE_RADIUS = 10;
+export const BUBBLE_RADIUS = 10;
 
 type Props = { surface: Surface; colour: string; count: number; largest: number };
 
