@@ -2,7 +2,7 @@ import type { VNode } from "preact";
 import { Crescent } from "../../forms/biscuits/shaped/lunes";
 import { VanillaFlower, VanillaPod } from "../../ingredients/vanilla";
 import { At } from "../../kit/at";
-import { darken, SHADOW } from "../../kit/colour";
+import { browning, darken } from "../../kit/colour";
 import { TILT } from "../../kit/projection";
 import { inset, pathOf, scatterOn } from "../../kit/surface";
 import { bowlOf } from "../../places/bowl";
@@ -33,7 +33,7 @@ export default function CroissantsDeLuneALaVanille({ palette }: HeroProps): VNod
           {scatterOn(inset(BED, 70), 11, "crescents", 0).map(({ at }, index) => (
             <Crescent {...CRESCENT} at={at} tilt={TILT} facing={(index % 3) * 115} />
           ))}
-          <path d={pathOf(BOWL.rim)} fill={SHADOW} fill-opacity={0.26} />
+          <path d={pathOf(BOWL.rim)} fill={browning(0.62)} fill-opacity={0.3} />
           {HEAP.map((pose) => (
             <Crescent {...CRESCENT} {...pose} />
           ))}

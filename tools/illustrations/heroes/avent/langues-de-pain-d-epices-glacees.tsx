@@ -1,84 +1,80 @@
 import type { VNode } from "preact";
-import { SNOW } from "../../forms/biscuits/cut/coatings";
-import { faceOf, type Lie, OnFace } from "../../forms/biscuits/cut/cutout";
+import { grains } from "../../forms/biscuits/cut/coatings";
+import { Cutout, faceOf, type Lie, OnFace, onFace } from "../../forms/biscuits/cut/cutout";
 import { WholeCitrus } from "../../ingredients/fruit/whole-citrus";
 import { stamp } from "../../kit/at";
-import { browning } from "../../kit/colour";
-import { CastShadow, Gloss, Glow, Soft, Volume } from "../../kit/light";
+import { Gloss, Soft } from "../../kit/light";
 import { lerp, type Point, sample } from "../../kit/maths";
 import { rectangle } from "../../kit/outlines";
-import { line, wobble } from "../../kit/paths";
-import { Plate } from "../../kit/plate";
+import { clip } from "../../kit/paint";
+import { polygon, taper, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { Texture } from "../../kit/texture";
-import { specks } from "../../toppings/shading";
 import { COLOURS } from "../../vocabulary/colours";
+import { LooseCrumbs } from "../gateaux-classiques/parts/loose-crumbs";
+import { EnamelPlate } from "../macarons/parts/stoneware";
+import { FIR_GREEN } from "./biscuit-props/festive-colours";
 import { FirSprig } from "./biscuit-props/fir-sprig";
 
-const EDGE = rectangle(150, 54, 53);
-const GLAZED = rectangle(142, 45, 44);
-const THICKNESS = 17;
-const CRUST = browning(0.68);
+const WHOLE = rectangle(150, 56, 55);
+const BREAK = wobble(
+  sample(9, (share): Point => [-10, lerp(56, -56, share)]),
+  3,
+);
+const HALF = [
+  ...WHOLE.filter(([x, y]) => x > 0 && y < 0),
+  ...WHOLE.filter(([x, y]) => x > 0 && y > 0),
+  ...BREAK,
+];
+const CRUST = COLOURS.épices;
+const CRUMB = "#d9a55c";
 
-/** One stroke of thin icing: clear on the crown, white where it gathers at the edge and where it crazes. */
+/** One stroke of thin icing down its length, with the marks of the brush. */
 function Varnish({ lie }: { lie: Lie }): VNode {
   const random = seeded(lie.facing);
-  const crazing = sample(8, (share) => {
-    const [x, y] = [lerp(-105, 105, share) + random.around(10), random.around(16)];
-    return line(
-      wobble(
-        sample(6, (across): Point => [x, y + lerp(-24, 24, across)]),
-        4,
-        x,
-      ),
-    );
+  const bristles = sample(15, (across) => {
+    const y = lerp(-40, 40, across);
+    const reach = 94 + Math.sqrt(44 ** 2 - y ** 2);
+    const [from, to] = [random.between(0, 10) - reach, reach - random.between(0, 30)];
+    const spine = sample(5, (share): Point => [lerp(from, to, share), y]);
+    return <path d={taper(spine, 17, 6)} fill-opacity={random.between(0.36, 0.52)} />;
   });
   return (
-    <g>
-      <Soft blur={2.5}>
-        <path
-          d={faceOf(lie, [wobble(GLAZED, 2.5, lie.facing)])}
-          fill={COLOURS.ivoire}
-          fill-opacity={0.17}
-          stroke={SNOW}
-          stroke-opacity={0.42}
-          stroke-width={7}
-        />
+    <g fill={COLOURS.lait}>
+      <Soft blur={1}>
+        <OnFace lie={lie}>{bristles}</OnFace>
       </Soft>
+      <path d={grains(500, 0.8, "pores")} fill={CRUST} fill-opacity={0.35} />
       <OnFace lie={lie}>
-        <Glow at={[-10, -14]} rx={140} ry={28} opacity={0.45} />
-        <path
-          d={crazing.join("")}
-          fill="none"
-          stroke={SNOW}
-          stroke-opacity={0.4}
-          stroke-width={0.9}
+        <Gloss
+          along={sample(5, (share) => [lerp(-100, 60, share), -22])}
+          width={2.4}
+          opacity={0.7}
         />
-        <path
-          d={specks({ rx: 140, ry: 46 }, 160, 0.7, lie.facing)}
-          fill={SNOW}
-          fill-opacity={0.5}
-        />
-        <Gloss along={sample(5, (share) => [lerp(-105, 70, share), -24])} width={3} opacity={0.7} />
       </OnFace>
     </g>
   );
 }
 
-const Tongue = stamp(({ facing }: { facing: number }) => {
-  const lie = { facing, tilt: 0.62, thickness: THICKNESS };
-  const body = sample(6, (share) => faceOf({ ...lie, thickness: share * THICKNESS }, [EDGE])).join(
-    "",
-  );
+const Tongue = stamp(({ facing, broken }: { facing: number; broken?: boolean }) => {
+  const lie = { facing, tilt: broken ? 0.5 : 0.62, thickness: broken ? 22 : 17 };
+  const edge = broken ? HALF : WHOLE;
+  const breakAt = (thickness: number): Point[] =>
+    BREAK.map((point) => onFace({ ...lie, thickness }, point));
   return (
     <g>
-      <CastShadow d={body} height={5} opacity={0.5} />
-      <Texture of="crust">
-        <Volume depth={9} shade={browning(1)} shadeOpacity={0.7} lightOpacity={0.2}>
-          <path d={body} fill={CRUST} />
-        </Volume>
-      </Texture>
-      <Varnish lie={lie} />
+      <Cutout contours={[edge]} lie={lie} colour={CRUST} matter="baked" />
+      <g clip-path={clip(faceOf(lie, [edge]))}>
+        <Varnish lie={lie} />
+      </g>
+      {broken && (
+        <Texture of="sponge">
+          <path
+            d={polygon([...breakAt(lie.thickness - 3), ...breakAt(2).toReversed()])}
+            fill={CRUMB}
+          />
+        </Texture>
+      )}
     </g>
   );
 });
@@ -86,11 +82,12 @@ const Tongue = stamp(({ facing }: { facing: number }) => {
 export default function LanguesDePainDEpicesGlacees(): VNode {
   return (
     <g>
-      <Plate at={[545, 450]} radius={475} />
-      <Tongue at={[330, 410]} facing={-68} scale={1.65} />
-      <Tongue at={[555, 390]} facing={-58} scale={1.65} />
-      <Tongue at={[745, 445]} facing={-44} scale={1.65} />
-      <Tongue at={[535, 535]} facing={10} scale={1.75} />
+      <EnamelPlate at={[545, 450]} radius={480} colour={FIR_GREEN} />
+      <Tongue at={[300, 415]} facing={-64} scale={1.55} />
+      <Tongue at={[530, 385]} facing={-60} scale={1.55} />
+      <Tongue at={[765, 425]} facing={-52} scale={1.55} />
+      <Tongue at={[490, 625]} facing={-58} scale={1.7} broken />
+      <LooseCrumbs at={[660, 600]} colour={CRUMB} scale={0.8} />
       <FirSprig at={[210, 690]} turn={8} scale={0.85} />
       <WholeCitrus at={[110, 690]} fruit="orange" />
     </g>

@@ -31,7 +31,7 @@ export default function Schwowebredele(): VNode {
         <At {...placement}>
           <CutBiscuit
             shape={CUTTERS[index] ?? "diamond"}
-            colour={mix(browning(0.55), COLOURS.noisette, 0.4)}
+            colour={mix(browning(0.6), COLOURS.noisette, 0.25)}
             finish="eggWash"
             facing={facing}
             tilt={tilt}

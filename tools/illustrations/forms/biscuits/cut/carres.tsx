@@ -33,19 +33,24 @@ export const Springerle = stamp(({ colour, motif, risen, facing, tilt }: Springe
   );
 });
 
-/** "rayures" is the picture that a mould leaves. A second colour is a spoonful on top. */
+/** With "rayures" it is moulded, and a second colour rises on the first. Otherwise, that is a spoonful. */
 function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   const [body, ...above] = splitBody(layers, "blond");
+  const [second] = coloursOf(above);
   if (hasLayer(above, "rayures")) {
     const motif = MOTIFS[variant % MOTIFS.length] ?? "flower";
     return levelFigure(
-      <Springerle colour={body.colour} motif={motif} facing={facingOf(variant)} />,
+      <Springerle
+        colour={(second ?? body).colour}
+        risen={second !== undefined}
+        motif={motif}
+        facing={facingOf(variant)}
+      />,
       FOOTPRINT,
       CAP,
     );
   }
-  const [cream] = coloursOf(above);
-  const filling = cream && <Dab colour={cream.colour} />;
+  const filling = second && <Dab colour={second.colour} />;
   return cutPiece({
     look: { shape: "square", thickness: 11 },
     footprint: FOOTPRINT,

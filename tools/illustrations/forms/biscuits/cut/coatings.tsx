@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
 import { At } from "../../../kit/at";
-import { darken, mix } from "../../../kit/colour";
+import { brightness, darken, mix } from "../../../kit/colour";
 import { filter, Gloss, Glow, Soft, Volume } from "../../../kit/light";
 import { lerp, type Point, polar, sample, scaled, times } from "../../../kit/maths";
 import { clip } from "../../../kit/paint";
@@ -67,13 +67,13 @@ function Sheen({ lie, opacity }: { lie: Lie; opacity: number }): VNode {
 }
 
 export function Icing({ contours, lie, colour }: CoatProps): VNode {
-  const pool = faceOf(lie, shrunk(contours, 0.92));
+  const pool = faceOf(lie, shrunk(contours, 0.87));
   return (
     <g>
-      <path d={pool} stroke={darken(colour, 0.16)} stroke-width={6} />
-      <At at={[0, -3]}>
+      <path d={pool} transform="translate(0.5 2.5)" fill={darken(colour, 0.16)} />
+      <At at={[0, -1]}>
         <Volume depth={4} shade={darken(colour, 0.2)} shadeOpacity={0.6} lightOpacity={0.3}>
-          <path d={pool} fill={colour} stroke={colour} stroke-width={6} />
+          <path d={pool} fill={colour} stroke={colour} stroke-width={2} />
           <path
             d={pool}
             filter={mottling(0.02, lie)}
@@ -87,9 +87,22 @@ export function Icing({ contours, lie, colour }: CoatProps): VNode {
   );
 }
 
+function WetEgg({ contours, lie }: CoatProps): VNode {
+  return (
+    <g>
+      <path
+        d={faceOf(lie, shrunk(contours, 0.92))}
+        fill={COLOURS["œuf battu"]}
+        fill-opacity={0.6}
+      />
+      <Sheen lie={lie} opacity={1} />
+    </g>
+  );
+}
+
 function EggWash({ contours, lie, colour }: CoatProps): VNode {
   const washed = faceOf(lie, shrunk(contours, 0.9));
-  const gold = darken(mix(colour, COLOURS.abricot, 0.75), 0.03);
+  const gold = darken(mix(colour, COLOURS.abricot, brightness(colour) ** 1.5), 0.03);
   return (
     <g>
       <Soft blur={2}>
@@ -148,6 +161,7 @@ function Polish({ lie }: CoatProps): VNode {
 }
 
 const FINISHES = {
+  wetEgg: WetEgg,
   eggWash: EggWash,
   icingSugar: IcingSugar,
   crystals: Crystals,

@@ -49,6 +49,12 @@ export function levelFigure(art: VNode, footprint: Surface, height: number): Fig
   return { art, footprint, height, top, workPoint: top.at };
 }
 
+function finishOf(matter: Matter, layers: readonly DrawnLayer[]): FinishName | undefined {
+  const finish = layers.map(({ name }) => FINISHES[name]).findLast(Boolean);
+  if (finish === "eggWash" && matter === "raw") return "wetEgg";
+  return finish ?? (matter === "smooth" ? "polish" : undefined);
+}
+
 type Piece = {
   look: Omit<Look, "colour">;
   footprint: Surface;
@@ -63,8 +69,7 @@ type Piece = {
 export function cutPiece({ look, footprint, body, above, variant, filling }: Piece): Figure {
   const { thickness } = lieOf(look);
   const matter = matterOf(body);
-  const bare = matter === "smooth" ? "polish" : undefined;
-  const finish = above.map(({ name }) => FINISHES[name]).findLast(Boolean) ?? bare;
+  const finish = finishOf(matter, above);
   const loose = above.filter(({ name }) => !FINISHES[name]);
   const art = (
     <g>

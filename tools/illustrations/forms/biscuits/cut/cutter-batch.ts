@@ -13,7 +13,7 @@ export function cutterBatch(shape: ShapeName, thickness: number): SolidForm {
     const look = { shape, thickness, icing: coloursOf(above)[0]?.colour };
     const piece = cutPiece({ look, footprint: round(74), body, above, variant });
     // Toppings keep to the middle, while the points reach farther.
-    return { ...piece, footprint: round(104, { halfDepth: 86 }) };
+    return { ...piece, footprint: round(112) };
   }
-  return batchOf({ drawPiece, columns: 3, rows: 3 });
+  return batchOf({ drawPiece, columns: 3, rows: 2 });
 }

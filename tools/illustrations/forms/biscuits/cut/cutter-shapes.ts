@@ -7,11 +7,14 @@ import {
   pointAt,
   polar,
   sample,
+  scaled,
   sin,
   times,
   towards,
 } from "../../../kit/maths";
 import { circle, fluted, rectangle } from "../../../kit/outlines";
+import { wobble } from "../../../kit/paths";
+import { round, scatterOn } from "../../../kit/surface";
 
 /** The edge, clockwise, then any holes, anticlockwise. */
 export type Contours = readonly [edge: Point[], ...holes: Point[][]];
@@ -73,10 +76,16 @@ const MOON = [
   ...sample(30, (share) => polar(96, 48 + share * 264)),
   ...sample(18, (share) => add([42, 0], polar(62, 291 - share * 222))),
 ];
+const LACE_HOLES = scatterOn(round(1), 38, "lace", 0.3).map(({ local }, index) =>
+  circle(6 + (index % 4) * 1.7, 8)
+    .map((point) => add(point, scaled(local, 88)))
+    .toReversed(),
+);
 
 /** Seen from above, about 200 wide. */
 export const SHAPES = {
   round: [circle(98)],
+  lace: [wobble(circle(100, 36), 1.5), ...LACE_HOLES],
   fluted: [fluted(100, 16, 7)],
   window: [fluted(100, 16, 7), circle(WINDOW_RADIUS, 36).toReversed()],
   star: [blunted(STAR, 15)],

@@ -21,13 +21,15 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   const [inside, ...above] = splitBody(layers, "blond");
   const [coat] = coloursOf(above);
   const body = coat?.name === "chocolat noir" ? coat : inside;
-  return cutPiece({
+  const piece = cutPiece({
     look: lookOf(body, coat),
     footprint: rectangular(106, 64),
     body,
     above,
     variant,
   });
+  // Thick ones need room, or each row hides the next.
+  return { ...piece, footprint: rectangular(106, 82) };
 }
 
 export default batchOf({ drawPiece, columns: 3, rows: 3 });

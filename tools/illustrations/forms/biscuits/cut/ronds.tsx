@@ -1,17 +1,20 @@
 import type { Figure } from "../../../figure";
 import { movedFigure } from "../../../figure";
-import { dim } from "../../../kit/colour";
+import { stamp } from "../../../kit/at";
+import { darken, dim } from "../../../kit/colour";
 import { Disc } from "../../../kit/cylinder";
 import { add, type Point } from "../../../kit/maths";
 import { rectangle } from "../../../kit/outlines";
+import { radial } from "../../../kit/paint";
 import { project } from "../../../kit/projection";
 import { clipAbove, rectangular, round } from "../../../kit/surface";
 import { batchOf } from "../../batch";
 import type { FormProps, SolidForm } from "../../form";
 import { coloursOf, type DrawnLayer, splitBody } from "../../layers";
 import { lieOf } from "./cut-biscuit";
-import { cutPiece, levelFigure } from "./cut-piece";
-import { Cutout } from "./cutout";
+import { cutPiece, hasLayer, levelFigure } from "./cut-piece";
+import { Cutout, faceOf } from "./cutout";
+import { SHAPES } from "./cutter-shapes";
 import { Dab } from "./dab";
 
 const ROUND = { shape: "round", thickness: 10 } as const;
@@ -21,9 +24,29 @@ const HOLLOWS = [-125, 125].flatMap((y) =>
   [-240, 0, 240].map((x): Point => project([x, y], MOULD.thickness)),
 );
 
+const LACE = lieOf({ thickness: 2 });
+
+const Lace = stamp(({ colour }: { colour: string }) => {
+  const face = faceOf(LACE, SHAPES.lace);
+  return (
+    <g>
+      <path d={face} transform="translate(1 2)" fill={darken(colour, 0.4)} />
+      <path
+        d={face}
+        fill={radial([
+          [0.4, colour],
+          [1, darken(colour, 0.25)],
+        ])}
+      />
+    </g>
+  );
+});
+
 /** Chocolate lines the underside, as on a florentin. Any other second colour is a spoonful on top. */
 function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   const [body, ...above] = splitBody(layers, "blond");
+  if (hasLayer(above, "trous"))
+    return levelFigure(<Lace colour={body.colour} />, FOOTPRINT, LACE.thickness);
   const [second] = coloursOf(above);
   const piece = { look: ROUND, footprint: FOOTPRINT, body, above, variant };
   if (!second) return cutPiece(piece);
