@@ -1,0 +1,119 @@
+import type { VNode } from "preact";
+import { BUTTER } from "../../ingredients/dairy/butter";
+import { ARROW_RED } from "../../kit/arrow";
+import { At } from "../../kit/at";
+import { mix } from "../../kit/colour";
+import { Dollop } from "../../kit/dollop";
+import { lerp, towards } from "../../kit/maths";
+import { lit } from "../../kit/paint";
+import { heapedSpoon } from "../../utensils/heaped-spoon";
+import { MIXER_BOWL } from "../../utensils/stand-mixer";
+import { TABLESPOON } from "../../utensils/stirrers";
+import { Probe } from "../../utensils/thermometer";
+import { Wielding } from "../../utensils/tool";
+import { Mass, Peaks, WireMarks } from "../bowls/mass";
+import { Pool, Streaks } from "../bowls/pool";
+import { RunningMixer } from "../bowls/running-mixer";
+import { closingIn, during, Tag } from "../bowls/signs";
+import { BOWL, Holding, Station, surfaceIn } from "../bowls/station";
+import { Cue, route } from "../doughs/cue";
+import { placeAt, repeating, steady } from "../doughs/keyframes";
+import { inShots } from "../doughs/shots";
+import { type FrameProps, type Gesture, phase } from "../gesture";
+
+const CUSTARD = "#f2c85e";
+const MIXED = "#f6d988";
+const MOUSSELINE = "#fbefc6";
+const SPOONFULS = 3;
+
+function SameTemperature({ time, palette }: FrameProps): VNode {
+  const settled = phase(time, 0, 0.55);
+  const custard = <Pool surface={surfaceIn(BOWL, 0.8)} colour={CUSTARD} body={0.7} />;
+  const butter = (
+    <Mass at={[0, 80]} radius={240} height={90} colour={BUTTER} swirl={0} roughness={0.4} />
+  );
+  return (
+    <Station palette={palette}>
+      <At at={[-225, 50]} scale={0.66}>
+        <Holding vessel={BOWL} palette={palette} contents={custard} />
+      </At>
+      <At at={[285, 50]} scale={0.66}>
+        <Holding vessel={BOWL} palette={palette} contents={butter} />
+      </At>
+      <Probe celsius={lerp(12, 20, settled)} tip={[-250, 70]} length={270} />
+      <Probe celsius={lerp(16, 20, settled)} tip={[240, 70]} length={270} />
+      <path
+        d="M30-206H90M30-176H90"
+        stroke={ARROW_RED}
+        stroke-width={13}
+        stroke-opacity={phase(time, 0.45, 0.6)}
+      />
+    </Station>
+  );
+}
+
+function AddingButter({ time, palette }: FrameProps): VNode {
+  const { done, beat } = repeating(time, SPOONFULS);
+  const stirred = {
+    surface: surfaceIn(MIXER_BOWL, lerp(0.7, 0.78, time)),
+    colour: mix(CUSTARD, MIXED, time),
+    swirl: time * 540,
+  };
+  const spoon = placeAt(beat, { 0: [430, -90], 0.3: [250, -70], 0.6: [250, -70], 1: [430, -90] });
+  const fallen = steady(beat, 0.32, 0.62);
+  return (
+    <Station palette={palette}>
+      <RunningMixer palette={palette} stirred={stirred}>
+        <Streaks
+          {...stirred}
+          colour={lit(BUTTER, 0.6)}
+          amount={time * SPOONFULS < 0.6 ? 0 : 1 - ((beat + 0.4) % 1)}
+        />
+      </RunningMixer>
+      {fallen > 0 && fallen < 1 && (
+        <Dollop
+          colour={lit(BUTTER, 0.3)}
+          at={towards([250, -70], [215, 100], fallen ** 2)}
+          scale={0.55}
+        />
+      )}
+      <Wielding
+        tool={fallen > 0 ? { ...TABLESPOON, tip: heapedSpoon(BUTTER).tip } : heapedSpoon(BUTTER)}
+        on={spoon}
+        slant={-12 - 26 * during(beat, 0.2, 0.8, 0.2)}
+        scale={0.8}
+      />
+      <Tag text={String(done + 1)} at={[450, 120]} />
+    </Station>
+  );
+}
+
+function Aerating({ time, palette }: FrameProps): VNode {
+  const risen = phase(time, 0, 0.55);
+  const tilt = phase(time, 0.58, 0.76);
+  const stirred = {
+    surface: surfaceIn(MIXER_BOWL, lerp(0.78, 0.96, risen)),
+    colour: mix(MIXED, MOUSSELINE, risen),
+    swirl: steady(time, 0, 0.58) * 900,
+  };
+  return (
+    <Station palette={palette}>
+      <RunningMixer palette={palette} stirred={stirred} tilt={tilt}>
+        <WireMarks {...stirred} amount={risen} />
+        <Peaks {...stirred} amount={0.9 * tilt} />
+      </RunningMixer>
+      <Cue time={time} from={0} to={0.6} path={route([440, 200], [440, 10])} />
+      <Tag text="5 min" at={[400, -200]} shown={1 - phase(time, 0.55, 0.62)} />
+    </Station>
+  );
+}
+
+export default {
+  seconds: 6,
+  posterTime: 0.33,
+  Frame: closingIn(
+    inShots({ 0: SameTemperature, 0.19: AddingButter, 0.55: Aerating }),
+    0.79,
+    [760, 400],
+  ),
+} satisfies Gesture;
