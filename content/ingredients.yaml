@@ -60,7 +60,6 @@ fruit:
   rhubarbe: {}
   mangue: { plural: mangues }
   kiwi: { plural: kiwis }
-  ananas: { plural: ananas }
   fruit de la passion: { plural: fruits de la passion }
   purée de framboises: {}
   griotte au sirop: { plural: griottes au sirop }
@@ -141,7 +140,6 @@ other:
   feuille de pain azyme: { plural: feuilles de pain azyme, allergens: [gluten] }
   sorbet à la framboise: {}
   fleur comestible: { plural: fleurs comestibles }
-  feuille de menthe: { plural: feuilles de menthe }
   colorant rouge: {}
   colorant jaune: {}
   colorant vert: {}

@@ -10,13 +10,12 @@ import type { DrawnIngredient, Ingredient } from "./ingredients/ingredient";
 import type { Layer, Subject } from "./picture";
 import type { DrawnPlace, Support, Vessel } from "./places/place";
 import type { Scene } from "./scenes/scene";
-import { standInFor } from "./temporary-stand-ins";
 import type { Topping } from "./toppings/topping";
 import type { Gesture } from "./videos/gesture";
 import type { Place } from "./vocabulary/places";
 
 /** What the files of each folder export by default. */
-export type Drawings = {
+type Drawings = {
   covers: Hero;
   forms: Form;
   heroes: Hero;
@@ -41,7 +40,6 @@ function filesOf(folder: string, word: string): string[] {
 async function importDrawing(folder: keyof Drawings, word: string): Promise<{ default: unknown }> {
   const [file, twin] = filesOf(folder, word);
   if (!file && folder === "ingredients") return { default: PLAIN_JAR };
-  if (!file && folder !== "videos") return { default: standInFor(folder, word) }; // TEMPORARY
   if (!file) throw new Error(`Nothing in tools/illustrations/${folder} draws "${word}"`);
   if (twin) throw new Error(`Both ${file} and ${twin} draw "${word}"`);
   return import(pathToFileURL(join(ROOT, file)).href);
