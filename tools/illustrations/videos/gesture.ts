@@ -10,6 +10,8 @@ export type Gesture = {
   seconds: number;
   /** The moment that its poster shows. Halfway if absent. */
   posterTime?: number;
+  /** Most of the picture moves most of the time, so its video is compressed harder. */
+  isBusy?: boolean;
   /** The whole picture, background included. */
   Frame(props: FrameProps): VNode;
 };

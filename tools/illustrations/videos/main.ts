@@ -12,6 +12,8 @@ const WIDTH = 720;
 const POSTER_WIDTH = 360;
 const FRAMES_PER_SECOND = 20;
 const FADE_SECONDS = 0.4;
+const QUALITY = ["-crf", "29", "-preset", "slow"];
+const BUSY_QUALITY = ["-crf", "33.5", "-preset", "veryslow"];
 
 const GESTURES = readdirSync(new URL("gestures", import.meta.url)).map((file) => parse(file).name);
 
@@ -27,7 +29,7 @@ function loopFilter(seconds: number): string {
 }
 
 async function redraw(id: string): Promise<void> {
-  const { seconds, posterTime = 0.5 } = await load("videos", id);
+  const { seconds, posterTime = 0.5, isBusy } = await load("videos", id);
   const motionSeconds = seconds - FADE_SECONDS;
   const frames = Math.round(motionSeconds * FRAMES_PER_SECOND);
 
@@ -39,7 +41,7 @@ async function redraw(id: string): Promise<void> {
     return [
       ["-framerate", String(FRAMES_PER_SECOND), "-i", join(scratch, "%d.png")],
       ["-filter_complex", loopFilter(motionSeconds), "-t", String(seconds)],
-      ["-crf", "29", "-preset", "slow"],
+      isBusy ? BUSY_QUALITY : QUALITY,
     ].flat();
   });
 
