@@ -1,7 +1,7 @@
 import { type Finger, POSES, type Pose } from "../../kit/hand-poses";
 import { lerp, towards } from "../../kit/maths";
 
-const NUMBER = /-?[\d.]+/g;
+const NUMBER = / ?-?[\d.]+/g;
 
 /** From the side, leaning on the heel of the palm with the fingers raised. */
 export const HEEL: Pose = {
@@ -64,12 +64,10 @@ export const RUBBED: Pose = {
 
 function blendNumbers(from: string, to: string, share: number): string {
   const targets = Array.from(to.matchAll(NUMBER), Number);
-  return from
-    .replace(NUMBER, (start) => {
-      const value = Number(start);
-      return ` ${lerp(value, targets.shift() ?? value, share).toFixed(1)}`;
-    })
-    .replaceAll("  ", " ");
+  return from.replace(NUMBER, (start) => {
+    const value = Number(start);
+    return ` ${lerp(value, targets.shift() ?? value, share).toFixed(1)}`;
+  });
 }
 
 /** Between two poses that have the same joints. */

@@ -73,7 +73,7 @@ export function StripShadow({ strip }: { strip: Strip }): VNode {
 }
 
 /** A fold that starts this far along the dough, and is closed when `progress` is 1. */
-export type Fold = {
+type Fold = {
   from: number;
   radius: number;
   progress: number;

@@ -162,7 +162,7 @@ function Rounding({ time, palette }: FrameProps): VNode {
       <Glow at={[-28, -height * 0.66]} rx={50} turn={-24} opacity={0.7 * progress} />
     </Lump>
   );
-  const hand: Point = [520 * away, lerp(26, 0, progress) - 240 * Math.sqrt(away)];
+  const hand: Point = [620 * away, lerp(26, 0, progress) - 330 * Math.sqrt(away)];
   return (
     <Worktop palette={palette} at={CENTRE} scale={1.65}>
       <At scale={0.75}>

@@ -150,7 +150,7 @@ function Baking({ time, palette }: FrameProps): VNode {
       <Galette
         notches={NOTCHES}
         rays={times(RAYS, ray)}
-        colour={mix(WASHED, browning(0.66), phase(time, 0.1, 0.7))}
+        colour={mix(WASHED, browning(0.6), phase(time, 0.1, 0.7))}
       />
     </Worktop>
   );

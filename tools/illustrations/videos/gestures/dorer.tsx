@@ -56,7 +56,7 @@ function OnTray({ palette, children }: { palette: Palette; children: ComponentCh
   return (
     <Worktop palette={palette}>
       <Egg palette={palette} />
-      <Tray at={[620, 570]} halfWidth={430} halfDepth={310} />
+      <Tray at={[630, 574]} halfWidth={410} halfDepth={310} />
       {children}
     </Worktop>
   );

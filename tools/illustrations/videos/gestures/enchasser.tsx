@@ -17,7 +17,7 @@ import { BUTTER, DOUGH, Worktop } from "../doughs/worktop";
 import { type FrameProps, type Gesture, phase } from "../gesture";
 
 const THICKNESS = 24;
-const BUTTER_HALF = 185;
+const BUTTER_HALF = 193;
 const SHEET = { thickness: THICKNESS, turn: -10 };
 const TOP: Point = [0, THICKNESS * 3];
 const PINCHES = 5;
@@ -36,7 +36,7 @@ function butterAt(time: number): Strip {
 }
 
 function doughAt(time: number): Strip {
-  const from = BUTTER_HALF - 4;
+  const from = BUTTER_HALF - 12;
   const half = (progress: number): Point[] =>
     foldedHalf(2 * from + Math.PI * THICKNESS, THICKNESS, [{ from, radius: THICKNESS, progress }]);
   return {

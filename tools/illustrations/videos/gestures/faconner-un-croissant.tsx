@@ -130,7 +130,7 @@ function Rolling({ time, palette }: FrameProps): VNode {
   const fingers = (side: number): Point =>
     add(onStrip(VIEW, centre, side * 120), [
       -side * (40 + 260 * away),
-      -140 - radius * 0.4 - 420 * away,
+      -140 - radius * 0.4 - 480 * away,
     ]);
   const scale = valueAt(time, { 0.2: 1, 0.9: 1.35 });
   const foot = onStrip(VIEW, [rolled, 0]);

@@ -59,7 +59,7 @@ function Smear({ stroke, length }: { stroke: number; length: number }): VNode {
     });
   return (
     <At at={[0, laneOf(stroke) * 0.3 - 14]} turn={-laneOf(stroke) / 7.5 - 1}>
-      <CastShadow d={blob(outline)} height={4} />
+      <CastShadow d={blob(outline)} height={5} opacity={0.6} />
       <Lump outline={outline} depth={4}>
         <path
           d={streaks(5)

@@ -69,7 +69,7 @@ function Kneading({ time, palette }: FrameProps): VNode {
   });
   const away = valueAt(beat, { 0.3: 1, 0.48: 0, 0.82: 0, 1: 1 });
   return (
-    <Worktop palette={palette} at={[680, 550]} scale={1.1} floured>
+    <Worktop palette={palette} at={[680, 550]} scale={1.1}>
       <Shadow at={[(left + 190) / 2, 10]} rx={(190 - left) * 0.46} ry={74} />
       <Lump outline={wobble(outline, 10 * roughness)}>
         <Creases lines={tears} opacity={roughness} />
@@ -143,6 +143,6 @@ function Windowpane({ time, palette }: FrameProps): VNode {
 
 export default {
   seconds: 6,
-  posterTime: 0.42,
+  posterTime: 0.89,
   Frame: inShots({ 0: Kneading, 0.66: Windowpane }),
 } satisfies Gesture;
