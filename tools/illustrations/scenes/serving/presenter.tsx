@@ -6,22 +6,18 @@ import { CoffeeCup } from "../../utensils/coffee-cup";
 import { Cutlery } from "../../utensils/cutlery";
 import type { Scene, SceneProps } from "../scene";
 
-const EATEN_WITH: Record<string, "fork" | "spoon"> = {
-  cremes: "spoon",
-  "gateaux-classiques": "fork",
-  "pates-et-tartes": "fork",
-};
+const EATEN_WITH_A_FORK = ["gateaux-classiques", "pates-et-tartes"];
 
 async function draw({ step, palette }: SceneProps): Promise<VNode> {
-  const cutlery = EATEN_WITH[step.categoryId];
+  const hasFork = EATEN_WITH_A_FORK.includes(step.categoryId);
   return (
     <g>
       <Table palette={{ ...palette, linenSide: "left" }} />
       <CoffeeCup at={[935, 232]} palette={palette} />
-      <At at={[-112, -14]} scale={1.06}>
+      <At at={[-8, 44]} scale={0.93}>
         {await drawHero(step, palette)}
       </At>
-      {cutlery && <Cutlery kind={cutlery} at={[924, 662]} turn={128} />}
+      {hasFork && <Cutlery kind="fork" at={[944, 676]} turn={128} />}
     </g>
   );
 }
