@@ -10,7 +10,8 @@ import { seeded } from "../../kit/random";
 import { inset, pathOf, pointOn, round, type Surface } from "../../kit/surface";
 import { Relief } from "../../kit/texture";
 import type { MixtureForm, MixtureProps } from "../form";
-import { coloursOf, type DrawnLayer, splitBody, Toppings } from "../layers";
+import { type DrawnLayer, splitBody, Toppings } from "../layers";
+import { Additions } from "./additions";
 
 /** The tracks of a whisk: broken arcs that wind in towards the middle. */
 function tracksOn(surface: Surface, count: number): Point[][] {
@@ -47,21 +48,17 @@ function Fill({ layers, surface }: MixtureProps): VNode {
         )}
       />
       <g clip-path={clip(shape)}>
-        {coloursOf(added).map((streak, index) => (
-          <path
-            d={tracksOn(inset(mound, ridge * 3), 3 + index)
-              .map((track) => taper(track, ridge * 1.6 * streak.progress))
-              .join("")}
-            fill={streak.colour}
-          />
-        ))}
         <Relief colour={colour} softness={ridge * 0.27}>
           {tracksOn(mound, 8).map((track) => (
             <path d={taper(track, ridge)} fill-opacity={0.7} />
           ))}
         </Relief>
       </g>
-      <Toppings layers={added} surface={inset(mound, ridge * 3)} />
+      <Additions
+        layers={added}
+        surface={inset(mound, ridge * 3)}
+        ground={{ colour, isDry: false }}
+      />
     </g>
   );
 }
