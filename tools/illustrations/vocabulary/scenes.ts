@@ -44,7 +44,8 @@ export const SCENES = {
   rouler: "Hands rolling up or rolling out a rope, with an arrow",
   foncer: "A thumb easing dough into its ring",
   piquer: "A fork and its holes",
-  lester: "Paper and baking beans in a tart shell",
+  lester: "A hand pouring baking beans",
+  délester: "Gloved hands lifting the paper and its beans out of a shell",
   rayer: "A blade scoring the top",
 
   chemiser: "The empty place being buttered, floured or lined",

@@ -56,6 +56,7 @@ export const TOPPINGS = [
   "dorure",
   "nappage",
   "trous",
+  "billes de cuisson",
   "rayures",
   "croisillons",
   "marbrure",

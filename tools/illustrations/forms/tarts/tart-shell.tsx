@@ -11,7 +11,6 @@ import { clipAbove, pointOn, raised, round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import {
   type ColourLayer,
-  coloursOf,
   type DrawnLayer,
   doughTexture,
   splitBody,
@@ -97,12 +96,16 @@ export function Tin({ radius, height, isFluted }: Omit<ShellSize, "thickness">):
   );
 }
 
+function fillsToTheRim({ kind, name, progress }: DrawnLayer): boolean {
+  return (kind === "colour" || name === "billes de cuisson") && progress === 1;
+}
+
 /** A shell of the first layer, filled with the others. */
 export function drawTart(layers: readonly DrawnLayer[], size: ShellSize, inTin = false): Figure {
   const [dough, ...filling] = splitBody(layers, "doré");
   const { radius, height, thickness } = size;
   const inner = radius - thickness;
-  const isFilled = coloursOf(filling).some(({ progress }) => progress === 1);
+  const isFilled = filling.some(fillsToTheRim);
   const top = round(inner, { at: [0, isFilled ? thickness / 2 - height : -thickness] });
   const buried = filling.findLastIndex(({ kind }) => kind === "colour") + 1;
   const art = (

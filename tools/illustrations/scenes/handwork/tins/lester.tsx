@@ -1,90 +1,29 @@
-import type { VNode } from "preact";
-import { stamp } from "../../../kit/at";
-import { mix, SHADOW } from "../../../kit/colour";
-import { Disc } from "../../../kit/cylinder";
 import { Hand } from "../../../kit/hand";
-import { Glow } from "../../../kit/light";
-import { add, pointAt, polar, times } from "../../../kit/maths";
-import { ballFill } from "../../../kit/paint";
-import { polygon } from "../../../kit/paths";
-import { seeded } from "../../../kit/random";
-import type { Surface } from "../../../kit/surface";
-import { inset, pointOn, raised, round, scatterOn } from "../../../kit/surface";
-import type { Scene } from "../../scene";
-import { Bench, onBench } from "../bench";
+import { add } from "../../../kit/maths";
+import { round, scatterOn } from "../../../kit/surface";
+import { Bean, Frill } from "../../../toppings/finishes/billes-de-cuisson";
+import { atTheBench, onBench } from "../bench";
 import { falling } from "../shower";
 
-const PAPER = "#f3ebdc";
-const CLAY = "#cdbfa8";
-const PLEATS = 44;
+export { Bean, Frill };
 
-export const Bean = stamp(() => (
-  <g>
-    <Glow at={[4, 8]} rx={24} ry={17} colour={SHADOW} opacity={0.45} />
-    <circle r={15} fill={ballFill(CLAY)} />
-  </g>
-));
-
-/** Crumpled paper that stands up out of the shell. */
-export function Frill({ rim, isNear }: { rim: Surface; isNear: boolean }): VNode {
-  const random = seeded("frill");
-  const foot = times(PLEATS, (index) => pointOn(rim, polar(0.9, (index * 360) / PLEATS)));
-  const head = times(PLEATS, (index) =>
-    pointOn(
-      raised(rim, random.between(34, 58)),
-      polar(random.between(0.96, 1.04), (index * 360) / PLEATS),
-    ),
-  );
+export default atTheBench((props) => {
+  const { art, top } = onBench(props);
+  const fingers = add(top.at, [110, -190]);
+  const inHand = scatterOn(round(66, { at: add(fingers, [100, -24]) }), 13).map(({ at }) => at);
+  const inTheAir = falling({
+    from: add(fingers, [-10, 30]),
+    to: add(top.at, [70, -30]),
+    spread: 40,
+    count: 5,
+  });
   return (
     <g>
-      {times(PLEATS / 2, (pleat) => {
-        const index = pleat + (isNear ? 0 : PLEATS / 2);
-        const next = (index + 1) % PLEATS;
-        const paint = mix(PAPER, SHADOW, random.between(0, 0.07) + (index % 2) * 0.06);
-        return (
-          <path
-            d={polygon([
-              pointAt(foot, index),
-              pointAt(foot, next),
-              pointAt(head, next),
-              pointAt(head, index),
-            ])}
-            fill={paint}
-            stroke={paint}
-          />
-        );
-      })}
+      {art}
+      <Hand pose="cupped" at={add(fingers, [130, -40])} turn={-22} scale={0.9} />
+      {[...inHand, ...inTheAir].map((at) => (
+        <Bean at={at} />
+      ))}
     </g>
   );
-}
-
-export default {
-  draw: (props) => {
-    const { art, footprint, height } = onBench(props);
-    const rim = raised(footprint, height - 8);
-    const fingers = add(rim.at, [110, -170]);
-    return (
-      <Bench {...props}>
-        {art}
-        <Frill rim={rim} isNear={false} />
-        <Disc at={rim.at} radius={rim.halfWidth * 0.9} fill={mix(PAPER, SHADOW, 0.2)} />
-        {scatterOn(inset(rim, rim.halfWidth * 0.11), 340).map(({ at }) => (
-          <Bean at={add(at, [0, -8])} />
-        ))}
-        <Frill rim={rim} isNear />
-        <Hand pose="cupped" at={add(fingers, [130, -40])} turn={-22} scale={0.9} />
-        {scatterOn(round(66, { at: add(fingers, [100, -24]) }), 13).map(({ at }) => (
-          <Bean at={at} />
-        ))}
-        {falling({
-          from: add(fingers, [-10, 30]),
-          to: add(rim.at, [70, -30]),
-          spread: 40,
-          count: 5,
-        }).map((at) => (
-          <Bean at={at} />
-        ))}
-      </Bench>
-    );
-  },
-} satisfies Scene;
+});
