@@ -9,7 +9,9 @@ import { add, along, ORIGIN, type Point } from "../../kit/maths";
 import { pointOn } from "../../kit/surface";
 import { Table } from "../../kit/table";
 import type { PieceProps } from "../../toppings/topping";
+import { levelSpoon } from "../../utensils/level-spoon";
 import { Tipped } from "../../utensils/tipped";
+import { Wielding } from "../../utensils/tool";
 import type { Scene, SceneProps } from "../scene";
 import { stage } from "../stage";
 import { Dust, fallOf, Stream } from "./falling";
@@ -22,6 +24,8 @@ type Addition = { id?: string; colour: string } & (
 
 /** Salt, spices and raising agents go in by the pinch. */
 const SEASONING = /^(fleur-de-)?sel$|moulue?$|muscade|epices|levure-chimique|bicarbonate/;
+/** Extracts and spirits go in by the spoonful. */
+const FLAVOURING = /^extrait|^eau-de-|rhum|kirsch|liqueur/;
 
 /** From where the addition lands. */
 const LIP: Point = [62, -185];
@@ -72,11 +76,22 @@ function Pinch({ colour }: { colour: string }): VNode {
   );
 }
 
+function Spoonful({ colour }: { colour: string }): VNode {
+  const lip: Point = [24, -130];
+  return (
+    <g>
+      <Wielding tool={levelSpoon(colour)} on={lip} slant={-20} scale={0.8} />
+      <Stream from={lip} to={ORIGIN} colour={colour} width={11} />
+    </g>
+  );
+}
+
 /** It comes from a hand on the right, and lands on the origin. */
 function GoingIn({ addition, enamel }: { addition: Addition; enamel: string }): VNode {
   if (addition.falls === "pieces") return <Tumbling Piece={addition.Piece} enamel={enamel} />;
   const { id = "", colour } = addition;
   if (SEASONING.test(id)) return <Pinch colour={colour} />;
+  if (FLAVOURING.test(id)) return <Spoonful colour={colour} />;
   return (
     <g>
       <Tipped pourer="bowl" lip={LIP} enamel={enamel} colour={colour} />

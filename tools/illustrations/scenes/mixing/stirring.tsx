@@ -1,7 +1,7 @@
 import type { ComponentChildren, VNode } from "preact";
 import type { Box } from "../../figure";
 import type { Point } from "../../kit/maths";
-import { maryse, TABLE_FORK, TABLESPOON, WOODEN_SPATULA } from "../../utensils/stirrers";
+import { maryse, SKIMMER, TABLE_FORK, TABLESPOON, WOODEN_SPATULA } from "../../utensils/stirrers";
 import type { Tool } from "../../utensils/tool";
 import { WHISK_REACH, Whisk } from "../../utensils/whisk";
 import { Dipped } from "../dipped";
@@ -10,6 +10,8 @@ import type { SceneProps, Setting } from "../scene";
 /** Low in the frame, under whatever is held above it. */
 export const LOW_BOX: Box = { centre: [480, 500], width: 820, height: 470 };
 
+export const HAND_WHISK: Tool = { art: <Whisk />, tip: [80 - WHISK_REACH, 0] };
+
 /** The first utensil of the step that stirs, or else the usual one. */
 export function markedStirrer({ step, palette }: SceneProps, usualId = ""): Tool | undefined {
   const stirrers: Record<string, Tool> = {
@@ -17,7 +19,8 @@ export function markedStirrer({ step, palette }: SceneProps, usualId = ""): Tool
     maryse: maryse(palette.enamel),
     fourchette: TABLE_FORK,
     cuillere: TABLESPOON,
-    fouet: { art: <Whisk />, tip: [80 - WHISK_REACH, 0] },
+    ecumoire: SKIMMER,
+    fouet: HAND_WHISK,
   };
   return [...step.utensilIds, usualId].map((id) => stirrers[id]).find(Boolean);
 }

@@ -23,6 +23,8 @@ const HEATED: readonly string[] = [
   COLOURS.noisette,
   COLOURS.beurre,
 ];
+/** A step that measures one of these out pours it as it comes, unheated. */
+const DAIRY = ["lait-entier", "creme-liquide-entiere"];
 const DROP = 185;
 const HIGHEST_LIP = 230;
 const MIXER_SHIFT: Point = [-20, 90];
@@ -30,6 +32,7 @@ const MIXER_SCALE = 0.86;
 
 function pourerOf({ step, place }: SceneProps, colour: string): PourerName {
   if (step.utensilIds.includes("louche")) return "ladle";
+  if (step.ingredientIds.some((id) => DAIRY.includes(id))) return "bowl";
   return HEATED.includes(colour) && place.name !== "casserole" ? "saucepan" : "bowl";
 }
 
