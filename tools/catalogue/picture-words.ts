@@ -114,6 +114,8 @@ const NOUN_PHRASES: Partial<Record<FormName | ToppingName, string>> = {
   tarte: "une tarte",
   "tarte haute": "une tarte à bord haut",
   "tarte fine": "une tarte fine",
+  "tarte meringuée": "une tarte meringuée",
+  croustade: "une croustade",
   galette: "une galette",
   gratin: "un gratin",
   coupe: "une coupe",

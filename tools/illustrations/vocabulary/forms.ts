@@ -35,6 +35,8 @@ const TART_FORMS = {
   tarte: "A shell, then what fills it",
   "tarte haute": "The same, deep: flan, fromage blanc",
   "tarte fine": "A flat disc with no wall",
+  "tarte meringuée": "A tart under peaks of its last layer",
+  croustade: "A tart under crumpled veils of its own dough",
   tartelettes: "Small shells, then what fills them",
   galette: "Two closed discs, slightly domed",
 } as const;

@@ -1,20 +1,19 @@
 import type { VNode } from "preact";
-import { browning, darken, SHADOW } from "../../kit/colour";
+import { darken, SHADOW } from "../../kit/colour";
 import { add, type Point, polar } from "../../kit/maths";
 import { topFill } from "../../kit/paint";
 import { polygon, xy } from "../../kit/paths";
 import { Texture } from "../../kit/texture";
 import { COLOURS } from "../../vocabulary/colours";
 import { fittingScale, narrowerHalf } from "../laying";
-import { changedByBaking, type OverProps } from "../topping";
+import type { OverProps, Topping } from "../topping";
 import { parallels, traced } from "./lines";
 
 const SPACING = 105;
 const DIRECTIONS = [38, 142];
 
 /** Flat strips of dough, one set across the other. */
-function Lattice({ surface, progress, baked }: OverProps & { baked: boolean }): VNode {
-  const dough = browning(baked ? 0.46 : 0.14);
+function Lattice({ surface, progress, dough }: OverProps & { dough: string }): VNode {
   const size = narrowerHalf(surface);
   const count = Math.max(3, Math.round((2 * size) / (SPACING * surface.scale)));
   const halfWidth = 0.3 / count;
@@ -30,7 +29,7 @@ function Lattice({ surface, progress, baked }: OverProps & { baked: boolean }): 
     }),
   );
   return (
-    <Texture of={baked ? "crust" : "dough"}>
+    <Texture of="crust">
       {strips.slice(0, Math.ceil(strips.length * progress)).map((strip) => (
         <g>
           <path
@@ -53,8 +52,8 @@ function Lattice({ surface, progress, baked }: OverProps & { baked: boolean }): 
   );
 }
 
-export default changedByBaking((baked) => ({
-  colour: COLOURS.blond,
-  height: 6,
-  Over: (props) => <Lattice {...props} baked={baked} />,
-}));
+export function latticeOf(dough: string): Topping {
+  return { colour: dough, height: 6, Over: (props) => <Lattice {...props} dough={dough} /> };
+}
+
+export default latticeOf(COLOURS.blond);
