@@ -116,6 +116,7 @@ const NOUN_PHRASES: Partial<Record<FormName | ToppingName, string>> = {
   "tarte fine": "une tarte fine",
   "tarte meringuée": "une tarte meringuée",
   croustade: "une croustade",
+  tatin: "une tarte Tatin",
   galette: "une galette",
   gratin: "un gratin",
   coupe: "une coupe",

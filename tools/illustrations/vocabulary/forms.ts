@@ -37,6 +37,7 @@ const TART_FORMS = {
   "tarte fine": "A flat disc with no wall",
   "tarte meringuée": "A tart under peaks of its last layer",
   croustade: "A tart under crumpled veils of its own dough",
+  tatin: "Upside down in its tin: caramel, fruit, then pastry",
   tartelettes: "Small shells, then what fills them",
   galette: "Two closed discs, slightly domed",
 } as const;

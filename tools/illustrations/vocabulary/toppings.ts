@@ -3,6 +3,7 @@ export const TOPPINGS = [
   // Fruit
   "lamelles de pommes",
   "quartiers de pommes",
+  "pommes caramélisées",
   "dés de pommes",
   "demi-poires",
   "dés de poires",

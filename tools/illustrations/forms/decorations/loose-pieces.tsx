@@ -14,6 +14,7 @@ const WIDTHS: Partial<Record<ToppingName, number>> = {
   "demi-poires": 175,
   quenelles: 140,
   fleurs: 105,
+  "quartiers de pommes": 105,
   "lamelles de pommes": 78,
   "tronçons de rhubarbe": 72,
   pruneaux: 76,

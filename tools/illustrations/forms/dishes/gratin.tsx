@@ -1,25 +1,11 @@
 import type { VNode } from "preact";
 import type { Figure } from "../../figure";
-import { darken } from "../../kit/colour";
-import { topFill } from "../../kit/paint";
-import { blob, dot, wobble } from "../../kit/paths";
-import { arrangeOn, edgeOf, inset, pointOn, raised, type Surface } from "../../kit/surface";
-import { Relief, Texture } from "../../kit/texture";
+import { inset, pointOn, raised, type Surface } from "../../kit/surface";
 import { Filled } from "../../places/filled";
-import moule from "../../places/moule";
 import plat from "../../places/plat";
-import trous from "../../toppings/finishes/trous";
 import type { FormProps, SolidForm } from "../form";
-import {
-  type ColourLayer,
-  coloursOf,
-  type DrawnLayer,
-  doughTexture,
-  type ToppingLayer,
-  Toppings,
-  toppingsOf,
-} from "../layers";
-import { LayersOn, Spread } from "../spread";
+import { coloursOf, type DrawnLayer, type ToppingLayer, Toppings, toppingsOf } from "../layers";
+import { Spread } from "../spread";
 import { BakedBatter, SunkenFruit } from "./batter";
 import { CrumbleCrust } from "./crumble-crust";
 
@@ -29,39 +15,6 @@ const SINKING: readonly string[] = ["cerises", "pruneaux", "fruits rouges"];
 const SUNKEN_COUNT = 38;
 
 type Props = { layers: readonly DrawnLayer[]; surface: Surface };
-
-/** Pricked pastry, tucked in over fruit that shows through it in bumps. */
-function PastryLid({ dough, surface }: { dough: ColourLayer; surface: Surface }): VNode {
-  const edge = blob(wobble(edgeOf(surface), 4));
-  return (
-    <g>
-      <Texture of={doughTexture(dough)}>
-        <path d={edge} transform="translate(0 14)" fill={darken(dough.colour, 0.22)} />
-        <path d={edge} fill={topFill(dough.colour)} />
-      </Texture>
-      <Relief colour={dough.colour} softness={12} height={11} shine={0}>
-        <path
-          d={arrangeOn(inset(surface, 80), 125)
-            .map(({ at }) => dot(at, 48, 22))
-            .join("")}
-        />
-      </Relief>
-      <trous.Over surface={inset(surface, 40)} progress={1} variant={0} />
-    </g>
-  );
-}
-
-/** Fruit standing in its caramel. A second colour is the pastry over it. */
-function UpsideDown({ layers, surface }: Props): VNode {
-  const [, lid] = coloursOf(layers);
-  if (!lid) return <LayersOn layers={layers} surface={surface} />;
-  return (
-    <g>
-      <LayersOn layers={layers.slice(0, 1)} surface={surface} />
-      <PastryLid dough={lid} surface={raised(inset(surface, 10), 30)} />
-    </g>
-  );
-}
 
 /** The last colour fills the dish. Whole fruit sinks in it, whichever went in first. */
 function Gratin({ layers, surface }: Props): VNode {
@@ -99,18 +52,17 @@ function Gratin({ layers, surface }: Props): VNode {
   );
 }
 
-function draw({ layers, place, palette }: FormProps): Figure {
-  const [vessel, Filling] = place === "moule" ? [moule, UpsideDown] : [plat, Gratin];
-  const top = vessel.surfaceAt(LEVEL);
+function draw({ layers, palette }: FormProps): Figure {
+  const top = plat.surfaceAt(LEVEL);
   const art = (
-    <Filled vessel={vessel} palette={palette}>
-      <Filling layers={layers} surface={top} />
+    <Filled vessel={plat} palette={palette}>
+      <Gratin layers={layers} surface={top} />
     </Filled>
   );
   return {
     art,
-    footprint: vessel.footprint,
-    height: -vessel.rim.at[1],
+    footprint: plat.footprint,
+    height: -plat.rim.at[1],
     top,
     workPoint: pointOn(top, [0.15, 0]),
   };
@@ -119,6 +71,6 @@ function draw({ layers, place, palette }: FormProps): Figure {
 export default {
   kind: "solid",
   usualPlace: "plat",
-  tins: ["plat", "moule"],
+  tins: ["plat"],
   draw,
 } satisfies SolidForm;

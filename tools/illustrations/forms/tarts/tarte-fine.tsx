@@ -50,7 +50,7 @@ function draw({ layers, place }: FormProps): Figure {
     </g>
   );
   const disc = { art, footprint: round(RADIUS), height, top, workPoint: pointOn(top, [0.15, 0]) };
-  if (has(above, "quartiers de pommes")) {
+  if (has(above, "pommes caramélisées")) {
     return topped(disc, <UpturnedApples at={top.at} radius={RADIUS - 14} />, APPLES_HEIGHT);
   }
   return {

@@ -4,14 +4,18 @@ import type { Topping } from "../topping";
 import { AppleQuarter } from "./apple";
 import { fanned } from "./fanned";
 
-export default {
-  colour: COLOURS["caramel clair"],
-  height: 45,
-  Over: fanned({
-    radius: 62,
-    spacing: 58,
-    overlapping: false,
-    Piece: (props) => <AppleQuarter {...props} state="caramelised" />,
-  }),
-  Piece: ({ variant }) => <AppleQuarter facing={facingOf(leanOf(variant))} state="caramelised" />,
-} satisfies Topping;
+export function appleQuarters(state: "raw" | "caramelised", colour: string): Topping {
+  return {
+    colour,
+    height: 45,
+    Over: fanned({
+      radius: 62,
+      spacing: 58,
+      overlapping: false,
+      Piece: (props) => <AppleQuarter {...props} state={state} />,
+    }),
+    Piece: ({ variant }) => <AppleQuarter facing={facingOf(leanOf(variant))} state={state} />,
+  };
+}
+
+export default appleQuarters("raw", COLOURS.pomme);
