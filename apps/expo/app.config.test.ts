@@ -54,7 +54,7 @@ test("Android's backup follows the app's own rules", () => {
 
 test.each(TIMER_SOUNDS)("the %s sound ships for notifications", (sound) => {
   const [, { sounds }] = config.plugins.find(([name]) => name === "expo-notifications");
-  const path = `./assets/sounds/${sound}.wav`;
+  const path = `./assets/sounds/${sound}_long.wav`;
   expect(sounds).toContain(path);
   expect(existsSync(join(__dirname, path))).toBe(true);
 });

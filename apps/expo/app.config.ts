@@ -49,7 +49,7 @@ export default function appConfig(): ExpoConfig {
           enableRemoteNotifications: false,
           icon: "./assets/brand/notification-icon.png",
           color: GREEN,
-          sounds: ["bell", "chime", "cuckoo"].map((name) => `./assets/sounds/${name}.wav`),
+          sounds: ["bell", "chime", "cuckoo"].map((name) => `./assets/sounds/${name}_long.wav`),
         },
       ],
       [

@@ -1,5 +1,5 @@
 import type { TimerSound } from "@mitron/domain/services";
-import type { Score, Voice } from "./synthesis";
+import { SAMPLE_RATE, type Score, type Voice } from "./synthesis";
 
 type Overtone = [ratio: number, level: number, decaySeconds: number];
 
@@ -72,6 +72,7 @@ function piped(pitch: number, seconds: number): Voice {
   };
 }
 
+/** A pitch above half the sample rate would come out as a false, lower one. */
 function sine(hertz: number, time: number): number {
-  return Math.sin(2 * Math.PI * hertz * time);
+  return hertz >= SAMPLE_RATE / 2 ? 0 : Math.sin(2 * Math.PI * hertz * time);
 }

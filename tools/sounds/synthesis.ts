@@ -1,4 +1,4 @@
-const SAMPLE_RATE = 32_000;
+export const SAMPLE_RATE = 16_000;
 const PEAK = 0.95;
 /** Rounds off the peaks, so that a small speaker sounds louder at the same volume. */
 const DRIVE = 1.6;
@@ -11,8 +11,9 @@ export type Voice = (time: number) => number;
 export type Score = { seconds: number; notes: { at: number; voice: Voice }[] };
 
 /** A mono 16-bit WAV file, which both phones accept as a notification sound. */
-export function renderWav(score: Score): Buffer {
-  const samples = mix(score);
+export function renderWav(score: Score, repeats: number): Buffer {
+  const once = mix(score);
+  const samples = Array.from({ length: repeats }, () => once).flat();
   const loudest = samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
   const data = Buffer.alloc(samples.length * 2);
   for (const [index, sample] of samples.entries()) {

@@ -28,7 +28,7 @@ export function timerChannel(sound: TimerSound): string {
 }
 
 export function soundFile(sound: TimerSound): string {
-  return `${sound}.wav`;
+  return `${sound}_long.wav`;
 }
 
 /** On Android the channel owns the sound, so each sound has one. */

@@ -47,7 +47,7 @@ beforeEach(() => {
 test("a timer is a time-sensitive alarm clock, rounded up to the second", async () => {
   await createAlerts("fr").replacePending("timer", [timer]);
   expect(pending.get("oven")).toMatchObject({
-    content: { title: "Flan", sound: "chime.wav", interruptionLevel: "timeSensitive" },
+    content: { title: "Flan", sound: "chime_long.wav", interruptionLevel: "timeSensitive" },
     trigger: { type: "date", date: 11_000, delivery: "alarmClock", channelId: "timer-chime-v1" },
   });
 });
@@ -59,9 +59,9 @@ test("Android alone gets a channel for each sound", async () => {
     sound,
   ]);
   const android = [
-    ["timer-bell-v1", "bell.wav"],
-    ["timer-chime-v1", "chime.wav"],
-    ["timer-cuckoo-v1", "cuckoo.wav"],
+    ["timer-bell-v1", "bell_long.wav"],
+    ["timer-chime-v1", "chime_long.wav"],
+    ["timer-cuckoo-v1", "cuckoo_long.wav"],
     ["reminder-v1", undefined],
   ];
   expect(channels).toEqual(Platform.select({ android, ios: [] }));

@@ -1,7 +1,7 @@
 import type { Alert, AlertKind, Alerts, AlertTap, Unsubscribe } from "@mitron/domain/services";
 import type { Language } from "@mitron/domain/text";
 import * as Notifications from "expo-notifications";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import { createChannels } from "./alert-channels";
 import { fromRequest, toRequest } from "./alert-request";
 import { warn } from "./warn";
@@ -70,7 +70,8 @@ async function reconcile(kind: AlertKind, alerts: Alert[]): Promise<void> {
 async function behaviourInForeground({
   request,
 }: Notifications.Notification): Promise<Notifications.NotificationBehavior> {
-  const isShown = fromRequest(request).kind !== "timer";
+  // Android still asks just after the app has left the screen, where the app cannot ring.
+  const isShown = fromRequest(request).kind !== "timer" || AppState.currentState === "background";
   return {
     shouldShowBanner: isShown,
     shouldShowList: isShown,
