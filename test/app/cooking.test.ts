@@ -23,9 +23,28 @@ test("Home resumes the step and the yield after a restart", async () => {
   expect(screen.getByText("100 g sucre")).toBeOnTheScreen();
 });
 
+test("a half-made recipe is not resumed at another yield", async () => {
+  await launch("/recipe/cake");
+  for (const button of ["Start cooking", "Next", "Leave Cooking mode"]) await press(button);
+  await increaseYield(1);
+  expect(screen.getByRole("button", { name: "Start cooking" })).toBeOnTheScreen();
+});
+
+test("a reminder opens at the planned yield, not at that of an earlier look", async () => {
+  const phone = await launch("/recipe/cake");
+  for (const button of ["Start cooking", "Next", "Leave Cooking mode"]) await press(button);
+  await increaseYield(6);
+  await press("Plan");
+  await press("Remind me when to work", "switch");
+  await act(() => phone.alerts.tap(phone.alerts.pending()[0]));
+  await wait(0);
+  expect(screen.getByText("500 g farine")).toBeOnTheScreen();
+});
+
 test("a finished recipe is not offered again", async () => {
   await launch("/recipe/cake/cook");
-  for (const button of ["Next", "Next", "Next", "Finish", "Close"]) await press(button);
+  for (const button of ["Next", "Next", "Next", "Finish", "Leave Cooking mode"])
+    await press(button);
   expect(screen.queryByText(/Resume/)).toBeNull();
 });
 

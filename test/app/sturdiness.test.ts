@@ -66,6 +66,7 @@ const TIMER_ACTIONS = [
   (store, dice) =>
     store.set(startTimerAtom, {
       label: "Four",
+      isSuggested: false,
       durationSec: dice,
       recipeId: null,
       stepIndex: null,

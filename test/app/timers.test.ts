@@ -110,6 +110,19 @@ describe("from the panel", () => {
     expect(phone.alerts.requestPermission).toHaveBeenCalledTimes(1);
   });
 
+  test("without notifications, a timer that ended in the background rings on return", async () => {
+    phone.alerts.answer = false;
+    await addTimer("Four", 10);
+    await leaveAppFor(15, phone);
+    expect(phone.alarm.ringing).toBe("bell");
+  });
+
+  test("the phone cannot lock itself while a timer rings", async () => {
+    await addTimer("Four", 10);
+    await wait(10);
+    expect(phone.system.awakeFor).toContain("ringing");
+  });
+
   test("refused notifications bring a hint", async () => {
     phone.alerts.answer = false;
     await addTimer("Four", 60);
@@ -150,6 +163,14 @@ describe("from a step", () => {
   test("its countdown takes the button's place", () => {
     expect(screen.getByRole("timer")).toHaveTextContent("25:00");
     expect(screen.queryByRole("button", { name: /Start timer/ })).toBeNull();
+  });
+
+  test("its notification closes a sheet that was left open", async () => {
+    await press("Leave Cooking mode");
+    await press("Scale to my mould");
+    await act(() => phone.alerts.tap(phone.alerts.pending()[0]));
+    await wait(0);
+    expect(screen.getByText("Step 3/4")).toBeOnTheScreen();
   });
 
   test("its notification launches the app on that step, at that yield", async () => {

@@ -62,6 +62,13 @@ describe("asking", () => {
     expect(lastSpoken()).toBe("Pas à cette étape. Dans la recette : 400 grammes de beurre.");
   });
 
+  test("moving on cuts off what was being read", async () => {
+    await sayAll("ingrédients");
+    phone.speech.stop.mockClear();
+    await press("Next");
+    expect(phone.speech.stop).toHaveBeenCalled();
+  });
+
   test("'astuce' reads the tip", async () => {
     await sayAll("suivant", "astuce");
     expect(lastSpoken()).toBe("Fouettez sans attendre.");
@@ -139,6 +146,18 @@ describe("timers", () => {
       expect(timerLabels()).toEqual(["four"]);
     },
   );
+
+  test("a repeated 'stop minuteur' spares the timer that was not ringing", async () => {
+    await sayAll("minuteur four 20 minutes", "minuteur sirop 10 secondes");
+    await wait(11);
+    await sayAll("stop minuteur", "stop minuteur");
+    expect(timerLabels()).toEqual(["four"]);
+  });
+
+  test("another timer started on a step leaves the step's own to start", async () => {
+    await sayAll("étape trois", "minuteur sirop 3 minutes", "lance le minuteur");
+    expect(timerLabels()).toEqual(["sirop", "Cake, step 3"]);
+  });
 
   test("another command still works after the question", async () => {
     await sayAll(

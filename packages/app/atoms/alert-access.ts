@@ -1,10 +1,8 @@
 import { atom } from "jotai";
-import { toast } from "sonner-native";
 import { timerMessages } from "../messages/timers";
+import { notify } from "../notify";
 import { languageAtom, servicesAtom } from "./services";
 import { changeSettingsAtom, settingsAtom } from "./settings";
-
-const HINT_MS = 8000;
 
 export const alertAccessAtom = atom({ isAllowed: true, isExact: true });
 
@@ -25,7 +23,7 @@ export const askForAlertsAtom = atom(null, async (get, set): Promise<void> => {
   const { isAllowed, isExact } = get(alertAccessAtom);
   const { hasSeenAlertsOffHint, hasSeenExactAlarmsQuestion } = get(settingsAtom);
   if (!isAllowed && !hasSeenAlertsOffHint) {
-    toast.warning(timerMessages[get(languageAtom)].alertsOffHint, { duration: HINT_MS });
+    notify("warning", timerMessages[get(languageAtom)].alertsOffHint);
     set(changeSettingsAtom, { hasSeenAlertsOffHint: true });
   }
   if (isAllowed && !isExact && !hasSeenExactAlarmsQuestion) {

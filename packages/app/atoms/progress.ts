@@ -16,5 +16,7 @@ type Place = ForRecipe & { batch: Batch; stepIndex: number; isFinished?: boolean
 
 export const keepPlaceAtom = atom(null, (_get, set, place: Place): void => {
   const { recipeId, title, batch, stepIndex, isFinished = false } = place;
-  set(progressAtom, (all) => withRecord(all, { recipeId, title, batch, stepIndex, isFinished }));
+  set(progressAtom, (all) =>
+    withRecord(all, { recipeId, title, batch, stepIndex, isFinished, updatedAt: Date.now() }),
+  );
 });

@@ -1,12 +1,16 @@
 import type { Recipe } from "@mitron/domain/catalogue";
 import { refreshChips } from "@mitron/domain/shopping";
 import { atom } from "jotai";
+import { atomWithReset } from "jotai/utils";
 import { COLLECTIONS } from "../storage/collections";
 import { storedAtom } from "../storage/stored-atom";
 import { overviewAtom, shelfAtom, summariesByIdAtom } from "./catalogue";
 import { changeSettingsAtom, settingsAtom } from "./settings";
 
 export const shoppingListAtom = storedAtom(COLLECTIONS.shopping);
+
+/** Outside its form, so that the text is still there after the sheet is swiped away by mistake. */
+export const typedItemAtom = atomWithReset({ name: "", quantity: "" });
 
 /** Brings the chips' copies of their recipes up to the catalogue in use. */
 export const refreshShoppingListAtom = atom(null, (get, set): void => {

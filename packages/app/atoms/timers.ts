@@ -1,7 +1,6 @@
 import {
   addTime,
   type NewTimer,
-  startStepTimer,
   startTimer,
   type Timer,
   type TimerChange,
@@ -22,20 +21,16 @@ export type TimerOrigin = Pick<Timer, "label" | "recipeId" | "stepIndex">;
 /** The step on screen, after which the panel names a new timer. */
 export const timerOriginAtom = atom<TimerOrigin | null>(null);
 
-export type TimerRequest = Omit<NewTimer, "id"> & { isSuggested: boolean };
+export type TimerRequest = Omit<NewTimer, "id">;
 type Started = { refusal: TimerRefusal | null; timer?: Timer };
 
-export const startTimerAtom = atom(
-  null,
-  (get, set, { isSuggested, ...request }: TimerRequest): Started => {
-    const id = createId();
-    const start = isSuggested ? startStepTimer : startTimer;
-    const refusal = set(applyChangeAtom, start(get(timersAtom), { ...request, id }, Date.now()));
-    // Asked afterwards, so that the timer counts from the tap.
-    if (!refusal) set(askForAlertsAtom);
-    return { refusal, timer: get(timersAtom).find((timer) => timer.id === id) };
-  },
-);
+export const startTimerAtom = atom(null, (get, set, request: TimerRequest): Started => {
+  const id = createId();
+  const refusal = set(applyChangeAtom, startTimer(get(timersAtom), { ...request, id }, Date.now()));
+  // Asked afterwards, so that the timer counts from the tap.
+  if (!refusal) set(askForAlertsAtom);
+  return { refusal, timer: get(timersAtom).find((timer) => timer.id === id) };
+});
 
 export const addTimeAtom = atom(
   null,

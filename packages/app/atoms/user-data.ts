@@ -1,4 +1,5 @@
 import { atom } from "jotai";
+import { RESET } from "jotai/utils";
 import { SET_ASIDE_PREFIX } from "../storage/collection";
 import { chosenBatchesAtom } from "./batches";
 import { favouritesAtom } from "./favourites";
@@ -8,7 +9,7 @@ import { progressAtom } from "./progress";
 import { servicesAtom } from "./services";
 import { settingsAtom } from "./settings";
 import { captionDraftsAtom, shareRecordsAtom } from "./shares";
-import { shoppingListAtom } from "./shopping";
+import { shoppingListAtom, typedItemAtom } from "./shopping";
 import { timersAtom } from "./timers";
 
 const USER_DATA = [
@@ -47,6 +48,7 @@ export const deleteUserDataAtom = atom(null, (get, set): void => {
     if (key.startsWith(SET_ASIDE_PREFIX)) userStorage.remove(key);
   }
   set(chosenBatchesAtom, []);
+  set(typedItemAtom, RESET);
   // Pending alerts follow the timers and plans by themselves.
   alerts.dismissDelivered();
   photoPicker.forget();

@@ -1,6 +1,6 @@
-import { toast } from "sonner-native";
 import { useMessages } from "../messages/bilingual";
 import { voiceMessages } from "../messages/voice";
+import { notify } from "../notify";
 import { useServices } from "../provider/services";
 
 /** Asks the phone for its offline French recogniser, and says so if it refuses. */
@@ -9,6 +9,6 @@ export function useFrenchDownload(): () => Promise<void> {
   const { voiceInput } = useServices();
   return () =>
     voiceInput.downloadFrenchModel().catch(() => {
-      toast.error(messages.downloadFailed);
+      notify("error", messages.downloadFailed);
     });
 }

@@ -6,7 +6,9 @@ export const settingsMessages = bilingual({
   fr: {
     voice: "Voix",
     sound: "Sonnerie des minuteurs",
-    soundCaption: "En mode silencieux, un iPhone ne sonne que si Mitron est à l'écran.",
+    iphoneSilence: "En mode silencieux, un iPhone ne sonne que si Mitron est à l'écran.",
+    androidVolume:
+      "À l'écran, la sonnerie suit le volume multimédia. Écran éteint, elle suit celui des alarmes.",
     sounds: { bell: "Cloche", chime: "Carillon", cuckoo: "Coucou" },
     units: "Unités",
     metric: "Métriques : g, ml, cm, °C",
@@ -40,7 +42,9 @@ export const settingsMessages = bilingual({
   en: {
     voice: "Voice",
     sound: "Timer sound",
-    soundCaption: "In silent mode, an iPhone only rings while Mitron is on screen.",
+    iphoneSilence: "In silent mode, an iPhone only rings while Mitron is on screen.",
+    androidVolume:
+      "On screen, the sound follows the media volume. Otherwise it follows the alarm volume.",
     sounds: { bell: "Bell", chime: "Chime", cuckoo: "Cuckoo" },
     units: "Units",
     metric: "Metric: g, ml, cm, °C",

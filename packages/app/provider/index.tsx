@@ -29,7 +29,13 @@ export function AppProvider({ children }: { children: ReactNode }): ReactElement
     <GestureHandlerRootView>
       <StatusBar style="dark" />
       <SheetHost>{children}</SheetHost>
-      <Toaster theme="light" offset={insets.top + HEADER_HEIGHT} toastOptions={TOAST_LOOK} />
+      {/* The full-window overlay would hide the whole app from VoiceOver while a toast shows. */}
+      <Toaster
+        fullWindowOverlay={false}
+        theme="light"
+        offset={insets.top + HEADER_HEIGHT}
+        toastOptions={TOAST_LOOK}
+      />
     </GestureHandlerRootView>
   );
 }

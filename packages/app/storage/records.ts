@@ -18,7 +18,9 @@ export const draftSchema = z.object({ recipeId: z.string(), text: z.string() });
 export const progressSchema = forRecipeSchema.extend({
   batch: batchSchema,
   stepIndex: z.int().nonnegative(),
+  /** Cooked to the end, or put away from Home. */
   isFinished: z.boolean(),
+  updatedAt: z.number(),
 });
 
 export const planSchema = forRecipeSchema.extend({
@@ -26,6 +28,7 @@ export const planSchema = forRecipeSchema.extend({
   serveAt: z.number(),
   blocks: z.array(planBlockSchema),
   hasReminders: z.boolean(),
+  updatedAt: z.number(),
 });
 
 export const shareRecordSchema = z.object({

@@ -1,7 +1,7 @@
 import { atom, type WritableAtom } from "jotai";
-import { toast } from "sonner-native";
 import { languageAtom, servicesAtom } from "../atoms/services";
 import { commonMessages } from "../messages/common";
+import { notify } from "../notify";
 import { type Collection, readCollection, setAside, writeCollection } from "./collection";
 
 /** Writing takes a function of the current value, and says whether the result was saved. */
@@ -39,7 +39,7 @@ export function storedAtom<Value>(
       set(hasBeenSavedAtom, true);
       return true;
     } catch {
-      toast.error(commonMessages[get(languageAtom)].writeFailed, { id: "write-failed" });
+      notify("error", commonMessages[get(languageAtom)].writeFailed);
       return false;
     }
   });

@@ -1,4 +1,4 @@
-export { announce } from "./elements/announce";
+export { announce, useAnnouncedChanges } from "./elements/announce";
 export { Button, RoundButton } from "./elements/button";
 export { Card, RuledCard, SOFT_SHADOW } from "./elements/card";
 export { Badge, Chip, Wrap } from "./elements/chip";

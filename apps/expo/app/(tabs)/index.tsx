@@ -1,1 +1,1 @@
-export { RecipesScreen as default } from "@mitron/app/features/home/screen";
+export { HomeTab as default } from "@mitron/app/features/home/screen";

@@ -17,7 +17,7 @@ import { goHome } from "../../navigation";
 const ORDERS = ["title", "time"] as const;
 type Order = (typeof ORDERS)[number];
 
-export function RecipeListScreen({ categoryId }: { categoryId: string }): ReactElement {
+export function CategoryRecipesScreen({ categoryId }: { categoryId: string }): ReactElement {
   const messages = useMessages(categoryMessages);
   const common = useMessages(commonMessages);
   const category = useAtomValue(categoriesByIdAtom).get(categoryId);

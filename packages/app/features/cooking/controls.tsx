@@ -1,9 +1,7 @@
 import { Button } from "@mitron/ui";
 import type { ReactElement } from "react";
 import { useMessages } from "../../messages/bilingual";
-import { commonMessages } from "../../messages/common";
 import { cookingMessages } from "../../messages/cooking";
-import { goBack } from "../../navigation";
 import type { Session } from "./use-session";
 import { MicSwitch } from "./voice/mic-switch";
 
@@ -14,11 +12,7 @@ export function Controls({
   onRetryListening,
 }: Props): ReactElement {
   const messages = useMessages(cookingMessages);
-  const { close } = useMessages(commonMessages);
-  const isLast = position === recipe.steps.length - 1;
-  const forward = step
-    ? { label: isLast ? messages.finish : messages.next, onPress: () => goTo(position + 1) }
-    : { label: close, onPress: goBack };
+  const isAtEnd = position >= recipe.steps.length - 1;
 
   return (
     <>
@@ -31,7 +25,13 @@ export function Controls({
         onPress={() => goTo(position - 1)}
       />
       <MicSwitch onRetry={onRetryListening} />
-      <Button size="large" className="flex-1 px-0" {...forward} />
+      <Button
+        size="large"
+        className="flex-1 px-0"
+        label={isAtEnd ? messages.finish : messages.next}
+        disabled={!step}
+        onPress={() => goTo(position + 1)}
+      />
     </>
   );
 }

@@ -4,12 +4,12 @@ import { PauseIcon, TimerIcon } from "@mitron/ui/icons";
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { toast } from "sonner-native";
 import { startTimerAtom, type TimerOrigin, timersAtom } from "../../atoms/timers";
 import { Countdown } from "../../components/timing/countdown";
 import { useMessages } from "../../messages/bilingual";
 import { cookingMessages } from "../../messages/cooking";
 import { timerMessages } from "../../messages/timers";
+import { notify } from "../../notify";
 
 export function StepTimer({
   origin,
@@ -25,7 +25,7 @@ export function StepTimer({
 
   function start(): void {
     const { refusal } = startTimer({ ...origin, durationSec: seconds, isSuggested: true });
-    if (refusal) toast.warning(refusals[refusal], { id: "timer-refused" });
+    if (refusal) notify("warning", refusals[refusal]);
   }
 
   if (!timer)

@@ -7,7 +7,7 @@ import { NotebookLink } from "./sections/notebook-link";
 import { PlannedBakes } from "./sections/planned-bakes";
 import { RecipesUnderWay } from "./sections/recipes-under-way";
 
-export function RecipesScreen(): ReactElement {
+export function HomeTab(): ReactElement {
   return (
     <Page>
       <PageScroll>

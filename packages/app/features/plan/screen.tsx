@@ -49,7 +49,7 @@ export function PlanScreen({ recipe }: OpenRecipe): ReactElement {
               <SwitchRow
                 title={messages.reminders}
                 caption={messages.remindersCaption}
-                isOn={isKept && hasReminders}
+                isOn={hasReminders}
                 onChange={keep}
               />
             </Card>

@@ -4,11 +4,11 @@ import type { Batch } from "@mitron/domain/quantities";
 import dayjs from "dayjs";
 import { useAtomValue, useSetAtom } from "jotai";
 import { useState } from "react";
-import { toast } from "sonner-native";
 import { askForAlertsAtom } from "../../atoms/alert-access";
 import { comingPlansAtom, plansAtom } from "../../atoms/plans";
 import { useMessages } from "../../messages/bilingual";
 import { planMessages } from "../../messages/plan";
+import { notify } from "../../notify";
 import { recordFor, withoutRecord, withRecord } from "../../storage/by-recipe";
 
 const TEA_TIME_HOUR = 16;
@@ -41,7 +41,7 @@ export function usePlanning(recipe: Recipe, batch: Batch): Planning {
   function keep(hasReminders: boolean): void {
     const reminding = withoutRecord(plans, recipe.id).filter((other) => other.hasReminders);
     if (hasReminders && reminding.length >= MAX_PLANS_WITH_REMINDERS) {
-      toast.warning(messages.tooManyReminders(MAX_PLANS_WITH_REMINDERS));
+      notify("warning", messages.tooManyReminders(MAX_PLANS_WITH_REMINDERS));
       return;
     }
     const record = {
@@ -50,6 +50,7 @@ export function usePlanning(recipe: Recipe, batch: Batch): Planning {
       batch,
       serveAt,
       blocks: plan.blocks,
+      updatedAt: Date.now(),
       hasReminders,
     };
     if (changePlans((all) => withRecord(all, record)) && hasReminders) askForAlerts();

@@ -28,7 +28,9 @@ export function RecipeScreen(open: OpenRecipe): ReactElement {
   const { resumeAt } = useMessages(homeMessages);
   const [batch, setBatch] = useBatch(recipe);
   const startCooking = useStartCooking(recipe, batch);
-  const stepIndex = useRecord(underWayAtom, recipe.id)?.stepIndex ?? 0;
+  const underWay = useRecord(underWayAtom, recipe.id);
+  // What is half made cannot go on at another yield.
+  const stepIndex = underWay?.batch.yield === batch.yield ? underWay.stepIndex : 0;
   const startLabel = stepIndex > 0 ? resumeAt(stepIndex + 1) : messages.startCooking;
 
   return (

@@ -1,8 +1,8 @@
 import { EMPTY_QUERY } from "@mitron/domain/search";
-import { EmptyNotice, Icon, RoundButton, Text, TextBox } from "@mitron/ui";
+import { EmptyNotice, Icon, RoundButton, Text, TextBox, useAnnouncedChanges } from "@mitron/ui";
 import { ArrowLeftIcon, SearchIcon, SearchXIcon, SlidersHorizontalIcon } from "@mitron/ui/icons";
 import { type ReactElement, useState } from "react";
-import { Keyboard, View } from "react-native";
+import { View } from "react-native";
 import { Page } from "../../components/page";
 import { RecipeList } from "../../components/recipe-list";
 import { useMessages } from "../../messages/bilingual";
@@ -21,11 +21,7 @@ export function SearchScreen(): ReactElement {
   const [filters, setFilters] = useState<Filters>(EMPTY_QUERY);
   const [isFiltering, setFiltering] = useState(false);
   const results = useResults(text, filters);
-
-  function openFilters(): void {
-    Keyboard.dismiss();
-    setFiltering(true);
-  }
+  useAnnouncedChanges(common.recipeCount(results.length));
 
   function clear(): void {
     setText("");
@@ -35,9 +31,7 @@ export function SearchScreen(): ReactElement {
   const header = (
     <View className="gap-2 px-2 pt-2">
       <ActiveFilters filters={filters} onChange={setFilters} />
-      <Text look="detail" aria-live="polite">
-        {common.recipeCount(results.length)}
-      </Text>
+      <Text look="detail">{common.recipeCount(results.length)}</Text>
     </View>
   );
 
@@ -61,7 +55,7 @@ export function SearchScreen(): ReactElement {
           look="primary"
           icon={SlidersHorizontalIcon}
           label={messages.filters}
-          onPress={openFilters}
+          onPress={() => setFiltering(true)}
         />
       </View>
       <RecipeList

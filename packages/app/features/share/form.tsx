@@ -3,11 +3,11 @@ import { CopyIcon, ShareIcon } from "@mitron/ui/icons";
 import { createId } from "@paralleldrive/cuid2";
 import { useSetAtom } from "jotai";
 import { type ReactElement, useState } from "react";
-import { toast } from "sonner-native";
 import { type BakeToShare, captionDraftsAtom, shareRecordsAtom } from "../../atoms/shares";
 import { useRecord } from "../../hooks/use-record";
 import { useMessages } from "../../messages/bilingual";
 import { shareMessages } from "../../messages/share";
+import { notify } from "../../notify";
 import { useServices } from "../../provider/services";
 import { withoutRecord, withRecord } from "../../storage/by-recipe";
 import { PhotoField } from "./photo-field";
@@ -33,7 +33,7 @@ export function ShareForm({
 
   // Nothing is locked meanwhile: an iPhone never answers if the baker cancels inside the other app.
   function share(): void {
-    sharing.share({ text: caption, photoUri }).then(record, () => toast.error(messages.failed));
+    sharing.share({ text: caption, photoUri }).then(record, () => notify("error", messages.failed));
   }
 
   function record(target: string): void {
@@ -62,7 +62,7 @@ export function ShareForm({
         look="outline"
         icon={CopyIcon}
         label={messages.copy}
-        onPress={() => sharing.copy(caption).then(() => toast.success(messages.copied))}
+        onPress={() => sharing.copy(caption).then(() => notify("success", messages.copied))}
       />
       <Button
         icon={ShareIcon}

@@ -2,6 +2,7 @@ import type { AlertKind, AlertTarget } from "@mitron/domain/services";
 import { useRouter } from "expo-router";
 import { useStore } from "jotai";
 import { useEffect } from "react";
+import { savedBatchesAtom } from "../../atoms/batches";
 import { plansAtom } from "../../atoms/plans";
 import { keepPlaceAtom, progressAtom } from "../../atoms/progress";
 import type { AppStore } from "../../atoms/services";
@@ -30,11 +31,12 @@ export function AlertTaps(): null {
   return null;
 }
 
-function moveToStep(store: AppStore, kind: AlertKind, target: AlertTarget): void {
-  const progress = recordFor(store.get(progressAtom), target.recipeId);
-  const isUnderWay = progress?.isFinished === false;
-  const source =
-    kind === "timer" || isUnderWay ? progress : recordFor(store.get(plansAtom), target.recipeId);
-  if (source)
-    store.set(keepPlaceAtom, { ...source, stepIndex: target.stepIndex, isFinished: false });
+function moveToStep(store: AppStore, kind: AlertKind, { recipeId, stepIndex }: AlertTarget): void {
+  const progress = recordFor(store.get(progressAtom), recipeId);
+  const plan = recordFor(store.get(plansAtom), recipeId);
+  // A plan's first reminder begins the bake. By its later ones, the cook may have changed the batch.
+  const planned =
+    stepIndex === 0 ? plan : (recordFor(store.get(savedBatchesAtom), recipeId) ?? plan);
+  const source = kind === "timer" ? progress : planned;
+  if (source) store.set(keepPlaceAtom, { ...source, stepIndex, isFinished: false });
 }

@@ -13,6 +13,7 @@ export function MainStack(): ReactElement {
       {/* The iPhone's back swipe would compete with the swipe to the previous step. */}
       <Stack.Screen
         name="recipe/[id]/cook"
+        dangerouslySingular
         options={{ gestureEnabled: false, fullScreenGestureEnabled: false }}
       />
     </Stack>

@@ -2,12 +2,12 @@ import { RoundButton } from "@mitron/ui";
 import { PlusIcon, ShareIcon } from "@mitron/ui/icons";
 import { useStore } from "jotai";
 import { type ReactElement, useState } from "react";
-import { toast } from "sonner-native";
 import { TabHeader } from "../../components/page";
 import { Sheet } from "../../components/sheet";
 import { useLanguage, useMessages } from "../../messages/bilingual";
 import { shareMessages } from "../../messages/share";
 import { shoppingMessages } from "../../messages/shopping";
+import { notify } from "../../notify";
 import { useServices } from "../../provider/services";
 import { aislesAtom } from "./atoms";
 import { FreeItemForm } from "./free-item-form";
@@ -24,7 +24,7 @@ export function ShoppingHeader({ canSend }: { canSend: boolean }): ReactElement 
   function send(): void {
     sharing
       .share({ text: listText(store.get(aislesAtom), language), photoUri: null })
-      .catch(() => toast.error(failed));
+      .catch(() => notify("error", failed));
   }
 
   return (

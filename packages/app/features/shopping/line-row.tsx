@@ -6,14 +6,12 @@ import { createId } from "@paralleldrive/cuid2";
 import { useAtomValue, useStore } from "jotai";
 import { type ReactElement, useMemo } from "react";
 import { Pressable, View } from "react-native";
-import { toast } from "sonner-native";
 import { shoppingListAtom } from "../../atoms/shopping";
 import { useLanguage, useMessages } from "../../messages/bilingual";
 import { shoppingMessages } from "../../messages/shopping";
+import { offerUndo } from "../../notify";
 import { createLineAtom, showsRecipesAtom } from "./atoms";
 import { amountText, lineText, shortfallText } from "./line-text";
-
-const UNDO_MS = 8000;
 
 export function LineRow({ lineKey }: { lineKey: string }): ReactElement | null {
   const messages = useMessages(shoppingMessages);
@@ -30,12 +28,9 @@ export function LineRow({ lineKey }: { lineKey: string }): ReactElement | null {
   function remove(): void {
     const { list, deletion } = deleteLine(store.get(shoppingListAtom), lineKey, createId());
     if (!store.set(shoppingListAtom, () => list)) return;
-    const undo = (): boolean =>
-      store.set(shoppingListAtom, (latest) => undoDeletion(latest, deletion));
-    const toastId = toast(messages.deleted(name), {
-      duration: UNDO_MS,
-      action: { label: messages.undo, onClick: () => undo() && toast.dismiss(toastId) },
-    });
+    offerUndo(messages.deleted(name), messages.undo, () =>
+      store.set(shoppingListAtom, (latest) => undoDeletion(latest, deletion)),
+    );
   }
 
   return (

@@ -4,13 +4,13 @@ import { PauseIcon, PlayIcon, XIcon } from "@mitron/ui/icons";
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { toast } from "sonner-native";
 import { summariesByIdAtom } from "../../atoms/catalogue";
 import { addTimeAtom, timersAtom } from "../../atoms/timers";
 import { Countdown } from "../../components/timing/countdown";
 import { useMessages } from "../../messages/bilingual";
 import { commonMessages } from "../../messages/common";
 import { timerMessages } from "../../messages/timers";
+import { notify } from "../../notify";
 
 const GROUNDS: Record<Timer["state"], string> = {
   running: "bg-tint",
@@ -32,7 +32,7 @@ export function TimerCard({ timer }: { timer: Timer }): ReactElement {
 
   function addMinute(): void {
     const refusal = addTime(id, 60);
-    if (refusal) toast.warning(messages.refusals[refusal]);
+    if (refusal) notify("warning", messages.refusals[refusal]);
   }
 
   return (

@@ -3,6 +3,7 @@ import { isRunning, nextSettleAt, ringingTimers, settleTimers } from "@mitron/do
 import { announce } from "@mitron/ui";
 import { atom, useAtom, useAtomValue } from "jotai";
 import { useEffect } from "react";
+import { alertAccessAtom } from "../../atoms/alert-access";
 import { foregroundSinceAtom, isForegroundAtom } from "../../atoms/foreground";
 import { languageAtom } from "../../atoms/services";
 import { settingsAtom } from "../../atoms/settings";
@@ -52,15 +53,25 @@ function useExpiry(): void {
 
 function useRinging(): void {
   const { doneAlert } = useMessages(timerMessages);
-  const { alarm } = useServices();
+  const { alarm, system } = useServices();
+  const { isAllowed } = useAtomValue(alertAccessAtom);
   const { timerSound } = useAtomValue(settingsAtom);
-  const ringing = ringingTimers(useAtomValue(timersAtom), useAtomValue(foregroundSinceAtom));
+  const ringing = ringingTimers(
+    useAtomValue(timersAtom),
+    useAtomValue(foregroundSinceAtom),
+    isAllowed,
+  );
   const announcement = ringing.map(({ label }) => `${doneAlert}, ${label}.`).join(" ");
 
   useEffect(() => {
     if (announcement === "") return;
     announce(announcement);
     alarm.ring(timerSound);
-    return () => alarm.stop();
-  }, [alarm, announcement, timerSound]);
+    // The ringing stops when the phone locks.
+    const letSleep = system.keepAwake("ringing");
+    return () => {
+      alarm.stop();
+      letSleep();
+    };
+  }, [alarm, system, announcement, timerSound]);
 }

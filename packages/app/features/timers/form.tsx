@@ -71,6 +71,7 @@ export function TimerForm(): ReactElement {
             label={messages.units[unit]}
             placeholder="0"
             inputMode="numeric"
+            returnKeyType="done"
             value={typed[unit]}
             onChangeText={(text) => setTyped({ ...typed, [unit]: text })}
             onSubmitEditing={add}

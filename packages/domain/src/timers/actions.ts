@@ -11,7 +11,7 @@ import {
   type TimerStep,
 } from "./timer";
 
-export type NewTimer = Pick<Timer, "id" | "label" | "durationSec"> & TimerStep;
+export type NewTimer = Pick<Timer, "id" | "label" | "durationSec" | "isSuggested"> & TimerStep;
 
 export type TimerRefusal = "maximum" | "too-short" | "too-long";
 
@@ -25,7 +25,10 @@ function checkDuration(seconds: number): "too-short" | "too-long" | null {
   return seconds >= MIN_TIMER_SECONDS ? null : "too-short";
 }
 
+/** A step's own timer is never started twice. */
 export function startTimer(timers: Timer[], request: NewTimer, now: number): TimerChange {
+  if (request.isSuggested && findStepTimer(timers, request)) return { timers, refusal: null };
+
   const settled = settleTimers(timers, now);
   const number = availableNumber(settled);
   if (number === undefined) return { timers, refusal: "maximum" };
@@ -35,12 +38,6 @@ export function startTimer(timers: Timer[], request: NewTimer, now: number): Tim
   const others = settled.filter((timer) => timer.number !== number);
   const started = runFor({ ...request, number }, request.durationSec, now);
   return { timers: [...others, started].sort((a, b) => a.number - b.number), refusal: null };
-}
-
-/** Starts a step's suggested timer, unless the step already has one. */
-export function startStepTimer(timers: Timer[], request: NewTimer, now: number): TimerChange {
-  if (findStepTimer(timers, request)) return { timers, refusal: null };
-  return startTimer(timers, request, now);
 }
 
 export function pauseTimer(timers: Timer[], id: string, now: number): Timer[] {

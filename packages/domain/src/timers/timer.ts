@@ -14,6 +14,8 @@ const baseSchema = z.object({
   remainingSec: z.int().nonnegative(),
   recipeId: z.string().nullable(),
   stepIndex: z.int().nonnegative().nullable(),
+  /** Whether it is the step's own timer, or another that was started there. */
+  isSuggested: z.boolean(),
 });
 
 /** Times are epoch milliseconds. A cancelled timer leaves the list, so that state is not stored. */
@@ -58,7 +60,7 @@ export function canStartTimer(timers: Timer[]): boolean {
 
 export function findStepTimer(timers: Timer[], step: TimerStep): Timer | undefined {
   return timers
-    .filter(isActive)
+    .filter((timer) => timer.isSuggested && isActive(timer))
     .find((timer) => timer.recipeId === step.recipeId && timer.stepIndex === step.stepIndex);
 }
 
@@ -75,9 +77,16 @@ export function secondsSinceDone(timer: DoneTimer, now: number): number {
 
 /**
  * `foregroundSince` is when the app last came to the foreground, or null in the background.
- * A timer that ended before then has had its one sound, from its notification or from the app.
+ * A timer that ended before then has had its one sound, unless no notification could give it.
  */
-export function ringingTimers(timers: Timer[], foregroundSince: number | null): Timer[] {
+export function ringingTimers(
+  timers: Timer[],
+  foregroundSince: number | null,
+  canNotify: boolean = true,
+): Timer[] {
   if (foregroundSince === null) return [];
-  return timers.filter((timer) => timer.state === "done" && timer.endsAt >= foregroundSince);
+  return timers.filter(
+    (timer) =>
+      timer.state === "done" && (canNotify ? timer.endsAt : timer.shownDoneAt) >= foregroundSince,
+  );
 }

@@ -9,7 +9,6 @@ import {
   ringingTimers,
   secondsSinceDone,
   settleTimers,
-  startStepTimer,
   startTimer,
   type Timer,
 } from ".";
@@ -59,8 +58,10 @@ describe("starting", () => {
   });
 
   test("two taps on a step's button start one timer", () => {
-    const first = startStepTimer([], request("a", 60), 0).timers;
-    expect(places(startStepTimer(first, request("b", 60), 200).timers)).toEqual(["1:a"]);
+    const first = startTimer([], { ...request("a", 60), isSuggested: true }, 0).timers;
+    expect(
+      places(startTimer(first, { ...request("b", 60), isSuggested: true }, 200).timers),
+    ).toEqual(["1:a"]);
   });
 });
 

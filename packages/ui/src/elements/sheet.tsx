@@ -17,12 +17,14 @@ import {
   useRef,
   useState,
 } from "react";
-import { BackHandler, useWindowDimensions, View } from "react-native";
+import { BackHandler, Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { XIcon } from "../icons";
 import { announce } from "./announce";
 import { RoundButton } from "./button";
 import { BAR_FONT_SCALE, Heading } from "./text";
+
+const CLOSED = -1;
 
 export const InsideSheet = createContext(false);
 const SetOpenCount = createContext<Dispatch<SetStateAction<number>>>(() => {});
@@ -61,6 +63,8 @@ export function SheetFrame({
   const { height } = useWindowDimensions();
 
   useEffect(() => {
+    // A sheet ignores a keyboard that it did not raise, and would open behind it.
+    Keyboard.dismiss();
     modal.current?.present();
     setOpenCount((count) => count + 1);
     return () => setOpenCount((count) => count - 1);
@@ -81,6 +85,8 @@ export function SheetFrame({
       ref={modal}
       // An unmounted sheet still slides away and reports it, by when another may have opened.
       onDismiss={() => modal.current && onClose()}
+      // `onDismiss` is skipped when the sheet's height changes while it closes.
+      onAnimate={(from, to) => from !== CLOSED && to === CLOSED && modal.current && onClose()}
       // As one accessible element, it would hide its content from VoiceOver.
       accessible={false}
       accessibilityRole="none"

@@ -1,5 +1,6 @@
 import { Badge, Group, Wrap } from "@mitron/ui";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { Sheet } from "../../../components/sheet";
 import { RecogniserNotice, VoiceSwitches } from "../../../components/voice-settings";
 import { useSlice } from "../../../hooks/use-slice";
@@ -18,11 +19,14 @@ export function HelpSheet({ onClose }: { onClose: () => void }): ReactElement {
     <Sheet title={messages.help} onClose={onClose}>
       {EXAMPLES.map(({ group, phrases }) => (
         <Group key={group} title={messages.helpGroups[group]}>
-          <Wrap>
-            {phrases.map((phrase) => (
-              <Badge key={phrase} label={phrase} />
-            ))}
-          </Wrap>
+          {/* As one element: the microphone would obey a screen reader that read a phrase alone. */}
+          <View accessible>
+            <Wrap>
+              {phrases.map((phrase) => (
+                <Badge key={phrase} label={phrase} />
+              ))}
+            </Wrap>
+          </View>
         </Group>
       ))}
       <VoiceSwitches />

@@ -4,7 +4,7 @@ import type { Session } from "../use-session";
 import { answerHowMuch, readAmounts, readStep, readTips } from "./answers";
 import { isHelpOpenAtom } from "./atoms";
 import { type Reply, reply } from "./reply";
-import { controlTimers, silenceTimers, startByVoice } from "./timer-commands";
+import { controlTimers, silenceTimers, startByVoice, stopTimers } from "./timer-commands";
 
 /** Carries a command out. There is no reply when the screen makes the result plain. */
 export function obey(command: Command, session: Session, store: AppStore): Reply | null {
@@ -56,6 +56,8 @@ export function obey(command: Command, session: Session, store: AppStore): Reply
         durationSec: step.suggestedTimerSec,
         isSuggested: true,
       });
+    case "stopTimer":
+      return stopTimers(store, command);
     case "silence":
       silenceTimers(store);
       return null;

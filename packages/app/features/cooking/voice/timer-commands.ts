@@ -8,10 +8,15 @@ import {
   type TimerRefusal,
 } from "@mitron/domain/timers";
 import { pickTimers, type TimerCommand } from "@mitron/domain/voice";
+import { atom } from "jotai";
 import type { AppStore } from "../../../atoms/services";
 import { addTimeAtom, startTimerAtom, type TimerRequest, timersAtom } from "../../../atoms/timers";
 import { timerMessages } from "../../../messages/timers";
 import { type Reply, reply } from "./reply";
+
+/** People repeat themselves over an alarm, and the second "stop minuteur" must spare the oven. */
+const REPETITION_MS = 5000;
+const lastSilenceAtom = atom(0);
 
 const CHANGES = { stopTimer: cancelTimer, pauseTimer, resumeTimer };
 
@@ -37,7 +42,18 @@ export function controlTimers(store: AppStore, command: TimerCommand): Reply {
   return report(store.get(timersAtom).filter(({ number }) => numbers.includes(number)));
 }
 
+export function stopTimers(store: AppStore, command: TimerCommand): Reply | null {
+  if (command.target) return controlTimers(store, command);
+  const isRinging = !store.get(timersAtom).every(isActive);
+  if (!isRinging && Date.now() - store.get(lastSilenceAtom) > REPETITION_MS)
+    return controlTimers(store, command);
+  silenceTimers(store);
+  return null;
+}
+
 export function silenceTimers(store: AppStore): void {
+  if (store.get(timersAtom).every(isActive)) return;
+  store.set(lastSilenceAtom, Date.now());
   store.set(timersAtom, (timers) => timers.filter(isActive));
 }
 

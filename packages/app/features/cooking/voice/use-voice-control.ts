@@ -32,7 +32,7 @@ export function useVoiceControl(session: Session): () => Promise<void> {
   const messages = useMessages(voiceMessages);
   const language = useLanguage();
   const store = useStore();
-  const { voiceInput } = useServices();
+  const { voiceInput, speech } = useServices();
   const question = useRef<Question | null>(null);
   const { listener, isSettled } = useListener(hear);
 
@@ -62,7 +62,9 @@ export function useVoiceControl(session: Session): () => Promise<void> {
   const stepText = readStep(session).spoken;
   useEffect(() => {
     if (readsAloud) listener.say(stepText);
-  }, [listener, readsAloud, stepText]);
+    // One step's amounts must not be read out over the next.
+    return () => speech.stop();
+  }, [listener, speech, readsAloud, stepText]);
 
   return async () => {
     await voiceInput.requestAccess();

@@ -6,7 +6,6 @@ import { createId } from "@paralleldrive/cuid2";
 import { useSetAtom } from "jotai";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
-import { toast } from "sonner-native";
 import { shoppingListAtom } from "../../../atoms/shopping";
 import type { OpenRecipe } from "../../../catalogue/scaled-lines";
 import { BatchRemarks } from "../../../components/batch-remarks";
@@ -15,6 +14,7 @@ import { batchMessages } from "../../../messages/batch";
 import { useMessages } from "../../../messages/bilingual";
 import { recipeMessages } from "../../../messages/recipe";
 import { openPlan } from "../../../navigation";
+import { notify } from "../../../notify";
 import { MouldSheet } from "../sheets/mould-sheet";
 
 type Props = { open: OpenRecipe; batch: Batch; onChange: (batch: Batch) => void };
@@ -34,8 +34,7 @@ export function BatchCard({ open: { recipe, ingredients }, batch, onChange }: Pr
       batch,
       now: Date.now(),
     };
-    if (changeList((list) => addRecipe(list, addition)))
-      toast.success(messages.addedToList, { id: "added" });
+    if (changeList((list) => addRecipe(list, addition))) notify("success", messages.addedToList);
   }
 
   return (

@@ -1,10 +1,10 @@
 import { Button, Card, Confirmation, Section, Text } from "@mitron/ui";
 import { useSetAtom } from "jotai";
 import { type ReactElement, useState } from "react";
-import { toast } from "sonner-native";
 import { deleteUserDataAtom } from "../../../atoms/user-data";
 import { useMessages } from "../../../messages/bilingual";
 import { settingsMessages } from "../../../messages/settings";
+import { dismissNotices, notify } from "../../../notify";
 
 export function MyData(): ReactElement {
   const messages = useMessages(settingsMessages);
@@ -15,8 +15,8 @@ export function MyData(): ReactElement {
     setConfirming(false);
     deleteUserData();
     // An Undo still on screen could bring a line back.
-    toast.dismiss();
-    toast.success(messages.deleted);
+    dismissNotices();
+    notify("success", messages.deleted);
   }
 
   return (

@@ -34,7 +34,9 @@ export function TimerSoundChoice(): ReactElement {
           />
         ))}
       </Wrap>
-      {Platform.OS === "ios" && <Text look="detail">{messages.soundCaption}</Text>}
+      <Text look="detail">
+        {Platform.OS === "ios" ? messages.iphoneSilence : messages.androidVolume}
+      </Text>
       <AlertAccessNotice />
     </Section>
   );
