@@ -8,8 +8,9 @@ export type Paths = {
   thumbnails: string;
   /** Committed: technique videos and their posters. */
   videos: string;
-  bundle: string;
+  /** Committed: the key of each drawing, so that a fresh clone need not work them out. */
   keysFile: string;
+  bundle: string;
   /** For the development server: the catalogue, what its media are made from, and those drawn. */
   draftFile: string;
   originalsFile: string;
@@ -26,7 +27,7 @@ export function pathsUnder(root: string): Paths {
     thumbnails: join(root, "content/media/thumbnails"),
     videos: join(root, "content/media/videos"),
     bundle: join(root, "apps/expo/bundled"),
-    keysFile: join(root, ".cache/drawing-keys.json"),
+    keysFile: join(root, "content/media/drawing-keys.json"),
     draftFile: join(root, ".cache/catalogue.json"),
     originalsFile: join(root, ".cache/originals.json"),
     draftMedia: join(root, ".cache/media"),
