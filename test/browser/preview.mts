@@ -18,12 +18,12 @@ export const SMALL_PHONE = { width: 320, height: 568 };
 /** Starts the development server, the browser entry and Chromium. */
 export async function startPreview() {
   const children = [
-    start(["--import", "tsx", "dev/server/main.mts"], {
+    start(".", ["--import", "tsx", "dev/server/main.mts"], {
       PORT: SERVER_PORT,
       HOST: "127.0.0.1",
       TSX_TSCONFIG_PATH: "tools/tsconfig.json",
     }),
-    start([resolve("expo/bin/cli"), "start", "dev", "--localhost", "--port", APP_PORT], {
+    start("dev", [resolve("expo/bin/cli"), "start", "--localhost", "--port", APP_PORT], {
       EXPO_PUBLIC_CATALOGUE_URL: `http://127.0.0.1:${SERVER_PORT}`,
     }),
   ];
@@ -52,8 +52,9 @@ export function control(page, name, role = "button") {
   return page.getByRole(role, { name }).filter({ visible: true }).first();
 }
 
-function start(args, env) {
+function start(cwd, args, env) {
   return spawn(process.execPath, args.map(String), {
+    cwd,
     env: { ...process.env, ...env },
     stdio: ["ignore", "ignore", "inherit"],
   });
