@@ -44,6 +44,7 @@ export const COLOURS = {
   "rose vif": "#d9607a",
   fraise: "#cf3f3c",
   framboise: "#b92c48",
+  "gelée de framboise": "#b01c3c",
   cerise: "#7d1a2a",
   myrtille: "#43305a",
   pistache: "#b8bf80",

@@ -70,6 +70,8 @@ const CAKE_FORMS = {
   "entremets carré": "A square or rectangular stack",
   millefeuille: "A stack in which every other layer is puff pastry",
   disques: "Two or three large discs side by side",
+  spirale: "One large disc piped from its centre",
+  cartouchières: "Two rows of sponge fingers that touch",
   feuille: "A thin sheet of sponge filling a tray",
   roulé: "Sponge, filling in a spiral, then coating",
   cake: "A loaf",
@@ -85,9 +87,14 @@ const CHOUX_FORMS = {
   choux: "Round choux; a second colour is an iced cap",
   éclairs: "Éclairs; a second colour is their icing",
   religieuses: "Choux, icing, collar",
-  "couronne de choux": "A ring; then its cream; a third colour is its lid",
-  "saint-honoré": "Base, caramel-capped choux, cream",
-  "pièce montée": "A cone of choux",
+  "anneau de pâte à choux": "The first raw cord of a ring",
+  "couronne de choux": "A ring, a cord of cream, a thread on it, loops of cream, then its lid",
+  "fond de saint-honoré": "A disc, then the ring and loose spiral piped on it",
+  "saint-honoré": "Base, caramel-capped choux, a bed of cream, piped cream",
+  "premier rang de choux": "A ring of choux on a nougatine base, then their caramel",
+  "deuxième rang de choux": "The same, two rows high",
+  "cône de choux": "The same, up to the summit",
+  "pièce montée": "The same, edged with nougatine teeth",
 } as const;
 
 const MACARON_FORMS = {

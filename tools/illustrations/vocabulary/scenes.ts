@@ -54,6 +54,8 @@ export const SCENES = {
   pocher: "A piping bag",
   déposer: "A spoon setting down the last layer",
   étaler: "A palette knife spreading the last layer",
+  masquer: "An upright palette knife smoothing the side of a cake",
+  plaquer: "A cupped hand pressing the last layer onto the side of a cake",
   badigeonner: "A brush: egg wash, syrup, glaze or butter",
   saupoudrer: "A small sieve dusting the last layer",
   parsemer: "Fingers scattering the last layer",

@@ -1,0 +1,3 @@
+import { openCone } from "./rising-cone";
+
+export default openCone(1);
