@@ -60,6 +60,7 @@ const DECORATION_FORMS = {
   violettes: "Small whole flowers",
   champignons: "Mushrooms",
   cage: "A dome of threads",
+  rouleau: "A bare rolling pin, raised to catch spun sugar",
   fils: "A nest of spun threads",
   vrac: "A loose layer of its toppings, with no body: nuts on a tray",
 } as const;

@@ -49,6 +49,7 @@ export const SCENES = {
   rayer: "A blade scoring the top",
 
   chemiser: "The empty place being buttered, floured or lined",
+  huiler: "A brush oiling a rolling pin, and the step's ladle or chef's knife",
   démouler: "The ring or tin lifting off",
   trancher: "A serrated knife through the subject",
   pocher: "A piping bag",
