@@ -1,9 +1,9 @@
 import { At, stamp } from "../../kit/at";
-import { SHADOW } from "../../kit/colour";
+import { darken, SHADOW } from "../../kit/colour";
 import { Glow, Shadow } from "../../kit/light";
 import { add, type Point, polar, times } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
-import { ballFill, clip, linear, radial, type Stop } from "../../kit/paint";
+import { ballFill, clip, linear, radial, type Stop, wallFill } from "../../kit/paint";
 import { blob, dot, wobble } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { seeded } from "../../kit/random";
@@ -59,19 +59,29 @@ export const Mushroom = stamp(({ shape }: { shape: number }) => (
   </g>
 ));
 
+/** A cap seen from below, around the origin, with its dome towards the top of the picture. */
+export const Underside = stamp(({ hasStem }: { hasStem: boolean }) => (
+  <g>
+    <Cap shape={1} />
+    <ellipse cy={2} rx={79} ry={36} fill={radial(SHADED)} />
+    <ellipse cy={2} rx={19} ry={10} fill={wallFill(darken(MERINGUE, 0.4))} />
+    {hasStem && (
+      <g>
+        <path
+          d={blob(wobble(projectAll(circle(38, 9)), 2.5))}
+          transform="translate(0 3)"
+          fill={ballFill(COLOURS["chocolat noir"])}
+        />
+        <path d={STEM} transform="translate(0 108)" fill={linear(SHADED, 180)} />
+      </g>
+    )}
+  </g>
+));
+
 /** One on its side, which shows the chocolate that holds its stem. */
 export const FallenMushroom = stamp(() => (
   <g>
     <Shadow at={[24, 0]} rx={92} ry={26} />
-    <At at={[0, -70]} turn={-66}>
-      <Cap shape={1} />
-      <ellipse cy={2} rx={79} ry={36} fill={radial(SHADED)} />
-      <path
-        d={blob(wobble(projectAll(circle(38, 9)), 2.5))}
-        transform="translate(0 3)"
-        fill={ballFill(COLOURS["chocolat noir"])}
-      />
-      <path d={STEM} transform="translate(0 108)" fill={linear(SHADED, 180)} />
-    </At>
+    <Underside at={[0, -70]} turn={-66} hasStem />
   </g>
 ));

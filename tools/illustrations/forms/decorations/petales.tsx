@@ -1,11 +1,10 @@
-import { At, stamp } from "../../kit/at";
+import { stamp } from "../../kit/at";
 import { darken, lighten } from "../../kit/colour";
 import { Glow, Shadow } from "../../kit/light";
 import { radial } from "../../kit/paint";
 import { leanOf } from "../../toppings/laying";
 import { batchOf } from "../batch";
 import { splitBody } from "../layers";
-import { MarzipanLeaf } from "./marzipan";
 import { roundPiece } from "./piece";
 
 const PETAL =
@@ -39,16 +38,7 @@ export default batchOf({
   columns: 3,
   rows: 3,
   drawPiece: (layers, variant) => {
-    const [{ name, colour }] = splitBody(layers, "rose");
-    const art = (
-      <At turn={leanOf(variant) / 3}>
-        {name === "vert" ? (
-          <MarzipanLeaf at={[-96, 0]} scale={1.2} colour={colour} />
-        ) : (
-          <Petal colour={colour} />
-        )}
-      </At>
-    );
-    return roundPiece(art, 135, 10);
+    const [{ colour }] = splitBody(layers, "rose");
+    return roundPiece(<Petal colour={colour} turn={leanOf(variant) / 3} />, 135, 10);
   },
 });

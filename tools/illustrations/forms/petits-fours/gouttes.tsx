@@ -2,7 +2,7 @@ import type { Figure } from "../../figure";
 import { stamp } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { Gloss, Shadow } from "../../kit/light";
-import { ballFill, wallFill } from "../../kit/paint";
+import { ballFill } from "../../kit/paint";
 import { taper } from "../../kit/paths";
 import { round } from "../../kit/surface";
 import type { ColourName } from "../../vocabulary/colours";
@@ -41,25 +41,11 @@ const Mound = stamp(({ colour }: { colour: string }) => (
   </g>
 ));
 
-const CONE = "M-52-4C-46-40-22-92-7-118Q0-128 7-118C22-92 46-40 52-4 52 30-52 30-52-4Z";
 /** What is left of the height of a runny drop. */
 const SETTLED: Partial<Record<ColourName, number>> = { abricot: 0.72, "chocolat noir": 0.66 };
 
-/** Pink almond paste is not dropped but pinched, into the heart of a rose. */
-function drawCone(colour: string): Figure {
-  const art = (
-    <g>
-      <Shadow rx={52} />
-      <path d={CONE} fill={wallFill(colour)} />
-    </g>
-  );
-  const top = round(30, { at: [0, -60] });
-  return { art, footprint: round(54), height: 123, top, workPoint: top.at };
-}
-
 function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   const [{ name, colour }, ...above] = splitBody(layers, "pâte crue");
-  if (name === "rose") return drawCone(colour);
   const tall = SETTLED[name] ?? 1;
   const top = round(60, { at: [0, -16 * tall], halfDepth: 70, dome: 26 * tall });
   const body = (
