@@ -165,6 +165,8 @@ const NOUN_PHRASES: Partial<Record<FormName | ToppingName, string>> = {
   dalle: "une plaque épaisse",
 
   "noix de coco": "de la noix de coco",
+  "poudre d'amandes": "de la poudre d'amandes",
+  semoule: "de la semoule",
   "gousse de vanille": "une gousse de vanille",
   sucre: "du sucre",
   "sucre glace": "du sucre glace",

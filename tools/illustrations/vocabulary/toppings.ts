@@ -19,6 +19,7 @@ export const TOPPINGS = [
   "cercles de cerises",
   "fruits rouges",
   "abricots",
+  "quartiers d'abricots",
   "quetsches",
   "figues",
   "tronçons de rhubarbe",
@@ -35,6 +36,7 @@ export const TOPPINGS = [
   "amandes",
   "amandes effilées",
   "amandes hachées",
+  "poudre d'amandes",
   "noisettes",
   "noix",
   "pistaches",
@@ -43,6 +45,7 @@ export const TOPPINGS = [
   "gousse de vanille",
   "graines d'anis",
   "grains de riz",
+  "semoule",
   "flocons",
   "miettes",
   // Sugar and chocolate
