@@ -1,4 +1,4 @@
-import type { Figure } from "../../figure";
+import { type Figure, movedFigure } from "../../figure";
 import { darken } from "../../kit/colour";
 import { Disc, roundWall } from "../../kit/cylinder";
 import { Shadow } from "../../kit/light";
@@ -7,6 +7,7 @@ import { inset, round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import { batchOf } from "../batch";
 import { type DrawnLayer, doughTexture, splitBody, toppingHeight } from "../layers";
+import { bakedInMuffinTin } from "../petits-fours/muffin-tin";
 import { LayersOn } from "../spread";
 
 const RADIUS = 98;
@@ -44,4 +45,6 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   };
 }
 
-export default batchOf({ drawPiece, columns: 3, rows: 3 });
+export default bakedInMuffinTin(batchOf({ drawPiece, columns: 3, rows: 3 }), (layers, variant) =>
+  movedFigure(drawPiece(layers, variant), [0, HEIGHT + 8]),
+);

@@ -1,19 +1,30 @@
-import type { Figure } from "../../figure";
+import { type Figure, movedFigure } from "../../figure";
 import { Shadow } from "../../kit/light";
 import { ORIGIN } from "../../kit/maths";
 import { arc } from "../../kit/projection";
-import { inset, pointOn, raised, round } from "../../kit/surface";
+import { inset, pointOn, raised, round, type Surface } from "../../kit/surface";
 import { batchOf } from "../batch";
 import type { SolidForm } from "../form";
-import { coloursOf, type DrawnLayer, doughTexture, splitBody, toppingHeight } from "../layers";
+import {
+  coloursOf,
+  type DrawnLayer,
+  doughTexture,
+  splitBody,
+  Toppings,
+  toppingHeight,
+} from "../layers";
+import { bakedInMuffinTin } from "../petits-fours/muffin-tin";
 import { LayersOn, Spread } from "../spread";
-import { isBatter } from "./baked";
 import { type CakeSize, cakeTop, RoundCake } from "./round-cake";
-import { RoundTin } from "./round-tin";
 import { Runs } from "./runs";
 
 const SIZE: CakeSize = { radius: 88, topRadius: 100, height: 84, dome: 16 };
-const CUP = { radius: 90, topRadius: 108, height: 66 };
+const BATTER = round(100, { at: [0, 20] });
+
+/** Room for one fruit or a spoonful of jam. */
+function middleOf(top: Surface): Surface {
+  return raised(inset(top, 62), top.dome / 2);
+}
 
 function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   const [body, ...above] = splitBody(layers, "doré");
@@ -29,7 +40,8 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
           reach={SIZE.height / 2}
         />
       ))}
-      <LayersOn layers={above} surface={top} variant={variant} />
+      <LayersOn layers={coloursOf(above)} surface={top} variant={variant} />
+      <Toppings layers={above} surface={middleOf(top)} variant={variant} />
     </g>
   );
   return {
@@ -41,32 +53,24 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   };
 }
 
-/** In its own cup, where what is added sits in the middle of the batter. */
-function drawInCup(layers: readonly DrawnLayer[], variant: number): Figure {
-  const [body, ...above] = splitBody(layers, "doré");
-  const rim = round(CUP.topRadius, { at: [0, -CUP.height] });
-  const top = isBatter(body) ? raised(inset(rim, 5), -14) : cakeTop(SIZE);
+function drawBatter(layers: readonly DrawnLayer[], variant: number): Figure {
+  const [{ colour }, ...above] = splitBody(layers, "pâte crue");
   const art = (
     <g>
-      <Shadow rx={CUP.radius} />
-      <RoundTin size={CUP}>
-        {isBatter(body) ? (
-          <Spread colour={body.colour} surface={top} />
-        ) : (
-          <RoundCake size={SIZE} colour={body.colour} texture="crust" />
-        )}
-        <LayersOn layers={above} surface={raised(inset(top, 62), top.dome / 2)} variant={variant} />
-      </RoundTin>
+      <Spread colour={colour} surface={BATTER} />
+      <LayersOn layers={above} surface={middleOf(BATTER)} variant={variant} />
     </g>
   );
-  return { art, footprint: round(CUP.topRadius), height: SIZE.height, top, workPoint: top.at };
+  return { art, footprint: BATTER, height: 0, top: BATTER, workPoint: BATTER.at };
 }
 
-const LOOSE = batchOf({ drawPiece, columns: 3, rows: 2 });
-const IN_CUPS = batchOf({ drawPiece: drawInCup, columns: 3, rows: 2 });
+function drawRisen(layers: readonly DrawnLayer[], variant: number): Figure {
+  return movedFigure(drawPiece(layers, variant), [0, SIZE.height - 18], 1.06);
+}
+
+const TURNED_OUT = batchOf({ drawPiece, columns: 3, rows: 2 });
 
 export default {
-  ...LOOSE,
-  tins: ["moule"],
-  draw: (props) => (props.place === "moule" ? IN_CUPS : LOOSE).draw(props),
+  ...bakedInMuffinTin(TURNED_OUT, drawBatter),
+  inOven: bakedInMuffinTin(TURNED_OUT, drawRisen),
 } satisfies SolidForm;

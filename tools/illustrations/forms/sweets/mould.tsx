@@ -23,7 +23,6 @@ type Mould = {
   outline: readonly Point[];
   columns: number;
   rows: number;
-  colour?: string;
 };
 
 /** A rounded hollow around the origin. The light falls on its far right wall. */
@@ -45,7 +44,7 @@ export function Hollow({ outline, colour }: { outline: readonly Point[]; colour:
 
 /** A plate of cavities. A layer under way reaches them one by one. */
 export function drawMould(
-  { outline, columns, rows, colour = POLYCARBONATE }: Mould,
+  { outline, columns, rows }: Mould,
   layers: readonly DrawnLayer[],
   drawContents: (layers: readonly DrawnLayer[], variant: number) => VNode,
 ): Figure {
@@ -65,19 +64,19 @@ export function drawMould(
           ...projectAll(edge.slice(0, edge.length / 2)),
           ...projectAll(edge.slice(edge.length / 2), THICKNESS),
         ])}
-        fill={metalFill(colour)}
+        fill={metalFill(POLYCARBONATE)}
       />
       <path
         d={polygon(projectAll(edge, THICKNESS))}
-        fill={linear(evenly(lighten(colour, 0.45), colour), 40)}
-        stroke={lighten(colour, 0.7)}
+        fill={linear(evenly(lighten(POLYCARBONATE, 0.45), POLYCARBONATE), 40)}
+        stroke={lighten(POLYCARBONATE, 0.7)}
         stroke-width={3}
       />
       {cavities.map((at, index) => {
         const contents = index < reached ? layers : layers.slice(0, -1);
         return (
           <At at={at}>
-            <Hollow outline={outline} colour={colour} />
+            <Hollow outline={outline} colour={POLYCARBONATE} />
             {contents.length > 0 && drawContents(contents, index)}
           </At>
         );
