@@ -53,7 +53,7 @@ function Sawing({ on }: { on: Point }): VNode {
 function crosswise(props: SceneProps): SceneProps {
   if (isForm(props, "boudin"))
     return showing(props, movedFigure(drawLog(props.subject?.layers ?? [], END_ON), [-30, 56]));
-  if (!isForm(props, "roulé")) return closeUp(props);
+  if (!isForm(props, "roulé", "pain")) return closeUp(props);
   const roll = aloneOf(props);
   return showing(props, {
     ...roll,
