@@ -12,6 +12,7 @@ import type { Scene, SceneProps } from "../../scene";
 import { aloneOf, Bench, bodyColour, isForm, onBench, pieceOf, showing } from "../bench";
 import { closeUp } from "../close-up";
 import { Motion, Palms, Touching } from "../hands";
+import { Curling } from "./curling";
 
 /** Narrower than this, a piece is rolled under one hand. */
 const TWO_HANDS = 190;
@@ -48,13 +49,19 @@ const TAILS: Partial<Record<FormName, Point[]>> = {
 
 export default {
   draw: (props) => {
+    if (isForm(props, "cigarettes")) {
+      return (
+        <Bench {...props}>
+          <Curling {...props} />
+        </Bench>
+      );
+    }
     const rolling = halfRolled(props);
     const { art, top, workPoint } = onBench(closeUp(rolling));
     const across = project(polar(150, top.turn));
     const palm = add(workPoint, [0, -100]);
     const tail = props.subject && TAILS[props.subject.name];
-    const isOneWay =
-      rolling !== props || isForm(props, "roulé", "croissants", "pains au chocolat", "cigarettes");
+    const isOneWay = rolling !== props || isForm(props, "roulé", "croissants", "pains au chocolat");
     return (
       <Bench {...props}>
         {tail && (
