@@ -7,12 +7,14 @@ import type { PoseName } from "../../kit/hand-poses";
 import { Glow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import { add, heading, sample, scaled } from "../../kit/maths";
+import { GlovedHand } from "../../utensils/gloved-hand";
 import { Wielding } from "../../utensils/tool";
 
-type HandProps = Placement & { pose: PoseName; at: Point };
+type HandProps = Placement & { pose: PoseName; at: Point; isGloved?: boolean };
 
 /** A hand with the soft shadow that it casts on what it touches. */
-export function Touching({ at, scale = 0.9, ...hand }: HandProps): VNode {
+export function Touching({ at, scale = 0.9, isGloved, ...hand }: HandProps): VNode {
+  const Drawn = isGloved ? GlovedHand : Hand;
   const isPalmDown = hand.pose === "flat" || hand.pose === "fist";
   const reach = (isPalmDown ? 130 : 58) * scale;
   return (
@@ -24,19 +26,19 @@ export function Touching({ at, scale = 0.9, ...hand }: HandProps): VNode {
         colour={SHADOW}
         opacity={0.24}
       />
-      <Hand at={at} scale={scale} {...hand} />
+      <Drawn at={at} scale={scale} {...hand} />
     </g>
   );
 }
 
-type PairProps = { pose: PoseName; left: Point; right: Point; turn?: number };
+type PairProps = { pose: PoseName; left: Point; right: Point; turn?: number; isGloved?: boolean };
 
 /** Two hands that mirror each other, one from each side. */
-export function BothHands({ pose, left, right, turn = 0 }: PairProps): VNode {
+export function BothHands({ left, right, turn = 0, ...hand }: PairProps): VNode {
   return (
     <g>
-      <Touching pose={pose} at={left} turn={-turn} mirror />
-      <Touching pose={pose} at={right} turn={turn} />
+      <Touching {...hand} at={left} turn={-turn} mirror />
+      <Touching {...hand} at={right} turn={turn} />
     </g>
   );
 }

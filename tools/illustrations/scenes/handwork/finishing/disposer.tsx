@@ -25,6 +25,7 @@ import {
   partWay,
   pieceOf,
   uses,
+  wearsGloves,
 } from "../bench";
 import { BothHands, Motion, Touching, Working } from "../hands";
 
@@ -45,6 +46,9 @@ const STACKS: FormName[] = [
 const ASSEMBLED: FormName[] = [
   "pyramide",
   "couronne de choux",
+  "premier rang de choux",
+  "deuxième rang de choux",
+  "cône de choux",
   "pièce montée",
   "saint-honoré",
   "maison",
@@ -144,7 +148,12 @@ function SettingDown(props: SceneProps): VNode {
     <g>
       {art}
       {isForm(props, ...ASSEMBLED) ? (
-        <Touching pose="hold" at={[workPoint[0] + 50, Math.max(workPoint[1], 300)]} turn={12} />
+        <Touching
+          pose="hold"
+          at={[workPoint[0] + 50, Math.max(workPoint[1], 300)]}
+          turn={12}
+          isGloved={wearsGloves(props)}
+        />
       ) : (
         <BothHands pose="hold" left={side(-1)} right={side(1)} turn={10} />
       )}

@@ -6,6 +6,7 @@ import { colourLayer } from "../../../forms/layers";
 import appareil from "../../../forms/mixtures/appareil";
 import { Bed } from "../../../forms/mixtures/bed";
 import liquide from "../../../forms/mixtures/liquide";
+import { At } from "../../../kit/at";
 import { Hand } from "../../../kit/hand";
 import type { Point } from "../../../kit/maths";
 import { add, ORIGIN, towards } from "../../../kit/maths";
@@ -13,11 +14,12 @@ import { lit, wallFill } from "../../../kit/paint";
 import { taper } from "../../../kit/paths";
 import { pointOn } from "../../../kit/surface";
 import { DIPPING_FORK } from "../../../utensils/dipping-fork";
+import { GlovedHand } from "../../../utensils/gloved-hand";
 import { TABLE_FORK } from "../../../utensils/stirrers";
 import { Wielding } from "../../../utensils/tool";
 import type { Scene, SceneProps } from "../../scene";
 import { stage } from "../../stage";
-import { aloneOf, Bench, isForm, lastLayer, onBench, uses } from "../bench";
+import { aloneOf, Bench, isForm, lastLayer, onBench, uses, wearsGloves } from "../bench";
 import { sizedAt } from "../close-up";
 import { Touching, Working } from "../hands";
 
@@ -33,14 +35,25 @@ function bathOf(props: SceneProps, form: MixtureForm): SceneProps {
   return { ...props, subject: { name: "appareil", form, layers: [layer] } };
 }
 
+function upsideDown(piece: Figure): Figure {
+  const art = (
+    <At at={[0, -piece.height * 0.8]} turn={180}>
+      {piece.art}
+    </At>
+  );
+  return { ...piece, art };
+}
+
 /** One piece just out of the bowl and still dripping, with others set to dry. */
 function Dipping({ props, piece }: { props: SceneProps; piece: Figure }): VNode {
   const { colour } = lastLayer(props);
   const { art, top } = stage(bathOf(props, appareil), BATH_BOX);
   const isLong = isForm(props, "éclairs", "bâtonnets");
   const foot = add(top.at, [30, -178]);
-  const lifted = movedFigure(sizedAt(piece, ORIGIN, isLong ? 170 : 92), foot);
+  const dipped = isForm(props, "choux", "éclairs") ? upsideDown(piece) : piece;
+  const lifted = movedFigure(sizedAt(dipped, ORIGIN, isLong ? 170 : 92), foot);
   const landing = add(top.at, [26, 30]);
+  const Holding = wearsGloves(props) ? GlovedHand : Hand;
   const isOnFork = uses(props, "fourchette-a-tremper");
   return (
     <g>
@@ -53,7 +66,7 @@ function Dipping({ props, piece }: { props: SceneProps; piece: Figure }): VNode 
       {isOnFork && <Wielding tool={DIPPING_FORK} on={add(foot, [10, 8])} slant={-14} />}
       {lifted.art}
       {!isOnFork && (
-        <Hand
+        <Holding
           pose="hold"
           at={add(pointOn(lifted.footprint, [0.6, 0]), [0, -lifted.height * 0.5])}
           turn={14}
