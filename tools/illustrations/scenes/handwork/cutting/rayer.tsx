@@ -4,7 +4,7 @@ import type { Point } from "../../../kit/maths";
 import { add, polar } from "../../../kit/maths";
 import { lit } from "../../../kit/paint";
 import { taper } from "../../../kit/paths";
-import { PARING_KNIFE } from "../../../utensils/knives";
+import { PARING_KNIFE, SERRATED_KNIFE } from "../../../utensils/knives";
 import { SCISSORS } from "../../../utensils/scissors";
 import { TABLE_FORK } from "../../../utensils/stirrers";
 import type { Scene } from "../../scene";
@@ -36,7 +36,8 @@ export default {
   draw: (props) => {
     const isMarked = lastLayer(props).kind === "topping";
     const { art, top, workPoint } = onBench(closeUp(props), isMarked ? 0.7 : 1);
-    const tool = byUtensil(props, { fourchette: TABLE_FORK, ciseaux: SCISSORS }) ?? PARING_KNIFE;
+    const knife = lastLayer(props).name === "vagues" ? SERRATED_KNIFE : PARING_KNIFE;
+    const tool = byUtensil(props, { fourchette: TABLE_FORK, ciseaux: SCISSORS }) ?? knife;
     return (
       <Bench {...props}>
         {art}
