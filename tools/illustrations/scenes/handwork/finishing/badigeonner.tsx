@@ -10,6 +10,7 @@ export default {
     const isCoat =
       name === "dorure" ||
       name === "nappage" ||
+      name.startsWith("sirop") ||
       (kind === "colour" && props.subject?.layers.length !== 1);
     const { art, workPoint } = onBench(props, isCoat ? partWay(props, 0.6) : 1);
     return (
