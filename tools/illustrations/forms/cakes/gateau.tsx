@@ -7,7 +7,14 @@ import { Texture } from "../../kit/texture";
 import { wallsOf } from "../../kit/walls";
 import type { ColourName } from "../../vocabulary/colours";
 import type { SolidForm } from "../form";
-import { coloursOf, type DrawnLayer, splitBody, toppingHeight, toppingsOf } from "../layers";
+import {
+  type ColourLayer,
+  coloursOf,
+  type DrawnLayer,
+  splitBody,
+  toppingHeight,
+  toppingsOf,
+} from "../layers";
 import { LayersOn, Spread } from "../spread";
 import { isBatter } from "./baked";
 import { isCoating, PressedOn } from "./pressed-on";
@@ -29,10 +36,14 @@ const CREAMS: readonly ColourName[] = [
   "chocolat noir",
 ];
 
-function inTin(layers: readonly DrawnLayer[]): Figure {
+/** Cocoa names both a batter and its sponge, which is in its tin only in the oven. */
+function isCrust(body: ColourLayer): boolean {
+  return body.name !== "cacao" && !isBatter(body);
+}
+
+function inTin(layers: readonly DrawnLayer[], isInOven = false): Figure {
   const [body, ...above] = splitBody(layers, "doré");
-  // Cocoa names both a batter and its sponge, and only the batter is poured into a tin.
-  const isRisen = body.name !== "cacao" && !isBatter(body) && !CREAMS.includes(body.name);
+  const isRisen = (isInOven || isCrust(body)) && !CREAMS.includes(body.name);
   const size = { ...BAKED, topRadius: 310, height: 146 };
   const top = isRisen ? cakeTop(size) : round(311, { at: [0, -BATTER_LEVEL] });
   const art = (
@@ -112,9 +123,14 @@ function turnedOut(layers: readonly DrawnLayer[]): Figure {
   };
 }
 
-export default {
+const cake: SolidForm = {
   kind: "solid",
   usualPlace: "assiette",
   tins: ["moule"],
   draw: ({ layers, place }) => (place === "moule" ? inTin : turnedOut)(layers),
+};
+
+export default {
+  ...cake,
+  inOven: { ...cake, draw: ({ layers }) => inTin(layers, true) },
 } satisfies SolidForm;

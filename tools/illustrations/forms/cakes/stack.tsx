@@ -21,7 +21,7 @@ type Tier = Band & { layer: ColourLayer; fruit: ToppingName[] };
 
 const SPONGES: readonly ColourName[] = ["biscuit", "blond", "marron"];
 /** Over something else, these are a glaze, a jelly or a sheet. */
-const COATS: readonly ColourName[] = ["chocolat noir", "praliné"];
+const COATS: readonly ColourName[] = ["chocolat noir", "praliné", "gelée de framboise"];
 /** Stands for a whole finished entremets, ready to be glazed. */
 const FROZEN_MOUSSE: ColourName = "chocolat au lait";
 const SPONGE_HEIGHT = 32;
