@@ -6,5 +6,5 @@ export default {
   kind: "solid",
   usualPlace: "assiette",
   tins: ["cadre"],
-  draw: (props) => drawStack(props, rectangular(290, 220, { turn: -12 })),
+  draw: (props) => drawStack(props, rectangular(250, 250, { turn: -22 })),
 } satisfies SolidForm;

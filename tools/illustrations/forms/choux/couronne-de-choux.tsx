@@ -1,21 +1,19 @@
 import type { VNode } from "preact";
 import type { Figure } from "../../figure";
-import { add, backToFront } from "../../kit/maths";
+import { add } from "../../kit/maths";
 import { pointOn, round } from "../../kit/surface";
-import { ringOn } from "../../toppings/laying";
 import type { FormProps, SolidForm } from "../form";
 import { type ColourLayer, coloursOf, splitBody, Toppings } from "../layers";
-import { CARAMEL } from "./cap";
 import { isRaw } from "./chou";
 import { ChouxRing } from "./cord";
-import { NougatineBase } from "./nougatine-base";
-import { Puff } from "./puff";
 import {
   backOf,
+  CreamCord,
   creamAt,
   LID_LEVEL,
   LID_THICKNESS,
   PralineThread,
+  RAW_CORD,
   Volutes,
   WHEEL_RADIUS,
   WHEEL_THICKNESS,
@@ -23,7 +21,6 @@ import {
   WheelShadow,
 } from "./wheel";
 
-const RAW_CORD = 56;
 const RAW_BACK = round(WHEEL_RADIUS + 44, { at: [0, -44], hole: 0.7 });
 
 /** Raw, it is two cords side by side and a third astride them. */
@@ -41,31 +38,18 @@ function Whole({ layer }: { layer: ColourLayer }): VNode {
   );
 }
 
-/** The first row of a croquembouche, tried out on its base. */
-function drawFirstRow({ layers }: FormProps): Figure {
-  const [{ colour }] = splitBody(layers, "doré");
-  const top = round(200);
-  const art = (
-    <NougatineBase>
-      {backToFront(ringOn(top, 1, 12)).map(({ at }, variant) => (
-        <Puff at={at} scale={0.5} variant={variant} colour={colour} icing={CARAMEL} />
-      ))}
-    </NougatineBase>
-  );
-  return { art, footprint: top, height: 0, top: round(270), workPoint: pointOn(top, [1, 0]) };
-}
-
-function drawWheel({ layers }: FormProps): Figure {
+function draw({ layers }: FormProps): Figure {
   const [body, ...above] = splitBody(layers, "doré");
-  const [cream, lid] = coloursOf(above);
+  const [cord, thread, volutes, lid] = coloursOf(above);
+  const cream = volutes ?? thread ?? cord;
   const top = isRaw(body) ? RAW_BACK : backOf(lid ? LID_LEVEL : 0);
-  const isThread = cream?.name === "praliné";
-  const Cream = isThread ? PralineThread : Volutes;
   const art = (
     <g>
       <WheelShadow />
       {cream ? <WheelBase colour={body.colour} /> : <Whole layer={body} />}
-      {cream && <Cream colour={cream.colour} progress={cream.progress} />}
+      {cord && <CreamCord {...cord} />}
+      {thread && <PralineThread {...thread} />}
+      {volutes && <Volutes {...volutes} />}
       {lid && (
         <ChouxRing
           at={[0, -LID_LEVEL]}
@@ -84,15 +68,9 @@ function drawWheel({ layers }: FormProps): Figure {
     top,
     workPoint:
       cream && !lid
-        ? add(creamAt(cream.progress), [0, isThread ? 0 : -60])
+        ? add(creamAt(cream.progress), [0, volutes ? -60 : 0])
         : pointOn(top, [0.7, 0.45]),
   };
-}
-
-/** A Paris-Brest never reaches its plate bare. */
-function draw(props: FormProps): Figure {
-  const isFirstRow = props.place === "assiette" && props.layers.length === 1;
-  return isFirstRow ? drawFirstRow(props) : drawWheel(props);
 }
 
 export default { kind: "solid", usualPlace: "plaque", draw } satisfies SolidForm;

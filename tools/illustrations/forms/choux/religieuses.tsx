@@ -31,4 +31,4 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   };
 }
 
-export default batchOf({ drawPiece, columns: 4, rows: 2 });
+export default batchOf({ drawPiece, columns: 3, rows: 1 });

@@ -25,9 +25,9 @@ const LEAVES: Band[] = [
 const RING_TOP = heightOf(LEAVES) + 30;
 export const CREAM_TOP = round(RING - 44, { at: [0, -RING_TOP - 8] });
 
-type Props = { colour: string; caramel?: string; cream?: ColourLayer };
+type Props = { colour: string; caramel?: string; cream?: ColourLayer; bed?: ColourLayer };
 
-export function SaintHonore({ colour, caramel, cream }: Props): VNode {
+export function SaintHonore({ colour, caramel, cream, bed = cream }: Props): VNode {
   const choux = backToFront(
     times(CHOUX, (variant) => ({
       variant,
@@ -42,8 +42,8 @@ export function SaintHonore({ colour, caramel, cream }: Props): VNode {
       <Shadow rx={RADIUS * 0.92} />
       <Prism outline={circle(RADIUS)} bands={LEAVES} waver={1.3} />
       <ChouxRing at={[0, -heightOf(LEAVES)]} colour={colour} radius={RING + 10} thickness={50} />
-      {cream && (
-        <Disc at={[0, -RING_TOP]} radius={RING - 12} fill={topFill(darken(cream.colour, 0.03))} />
+      {bed && (
+        <Disc at={[0, -RING_TOP]} radius={RING - 12} fill={topFill(darken(bed.colour, 0.03))} />
       )}
       {choux.slice(0, behind)}
       {cream && <ChiboustWaves {...cream} at={CREAM_TOP.at} radius={CREAM_TOP.halfWidth - 18} />}
@@ -54,14 +54,14 @@ export function SaintHonore({ colour, caramel, cream }: Props): VNode {
 
 function draw({ layers }: FormProps): Figure {
   const [body, ...above] = splitBody(layers, "doré");
-  const [caramel, cream] = coloursOf(above);
+  const [caramel, bed, cream] = coloursOf(above);
   const art = (
     <g>
-      <SaintHonore colour={body.colour} caramel={caramel?.colour} cream={cream} />
+      <SaintHonore colour={body.colour} caramel={caramel?.colour} bed={bed} cream={cream} />
       <Toppings layers={above} surface={CREAM_TOP} />
     </g>
   );
-  const workPoint = onEllipse(cream ? 70 : RING, 10, [0, -RING_TOP - 40]);
+  const workPoint = onEllipse(bed ? 70 : RING, 10, [0, -RING_TOP - 40]);
   return { art, footprint: round(RADIUS), height: RING_TOP + 70, top: CREAM_TOP, workPoint };
 }
 

@@ -9,7 +9,7 @@ import { curve, dot, patch, taper, wobble } from "../../kit/paths";
 import { arc, onEllipse } from "../../kit/projection";
 import { round, type Surface } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
-import { COLOURS } from "../../vocabulary/colours";
+import { Cord } from "../cakes/cord";
 import { ChouxRing } from "./cord";
 
 // The parts of a Paris-Brest, each lying around the origin.
@@ -17,6 +17,7 @@ import { ChouxRing } from "./cord";
 /** To the middle of the cord. */
 export const WHEEL_RADIUS = 250;
 export const WHEEL_THICKNESS = 128;
+export const RAW_CORD = 56;
 const BASE_HEIGHT = 58;
 export const LID_LEVEL = 128;
 export const LID_THICKNESS = 114;
@@ -123,24 +124,21 @@ export function Volutes({ colour, progress = 1 }: CreamProps): VNode {
   );
 }
 
-/** Too runny to stand in loops, it lies along a cord of cream in the trough. */
+const CORD_LEVEL: Point = [0, -BASE_HEIGHT - 4];
+
+function roundTheTrough(progress: number): Point[] {
+  return arc(WHEEL_RADIUS, 230, 230 - progress * 360, CORD_LEVEL);
+}
+
+export function CreamCord({ colour, progress = 1 }: CreamProps): VNode {
+  return <Cord d={curve(roundTheTrough(progress))} width={50} colour={lit(colour, 0.2)} />;
+}
+
+/** Too runny to stand in loops, it lies along the cord of cream. */
 export function PralineThread({ colour, progress = 1 }: CreamProps): VNode {
-  const level: Point = [0, -BASE_HEIGHT - 4];
-  const thread = wobble(arc(WHEEL_RADIUS, 230, 230 - progress * 360, level), 2);
+  const thread = wobble(roundTheTrough(progress), 2);
   return (
     <g>
-      <Disc
-        at={[0, -BASE_HEIGHT]}
-        radius={WHEEL_RADIUS}
-        stroke={darken(COLOURS.noisette, 0.12)}
-        stroke-width={48}
-      />
-      <Disc
-        at={level}
-        radius={WHEEL_RADIUS}
-        stroke={lit(COLOURS.noisette, 0.3)}
-        stroke-width={42}
-      />
       <path d={curve(thread)} fill="none" stroke={darken(colour, 0.22)} stroke-width={17} />
       <Gloss along={thread.slice(4, 11)} width={3} />
     </g>

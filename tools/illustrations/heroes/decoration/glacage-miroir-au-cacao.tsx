@@ -7,8 +7,8 @@ import type { Point } from "../../kit/maths";
 import { clip } from "../../kit/paint";
 import { pathOf } from "../../kit/surface";
 import { Stream } from "../../scenes/mixing/falling";
+import { MirrorShine } from "../../toppings/finishes/miroir";
 import { Tipped } from "../../utensils/tipped";
-import { MirrorShine } from "../gateaux-classiques/parts/mirror";
 import type { HeroProps } from "../hero";
 import { PouredOver } from "./parts/poured-over";
 

@@ -27,7 +27,7 @@ export default function CroquemboucheOnItsPlatter(): VNode {
     <g>
       <At at={[556, 606]} scale={0.98}>
         <Plate radius={340} />
-        <Croquembouche colour={COLOURS.doré} caramel={CARAMEL} />
+        <Croquembouche colour={COLOURS.doré} icing={CARAMEL} />
         <path d={THREADS} fill="#ffe3a0" fill-opacity={0.85} />
       </At>
       <Puff at={[126, 630]} scale={0.62} variant={0} icing={CARAMEL} />

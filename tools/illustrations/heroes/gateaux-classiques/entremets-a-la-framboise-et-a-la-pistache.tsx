@@ -10,11 +10,11 @@ import { onEllipse } from "../../kit/projection";
 import { seeded } from "../../kit/random";
 import { Texture } from "../../kit/texture";
 import type { Wall } from "../../kit/walls";
+import { MirrorShine } from "../../toppings/finishes/miroir";
 import { Raspberry } from "../../toppings/fruit/raspberry";
 import { Pistachio, PistachioNib } from "../../toppings/nuts/pistachio";
 import { COLOURS } from "../../vocabulary/colours";
 import { beltOf, LayerCake } from "./parts/layer-cake";
-import { MirrorShine } from "./parts/mirror";
 
 const RADIUS = 345;
 const JOCONDE: Band = { colour: "#edc67c", height: 24, texture: "sponge" };

@@ -7,10 +7,10 @@ import { Shadow } from "../../kit/light";
 import { linear } from "../../kit/paint";
 import { type Band, heightOf } from "../../kit/prism";
 import type { Wall } from "../../kit/walls";
+import { MirrorShine } from "../../toppings/finishes/miroir";
 import { COLOURS } from "../../vocabulary/colours";
 import { beltOf, LayerCake } from "./parts/layer-cake";
 import { LooseCrumbs } from "./parts/loose-crumbs";
-import { MirrorShine } from "./parts/mirror";
 
 const RADIUS = 345;
 const CARD_RADIUS = 425;

@@ -2,14 +2,15 @@ import type { VNode } from "preact";
 import { SugarVeil } from "../../forms/cakes/baked";
 import { StrawberryRow } from "../../forms/cakes/set-fruit";
 import { At } from "../../kit/at";
-import { Shadow } from "../../kit/light";
 import { Plate } from "../../kit/plate";
 import { type Band, heightOf } from "../../kit/prism";
-import { onEllipse } from "../../kit/projection";
+import { round } from "../../kit/surface";
 import type { Wall } from "../../kit/walls";
-import { LooseStrawberry, Strawberry, StrawberryHalf } from "../../toppings/fruit/strawberry";
+import bouquetDeFraises from "../../toppings/fruit/bouquet-de-fraises";
+import { LooseStrawberry } from "../../toppings/fruit/strawberry";
 import { LayerCake } from "./parts/layer-cake";
 
+const RADIUS = 345;
 const MOUSSELINE = "#fbeec6";
 const ALMOND_PASTE = "#f0b3b6";
 const GENOISE: Band = { colour: "#efc671", height: 34, texture: "sponge" };
@@ -29,21 +30,17 @@ export function FraisierCake(): VNode {
   return (
     <g>
       <LayerCake
-        radius={345}
+        radius={RADIUS}
         bands={BANDS}
         onCut={berriesAlong}
         onSide={berriesAlong}
         finish={<SugarVeil at={[-50, -30]} rx={290} ry={130} thickness={0.25} />}
       />
-      <At at={onEllipse(84, 262, [0, -heightOf(BANDS)])} scale={1.12}>
-        <Shadow rx={160} ry={32} />
-        <Strawberry at={[-46, -18]} turn={-16} shape={3} />
-        <Strawberry at={[22, -22]} turn={6} shape={0} scale={1.08} />
-        <Strawberry at={[-84, 2]} turn={-52} shape={2} />
-        <StrawberryHalf at={[84, 0]} turn={48} shape={3} />
-        <Strawberry at={[42, 12]} turn={20} shape={2} />
-        <StrawberryHalf at={[-30, 16]} turn={-18} shape={1} />
-      </At>
+      <bouquetDeFraises.Over
+        surface={round(RADIUS, { at: [0, -heightOf(BANDS)] })}
+        progress={1}
+        variant={0}
+      />
     </g>
   );
 }

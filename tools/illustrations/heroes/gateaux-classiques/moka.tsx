@@ -2,19 +2,18 @@ import type { VNode } from "preact";
 import { PressedOn } from "../../forms/cakes/pressed-on";
 import { CoffeeBean } from "../../ingredients/other/coffee-bean";
 import { At, type Placement } from "../../kit/at";
-import { darken } from "../../kit/colour";
-import { backToFront, lerp, type Point, sample, sin } from "../../kit/maths";
-import { lit } from "../../kit/paint";
-import { curve } from "../../kit/paths";
+import { backToFront, lerp, type Point, sample } from "../../kit/maths";
 import { CakeStand } from "../../kit/plate";
 import { type Band, heightOf } from "../../kit/prism";
-import { onEllipse, project } from "../../kit/projection";
+import { onEllipse } from "../../kit/projection";
 import { Rosette } from "../../kit/rosette";
+import { round } from "../../kit/surface";
+import vagues from "../../toppings/finishes/vagues";
 import type { HeroProps } from "../hero";
 import { KEPT, LayerCake } from "./parts/layer-cake";
 
 const RADIUS = 335;
-const BUTTERCREAM = "#c99c6c";
+const BUTTERCREAM = vagues.colour;
 const GENOISE: Band = { colour: "#e6bd78", height: 42, texture: "sponge" };
 const CREAM: Band = { colour: "#a87445", height: 22 };
 const BANDS: Band[] = [
@@ -35,26 +34,6 @@ const BEANS: Placement[] = [
   { at: [112, 120], turn: -4 },
 ];
 
-/** The waves that a serrated knife combs into the cream. */
-function Waves(): VNode {
-  const waves = sample(21, (row) =>
-    curve(
-      sample(25, (share) =>
-        project([
-          lerp(-RADIUS, RADIUS, share),
-          lerp(-RADIUS, RADIUS, row) + 24 * sin(share * 1440),
-        ]),
-      ),
-    ),
-  ).join("");
-  return (
-    <g fill="none">
-      <path d={waves} stroke={darken(BUTTERCREAM, 0.17)} stroke-width={6} />
-      <path d={waves} transform="translate(0 -4)" stroke={lit(BUTTERCREAM, 0.4)} stroke-width={3} />
-    </g>
-  );
-}
-
 export default function Moka({ palette }: HeroProps): VNode {
   return (
     <At at={[535, 452]} scale={0.9}>
@@ -63,7 +42,7 @@ export default function Moka({ palette }: HeroProps): VNode {
         radius={RADIUS}
         bands={BANDS}
         mask={BUTTERCREAM}
-        finish={<Waves />}
+        finish={<vagues.Over surface={round(RADIUS)} progress={1} variant={0} />}
         onSide={(wall) => (
           <PressedOn coating="amandes effilées" wall={wall} height={heightOf(BANDS) - 10} />
         )}

@@ -4,10 +4,10 @@ import { At } from "../../kit/at";
 import { linear } from "../../kit/paint";
 import { Plate } from "../../kit/plate";
 import { inset, scatterOn } from "../../kit/surface";
+import { MirrorShine } from "../../toppings/finishes/miroir";
 import { shapeOf } from "../../toppings/laying";
 import { PearlSugar } from "../../toppings/sweets/sugar";
 import { LooseCrumbs } from "../gateaux-classiques/parts/loose-crumbs";
-import { MirrorShine } from "../gateaux-classiques/parts/mirror";
 import { type Cuts, clearOf, Opened } from "./parts/cutaway";
 import { filledTart, fillingTop, GOLDEN_CRUST } from "./parts/filled-tart";
 
