@@ -18,6 +18,7 @@ import type { DrawnPlace } from "../../../places/place";
 import { LINING } from "../../../places/trough";
 import { MetalWall } from "../../../utensils/cutter";
 import { GlovedHand } from "../../../utensils/gloved-hand";
+import type { ColourName } from "../../../vocabulary/colours";
 import type { FormName } from "../../../vocabulary/forms";
 import type { SceneProps } from "../../scene";
 import { stage } from "../../stage";
@@ -33,6 +34,7 @@ const UNDER_THE_TIN: Box = { centre: [540, 560], width: 900, height: 440 };
 const BEFORE_THE_TIN: Box = { centre: [560, 540], width: 780, height: 420 };
 const ALL_BUT_DONE = 0.99;
 const GAP = 76;
+const CRUSTS: ColourName[] = ["blond", "doré", "brun doré", "caramel", "cacao"];
 
 const TINS: Partial<Record<FormName, TinShape>> = {
   "brioches à tête": TIN_SHAPES["moules-a-brioche"],
@@ -51,6 +53,16 @@ function landingOf(props: SceneProps): DrawnPlace {
     : { name: "assiette", ...assiette };
 }
 
+/** What has a crust leaves its tin hot. A set cream leaves it cold. */
+function isHot({ subject }: SceneProps): boolean {
+  return CRUSTS.some((name) => name === subject?.layers[0]?.name);
+}
+
+function liftedTin(props: SceneProps): TinShape {
+  if (isForm(props, "petits gâteaux")) return TIN_SHAPES.ramequins;
+  return TIN_SHAPES[isForm(props, "kouglof") ? "moule-a-kouglof" : "moule-a-manque"];
+}
+
 function openingOver(props: SceneProps, { shape, halfWidth, halfDepth, turn }: Surface): Point[] {
   if (isForm(props, "kouglof")) return fluted(halfWidth, 14, 20);
   return shape === "round"
@@ -64,8 +76,7 @@ function Lifting({ props, isRing }: { props: SceneProps; isRing: boolean }): VNo
   const { art, top } = stage(showing(props, { ...food, top: food.footprint }), UNDER_THE_TIN);
   const height = (food.height * top.halfWidth) / food.footprint.halfWidth;
   const depth = clamp(height * 0.8, 50, 130);
-  const { colour, floor } =
-    TIN_SHAPES[isForm(props, "kouglof") ? "moule-a-kouglof" : "moule-a-manque"];
+  const { colour, floor } = liftedTin(props);
   const outline = openingOver(props, top).map((point) => scaled(point, isRing ? 1 : floor));
   const mouth = add(top.at, [0, -Math.min(250, height + (isRing ? GAP : GAP * 1.6))]);
   const reach = Math.max(...outline.map(([x]) => x)) / (isRing ? 1 : lerp(1, floor, 0.4));
@@ -96,6 +107,7 @@ function Lifting({ props, isRing }: { props: SceneProps; isRing: boolean }): VNo
           left={[-reach, -depth * 0.55]}
           right={[reach, -depth * 0.55]}
           turn={8}
+          isGloved={!isRing && isHot(props)}
         />
       </At>
       <Motion from={[980, 600]} by={[0, -120]} />
