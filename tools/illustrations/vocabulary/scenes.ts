@@ -14,6 +14,7 @@ export const SCENES = {
   incorporer: "A maryse folding the last layer into the others",
   tamiser: "Powder falling from a sieve",
   filtrer: "The subject running through a strainer, or draining in it",
+  essorer: "Hands wringing the subject out of a cloth",
   mixer: "A stick blender, or the food processor when the place is the mixeur",
   sabler: "Fingertips rubbing butter into flour",
   tremper: "The step's ingredients, or the subject's toppings, soaking",
@@ -24,6 +25,7 @@ export const SCENES = {
   frire: "Pieces in a deep pan of oil",
   préchauffer: "The empty oven at the step's temperature",
   enfourner: "The subject in the oven, as it should look when done",
+  "cuire au bain-marie": "The same, with its tin in a dish of water",
   vérifier: "A knife tip testing the subject",
   brûler: "A blowtorch",
 
@@ -32,6 +34,7 @@ export const SCENES = {
   reposer: "Waiting at room temperature, beside a timer",
   pousser: "Dough risen under a cloth",
   refroidir: "Steam leaving the subject",
+  "bain froid": "A bowl standing in iced water",
   réfrigérer: "On a fridge shelf",
   congeler: "In the freezer",
 
@@ -50,6 +53,7 @@ export const SCENES = {
 
   chemiser: "The empty place being buttered, floured or lined",
   huiler: "A brush oiling a rolling pin, and the step's ladle or chef's knife",
+  décoller: "A knife run round the inside of a round tin",
   démouler: "The ring or tin lifting off",
   trancher: "A serrated knife through the subject",
   pocher: "A piping bag",

@@ -62,6 +62,7 @@ export const TOPPINGS = [
   "fleurs",
   // Finishes
   "dés de beurre",
+  "gélatine",
   "dorure",
   "nappage",
   "miroir",

@@ -34,7 +34,7 @@ export const HALF_WIDTH = 190;
 
 const HALF_DEPTH = 210;
 const TURN = 22;
-const BEND_STEPS = 10;
+export const BEND_STEPS = 10;
 const RUN_STEPS = 16;
 /** In the cross-section, the directions of the viewer and of the light. */
 const VIEWER = heading(ORIGIN, [sin(TURN), TILT]);
@@ -147,6 +147,7 @@ function Edge({ spine, colour }: Ply): VNode {
 
 type Folded = {
   plies: readonly Ply[];
+  halfWidth?: number;
   /** How many thicknesses lie on the table. */
   stacked: number;
   /** In the cross-section, the edge that a hand holds. */
@@ -154,8 +155,14 @@ type Folded = {
   toppings: readonly DrawnLayer[];
 };
 
-export function drawFolded({ plies, stacked, held, toppings }: Folded): Figure {
-  const footprint = rectangular(HALF_WIDTH + PLY, HALF_DEPTH, { turn: TURN });
+export function drawFolded({
+  plies,
+  halfWidth = HALF_WIDTH,
+  stacked,
+  held,
+  toppings,
+}: Folded): Figure {
+  const footprint = rectangular(halfWidth + PLY, HALF_DEPTH, { turn: TURN });
   const top = raised(inset(footprint, PLY), stacked * PLY);
   const art = (
     <g>

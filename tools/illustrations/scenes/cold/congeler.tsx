@@ -2,21 +2,14 @@ import type { VNode } from "preact";
 import { stamp } from "../../kit/at";
 import { Glow } from "../../kit/light";
 import { add, lerp, type Point, sample, times } from "../../kit/maths";
-import { linear } from "../../kit/paint";
 import { dot, polygon } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { onFrame } from "../cavity";
 import type { Scene } from "../scene";
 import { COMPARTMENT, ColdShelf } from "./cold-shelf";
+import { ICE, IceCube } from "./ice-cube";
 import { Snowflake } from "./snowflake";
 
-const ICE = linear(
-  [
-    [0, "#ffffff", 0.95],
-    [1, "#a9d0e8", 0.85],
-  ],
-  30,
-);
 const CUBES: Point[] = [
   [850, 310],
   [926, 322],
@@ -31,14 +24,6 @@ const CRYSTALS: Point[] = [
   [84, 480],
   [1000, 430],
 ];
-
-const IceCube = stamp(() => (
-  <g fill={ICE} stroke="#ffffff" stroke-width={3}>
-    <path d="M-40-52-4-34V14L-40-6Z" />
-    <path d="M40-50-4-34V14L40-4Z" fill="#9cc6e2" fill-opacity={0.85} />
-    <path d="M-40-52 2-68 40-50-4-34Z" />
-  </g>
-));
 
 const Frost = stamp(() => {
   const { mouth } = COMPARTMENT;

@@ -4,7 +4,6 @@ import { Bubbles } from "../../forms/mixtures/bubbles";
 import { add } from "../../kit/maths";
 import { clipAbove, inset } from "../../kit/surface";
 import { Table } from "../../kit/table";
-import plat from "../../places/plat";
 import { COLOURS } from "../../vocabulary/colours";
 import { StepTimer, WAITING_BOX } from "../readings";
 import type { Scene, SceneProps } from "../scene";
@@ -39,18 +38,10 @@ function OverThePan(props: SceneProps): VNode {
   );
 }
 
-/** A tin is loosened by standing it in a dish of hot water. */
 function InADish(props: SceneProps): VNode {
-  const dish = stage(
-    { ...panOf("eau", props.palette), place: { name: "plat", ...plat } },
-    WAITING_BOX,
-  );
-  const tin = stage(props, { centre: add(dish.top.at, [0, -36]), width: 540, height: 350 });
   return (
     <g>
-      {dish.art}
-      <g clip-path={clipAbove(dish.rim ?? dish.top)}>{tin.art}</g>
-      <Steam over={inset(dish.top, -200)} opacity={0.5} />
+      <WaterBath {...props} box={WAITING_BOX} />
       <StepTimer {...props} />
     </g>
   );

@@ -18,7 +18,7 @@ const CAVITY: Cavity = {
   mouth: { halfWidth: 516, top: 208, bottom: 790 },
   back: { halfWidth: 450, top: 208, bottom: 440 },
 };
-const ON_THE_RACK: Box = { centre: [540, 492], width: 860, height: 470 };
+export const ON_THE_RACK: Box = { centre: [540, 492], width: 860, height: 470 };
 
 const ON_A_TRAY: Box = { centre: [540, 486], width: 740, height: 420 };
 const NEED_A_TRAY: readonly Place[] = ["cercle", "cadre", "papier", "plan de travail"];
@@ -39,8 +39,7 @@ function Baking(props: SceneProps): VNode {
   );
 }
 
-function draw(props: SceneProps): VNode {
-  const { palette, step } = props;
+export function InTheOven({ palette, step, children }: SceneProps & { children: VNode }): VNode {
   const mouth = mouthOf(CAVITY);
   return (
     <g>
@@ -50,9 +49,7 @@ function draw(props: SceneProps): VNode {
         <ControlPanel step={step} />
       </At>
       <OvenInside cavity={CAVITY} mode={step.ovenMode} rack={[340, 745]} />
-      <g clip-path={clip(mouth)}>
-        <Baking {...risen(props)} />
-      </g>
+      <g clip-path={clip(mouth)}>{children}</g>
       <path
         d={mouth}
         fill={linear(
@@ -67,6 +64,14 @@ function draw(props: SceneProps): VNode {
       />
       <path d={mouth} fill="none" stroke={metalFill(TRIM)} stroke-width={5} />
     </g>
+  );
+}
+
+function draw(props: SceneProps): VNode {
+  return (
+    <InTheOven {...props}>
+      <Baking {...risen(props)} />
+    </InTheOven>
   );
 }
 

@@ -4,6 +4,7 @@ import tourSimple from "../../../forms/doughs/tour-simple";
 import { At } from "../../../kit/at";
 import { add } from "../../../kit/maths";
 import { pointOn } from "../../../kit/surface";
+import type { FormName } from "../../../vocabulary/forms";
 import type { Scene, SceneProps } from "../../scene";
 import { Bench, isForm, onBench } from "../bench";
 import { closeUp } from "../close-up";
@@ -11,6 +12,14 @@ import { Motion, Touching } from "../hands";
 import { PulledDough } from "./pressed-dough";
 
 const HALF_CLOSED = 0.74;
+const FOLDS: FormName[] = [
+  "enveloppe",
+  "tour simple",
+  "tour double",
+  "bords rabattus",
+  "bourrelets",
+  "double volute",
+];
 
 /** A flat piece of dough takes the shape of a turn as soon as it is folded. */
 function asFold(props: SceneProps): SceneProps {
@@ -53,7 +62,7 @@ function FoldingOver(props: SceneProps): VNode {
 }
 
 function Gesture(props: SceneProps): VNode {
-  if (isForm(props, "tour simple", "tour double", "enveloppe")) return <Turning {...props} />;
+  if (isForm(props, ...FOLDS)) return <Turning {...props} />;
   const isLooseBall = isForm(props, "boule") && props.place.kind === "support";
   return isLooseBall ? <Pulling {...props} /> : <FoldingOver {...props} />;
 }

@@ -1,0 +1,31 @@
+import type { Figure } from "../../../figure";
+import { type Point, pointAt } from "../../../kit/maths";
+import type { FormProps, SolidForm } from "../../form";
+import { splitBody } from "../../layers";
+import { closureOf, drawFolded, flap, mirrored, PLY, run } from "../folded-sheet";
+import { doubledBack, hemmed, insideOf } from "./hems";
+
+const HALF_WIDTH = 130;
+const HINGE: Point = [HALF_WIDTH, PLY / 2];
+const LENGTH = 2 * HALF_WIDTH - PLY / 2;
+
+/** Each half is already three plies thick, and one closes on the other like a book. */
+function draw({ layers }: FormProps): Figure {
+  const [{ colour }, ...toppings] = splitBody(layers, "pâte crue");
+  const lower = hemmed(flap({ from: HINGE, length: LENGTH, rise: 2 * PLY, closed: 1 }));
+  const cover = flap({ from: HINGE, length: LENGTH, rise: 5 * PLY, closed: closureOf(layers) });
+  const upper = doubledBack(
+    doubledBack(cover, insideOf(cover, 2).toReversed()),
+    insideOf(cover, 1),
+  );
+  const spine = [...mirrored(lower), ...run(-HALF_WIDTH, HALF_WIDTH, PLY / 2), ...upper];
+  return drawFolded({
+    plies: [{ spine, colour }],
+    halfWidth: HALF_WIDTH,
+    stacked: 6,
+    held: pointAt(cover, cover.length),
+    toppings,
+  });
+}
+
+export default { kind: "solid", usualPlace: "plan de travail", draw } satisfies SolidForm;
