@@ -26,6 +26,7 @@ export const SCENES = {
   préchauffer: "The empty oven at the step's temperature",
   enfourner: "The subject in the oven, as it should look when done",
   "cuire au bain-marie": "The same, with its tin in a dish of water",
+  éteindre: "The subject cooling in the oven, switched off",
   vérifier: "A knife tip testing the subject",
   brûler: "A blowtorch",
 
@@ -54,6 +55,7 @@ export const SCENES = {
   chemiser: "The empty place being buttered, floured or lined",
   huiler: "A brush oiling a rolling pin, and the step's ladle or chef's knife",
   décoller: "A knife run round the inside of a round tin",
+  tracer: "A pencil drawing a guide on paper",
   démouler: "The ring or tin lifting off",
   trancher: "A serrated knife through the subject",
   pocher: "A piping bag",

@@ -48,7 +48,7 @@ export function InTheOven({ palette, step, children }: SceneProps & { children: 
       <At at={[WIDTH / 2, 146]}>
         <ControlPanel step={step} />
       </At>
-      <OvenInside cavity={CAVITY} mode={step.ovenMode} rack={[340, 745]} />
+      <OvenInside cavity={CAVITY} mode={step.ovenMode} rack={[340, 745]} isOff={isOff} />
       <g clip-path={clip(mouth)}>{children}</g>
       <path
         d={mouth}
@@ -67,7 +67,7 @@ export function InTheOven({ palette, step, children }: SceneProps & { children: 
   );
 }
 
-function draw(props: SceneProps): VNode {
+export function LoadedOven({ isOff, ...props }: SceneProps & { isOff?: boolean }): VNode {
   return (
     <InTheOven {...props}>
       <Baking {...risen(props)} />
@@ -75,4 +75,4 @@ function draw(props: SceneProps): VNode {
   );
 }
 
-export default { usualPlaces: { mixture: "plat" }, draw } satisfies Scene;
+export default { usualPlaces: { mixture: "plat" }, draw: LoadedOven } satisfies Scene;

@@ -70,10 +70,10 @@ type Props = {
   cavity: Cavity;
   mode: StepPicture["ovenMode"];
   /** The heights in the picture of its far and near edges. */ rack: readonly [number, number];
+  isOff?: boolean;
 };
 
-/** Lit and hot. */
-export function OvenInside({ cavity, mode, rack }: Props): VNode {
+export function OvenInside({ cavity, mode, rack, isOff }: Props): VNode {
   const { mouth, back } = cavity;
   const aboveRack = { back: { ...back, bottom: rack[0] }, mouth: { ...mouth, bottom: rack[1] } };
   const rails = [0.3, 0.5, 0.7].flatMap((down) =>
@@ -91,13 +91,19 @@ export function OvenInside({ cavity, mode, rack }: Props): VNode {
         rx={mouth.halfWidth * 1.35}
         ry={(mouth.bottom - mouth.top) * 0.8}
         colour="#e8862e"
-        opacity={0.62}
+        opacity={isOff ? 0 : 0.62}
       />
-      <Glow at={onFrame(back, -0.9, 0.25)} rx={260} ry={220} colour={LAMP} opacity={0.55} />
+      <Glow
+        at={onFrame(back, -0.9, 0.25)}
+        rx={260}
+        ry={220}
+        colour={LAMP}
+        opacity={isOff ? 0 : 0.55}
+      />
       <At at={onFrame(back, 0, 0.52)} scale={0.85}>
         <Fan isOn={mode === "fan"} />
       </At>
-      <Glowing d={element} />
+      {isOff ? <Wires d={element} width={9} /> : <Glowing d={element} />}
       <Wires d={rails.join("") + bars.join("")} width={5} />
       <Wires d={shelfOf(aboveRack, 1)} width={9} />
     </g>
