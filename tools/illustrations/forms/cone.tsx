@@ -57,7 +57,11 @@ export function perchesOn({ rows, radius, topRadius, rowHeight, elevation }: Con
 const PLATTER_RADIUS = 320;
 
 /** A showpiece brings its own narrow platter, so that its height can fill the picture. */
-export function showpieceOf(height: number, Piece: (props: FormProps) => VNode): SolidForm {
+export function showpieceOf(
+  height: number,
+  Piece: (props: FormProps) => VNode,
+  workPoint: Point = [80, -height * 0.35],
+): SolidForm {
   const draw = (props: FormProps): Figure => ({
     art: (
       <g>
@@ -69,7 +73,7 @@ export function showpieceOf(height: number, Piece: (props: FormProps) => VNode):
     // Its summit stands over the middle of the platter, not over the far edge.
     height: height - PLATTER_RADIUS * TILT,
     top: round(PLATTER_RADIUS / 3, { at: [0, -height * 0.4] }),
-    workPoint: [80, -height * 0.35],
+    workPoint,
   });
   return { kind: "solid", usualPlace: "assiette", tins: ["assiette"], draw };
 }

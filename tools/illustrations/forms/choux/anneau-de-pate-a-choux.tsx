@@ -1,9 +1,11 @@
 import type { Figure } from "../../figure";
+import { SHADOW } from "../../kit/colour";
+import { Disc } from "../../kit/cylinder";
 import { pointOn, round } from "../../kit/surface";
 import type { FormProps, SolidForm } from "../form";
 import { splitBody } from "../layers";
 import { ChouxRing } from "./cord";
-import { RAW_CORD, WHEEL_RADIUS, WheelShadow } from "./wheel";
+import { RAW_CORD, WHEEL_RADIUS } from "./wheel";
 
 const RADIUS = WHEEL_RADIUS + RAW_CORD / 2;
 
@@ -12,7 +14,13 @@ function draw({ layers }: FormProps): Figure {
   const top = round(RADIUS, { at: [0, -RAW_CORD / 2] });
   const art = (
     <g>
-      <WheelShadow />
+      <Disc
+        at={[6, 6]}
+        radius={RADIUS}
+        stroke={SHADOW}
+        stroke-opacity={0.14}
+        stroke-width={RAW_CORD / 2}
+      />
       <ChouxRing colour={colour} radius={RADIUS} thickness={RAW_CORD} raw />
     </g>
   );

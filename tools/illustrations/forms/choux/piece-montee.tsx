@@ -1,7 +1,10 @@
 import type { VNode } from "preact";
+import type { Point } from "../../kit/maths";
 import { showpieceOf } from "../cone";
 import { NougatineBase, Teeth } from "./nougatine-base";
 import { type ChouxLook, ClosedCone, CONE_HEIGHT, lookOf } from "./rising-cone";
+
+const LAST_TOOTH: Point = [220, -10];
 
 export function Croquembouche(look: ChouxLook): VNode {
   return (
@@ -13,4 +16,8 @@ export function Croquembouche(look: ChouxLook): VNode {
   );
 }
 
-export default showpieceOf(CONE_HEIGHT, ({ layers }) => <Croquembouche {...lookOf(layers)} />);
+export default showpieceOf(
+  CONE_HEIGHT,
+  ({ layers }) => <Croquembouche {...lookOf(layers)} />,
+  LAST_TOOTH,
+);

@@ -1,4 +1,3 @@
-import { COLOURS } from "../../vocabulary/colours";
 import { brushed } from "./wash";
 
-export default brushed({ colour: COLOURS.cacao, tint: 0.4, shine: 0.2 });
+export default brushed({ colour: "#8f4a14", tint: 0.42, shine: 0.2 });

@@ -35,10 +35,19 @@ function bathOf(props: SceneProps, form: MixtureForm): SceneProps {
   return { ...props, subject: { name: "appareil", form, layers: [layer] } };
 }
 
+/** Leaves out the shadow that a piece casts on the table. */
+const OPAQUE_PARTS = (
+  <filter color-interpolation-filters="sRGB">
+    <feComponentTransfer>
+      <feFuncA type="linear" slope={4} intercept={-3} />
+    </feComponentTransfer>
+  </filter>
+);
+
 function upsideDown(piece: Figure): Figure {
   const art = (
     <At at={[0, -piece.height * 0.8]} turn={180}>
-      {piece.art}
+      <g filter={url(OPAQUE_PARTS)}>{piece.art}</g>
     </At>
   );
   return { ...piece, art };
