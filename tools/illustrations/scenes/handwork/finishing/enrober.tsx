@@ -10,7 +10,7 @@ import { At } from "../../../kit/at";
 import { Hand } from "../../../kit/hand";
 import type { Point } from "../../../kit/maths";
 import { add, ORIGIN, towards } from "../../../kit/maths";
-import { lit, wallFill } from "../../../kit/paint";
+import { lit, url, wallFill } from "../../../kit/paint";
 import { taper } from "../../../kit/paths";
 import { pointOn } from "../../../kit/surface";
 import { DIPPING_FORK } from "../../../utensils/dipping-fork";
