@@ -107,8 +107,7 @@ function Lifting({ props, isRing }: { props: SceneProps; isRing: boolean }): VNo
           left={[-reach, -depth * 0.55]}
           right={[reach, -depth * 0.55]}
           turn={8}
-          isGloved={uses(props, "gants-epais")}
-          isGloved={!isRing && isHot(props)}
+          isGloved={uses(props, "gants-epais") || (!isRing && isHot(props))}
         />
       </At>
       <Motion from={[980, 600]} by={[0, -120]} />
