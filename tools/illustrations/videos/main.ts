@@ -13,7 +13,7 @@ const POSTER_WIDTH = 360;
 const FRAMES_PER_SECOND = 20;
 const FADE_SECONDS = 0.4;
 const QUALITY = ["-crf", "29", "-preset", "slow"];
-const BUSY_QUALITY = ["-crf", "33.5", "-preset", "veryslow"];
+const BUSY_QUALITY = ["-crf", "33", "-preset", "veryslow"];
 
 const GESTURES = readdirSync(new URL("gestures", import.meta.url)).map((file) => parse(file).name);
 

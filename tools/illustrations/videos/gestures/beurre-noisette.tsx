@@ -86,7 +86,7 @@ function Browning({ time, palette }: FrameProps): VNode {
       <Froth
         surface={SURFACE}
         colour={mix(MELTED, FOAM, 0.6)}
-        swirl={angle / 2}
+        swirl={angle / 5}
         amount={foam}
         size={lerp(27 + 3 * sin(time * 5000), 12, quiet)}
       />
@@ -140,5 +140,6 @@ function Stopping({ time, palette }: FrameProps): VNode {
 export default {
   seconds: 6,
   posterTime: 0.66,
+  isBusy: true,
   Frame: inShots({ 0: Browning, 0.76: Stopping }),
 } satisfies Gesture;

@@ -47,7 +47,7 @@ function Softening({ time, palette }: FrameProps): VNode {
   const { from, to } = STROKES[done] ?? { from: MIDDLE, to: MIDDLE };
   const next = STROKES[done + 1]?.from ?? MIDDLE;
   const gathered = phase(time, CRUSHING_ENDS, 0.8);
-  const angle = steady(time, CRUSHING_ENDS, 1) * 3 * 360;
+  const angle = steady(time, CRUSHING_ENDS, 1) * 2 * 360;
   const crushing = placeAt(beat, { 0.1: from, 0.7: to, 1: next });
   const tip = onEllipse(
     110 * phase(time, CRUSHING_ENDS, 0.62),
@@ -75,7 +75,7 @@ function Softening({ time, palette }: FrameProps): VNode {
           radius={lerp(50, 225, gathered ** 0.5)}
           height={60 * gathered}
           colour={colour}
-          swirl={angle / 2}
+          swirl={angle / 3}
           roughness={1 - phase(time, 0.7, 0.95)}
         />
       )}
@@ -114,5 +114,6 @@ function SoftPoint(props: FrameProps): VNode {
 export default {
   seconds: 6,
   posterTime: 0.22,
+  isBusy: true,
   Frame: inShots({ 0: Softening, 0.74: SoftPoint }),
 } satisfies Gesture;

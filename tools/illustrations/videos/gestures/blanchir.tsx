@@ -14,8 +14,8 @@ import { type FrameProps, type Gesture, phase } from "../gesture";
 
 const YOLK = "#f5a31f";
 const STRAW = "#f8e6a6";
-const TURNS = 7;
-const MIDDLE: Point = [0, 62];
+const TURNS = 5;
+const MIDDLE: Point = [0, 52];
 const YOLKS = points("-50 30, -170 70, 70 60, -50 112, 180 96, 70 150");
 
 /** Each slumps in turn as the whisk breaks it. */
@@ -41,8 +41,8 @@ function Frame({ time, palette }: FrameProps): VNode {
   const paleness = phase(time, 0.26, 0.7);
   const lift = phase(time, 0.73, 0.82);
   const colour = mix(YOLK, STRAW, paleness);
-  const stirred = { surface: surfaceIn(BOWL, lerp(0.46, 0.7, paleness)), colour, swirl: angle / 3 };
-  const tip = onEllipse(150 * (1 - phase(time, 0.66, 0.74)), angle, MIDDLE);
+  const stirred = { surface: surfaceIn(BOWL, lerp(0.46, 0.7, paleness)), colour, swirl: angle / 6 };
+  const tip = onEllipse(140 * (1 - phase(time, 0.66, 0.74)), angle, MIDDLE);
   const contents = (
     <g>
       <g opacity={phase(time, 0.03, 0.14)}>
@@ -101,5 +101,6 @@ function Frame({ time, palette }: FrameProps): VNode {
 export default {
   seconds: 6,
   posterTime: 0.24,
+  isBusy: true,
   Frame: closingIn(Frame, 0.73, [560, 380]),
 } satisfies Gesture;

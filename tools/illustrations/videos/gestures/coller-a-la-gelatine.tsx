@@ -179,5 +179,6 @@ function Melting({ time, palette }: FrameProps): VNode {
 export default {
   seconds: 6,
   posterTime: 0.18,
+  isBusy: true,
   Frame: inShots({ 0: Soaking, 0.36: Squeezing, 0.56: Melting }),
 } satisfies Gesture;

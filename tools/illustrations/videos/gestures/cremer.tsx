@@ -27,13 +27,13 @@ function around(degrees: number): Point {
 }
 
 function WithSugar({ time, palette }: FrameProps): VNode {
-  const angle = steady(time, 0, 1) * 4 * 360;
+  const angle = time * 2 * 360;
   const creamed = phase(time, 0.3, 0.95);
   const colour = mix(darken(BUTTER, 0.05), CREAMED, creamed);
   const sugar = {
     surface: round(230, { at: [0, 45] }),
     colour: SUGAR,
-    swirl: angle / 2,
+    swirl: angle / 4,
     amount: phase(time, -0.1, 0.2) - creamed,
   };
   const contents = (
@@ -44,7 +44,7 @@ function WithSugar({ time, palette }: FrameProps): VNode {
         radius={lerp(195, 245, creamed)}
         height={65}
         colour={colour}
-        swirl={angle / 2}
+        swirl={angle / 4}
         roughness={1 - creamed * 0.6}
       >
         <Streaks {...sugar} />
@@ -78,12 +78,12 @@ function ScrapingDown(props: FrameProps): VNode {
 
 function WithEgg({ time, palette }: FrameProps): VNode {
   const { done, beat } = repeating(steady(time, 0, 0.66), 2);
-  const angle = steady(time, 0, 0.68) * 3.5 * 360;
+  const angle = steady(time, 0, 0.68) * 2 * 360;
   const colour = mix(CREAMED, BOUND, time);
   const stirred = {
     surface: surfaceIn(BOWL, lerp(0.58, 0.74, phase(time, 0, 0.75))),
     colour,
-    swirl: angle / 2,
+    swirl: angle / 4,
   };
   const lift = 0.9 * phase(time, 0.68, 0.82);
   const contents = (
@@ -119,5 +119,6 @@ function WithEgg({ time, palette }: FrameProps): VNode {
 export default {
   seconds: 6,
   posterTime: 0.715,
+  isBusy: true,
   Frame: closingIn(inShots({ 0: WithSugar, 0.34: ScrapingDown, 0.5: WithEgg }), 0.81, [560, 440]),
 } satisfies Gesture;

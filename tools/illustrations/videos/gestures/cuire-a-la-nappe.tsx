@@ -37,7 +37,7 @@ function eight(degrees: number): Point {
 }
 
 function Stirring({ time, palette }: FrameProps): VNode {
-  const angle = time * 2.5 * 360;
+  const angle = time * 2 * 360;
   const cooked = phase(time, 0.1, 0.8);
   const stirred = {
     surface: surfaceIn(PAN, 0.7),
@@ -104,5 +104,6 @@ function TraceTest({ time, palette }: FrameProps): VNode {
 export default {
   seconds: 6,
   posterTime: 0.81,
+  isBusy: true,
   Frame: inShots({ 0: Stirring, 0.6: TraceTest }),
 } satisfies Gesture;

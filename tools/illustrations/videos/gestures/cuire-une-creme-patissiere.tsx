@@ -18,7 +18,7 @@ import { type FrameProps, type Gesture, phase } from "../gesture";
 
 const THIN = "#faeab8";
 const COOKED = "#f6d884";
-const TURNS = 6;
+const TURNS = 4;
 const BUBBLES = points("-170 30, 120 -30, -60 -45, 190 60, -90 105, 50 110");
 
 /** Swells as `life` runs to 0.7, then bursts into a ring. */
@@ -49,7 +49,7 @@ function Frame({ time, palette }: FrameProps): VNode {
   const stirred = {
     surface: surfaceIn(PAN, lerp(0.5, 0.72, phase(time, 0, 0.14))),
     colour,
-    swirl: angle / 4,
+    swirl: angle / 6,
   };
   // Wide turns reach the angles of the pan, and narrow ones its middle.
   const reach = (140 + 55 * sin(angle / 2)) * (1 - phase(time, 0.7, 0.78));
@@ -95,5 +95,6 @@ function Frame({ time, palette }: FrameProps): VNode {
 export default {
   seconds: 6,
   posterTime: 0.62,
+  isBusy: true,
   Frame: closingIn(Frame, 0.76, [540, 200]),
 } satisfies Gesture;

@@ -32,7 +32,7 @@ const FURROW: [Point, Point] = [
 
 function Drying({ time, palette }: FrameProps): VNode {
   const dried = phase(time, 0.05, 0.7);
-  const angle = time * 3.5 * 360;
+  const angle = time * 2.5 * 360;
   const ball = onEllipse(lerp(20, 85, dried), angle, [-25, 62]);
   const radius = lerp(265, 150, dried);
   const colour = mix(WET, DRIED, dried);
@@ -41,7 +41,7 @@ function Drying({ time, palette }: FrameProps): VNode {
   const flour = {
     surface: round(radius, { at: ball }),
     colour: FLOUR,
-    swirl: angle / 2,
+    swirl: angle / 3,
     amount: 1 - phase(time, 0.05, 0.4),
   };
   const contents = (
@@ -53,7 +53,7 @@ function Drying({ time, palette }: FrameProps): VNode {
         radius={radius}
         height={lerp(15, 115, dried)}
         colour={colour}
-        swirl={angle / 2}
+        swirl={angle / 3}
         roughness={1 - dried}
       >
         <Streaks {...flour} />
@@ -77,7 +77,7 @@ function Drying({ time, palette }: FrameProps): VNode {
 
 function WithEggs({ time, palette }: FrameProps): VNode {
   const { beat } = repeating(time, 2);
-  const angle = time * 2.5 * 360;
+  const angle = time * 1.5 * 360;
   const colour = mix(DRIED, PASTE, time);
   const contents = (
     <Mass
@@ -85,13 +85,13 @@ function WithEggs({ time, palette }: FrameProps): VNode {
       radius={lerp(180, 285, time)}
       height={lerp(100, 15, time)}
       colour={colour}
-      swirl={angle / 2}
+      swirl={angle / 3}
       roughness={sin(beat * 180)}
     >
       <Streaks
         surface={round(220, { at: [0, 50] })}
         colour={BEATEN_EGG}
-        swirl={angle / 2}
+        swirl={angle / 3}
         amount={0.8 * sin(beat * 180)}
       />
     </Mass>
@@ -144,5 +144,6 @@ function FurrowTest({ time, palette }: FrameProps): VNode {
 export default {
   seconds: 6,
   posterTime: 0.37,
+  isBusy: true,
   Frame: inShots({ 0: Drying, 0.44: WithEggs, 0.69: FurrowTest }),
 } satisfies Gesture;

@@ -111,6 +111,7 @@ function Aerating({ time, palette }: FrameProps): VNode {
 export default {
   seconds: 6,
   posterTime: 0.33,
+  isBusy: true,
   Frame: closingIn(
     inShots({ 0: SameTemperature, 0.19: AddingButter, 0.55: Aerating }),
     0.79,

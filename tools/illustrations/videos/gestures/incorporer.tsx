@@ -153,4 +153,4 @@ function Frame({ time, palette }: FrameProps): VNode {
   );
 }
 
-export default { seconds: 6, posterTime: 0.38, Frame } satisfies Gesture;
+export default { seconds: 6, posterTime: 0.38, isBusy: true, Frame } satisfies Gesture;

@@ -135,5 +135,6 @@ function RibbonTest({ time, palette }: FrameProps): VNode {
 export default {
   seconds: 6,
   posterTime: 0.81,
+  isBusy: true,
   Frame: inShots({ 0: Spreading, 0.42: Gathering, 0.58: RibbonTest }),
 } satisfies Gesture;

@@ -27,7 +27,7 @@ const LOOPS = [
 ] as const;
 
 function Warming({ time, palette }: FrameProps): VNode {
-  const angle = time * 2.5 * 360;
+  const angle = time * 1.5 * 360;
   const stirred = {
     surface: surfaceIn(BOWL, 0.45),
     colour: mix(BEATEN_EGG, WARMED, time),
@@ -58,10 +58,10 @@ function Warming({ time, palette }: FrameProps): VNode {
 }
 
 function Tripling({ time, palette }: FrameProps): VNode {
-  const angle = time * 3 * 360;
+  const angle = time * 1.5 * 360;
   const risen = phase(time, 0, 0.9);
   const colour = mix(WARMED, FOAM, risen);
-  const stirred = { surface: surfaceIn(BOWL, lerp(0.45, 0.92, risen)), colour, swirl: angle / 2 };
+  const stirred = { surface: surfaceIn(BOWL, lerp(0.45, 0.92, risen)), colour, swirl: angle / 3 };
   const contents = (
     <Pool {...stirred} body={lerp(0.25, 0.8, risen)}>
       <Froth {...stirred} amount={1 - phase(time, 0.6, 1)} size={lerp(18, 6, risen)} />
@@ -111,5 +111,6 @@ function DrawingAnEight({ time, palette }: FrameProps): VNode {
 export default {
   seconds: 6,
   posterTime: 0.89,
+  isBusy: true,
   Frame: inShots({ 0: Warming, 0.25: Tripling, 0.55: DrawingAnEight }),
 } satisfies Gesture;

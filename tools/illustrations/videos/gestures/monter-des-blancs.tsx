@@ -16,7 +16,7 @@ import { type FrameProps, type Gesture, phase } from "../gesture";
 
 const RAW = "#d9d3a4";
 const SNOW = "#fbf8f1";
-const TURNS = 9;
+const TURNS = 5;
 
 function Whipping({ time, palette }: FrameProps): VNode {
   const angle = (time + 0.15 * phase(time, 0.8, 1.1)) * TURNS * 360;
@@ -24,7 +24,7 @@ function Whipping({ time, palette }: FrameProps): VNode {
   const firm = phase(time, 0.3, 0.95);
   const colour = mix(RAW, SNOW, opaque);
   const surface = surfaceIn(BOWL, 0.42 + 0.3 * opaque + 0.22 * firm);
-  const stirred = { surface, colour, swirl: angle / 4 };
+  const stirred = { surface, colour, swirl: angle / 6 };
   const { done, beat } = repeating(steady(time, 0.38, 0.84), 3);
   const sugaring = during(time, 0.3, 0.92, 0.08);
   const contents = (
@@ -67,6 +67,7 @@ function BirdsBeak(props: FrameProps): VNode {
 
 export default {
   seconds: 6,
-  posterTime: 0.97,
+  posterTime: 0.864,
+  isBusy: true,
   Frame: inShots({ 0: Whipping, 0.7: BirdsBeak }),
 } satisfies Gesture;

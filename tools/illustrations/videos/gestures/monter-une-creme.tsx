@@ -20,7 +20,7 @@ import { type FrameProps, type Gesture, phase } from "../gesture";
 
 const LIQUID = "#f4e8c8";
 const WHIPPED = "#fdf7e9";
-const TURNS = 5;
+const TURNS = 3;
 const ICE_BATH = bowlOf({ radius: 455, height: 110, inside: "#b7d5e3", outside: "#aeb6be" });
 const BATH_AT: Point = [0, 95];
 const BEATERS = points("-30 -46, 36 -22");
@@ -62,7 +62,7 @@ function Frame({ time, palette }: FrameProps): VNode {
   const stirred = {
     surface: surfaceIn(BOWL, 0.48 + 0.28 * thick + 0.12 * firm),
     colour,
-    swirl: angle / 3,
+    swirl: angle / 4,
   };
   const tip = onEllipse(120 * (1 - phase(time, 0.64, 0.72)), angle, [0, lerp(80, 45, thick)]);
   const cream = (
@@ -103,5 +103,6 @@ function Frame({ time, palette }: FrameProps): VNode {
 export default {
   seconds: 6,
   posterTime: 0.645,
+  isBusy: true,
   Frame: closingIn(Frame, 0.73, [560, 360]),
 } satisfies Gesture;
