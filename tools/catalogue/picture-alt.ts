@@ -1,5 +1,6 @@
 import type { Layer, Picture, StepPicture, Subject } from "../illustrations/picture";
 import { nounPhraseOf, PLACE_WORDS, SCENE_WORDS } from "./picture-words";
+import { OVEN_SCENES } from "./staging";
 import type { Tables } from "./tables";
 import { typesetSentence } from "./typography";
 
@@ -22,8 +23,10 @@ function describeScene(
   ingredients: string,
 ): string {
   const fallback = ingredients ? `les ingrédients (${ingredients})` : "la préparation";
-  const action = SCENE_WORDS[scene].replace("…", subject ? describeSubject(subject) : fallback);
-  const isOven = scene === "préchauffer" || scene === "enfourner";
+  // The subject of a soak is the bath, not what soaks in it.
+  const worked = subject && scene !== "tremper" ? describeSubject(subject) : fallback;
+  const action = SCENE_WORDS[scene].replace("…", worked);
+  const isOven = OVEN_SCENES.includes(scene);
   const where = place && scene !== "démouler" ? ` ${PLACE_WORDS[place]}` : "";
   const heat = celsius !== null && (isOven || scene === "mesurer") ? `, à ${celsius} °C` : "";
   return action + where + heat;

@@ -26,7 +26,7 @@ const VESSELS: Record<string, Place> = {
   "plat-a-gratin": "plat",
 };
 
-const OVEN_SCENES: SceneName[] = ["préchauffer", "enfourner"];
+export const OVEN_SCENES: SceneName[] = ["préchauffer", "enfourner", "cuire au bain-marie"];
 
 export function stagePicture(step: Sentence, note: ImageNote | null, context: Context): Picture {
   const { recipeId, categoryId, earlier } = context;
