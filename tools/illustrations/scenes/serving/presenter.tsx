@@ -17,7 +17,7 @@ async function draw({ step, palette }: SceneProps): Promise<VNode> {
       <At at={[-8, 44]} scale={0.93}>
         {await drawHero(step, palette)}
       </At>
-      {hasFork && <Cutlery kind="fork" at={[944, 676]} turn={128} />}
+      {hasFork && <Cutlery kind="fork" at={[912, 672]} turn={128} />}
     </g>
   );
 }

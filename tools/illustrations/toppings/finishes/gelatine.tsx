@@ -1,7 +1,5 @@
 import type { VNode } from "preact";
 import { stamp } from "../../kit/at";
-import { SHADOW } from "../../kit/colour";
-import { Glow } from "../../kit/light";
 import { times } from "../../kit/maths";
 import { clip, linear } from "../../kit/paint";
 import { pointOn } from "../../kit/surface";
@@ -34,8 +32,7 @@ export const GelatineLeaf = stamp(() => (
 function Over({ surface }: OverProps): VNode {
   const scale = narrowerHalf(surface) / ROOM;
   return (
-    <g fill-opacity={0.45}>
-      <Glow at={pointOn(surface, [-0.24, 0.2])} rx={190 * scale} colour={SHADOW} opacity={0.3} />
+    <g fill-opacity={0.66}>
       <GelatineLeaf at={pointOn(surface, [-0.3, -0.16])} turn={-14} scale={scale} />
       <GelatineLeaf at={pointOn(surface, [-0.2, 0.4])} turn={8} scale={scale} />
     </g>

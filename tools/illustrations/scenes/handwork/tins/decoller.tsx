@@ -10,7 +10,7 @@ import { atTheBench, bodyColour, onBench } from "../bench";
 import { Cut } from "../cutting/cut";
 
 /** Round the tin, in degrees. */
-const [START, BLADE] = [170, 350];
+const [START, BLADE] = [172, 292];
 
 function Loosening(props: SceneProps): VNode {
   const { art, top } = onBench(props);
@@ -22,8 +22,8 @@ function Loosening(props: SceneProps): VNode {
         d={taper(arc(halfWidth, START, BLADE, at), 13, 5)}
         fill={darken(bodyColour(props), 0.5)}
       />
-      <Arrow along={arc(halfWidth * 0.7, BLADE + 25, BLADE + 140, add(at, [0, -16]))} />
-      <Cut tool={PARING_KNIFE} on={onEllipse(halfWidth - 12, BLADE, at)} slant={-58} reach={22} />
+      <Arrow along={arc(halfWidth * 0.7, BLADE + 30, BLADE + 170, add(at, [0, -16]))} />
+      <Cut tool={PARING_KNIFE} on={onEllipse(halfWidth - 8, BLADE, at)} slant={-48} reach={22} />
     </g>
   );
 }
