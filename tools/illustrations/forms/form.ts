@@ -23,6 +23,8 @@ export type SolidForm = {
   draw(props: FormProps): Figure;
   /** For a batch of small things: a single one. */
   drawPiece?(layers: readonly DrawnLayer[], variant: number): Figure;
+  /** For what sets in a mould: that mould, upside down. */
+  drawUpturned?(layers: readonly DrawnLayer[]): Figure;
   /** What is drawn in its place in the oven, if baking changes its shape but not its colour. */
   inOven?: SolidForm;
 };

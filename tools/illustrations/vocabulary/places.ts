@@ -14,6 +14,7 @@ export const PLACES = [
   "marbre",
   "plaque",
   "grille",
+  "grille sur papier",
   "assiette",
   "papier",
   "cercle",

@@ -86,6 +86,7 @@ export const TOPPINGS = [
   "filets de chocolat",
   "filets de caramel",
   "filets blancs",
+  "feuille guitare",
   "mot Opéra",
 ] as const;
 

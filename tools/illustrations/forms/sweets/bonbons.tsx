@@ -3,10 +3,11 @@ import { At } from "../../kit/at";
 import { circle } from "../../kit/outlines";
 import type { SolidForm } from "../form";
 import { type DrawnLayer, splitBody } from "../layers";
-import { Brimful, drawMould, Hollow } from "./mould";
+import { Brimful, drawMould, drawUpturnedMould, Hollow } from "./mould";
 
 const CAVITY = circle(62, 36);
 const INSIDE_THE_SHELL = circle(50, 36);
+const MOULD = { outline: CAVITY, columns: 5, rows: 3 };
 
 function drawContents(layers: readonly DrawnLayer[]): VNode {
   const [shell, filling, seal] = splitBody(layers, "chocolat noir");
@@ -25,5 +26,6 @@ export default {
   kind: "solid",
   usualPlace: "moule",
   tins: ["moule"],
-  draw: ({ layers }) => drawMould({ outline: CAVITY, columns: 5, rows: 3 }, layers, drawContents),
+  draw: ({ layers }) => drawMould(MOULD, layers, drawContents),
+  drawUpturned: (layers) => drawUpturnedMould(MOULD, layers),
 } satisfies SolidForm;

@@ -2,11 +2,13 @@ import type { Figure } from "../../figure";
 import { round } from "../../kit/surface";
 import { batchOf } from "../batch";
 import type { FormProps, SolidForm } from "../form";
-import { EGG_RIM, EggShell, UpturnedShell } from "./easter-egg";
-import { drawMould, Hollow } from "./mould";
+import { EGG_RIM, EggShell } from "./easter-egg";
+import { drawMould, drawUpturnedMould, Hollow } from "./mould";
 import { outerColour, sweetFigure } from "./sweet";
+import { UpturnedShell } from "./upturned-shell";
 
 const FOOTPRINT = round(150, { halfDepth: 138 });
+const MOULD = { outline: EGG_RIM, columns: 2, rows: 2 };
 
 function shellsOf(Shell: typeof EggShell): SolidForm {
   return batchOf({
@@ -19,13 +21,20 @@ function shellsOf(Shell: typeof EggShell): SolidForm {
 const open = shellsOf(EggShell);
 const upturned = shellsOf(UpturnedShell);
 
-/** Shells lie on their rims to drain on a rack, or to melt flat in a pan. */
+/** Shells lie on their rims to drain on a rack, still in their mould, or to melt flat in a pan. */
 function draw(props: FormProps): Figure {
-  if (props.place === "grille" || props.place === "poêle") return upturned.draw(props);
+  if (props.place === "grille sur papier") return drawUpturnedMould(MOULD, props.layers);
+  if (props.place === "poêle") return upturned.draw(props);
   if (props.place !== "moule") return open.draw(props);
-  return drawMould({ outline: EGG_RIM, columns: 2, rows: 2 }, props.layers, (layers) => (
+  return drawMould(MOULD, props.layers, (layers) => (
     <Hollow outline={EGG_RIM} colour={outerColour(layers)} />
   ));
 }
 
-export default { ...open, usualPlace: "moule", tins: ["moule"], draw } satisfies SolidForm;
+export default {
+  ...open,
+  usualPlace: "moule",
+  tins: ["moule"],
+  draw,
+  drawUpturned: (layers) => drawUpturnedMould(MOULD, layers),
+} satisfies SolidForm;

@@ -79,24 +79,3 @@ export const EggShell = stamp(({ colour }: { colour: string }) => (
     </At>
   </g>
 ));
-
-/** The same half, resting on its rim. */
-export const UpturnedShell = stamp(({ colour }: { colour: string }) => (
-  <g>
-    <Shadow rx={140} ry={62} />
-    <path
-      d="M-150 0C-150-76-90-118-26-118 60-118 150-62 150 0 150 36 60 70-26 70-96 70-150 42-150 0Z"
-      fill={coatFill(colour)}
-    />
-    <Glow at={[-62, -56]} rx={70} ry={36} turn={-24} opacity={0.22} />
-    <Gloss
-      along={[
-        [-118, -22],
-        [-92, -68],
-        [-36, -90],
-      ]}
-      width={7}
-      opacity={0.65}
-    />
-  </g>
-));

@@ -123,7 +123,9 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
     const fruit = FRUITS[name];
     return fruit ? [{ fruit, coat: coatAmong(layers.slice(index + 1)) }] : [];
   });
-  const { fruit, coat } = named[variant % named.length] ?? { fruit: STRAWBERRY, coat: undefined };
+  const chosen = named[variant % named.length];
+  if (!chosen) throw new Error(`"fruits" needs one of: ${Object.keys(FRUITS).join(", ")}`);
+  const { fruit, coat } = chosen;
   const art = <fruit.Art variant={variant} coat={coat} layers={layers} />;
   return movedFigure(
     sweetFigure(art, round(fruit.radius), fruit.height),

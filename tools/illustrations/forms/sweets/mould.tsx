@@ -12,7 +12,8 @@ import { pointOn, raised, rectangular } from "../../kit/surface";
 import { TIN_SHAPES } from "../../scenes/handwork/tins/tin-shapes";
 import { evenly } from "../../toppings/shading";
 import type { DrawnLayer } from "../layers";
-import { warmed } from "./sweet";
+import { outerColour, warmed } from "./sweet";
+import { SHELL_HALF_LENGTH, UpturnedShell } from "./upturned-shell";
 
 const POLYCARBONATE = TIN_SHAPES["moule-a-chocolats"].colour;
 const PLATE = rectangular(410, 340);
@@ -85,6 +86,14 @@ export function drawMould(
   );
   const workPoint = pointAt(cavities, progress < 1 ? reached - 1 : Math.floor(cavities.length / 2));
   return { art, footprint: PLATE, height: THICKNESS, top, workPoint };
+}
+
+/** The same plate upside down, with a dome of chocolate showing through each cavity. */
+export function drawUpturnedMould(mould: Mould, layers: readonly DrawnLayer[]): Figure {
+  const halfLength = Math.max(...mould.outline.map(([x]) => x));
+  return drawMould(mould, layers, () => (
+    <UpturnedShell colour={outerColour(layers)} scale={halfLength / SHELL_HALF_LENGTH} moulded />
+  ));
 }
 
 /** What fills a cavity to a level top. */

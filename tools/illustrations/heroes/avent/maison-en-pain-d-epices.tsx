@@ -16,7 +16,15 @@ export default function MaisonEnPainDEpices(): VNode {
         <EnamelPlate radius={360} colour={NIGHT_BLUE} />
         <Glow rx={360} colour={SNOW} opacity={1} />
         <path d={specks({ rx: 310, ry: 150 }, 1200, 1.1, 0)} fill={SNOW} fill-opacity={0.8} />
-        <GingerbreadHouse scale={0.78} colour={COLOURS["brun doré"]} piped sweets snow />
+        <GingerbreadHouse
+          scale={0.78}
+          colour={COLOURS["brun doré"]}
+          piped
+          ridge
+          icicles
+          sweets
+          snow
+        />
       </At>
       <FirSprig at={[135, 690]} turn={205} scale={0.85} />
     </g>

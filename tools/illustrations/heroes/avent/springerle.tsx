@@ -1,9 +1,9 @@
 import type { VNode } from "preact";
-import { Springerle } from "../../forms/biscuits/cut/carres";
 import { Embossing } from "../../forms/biscuits/cut/carvings";
 import { lieOf } from "../../forms/biscuits/cut/cut-biscuit";
 import { faceOf } from "../../forms/biscuits/cut/cutout";
 import { SHAPES } from "../../forms/biscuits/cut/cutter-shapes";
+import { Springerle } from "../../forms/biscuits/cut/springerle";
 import { At } from "../../kit/at";
 import { Board, WOOD } from "../../kit/boards";
 import { darken } from "../../kit/colour";

@@ -1,30 +1,25 @@
 import type { Figure } from "../../../figure";
 import { stamp } from "../../../kit/at";
 import { add, backToFront, type Point, times } from "../../../kit/maths";
-import { rectangle, turned } from "../../../kit/outlines";
+import { rectangle } from "../../../kit/outlines";
 import { clip } from "../../../kit/paint";
 import { polygon, wobble } from "../../../kit/paths";
-import { Prism } from "../../../kit/prism";
-import { projectAll } from "../../../kit/projection";
 import { rectangular } from "../../../kit/surface";
-import { Texture } from "../../../kit/texture";
 import { COLOURS } from "../../../vocabulary/colours";
 import { batchOf } from "../../batch";
-import type { SolidForm } from "../../form";
 import { coloursOf, type DrawnLayer, splitBody } from "../../layers";
 import { lieOf } from "./cut-biscuit";
-import { facingOf, hasLayer, levelFigure, matterOf } from "./cut-piece";
-import { Cutout, faceOf, type Lie, type Matter, onFace, Sides, Underneath } from "./cutout";
+import { facingOf, levelFigure, matterOf } from "./cut-piece";
+import { Cutout, faceOf, type Lie, type Matter, onFace, Sides } from "./cutout";
 
-type Doughs = { light: string; dark: string };
+export type Doughs = { light: string; dark: string };
 
-const CELL = 60;
-const HALF = CELL * 1.5;
+export const CELL = 60;
+export const HALF = CELL * 1.5;
 const CELLS = times(
   9,
   (index): Point => [((index % 3) - 1) * CELL, (Math.floor(index / 3) - 1) * CELL],
 );
-const LOG = { halfLength: 240, facing: -40, storey: 52 };
 
 type SliceProps = Doughs & Partial<Lie> & { matter: Matter; darkCorners: boolean };
 
@@ -52,30 +47,7 @@ export const Chequered = stamp(({ light, dark, matter, darkCorners, ...rest }: S
   );
 });
 
-/** The nine raw strips, stacked and not yet sliced. */
-const ChequeredLog = stamp(({ light, dark }: Doughs) => (
-  <g>
-    <Underneath d={polygon(projectAll(turned(rectangle(HALF, LOG.halfLength), LOG.facing)))} />
-    <Texture of="dough">
-      {times(3, (column) => (
-        <Prism
-          outline={turned(
-            rectangle(CELL / 2, LOG.halfLength).map((corner) =>
-              add(corner, [(1 - column) * CELL, 0]),
-            ),
-            LOG.facing,
-          )}
-          bands={times(3, (storey) => ({
-            colour: (column + storey) % 2 === 0 ? light : dark,
-            height: LOG.storey,
-          }))}
-        />
-      ))}
-    </Texture>
-  </g>
-));
-
-function doughsOf(layers: readonly DrawnLayer[]): Doughs {
+export function doughsOf(layers: readonly DrawnLayer[]): Doughs {
   const [light, dark] = coloursOf(layers);
   return { light: light?.colour ?? COLOURS.biscuit, dark: dark?.colour ?? COLOURS.cacao };
 }
@@ -94,15 +66,4 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   return levelFigure(art, rectangular(HALF, HALF), lie.thickness);
 }
 
-function drawLog(layers: readonly DrawnLayer[]): Figure {
-  const footprint = rectangular(LOG.halfLength, HALF, { turn: LOG.facing - 90 });
-  return levelFigure(<ChequeredLog {...doughsOf(layers)} />, footprint, 3 * LOG.storey);
-}
-
-const slices = batchOf({ drawPiece, columns: 3, rows: 2 });
-
-export default {
-  ...slices,
-  draw: (props) =>
-    hasLayer(props.layers, "pâte crue") ? drawLog(props.layers) : slices.draw(props),
-} satisfies SolidForm;
+export default batchOf({ drawPiece, columns: 3, rows: 2 });

@@ -1,127 +1,63 @@
-import type { ComponentChildren, VNode } from "preact";
-import { stamp } from "../../../kit/at";
+import type { VNode } from "preact";
+import type { Figure } from "../../../figure";
+import { At, stamp } from "../../../kit/at";
 import { darken } from "../../../kit/colour";
-import { CastShadow } from "../../../kit/light";
-import { add, distance, type Point, rotated, sample, scaled, towards } from "../../../kit/maths";
+import { roundWall } from "../../../kit/cylinder";
+import { CastShadow, Shadow } from "../../../kit/light";
+import type { Point } from "../../../kit/maths";
 import { rectangle } from "../../../kit/outlines";
-import { lit, radial } from "../../../kit/paint";
-import { polygon, xy } from "../../../kit/paths";
-import { project } from "../../../kit/projection";
-import { Texture } from "../../../kit/texture";
-import { COLOURS } from "../../../vocabulary/colours";
-import { sidesOf } from "../cut/cutter-shapes";
-import { GABLE, PANELS, type PanelName, PanelPiping, WALL } from "./house-panels";
+import { dot, polygon } from "../../../kit/paths";
+import { round } from "../../../kit/surface";
+import { GLASS_EDGE, GLASS_FILL, GlassRod } from "../../../places/glassware";
+import { type DrawnLayer, splitBody } from "../../layers";
+import { hasLayer, levelFigure } from "../cut/cut-piece";
+import { GABLE, WALL } from "./house-panels";
+import {
+  EAVES_HEIGHT,
+  gablePlane,
+  inHouse,
+  RIDGE_HEIGHT,
+  Seam,
+  StandingPanel,
+  wallPlane,
+} from "./standing-panel";
 
-/** From a panel, face on, to the picture. */
-export type Plane = (point: Point) => Point;
-
-export const FACING = 36;
-export const EAVES_HEIGHT = 2 * WALL.halfHeight;
-export const RIDGE_HEIGHT = 2 * GABLE.halfHeight;
 const THICKNESS = 16;
+const GABLE_DEPTH = inHouse([0, -THICKNESS]);
+/** How far the house rises above the back of its plate. */
+const HEADROOM = RIDGE_HEIGHT - 130;
 
-/** From the house's floor, whose y runs towards the door, to the picture. */
-export function inHouse(spot: Point, height = 0): Point {
-  return project(rotated(spot, FACING), height);
+type Look = { colour: string; piped: boolean };
+
+export function lookOf(layers: readonly DrawnLayer[]): Look {
+  const [{ colour }, ...above] = splitBody(layers, "brun doré");
+  return { colour, piped: hasLayer(above, "filets blancs") };
 }
 
-export function gablePlane(side: number): Plane {
-  return ([x, y]) => inHouse([x, side * WALL.halfWidth], GABLE.halfHeight - y);
+/** The house at any stage, so that it keeps its size and place from step to step. */
+export function houseFigure(art: VNode, workPoint: Point): Figure {
+  return { ...levelFigure(art, round(310), EAVES_HEIGHT), height: HEADROOM, workPoint };
 }
 
-function wallPlane(side: number): Plane {
-  return ([x, y]) => inHouse([side * GABLE.halfWidth, -x], WALL.halfHeight - y);
+export function FrontGable(look: Look): VNode {
+  return <StandingPanel {...look} panel="gable" plane={gablePlane(1)} depth={GABLE_DEPTH} />;
 }
 
-function OnPlane({ plane, children }: { plane: Plane; children: ComponentChildren }): VNode {
-  const origin = plane([0, 0]);
-  const axis = (unit: Point): string => add(plane(unit), scaled(origin, -1)).join(" ");
-  return <g transform={`matrix(${axis([1, 0])} ${axis([0, 1])} ${xy(origin)})`}>{children}</g>;
-}
-
-type StandingProps = {
-  panel: PanelName;
-  plane: Plane;
-  /** From its face to its back, in the picture. */
-  depth: Point;
-  colour: string;
-  piped?: boolean;
-};
-
-export function StandingPanel({ panel, plane, depth, colour, piped }: StandingProps): VNode {
-  const contours = PANELS[panel].contours.map((contour) => contour.map(plane));
-  return (
-    <g>
-      <Texture of="crust">
-        {contours.flatMap(sidesOf).map(([from, to]) => (
-          <path
-            d={polygon([from, to, add(to, depth), add(from, depth)])}
-            fill={darken(colour, 0.3)}
-          />
-        ))}
-        <path
-          d={contours.map(polygon).join("")}
-          fill={radial(
-            [
-              [0, lit(colour, 0.18)],
-              [0.6, colour],
-              [1, darken(colour, 0.2)],
-            ],
-            [0.42, 0.5],
-            0.7,
-          )}
-        />
-      </Texture>
-      {piped && (
-        <OnPlane plane={plane}>
-          <PanelPiping panel={panel} />
-        </OnPlane>
-      )}
-    </g>
-  );
-}
-
-const Bead = stamp(() => (
-  <circle
-    r={10}
-    fill={radial(
-      [
-        [0.3, "#ffffff"],
-        [0.65, COLOURS.blanc],
-        [1, "#d5c6b0"],
-      ],
-      [0.36, 0.3],
-      0.76,
-    )}
-  />
+/** The tumbler that holds the first gable up. */
+export const PropGlass = stamp(() => (
+  <At at={inHouse([110, WALL.halfWidth - 110])}>
+    <Shadow rx={76} opacity={0.25} />
+    <path d={roundWall(74, 270, 90)} fill="#dfeaee" fill-opacity={0.55} />
+    <path d={roundWall(74, 270, 90)} fill={GLASS_FILL} stroke={GLASS_EDGE} stroke-width={3} />
+    <GlassRod d={dot([0, -270], 90, 45) + dot([0, -10], 70, 35)} width={7} />
+  </At>
 ));
 
-/** A beaded cord of royal icing. */
-export function Seam({
-  from,
-  to,
-  radius = 12,
-}: {
-  from: Point;
-  to: Point;
-  radius?: number;
-}): VNode {
-  const count = Math.round(distance(from, to) / (radius * 1.35));
-  return (
-    <g>
-      {sample(count, (share) => (
-        <Bead at={towards(from, to, share)} scale={radius / 10} />
-      ))}
-    </g>
-  );
-}
+type WallsProps = Look & { stage: "open" | "closed" | "roofed"; propped?: boolean };
 
-type WallsProps = { colour: string; piped: boolean; roofed?: boolean };
-
-/** The four walls glued together around the origin, with their shadow. A roof darkens the inside. */
-export const HouseWalls = stamp(({ colour, piped, roofed }: WallsProps) => {
+/** The walls glued together around the origin. While "open", they lack the back gable. */
+export const HouseWalls = stamp(({ colour, piped, stage, propped }: WallsProps) => {
   const [x, y] = [GABLE.halfWidth, WALL.halfWidth];
-  const gable = { panel: "gable", depth: inHouse([0, -THICKNESS]) } as const;
   const wall = { panel: "wall", depth: inHouse([-THICKNESS, 0]) } as const;
   const inside = [
     inHouse([-x, y]),
@@ -142,12 +78,20 @@ export const HouseWalls = stamp(({ colour, piped, roofed }: WallsProps) => {
         height={22}
         opacity={0.55}
       />
-      <StandingPanel {...gable} panel="back" plane={gablePlane(-1)} colour={darken(colour, 0.18)} />
+      {stage !== "open" && (
+        <StandingPanel
+          panel="back"
+          plane={gablePlane(-1)}
+          depth={GABLE_DEPTH}
+          colour={darken(colour, 0.18)}
+        />
+      )}
       <StandingPanel {...wall} plane={wallPlane(-1)} colour={darken(colour, 0.38)} />
       <Seam from={inHouse([-x, -y])} to={inHouse([-x, -y], EAVES_HEIGHT)} />
-      {roofed && <path d={polygon(inside)} fill={darken(colour, 0.85)} />}
+      {propped && <PropGlass />}
+      {stage === "roofed" && <path d={polygon(inside)} fill={darken(colour, 0.85)} />}
       <StandingPanel {...wall} plane={wallPlane(1)} colour={darken(colour, 0.22)} piped={piped} />
-      <StandingPanel {...gable} plane={gablePlane(1)} colour={colour} piped={piped} />
+      <FrontGable colour={colour} piped={piped} />
       {nearCorners.map((corner) => (
         <g>
           <Seam from={inHouse(corner, EAVES_HEIGHT)} to={inHouse(corner)} radius={10} />

@@ -6,25 +6,25 @@ import { Glow } from "../../../kit/light";
 import { add, distance, lerp, type Point, polar, sample, times, towards } from "../../../kit/maths";
 import { dot, xy } from "../../../kit/paths";
 import { seeded } from "../../../kit/random";
-import { rectangular, round } from "../../../kit/surface";
+import { rectangular } from "../../../kit/surface";
 import { Almond } from "../../../toppings/nuts/almond";
 import { PinkPraline } from "../../../toppings/sweets/sugar";
-import type { FormProps, SolidForm } from "../../form";
-import { splitBody } from "../../layers";
+import type { SolidForm } from "../../form";
+import { coloursOf, type DrawnLayer } from "../../layers";
 import { SNOW } from "../cut/coatings";
 import { hasLayer } from "../cut/cut-piece";
 import { GABLE, ROOF, WALL } from "./house-panels";
+import { HouseWalls, houseFigure, lookOf } from "./house-walls";
 import {
   EAVES_HEIGHT,
   FACING,
   gablePlane,
-  HouseWalls,
   inHouse,
   type Plane,
   RIDGE_HEIGHT,
   Seam,
   StandingPanel,
-} from "./house-walls";
+} from "./standing-panel";
 
 const ROOF_DEPTH = 20;
 const PITCH = RIDGE_HEIGHT - EAVES_HEIGHT;
@@ -119,46 +119,68 @@ function Snowfall(): VNode {
   );
 }
 
-type HouseProps = { colour: string; piped: boolean; sweets: boolean; snow: boolean };
-
-/** Standing around the origin with its shadow, 680 wide and 620 high. */
-export const GingerbreadHouse = stamp(({ colour, piped, sweets, snow }: HouseProps) => {
-  const roof = { panel: "roof", depth: [0, ROOF_DEPTH], colour, piped } as const;
+function Eaves(): VNode {
   return (
     <g>
-      <HouseWalls colour={colour} piped={piped} roofed />
-      {sweets && (
-        <StandingPanel panel="door" plane={doorAjar} depth={[9, -3]} colour={colour} piped />
-      )}
-      <StandingPanel {...roof} plane={roofPlane(-1)} />
-      <StandingPanel {...roof} plane={NEAR_SLOPE} />
       <Seam from={FAR_PEAK} to={FAR_EAVE} />
       <Icicles from={FAR_EAVE} to={NEAR_EAVE} />
       <Icicles from={PEAK} to={LEFT_EAVE} />
       <Icicles from={PEAK} to={NEAR_EAVE} />
-      <Seam from={FAR_PEAK} to={PEAK} radius={19} />
-      {snow && <Snowfall />}
-      {sweets && <Sweets />}
     </g>
   );
-});
-
-function draw({ layers }: FormProps): Figure {
-  const [{ colour }, ...above] = splitBody(layers, "brun doré");
-  const art = (
-    <GingerbreadHouse
-      colour={colour}
-      piped={hasLayer(above, "filets blancs")}
-      sweets={hasLayer(above, "amandes")}
-      snow={hasLayer(above, "sucre glace")}
-    />
-  );
-  const ridge = towards(PEAK, FAR_PEAK, 0.5);
-  const top = rectangular(GABLE.halfWidth / 2, ROOF.halfWidth, {
-    at: NEAR_SLOPE([0, -60]),
-    turn: FACING,
-  });
-  return { art, footprint: round(310), height: RIDGE_HEIGHT + ROOF_DEPTH, top, workPoint: ridge };
 }
 
-export default { kind: "solid", usualPlace: "assiette", draw } satisfies SolidForm;
+type HouseProps = { colour: string } & Record<
+  "piped" | "ridge" | "icicles" | "sweets" | "snow",
+  boolean
+>;
+
+/** Standing around the origin with its shadow, 680 wide and 620 high. */
+export const GingerbreadHouse = stamp(
+  ({ colour, piped, ridge, icicles, sweets, snow }: HouseProps) => {
+    const roof = { panel: "roof", depth: [0, ROOF_DEPTH], colour, piped } as const;
+    return (
+      <g>
+        <HouseWalls colour={colour} piped={piped} stage="roofed" />
+        {sweets && (
+          <StandingPanel panel="door" plane={doorAjar} depth={[9, -3]} colour={colour} piped />
+        )}
+        <StandingPanel {...roof} plane={roofPlane(-1)} />
+        <StandingPanel {...roof} plane={NEAR_SLOPE} />
+        {icicles && <Eaves />}
+        {ridge && <Seam from={FAR_PEAK} to={PEAK} radius={19} />}
+        {snow && <Snowfall />}
+        {sweets && <Sweets />}
+      </g>
+    );
+  },
+);
+
+const NEAR_ROOF = rectangular(GABLE.halfWidth / 2, ROOF.halfWidth, {
+  at: NEAR_SLOPE([0, -60]),
+  turn: FACING,
+});
+
+export function drawHouse(
+  layers: readonly DrawnLayer[],
+  { icicles }: { icicles: boolean },
+): Figure {
+  const sweets = hasLayer(layers, "amandes");
+  const art = (
+    <GingerbreadHouse
+      {...lookOf(layers)}
+      ridge={icicles || coloursOf(layers).length > 1}
+      icicles={icicles}
+      sweets={sweets}
+      snow={hasLayer(layers, "sucre glace")}
+    />
+  );
+  const lastTouch = icicles && !sweets ? add(FAR_EAVE, [-10, 56]) : towards(PEAK, FAR_PEAK, 0.5);
+  return { ...houseFigure(art, lastTouch), top: NEAR_ROOF };
+}
+
+export default {
+  kind: "solid",
+  usualPlace: "assiette",
+  draw: ({ layers }) => drawHouse(layers, { icicles: false }),
+} satisfies SolidForm;

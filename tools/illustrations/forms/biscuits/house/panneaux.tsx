@@ -2,16 +2,16 @@ import type { Figure } from "../../../figure";
 import { stamp } from "../../../kit/at";
 import type { Point } from "../../../kit/maths";
 import { project } from "../../../kit/projection";
-import { rectangular, round } from "../../../kit/surface";
+import { rectangular } from "../../../kit/surface";
 import type { FormProps, SolidForm } from "../../form";
 import { splitBody } from "../../layers";
 import { lieOf } from "../cut/cut-biscuit";
-import { hasLayer, levelFigure, matterOf } from "../cut/cut-piece";
+import { levelFigure, matterOf } from "../cut/cut-piece";
 import { Cutout, type Matter, OnFace } from "../cut/cutout";
-import { GABLE, PANELS, type PanelName, PanelPiping } from "./house-panels";
-import { EAVES_HEIGHT, HouseWalls, inHouse, RIDGE_HEIGHT } from "./house-walls";
+import { PANELS, type PanelName, PanelPiping } from "./house-panels";
+import { lookOf } from "./house-walls";
 
-const THICKNESS = { card: 3, dough: 16 };
+const THICKNESS = 16;
 const LAID_OUT: { panel: PanelName; spot: Point }[] = [
   { panel: "roof", spot: [-330, -290] },
   { panel: "roof", spot: [290, -290] },
@@ -24,7 +24,7 @@ const LAID_OUT: { panel: PanelName; spot: Point }[] = [
 type LyingProps = { panel: PanelName; colour: string; matter: Matter; piped: boolean };
 
 const LyingPanel = stamp(({ panel, colour, matter, piped }: LyingProps) => {
-  const lie = lieOf({ thickness: matter === "smooth" ? THICKNESS.card : THICKNESS.dough });
+  const lie = lieOf({ thickness: THICKNESS });
   return (
     <g>
       <Cutout contours={PANELS[panel].contours} lie={lie} colour={colour} matter={matter} />
@@ -33,28 +33,18 @@ const LyingPanel = stamp(({ panel, colour, matter, piped }: LyingProps) => {
   );
 });
 
-/** They lie flat, except on the serving plate, where they are being assembled. White ones are card templates. */
-function draw({ layers, place }: FormProps): Figure {
-  const [body, ...above] = splitBody(layers, "brun doré");
-  const look = { colour: body.colour, piped: hasLayer(above, "filets blancs") };
-  if (place === "assiette") {
-    const walls = levelFigure(<HouseWalls {...look} />, round(310), EAVES_HEIGHT);
-    return {
-      ...walls,
-      height: RIDGE_HEIGHT,
-      workPoint: inHouse([GABLE.halfWidth, 0], EAVES_HEIGHT),
-    };
-  }
+function draw({ layers }: FormProps): Figure {
+  const [body] = splitBody(layers, "brun doré");
   const art = (
     <g>
       {LAID_OUT.map(({ panel, spot }) => (
-        <LyingPanel {...look} at={project(spot)} panel={panel} matter={matterOf(body)} />
+        <LyingPanel {...lookOf(layers)} at={project(spot)} panel={panel} matter={matterOf(body)} />
       ))}
     </g>
   );
   return {
-    ...levelFigure(art, rectangular(690, 500), THICKNESS.dough),
-    workPoint: project([150, 260], THICKNESS.dough),
+    ...levelFigure(art, rectangular(690, 500), THICKNESS),
+    workPoint: project([150, 260], THICKNESS),
   };
 }
 

@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
 import type { Figure } from "../../../figure";
 import { movedFigure } from "../../../figure";
-import damiers from "../../../forms/biscuits/cut/damiers";
+import painEnDamier from "../../../forms/biscuits/cut/pain-en-damier";
 import { drawLog, END_ON } from "../../../forms/doughs/boudin";
 import boule from "../../../forms/doughs/boule";
 import { drawRolledOut } from "../../../forms/doughs/rolled-out";
@@ -45,7 +45,7 @@ function stockOf(stock: Stock, props: SceneProps): Figure {
   const whole = { layers, place: props.place.name, room: BENCH, palette: props.palette };
   if (stock === "ball") return movedFigure(boule.draw(whole), [205, 40], 0.88);
   if (isForm(props, "damiers"))
-    return { ...movedFigure(damiers.draw(whole), [205, 50], 0.85), workPoint: [235, -22] };
+    return { ...movedFigure(painEnDamier.draw(whole), [205, 50], 0.85), workPoint: [235, -22] };
   if (stock === "log")
     return {
       ...movedFigure(drawLog(layers, END_ON), [110, 20], 0.82),

@@ -1,0 +1,3 @@
+import { oblongBatch } from "./oblong-batch";
+
+export default oblongBatch(() => ({ shape: "pinked", thickness: 12 }));

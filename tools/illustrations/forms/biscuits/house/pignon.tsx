@@ -1,0 +1,21 @@
+import type { Figure } from "../../../figure";
+import type { FormProps, SolidForm } from "../../form";
+import { GABLE, WALL } from "./house-panels";
+import { FrontGable, houseFigure, lookOf, PropGlass } from "./house-walls";
+import { inHouse, Seam } from "./standing-panel";
+
+const LEFT_FOOT = inHouse([-GABLE.halfWidth, WALL.halfWidth]);
+const RIGHT_FOOT = inHouse([GABLE.halfWidth, WALL.halfWidth]);
+
+function draw({ layers }: FormProps): Figure {
+  const art = (
+    <g>
+      <PropGlass />
+      <FrontGable {...lookOf(layers)} />
+      <Seam from={LEFT_FOOT} to={RIGHT_FOOT} radius={15} />
+    </g>
+  );
+  return houseFigure(art, RIGHT_FOOT);
+}
+
+export default { kind: "solid", usualPlace: "assiette", draw } satisfies SolidForm;
