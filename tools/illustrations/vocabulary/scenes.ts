@@ -23,6 +23,7 @@ export const SCENES = {
   chauffer: "On the hob, with the thermometer if the step gives a temperature",
   "bain-marie": "A bowl over simmering water",
   mesurer: "Off the heat, with the thermometer at the step's temperature",
+  "laver les parois": "A wet brush on the wall of a pan, above its syrup",
   "faire la bille": "A spoonful of the subject cooled in water, then pressed between two fingers",
   frire: "Pieces in a deep pan of oil",
   préchauffer: "The empty oven at the step's temperature",
@@ -54,6 +55,10 @@ export const SCENES = {
   lester: "A hand pouring baking beans",
   délester: "Gloved hands lifting the paper and its beans out of a shell",
   rayer: "A blade scoring the top",
+  cercler: "Two hands pressing a ring into a sheet of dough",
+  humecter: "A wet brush going round a bare border",
+  chiqueter: "A knife notching the rim",
+  border: "A spoon's handle tucking pastry down the side of its tin",
 
   chemiser: "The empty place being buttered, floured or lined",
   huiler: "A brush oiling a rolling pin, and the step's ladle or chef's knife",

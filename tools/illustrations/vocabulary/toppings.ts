@@ -71,6 +71,7 @@ export const TOPPINGS = [
   "sirop de cerise",
   "trous",
   "billes de cuisson",
+  "fève",
   "rayures",
   "vagues",
   "quadrillage",

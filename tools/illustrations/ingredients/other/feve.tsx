@@ -12,7 +12,7 @@ const ROBE = "#4f74ac";
 const GOLD = "#ddb04a";
 
 /** A little porcelain king standing on the origin, 120 high. */
-const King = stamp(() => (
+export const King = stamp(() => (
   <g>
     <Cylinder radius={34} height={9} colour={PORCELAIN} />
     <path d="M-27-12C-27-40-22-66 0-70 22-66 27-40 27-12Q0 4-27-12Z" fill={glazeOf(ROBE)} />

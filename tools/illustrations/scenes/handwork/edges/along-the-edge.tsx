@@ -1,0 +1,22 @@
+import { Arrow } from "../../../kit/arrow";
+import { polar } from "../../../kit/maths";
+import { arc } from "../../../kit/projection";
+import { pointOn } from "../../../kit/surface";
+import type { Tool } from "../../../utensils/tool";
+import type { Scene } from "../../scene";
+import { atTheBench, onBench } from "../bench";
+import { Working } from "../hands";
+
+/** A tool going round the subject. `reach` is 1 on the edge of its top, and more on a border beyond. */
+export function alongTheEdge(tool: Tool, reach: number): Scene {
+  return atTheBench((props) => {
+    const { art, top } = onBench(props);
+    return (
+      <g>
+        {art}
+        <Arrow along={arc(top.halfWidth * reach, 100, 45, top.at)} />
+        <Working tool={tool} on={pointOn(top, polar(reach, 122))} slant={-48} />
+      </g>
+    );
+  });
+}
