@@ -146,6 +146,7 @@ const NOUN_PHRASES: Partial<Record<FormName | ToppingName, string>> = {
   coupe: "une coupe",
   flaque: "une fine couche",
   cage: "une cage de sucre",
+  cornet: "un cornet en papier",
   rouleau: "un rouleau à pâtisserie",
   fils: "des fils de sucre",
   vrac: "des morceaux",

@@ -10,7 +10,7 @@ const CONE = "M-2 0H2L44-176 20-204H-26L-44-180Z";
 const HELD_AT = 168;
 
 /** Upright and folded shut, with its point on the origin. What it holds shows through. */
-const PaperCone = stamp(({ colour }: { colour: string }) => (
+export const PaperCone = stamp(({ colour }: { colour: string }) => (
   <g>
     <path d={CONE} fill={wallFill(PAPER)} stroke={darken(PAPER, 0.25)} stroke-width={2.5} />
     <path

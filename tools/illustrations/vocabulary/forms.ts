@@ -62,6 +62,7 @@ const DECORATION_FORMS = {
   pétales: "Loose petals",
   "feuilles de rosier": "Veined leaves",
   cônes: "Upright cones: the hearts of roses, the stems of mushrooms",
+  cornet: "A paper cone of icing, folded shut",
   roses: "Modelled roses",
   violettes: "Small whole flowers",
   champignons: "Mushrooms",
