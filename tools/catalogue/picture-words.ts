@@ -207,6 +207,7 @@ const NOUN_PHRASES: Partial<Record<FormName | ToppingName, string>> = {
   "sucre glace": "du sucre glace",
   "sucre en grains": "du sucre en grains",
   cassonade: "de la cassonade",
+  "voile de cassonade": "un voile de sucre roux",
   "cacao en poudre": "du cacao",
   "fleur de sel": "de la fleur de sel",
   gélatine: "de la gélatine",

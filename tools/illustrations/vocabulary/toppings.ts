@@ -53,6 +53,7 @@ export const TOPPINGS = [
   "sucre glace",
   "sucre en grains",
   "cassonade",
+  "voile de cassonade",
   "cacao en poudre",
   "fleur de sel",
   "pralines roses",
