@@ -43,6 +43,7 @@ const TART_FORMS = {
   croustade: "A tart under crumpled veils of its own dough",
   tatin: "Upside down in its tin: caramel, fruit, then pastry",
   tartelettes: "Small shells, then what fills them",
+  "tartelettes bretonnes": "Thick sablés, a dome of cream, then raspberries around it",
   galette: "Two closed discs, slightly domed",
 } as const;
 

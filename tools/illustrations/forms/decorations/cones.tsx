@@ -6,7 +6,7 @@ import { splitBody } from "../layers";
 
 const CONE = "M-52-4C-46-40-22-92-7-118Q0-128 7-118C22-92 46-40 52-4 52 30-52 30-52-4Z";
 const HEIGHT = 123;
-const WAIST = round(44, { at: [0, -40] });
+const WAIST = round(26, { at: [0, -44] });
 
 export default batchOf({
   columns: 4,

@@ -3,28 +3,27 @@ import type { Point } from "../../kit/maths";
 import { batchOf } from "../batch";
 import type { SolidForm } from "../form";
 import { coloursOf, type DrawnLayer } from "../layers";
-import { bakeOf, fillingOf, has, isRaw } from "../viennoiseries/bake";
+import { bakeOf, has, isRaw } from "../viennoiseries/bake";
 import { drawTart, topped } from "./tart-shell";
-import { CrossedIcing, RaspberryDome, TARTLET } from "./tartlet-tops";
+import { CrossedIcing, TARTLET } from "./tartlet-tops";
 
-const RIM: Point = [0, -TARTLET.height];
-const BERRIES_RISE = 60;
+export const RIM: Point = [0, -TARTLET.height];
 
-function drawTartlet(layers: readonly DrawnLayer[], inRing: boolean): Figure {
-  const bare = (): Figure => drawTart(coloursOf(layers), TARTLET, inRing);
-  if (has(layers, "croisillons"))
-    return topped(bare(), <CrossedIcing at={RIM} baked={!isRaw(bakeOf(layers))} />);
-  if (has(layers, "framboises"))
-    return topped(bare(), <RaspberryDome at={RIM} cream={fillingOf(layers)} />, BERRIES_RISE);
-  return drawTart(layers, TARTLET, inRing);
+/** Six small tarts, each in its own ring when the place is one. */
+export function tartletsOf(
+  drawOne: (layers: readonly DrawnLayer[], inRing: boolean) => Figure,
+): SolidForm {
+  const batch = (inRings: boolean): SolidForm =>
+    batchOf({ drawPiece: (layers) => drawOne(layers, inRings), columns: 3, rows: 2 });
+  return {
+    ...batch(false),
+    tins: ["cercle"],
+    draw: (props) => batch(props.place === "cercle").draw(props),
+  };
 }
 
-function tartlets(inRings: boolean): SolidForm {
-  return batchOf({ drawPiece: (layers) => drawTartlet(layers, inRings), columns: 3, rows: 2 });
-}
-
-export default {
-  ...tartlets(false),
-  tins: ["cercle"],
-  draw: (props) => tartlets(props.place === "cercle").draw(props),
-} satisfies SolidForm;
+export default tartletsOf((layers, inRing) => {
+  if (!has(layers, "croisillons")) return drawTart(layers, TARTLET, inRing);
+  const icing = <CrossedIcing at={RIM} baked={!isRaw(bakeOf(layers))} />;
+  return topped(drawTart(coloursOf(layers), TARTLET, inRing), icing);
+});

@@ -61,6 +61,13 @@ export const CrossedIcing = stamp(({ baked }: { baked: boolean }) => {
   );
 });
 
+export const CreamMound = stamp(({ cream }: { cream: string }) => (
+  <path
+    d="M-68-4C-74-50-40-76 0-76S74-50 68-4C50 34-50 34-68-4Z"
+    fill={ballFill(lighten(cream, 0.4))}
+  />
+));
+
 /** Raspberries standing around a dome of cream, with three more on top. */
 export const RaspberryDome = stamp(({ cream }: { cream: string }) => {
   const ring = backToFront(ringOn(round(TARTLET.radius - 28), 1, 11));
@@ -73,10 +80,7 @@ export const RaspberryDome = stamp(({ cream }: { cream: string }) => {
   return (
     <g>
       {ring.filter(({ at }) => at[1] < 0).map(berry)}
-      <path
-        d="M-68-4C-74-50-40-76 0-76S74-50 68-4C50 34-50 34-68-4Z"
-        fill={ballFill(lighten(cream, 0.4))}
-      />
+      <CreamMound cream={cream} />
       {backToFront(ringOn(round(25, { at: [0, -56], turn: 180 }), 1, 3)).map(berry)}
       {ring.filter(({ at }) => at[1] >= 0).map(berry)}
     </g>
