@@ -1,12 +1,16 @@
 import type { Figure } from "../../figure";
 import { type Point, pointAt } from "../../kit/maths";
 import type { FormProps, SolidForm } from "../form";
-import { splitBody } from "../layers";
+import { type ColourLayer, splitBody } from "../layers";
 import { closureOf, drawFolded, flap, HALF_WIDTH, mirrored, PLY, run } from "./folded-sheet";
 
 const HINGE: Point = [HALF_WIDTH, PLY / 2];
 /** Yellower than life, or the butter would be lost against the dough. */
 const BUTTER = "#f7d665";
+
+export function slabColour({ name, colour }: ColourLayer): string {
+  return name === "beurre" ? BUTTER : colour;
+}
 
 function draw({ layers }: FormProps): Figure {
   const [{ colour }, ...inside] = splitBody(layers, "pâte crue");
@@ -17,7 +21,7 @@ function draw({ layers }: FormProps): Figure {
   const plies = [
     {
       spine: run(-HALF_WIDTH, HALF_WIDTH, PLY * 1.5),
-      colour: slab.name === "beurre" ? BUTTER : slab.colour,
+      colour: slabColour(slab),
     },
     {
       spine: [...mirrored(shutter(1)), ...run(-HALF_WIDTH, HALF_WIDTH, PLY / 2), ...closing],

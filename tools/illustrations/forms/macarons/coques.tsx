@@ -53,7 +53,7 @@ export function UpturnedShell({ colour, filling }: Look): VNode {
   );
 }
 
-function shellsOf(Body: (look: Look) => VNode, top: Surface): SolidForm {
+export function shellsOf(Body: (look: Look) => VNode, top: Surface): SolidForm {
   function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
     const [body, ...above] = splitBody(layers, "ivoire");
     const art = (
@@ -71,19 +71,16 @@ function shellsOf(Body: (look: Look) => VNode, top: Surface): SolidForm {
 const PIPED = shellsOf(Batter, shellTop(BATTER_HEIGHT));
 const MERINGUES = shellsOf(MeringueCap, { ...shellTop(SHELL_HEIGHT), dome: 20 });
 const RISEN = shellsOf(RisenShell, shellTop(SHELL_HEIGHT));
-const UPTURNED = shellsOf(UpturnedShell, shellTop(SHELL_HEIGHT + 24));
 
 /** White shells are plain meringue, which grows no foot. */
 function drawAs(usual: SolidForm, props: FormProps): Figure {
-  const [body, filling] = coloursOf(props.layers);
-  if (filling) return UPTURNED.draw(props);
+  const [body] = coloursOf(props.layers);
   return (body?.name === "blanc" ? MERINGUES : usual).draw(props);
 }
 
-/** No colour tells batter from baked shells: batter waits on a tray, and shells are laid out upturned. */
-function stageOf({ place, layers }: FormProps): SolidForm {
-  if (place === "plaque") return PIPED;
-  return coloursOf(layers).some(({ progress }) => progress < 1) ? UPTURNED : RISEN;
+/** No colour tells batter from baked shells, but only batter waits on a tray. */
+function stageOf({ place }: FormProps): SolidForm {
+  return place === "plaque" ? PIPED : RISEN;
 }
 
 export default {

@@ -1,68 +1,39 @@
 import type { VNode } from "preact";
-import { At } from "../../kit/at";
-import { darken, mix, SHADOW } from "../../kit/colour";
-import { roundWall } from "../../kit/cylinder";
-import { Glow, Shadow } from "../../kit/light";
+import { mix, SHADOW } from "../../kit/colour";
 import { add } from "../../kit/maths";
-import { ballFill, wallFill } from "../../kit/paint";
-import { dot } from "../../kit/paths";
+import { IcingPearl } from "../../toppings/finishes/perles-de-glace";
 import { inTurn } from "../../toppings/laying";
 import { COLOURS } from "../../vocabulary/colours";
-import { type Perch, perchesOn, showpieceOf } from "../cone";
-import { type ColourLayer, coloursOf, splitBody, toppingsOf } from "../layers";
-import { type Flavour, Macaron } from "./macaron";
-
-const CONE = {
-  rows: [16, 14, 12, 10, 8, 4],
-  radius: 222,
-  topRadius: 50,
-  rowHeight: 72,
-  elevation: 52,
-};
-const MACARON_SCALE = 0.47;
-const FIRST_ROW = 38;
-const SUMMIT = FIRST_ROW + CONE.rows.length * CONE.rowHeight;
+import { showpieceOf } from "../cone";
+import { toppingsOf } from "../layers";
+import { Macaron } from "./macaron";
+import {
+  FIRST_ROW,
+  type Flavours,
+  flavoursOf,
+  MACARON_SCALE,
+  PaperCone,
+  PERCHES,
+  Pinned,
+  SUMMIT,
+} from "./pinned";
 
 type Props = {
-  flavours: readonly [Flavour, ...Flavour[]];
+  flavours: Flavours;
   /** How many of the gaps have their pearl of icing, from 0 to 1. */
   pearls?: number;
 };
 
-/** Each row shifts its colours by half a place, which winds them into a spiral. */
-function stripeOf({ row, index }: Perch): number {
-  const fromFront = index - Math.floor((CONE.rows[row] ?? 0) / 2);
-  return fromFront + Math.ceil(row / 2) + Math.max(...CONE.rows);
-}
-
 export function Pyramid({ flavours, pearls = 0 }: Props): VNode {
-  const perches = perchesOn(CONE);
-  const gaps = perches
-    .slice(0, Math.round(perches.length * pearls))
-    .filter(({ angle }) => angle > 0 && angle < 132);
+  const reached = PERCHES.slice(0, Math.round(PERCHES.length * pearls));
+  const gaps = reached.filter(({ angle }) => angle > 0 && angle < 132);
   return (
     <g>
-      <Shadow rx={CONE.radius + 20} opacity={0.5} />
-      <path
-        d={roundWall(CONE.radius, SUMMIT - 30, 14)}
-        fill={wallFill(mix(COLOURS.ivoire, SHADOW, 0.35))}
-      />
-      <At at={[0, -FIRST_ROW]}>
-        {perches.map((perch) => (
-          <g>
-            <Glow at={add(perch.at, [2, 8])} rx={50} ry={46} colour={SHADOW} opacity={0.8} />
-            <Macaron
-              at={perch.at}
-              scale={MACARON_SCALE}
-              flavour={inTurn(flavours, stripeOf(perch))}
-              pose={{ ...perch.pose, tilt: perch.pose.tilt * 0.85 }}
-            />
-          </g>
-        ))}
-        {gaps.map(({ gap }) => (
-          <path d={dot(gap, 7.5)} fill={ballFill(COLOURS.blanc)} />
-        ))}
-      </At>
+      <PaperCone colour={mix(COLOURS.ivoire, SHADOW, 0.35)} />
+      <Pinned perches={PERCHES} flavours={flavours} />
+      {gaps.map(({ gap }) => (
+        <IcingPearl at={add(gap, [0, -FIRST_ROW])} />
+      ))}
       <Macaron
         at={[0, 6 - SUMMIT]}
         scale={MACARON_SCALE}
@@ -73,17 +44,6 @@ export function Pyramid({ flavours, pearls = 0 }: Props): VNode {
   );
 }
 
-function flavourOf({ colour }: ColourLayer): Flavour {
-  return { shell: colour, filling: darken(colour, 0.45) };
-}
-
-export default showpieceOf(SUMMIT + FIRST_ROW, ({ layers }) => {
-  const [first, ...others] = splitBody(layers, "rose");
-  const [icing] = toppingsOf(others);
-  return (
-    <Pyramid
-      flavours={[flavourOf(first), ...coloursOf(others).map(flavourOf)]}
-      pearls={icing?.progress}
-    />
-  );
-});
+export default showpieceOf(SUMMIT + FIRST_ROW, ({ layers }) => (
+  <Pyramid flavours={flavoursOf(layers)} pearls={toppingsOf(layers)[0]?.progress} />
+));

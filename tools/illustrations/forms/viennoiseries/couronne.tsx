@@ -10,7 +10,6 @@ import { type BakeProps, bakeOf, isRaw, progressOf, shadeOf } from "./bake";
 import { CandiedJewels, RING_RADIUS, SugarBelt } from "./crown-jewels";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
-import { drawKouglofMould } from "./kouglof-mould";
 
 /** `sugared` and `jewelled` are the shares of its pearl sugar and candied fruit that are on. */
 type Props = BakeProps & { sugared: number; jewelled: number };
@@ -35,8 +34,7 @@ export const Crown = stamp(({ bake, sugared, jewelled }: Props) => {
   );
 });
 
-function draw({ layers, place }: FormProps): Figure {
-  if (place === "moule") return drawKouglofMould(layers);
+function draw({ layers }: FormProps): Figure {
   const art = (
     <Crown
       bake={bakeOf(layers)}
@@ -58,4 +56,4 @@ function draw({ layers, place }: FormProps): Figure {
   return { ...figure, workPoint: onEllipse(RING_RADIUS, 40, top.at) };
 }
 
-export default { kind: "solid", usualPlace: "plaque", tins: ["moule"], draw } satisfies SolidForm;
+export default { kind: "solid", usualPlace: "plaque", draw } satisfies SolidForm;

@@ -6,13 +6,10 @@ import { seeded } from "../../kit/random";
 import { raised, round } from "../../kit/surface";
 import { Raisin } from "../../toppings/fruit/dried-fruit";
 import { batchOf } from "../batch";
-import type { SolidForm } from "../form";
 import type { DrawnLayer } from "../layers";
 import { type BakeProps, bakeOf, fillingOf, has } from "./bake";
 import { Coil, onSpiral, type Spiral } from "./coil";
 import { garnished } from "./garnished";
-import { LOAF, LoafTin, TIN_HEIGHT } from "./loaf-tin";
-import { Scrolls } from "./scrolls";
 
 const SPIRAL: Spiral = { radius: 235, height: 44, rise: 16, turns: 3.2 };
 
@@ -63,22 +60,4 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   );
 }
 
-function drawInTin(layers: readonly DrawnLayer[]): Figure {
-  const art = (
-    <LoafTin>
-      <Scrolls bake={bakeOf(layers)} />
-    </LoafTin>
-  );
-  return garnished(
-    { art, footprint: LOAF, height: TIN_HEIGHT + 20, top: raised(LOAF, TIN_HEIGHT) },
-    layers,
-  );
-}
-
-const batch = batchOf({ drawPiece, columns: 3, rows: 2 });
-
-export default {
-  ...batch,
-  tins: ["moule"],
-  draw: (props) => (props.place === "moule" ? drawInTin(props.layers) : batch.draw(props)),
-} satisfies SolidForm;
+export default batchOf({ drawPiece, columns: 3, rows: 2 });

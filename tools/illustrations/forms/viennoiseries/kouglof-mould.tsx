@@ -1,4 +1,4 @@
-import type { VNode } from "preact";
+import type { ComponentChildren, VNode } from "preact";
 import type { Figure } from "../../figure";
 import { At } from "../../kit/at";
 import { darken, lighten } from "../../kit/colour";
@@ -16,18 +16,22 @@ import { Bun } from "./bun";
 import { garnished } from "./garnished";
 import { bezier, strand } from "./silhouettes";
 
-const EARTHENWARE = "#b4592e";
+export const EARTHENWARE = "#b4592e";
 const RADIUS = 310;
 const HEIGHT = 270;
+const LIP = 34;
 const OPENING = round(RADIUS - 24, { at: [0, -HEIGHT] });
 
-function Ribs(): VNode {
+export const MOULD = { footprint: round(RADIUS), height: HEIGHT + 20 };
+
+function Ribs({ upturned = false }: { upturned?: boolean }): VNode {
+  const level = (height: number): number => (upturned ? HEIGHT - height : height);
   const ribs = sample(9, (share) => {
     const angle = lerp(-8, 172, share);
     const controls = [
-      project(polar(150, angle - 12), 34),
-      project(polar(236, angle), 80),
-      project(polar(246, angle + 10), 226),
+      project(polar(150, angle - 12), level(34)),
+      project(polar(236, angle), level(80)),
+      project(polar(246, angle + 10), level(226)),
     ];
     return { at: polar(RADIUS, angle), controls };
   });
@@ -49,18 +53,14 @@ function Ribs(): VNode {
   );
 }
 
-/** The glazed earthenware mould, with the dough around its chimney. */
-export function drawKouglofMould(layers: readonly DrawnLayer[]): Figure {
-  const bake = bakeOf(layers);
-  const level = isRaw(bake) ? HEIGHT - 50 : HEIGHT + 22;
-  const chimneyFoot = level + 26;
-  const chimney = HEIGHT + 62 - chimneyFoot;
-  const art = (
+/** The glazed earthenware mould, standing on the origin around its children. */
+export function Mould({ children }: { children: ComponentChildren }): VNode {
+  return (
     <g>
       <Shadow at={[20, 0]} rx={230} opacity={0.45} />
       <Ribs />
-      <At at={[0, 34 - HEIGHT]}>
-        <path d={roundWall(RADIUS - 4, 35, RADIUS)} fill={wallFill(EARTHENWARE)} />
+      <At at={[0, LIP - HEIGHT]}>
+        <path d={roundWall(RADIUS - 4, LIP + 1, RADIUS)} fill={wallFill(EARTHENWARE)} />
       </At>
       <Disc at={OPENING.at} radius={RADIUS} fill={lighten(EARTHENWARE, 0.18)} />
       <path
@@ -68,24 +68,54 @@ export function drawKouglofMould(layers: readonly DrawnLayer[]): Figure {
         fill={wallFill(darken(EARTHENWARE, 0.25), 180)}
       />
       <Gloss along={arc(RADIUS - 6, 100, 170, OPENING.at)} width={4} opacity={0.7} />
-      <g clip-path={clipAbove(OPENING)}>
-        <Bun at={[0, -level]} radius={RADIUS - 32} height={158} bake={bake} />
-      </g>
-      <At at={[0, -chimneyFoot]}>
-        <Glow at={[6, 2]} rx={125} colour={shadeOf(bake)} opacity={0.8} />
-        <Cylinder
-          radius={64}
-          topRadius={64 - chimney * 0.16}
-          height={chimney}
-          colour={EARTHENWARE}
-        />
-        <Disc at={[0, -chimney]} radius={34} fill={darken(EARTHENWARE, 0.65)} />
+      <g clip-path={clipAbove(OPENING)}>{children}</g>
+    </g>
+  );
+}
+
+/** What shows of the chimney above the height `foot`. */
+export function Chimney({ foot, shade }: { foot: number; shade: string }): VNode {
+  const height = HEIGHT + 62 - foot;
+  return (
+    <At at={[0, -foot]}>
+      <Glow at={[6, 2]} rx={125} colour={shade} opacity={0.8} />
+      <Cylinder radius={64} topRadius={64 - height * 0.16} height={height} colour={EARTHENWARE} />
+      <Disc at={[0, -height]} radius={34} fill={darken(EARTHENWARE, 0.65)} />
+    </At>
+  );
+}
+
+/** Upside down, with its mouth on the origin. */
+export function UpturnedMould(): VNode {
+  return (
+    <g>
+      <Cylinder radius={RADIUS} topRadius={RADIUS - 4} height={LIP} colour={EARTHENWARE} />
+      <Cylinder
+        radius={250}
+        topRadius={205}
+        height={HEIGHT - 40}
+        colour={darken(EARTHENWARE, 0.2)}
+      />
+      <Ribs upturned />
+      <At at={[0, 8 - HEIGHT]}>
+        <Cylinder radius={158} topRadius={150} height={20} colour={EARTHENWARE} />
+        <Disc at={[0, -20]} radius={62} fill={wallFill(darken(EARTHENWARE, 0.55), 180)} />
       </At>
     </g>
   );
+}
+
+/** With the dough around its chimney. */
+export function drawKouglofMould(layers: readonly DrawnLayer[]): Figure {
+  const bake = bakeOf(layers);
+  const level = isRaw(bake) ? HEIGHT - 50 : HEIGHT + 22;
+  const chimneyFoot = level + 26;
+  const art = (
+    <Mould>
+      <Bun at={[0, -level]} radius={RADIUS - 32} height={158} bake={bake} />
+      <Chimney foot={chimneyFoot} shade={shadeOf(bake)} />
+    </Mould>
+  );
   const top = round(RADIUS - 70, { at: [0, -chimneyFoot], hole: 0.7 });
-  return {
-    ...garnished({ art, footprint: round(RADIUS), height: HEIGHT + 20, top }, layers),
-    workPoint: [150, -level],
-  };
+  return { ...garnished({ ...MOULD, art, top }, layers), workPoint: [150, -level] };
 }

@@ -63,22 +63,33 @@ function Ply({
   );
 }
 
-/** Lying on the origin, 620 from point to point. */
-export const Oranais = stamp(({ bake }: BakeProps) => (
+type Filling = { custard: boolean; apricots: boolean };
+
+/** Before it is folded, lying on the origin, 620 from point to point. */
+export const OpenSquare = stamp(({ bake, custard, apricots }: BakeProps & Filling) => (
   <g>
     <Ply outline={SQUARE} thickness={isRaw(bake) ? 20 : 46} bake={bake} />
-    <Volume depth={9} shade={darken(CUSTARD, 0.35)}>
-      <path
-        d={blob(wobble(oval({ at: [0, -44], rx: 262, ry: 64, turn: -9.5, roundness: 0.9 }), 1.5))}
-        fill={CUSTARD}
-      />
-    </Volume>
-    {APRICOTS.map((at, shape) => (
-      <g>
-        <Shadow at={at} rx={76} ry={30} opacity={0.3} />
-        <ApricotDome at={at} scale={1.5} shape={shape} roasted={!isRaw(bake)} />
-      </g>
-    ))}
+    {custard && (
+      <Volume depth={9} shade={darken(CUSTARD, 0.35)}>
+        <path
+          d={blob(wobble(oval({ at: [0, -44], rx: 262, ry: 64, turn: -9.5, roundness: 0.9 }), 1.5))}
+          fill={CUSTARD}
+        />
+      </Volume>
+    )}
+    {apricots &&
+      APRICOTS.map((at, shape) => (
+        <g>
+          <Shadow at={at} rx={76} ry={30} opacity={0.3} />
+          <ApricotDome at={at} scale={1.5} shape={shape} roasted={!isRaw(bake)} />
+        </g>
+      ))}
+  </g>
+));
+
+export const Oranais = stamp(({ bake }: BakeProps) => (
+  <g>
+    <OpenSquare bake={bake} custard apricots />
     <Ply outline={FAR_FLAP} thickness={22} bake={bake} />
     <Ply outline={NEAR_FLAP} thickness={28} bake={bake} />
   </g>

@@ -8,15 +8,13 @@ import { blob } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { round } from "../../kit/surface";
 import { SOURCE, Texture } from "../../kit/texture";
-import { COLOURS } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
 import type { DrawnLayer } from "../layers";
-import { type BakeProps, bakeOf, CUSTARD, GOLDEN, has } from "./bake";
+import { type BakeProps, bakeOf, CUSTARD, GOLDEN } from "./bake";
 import { Crumb } from "./crumb";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
-import { CUT_ALMOND, Mosaic } from "./mosaic";
-import { blended, oval, shifted, swept } from "./silhouettes";
+import { blended, shifted, swept } from "./silhouettes";
 
 const HALF_SECTION: Point[] = [
   ...sample(10, (share) => add([76, -84], polar(98, lerp(-138, 42, share)))),
@@ -96,22 +94,8 @@ export const BriocheSlice = stamp(({ bake, facing = -20 }: BakeProps & { facing?
   );
 });
 
-const Croquant = stamp(() => {
-  const foot = oval({ rx: 200, ry: 46, turn: -12, roundness: 0.8, pinch: -0.15 });
-  const face = shifted(foot, [0, -30]);
-  return (
-    <g>
-      <CastShadow d={blob(foot)} />
-      <Crust d={swept(foot, [0, -30])} bake={GOLDEN} depth={10} paleFoot={0} />
-      <Crumb outline={face} bake={GOLDEN} colour={COLOURS.biscuit}>
-        <Mosaic outline={face} fruits={[CUT_ALMOND]} size={22} spacing={50} />
-      </Crumb>
-    </g>
-  );
-});
-
 function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
-  const art = has(layers, "amandes") ? <Croquant /> : <BriocheSlice bake={bakeOf(layers)} />;
+  const art = <BriocheSlice bake={bakeOf(layers)} />;
   const top = round(140, { at: [0, -THICKNESS] });
   return garnished(
     {
@@ -120,7 +104,6 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
       height: THICKNESS,
       top,
       scale: 0.8,
-      shows: ["amandes"],
     },
     layers,
     variant,

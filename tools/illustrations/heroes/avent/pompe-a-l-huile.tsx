@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
 import { GOLDEN } from "../../forms/viennoiseries/bake";
-import { FlatLoaf } from "../../forms/viennoiseries/miche";
+import { FlatLoaf } from "../../forms/viennoiseries/pompe";
 import oranges from "../../ingredients/fruit/orange";
 import { At } from "../../kit/at";
 import { Plate } from "../../kit/plate";

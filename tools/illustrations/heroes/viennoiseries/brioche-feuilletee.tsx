@@ -1,7 +1,8 @@
 import type { VNode } from "preact";
 import { DEEP_GOLDEN } from "../../forms/viennoiseries/bake";
+import { Scrolls } from "../../forms/viennoiseries/brioche-feuilletee";
 import { LOAF, LoafShadow } from "../../forms/viennoiseries/loaf-tin";
-import { NanterreLoaf } from "../../forms/viennoiseries/nanterre";
+import { TinLoaf } from "../../forms/viennoiseries/tin-loaf";
 import { At } from "../../kit/at";
 import type { HeroProps } from "../hero";
 import { Platter } from "./platter";
@@ -18,7 +19,7 @@ export default function BriocheFeuilletee({ palette }: HeroProps): VNode {
       />
       <At at={[535, 510]} scale={1.06}>
         <LoafShadow />
-        <NanterreLoaf bake={DEEP_GOLDEN} laminated />
+        <TinLoaf Top={Scrolls} bake={DEEP_GOLDEN} />
       </At>
     </g>
   );

@@ -1,7 +1,8 @@
 import type { VNode } from "preact";
 import { DEEP_GOLDEN, GOLDEN } from "../../forms/viennoiseries/bake";
 import { LOAF, LoafShadow } from "../../forms/viennoiseries/loaf-tin";
-import { NanterreLoaf } from "../../forms/viennoiseries/nanterre";
+import { Balls } from "../../forms/viennoiseries/nanterre";
+import { TinLoaf } from "../../forms/viennoiseries/tin-loaf";
 import { BRIOCHE_SECTION } from "../../forms/viennoiseries/tranches";
 import { At } from "../../kit/at";
 import { turned } from "../../kit/outlines";
@@ -21,7 +22,7 @@ export default function BriocheNanterre(): VNode {
       />
       <At at={[480, 440]}>
         <LoafShadow />
-        <NanterreLoaf bake={DEEP_GOLDEN} />
+        <TinLoaf Top={Balls} bake={DEEP_GOLDEN} />
       </At>
       <At at={[690, 552]} scale={0.86}>
         <LyingSlice section={turned(BRIOCHE_SECTION, -18)} thickness={28} bake={GOLDEN} />

@@ -16,9 +16,9 @@ import { HOB_BOX } from "./cooking";
 import { panOf } from "./pan-of";
 
 const FLOATING: Point[] = [
-  [-0.08, -0.5],
-  [-0.56, 0.02],
-  [0.02, 0.36],
+  [-0.06, -0.66],
+  [-0.56, -0.3],
+  [0, -0.06],
 ];
 const PIECE_RADIUS = 88;
 const FROTH = lighten(COLOURS.huile, 0.4);
@@ -33,9 +33,9 @@ function Piece({
 }
 
 function draw(props: SceneProps): VNode {
-  const { palette, subject } = props;
-  const { art, top, rim, footprint } = stage(panOf("huile", palette), HOB_BOX);
-  const lifted = add(pointOn(top, [0.56, 0]), [0, -36]);
+  const { palette, place, subject } = props;
+  const { art, top, rim, footprint } = stage({ ...panOf("huile", palette), place }, HOB_BOX);
+  const lifted = add(pointOn(top, [0.54, -0.42]), [0, -36]);
   return (
     <g>
       <Table palette={palette} linen={false} />
@@ -62,4 +62,4 @@ function draw(props: SceneProps): VNode {
   );
 }
 
-export default { draw } satisfies Scene;
+export default { usualPlaces: { solid: "faitout" }, draw } satisfies Scene;

@@ -10,6 +10,7 @@ import { Crust } from "./crust";
 import { Lamination } from "./lamination";
 import { onLoaf, TIN_HEIGHT } from "./loaf-tin";
 import { blended, oval, swept } from "./silhouettes";
+import { tinLoafOf } from "./tin-loaf";
 
 const TURNS = 2.7;
 
@@ -66,3 +67,5 @@ export function Scrolls({ bake }: BakeProps): VNode {
     </g>
   );
 }
+
+export default tinLoafOf(Scrolls);

@@ -1,0 +1,42 @@
+import type { Figure } from "../../figure";
+import { stamp } from "../../kit/at";
+import { CastShadow } from "../../kit/light";
+import { blob } from "../../kit/paths";
+import { raised, round } from "../../kit/surface";
+import { COLOURS } from "../../vocabulary/colours";
+import { batchOf } from "../batch";
+import type { DrawnLayer } from "../layers";
+import { GOLDEN } from "./bake";
+import { Crumb } from "./crumb";
+import { Crust } from "./crust";
+import { garnished } from "./garnished";
+import { CUT_ALMOND, Mosaic } from "./mosaic";
+import { oval, shifted, swept } from "./silhouettes";
+
+const THICKNESS = 30;
+const FOOTPRINT = round(200, { halfDepth: 110 });
+
+const Croquant = stamp(() => {
+  const foot = oval({ rx: 200, ry: 46, turn: -12, roundness: 0.8, pinch: -0.15 });
+  const face = shifted(foot, [0, -THICKNESS]);
+  return (
+    <g>
+      <CastShadow d={blob(foot)} />
+      <Crust d={swept(foot, [0, -THICKNESS])} bake={GOLDEN} depth={10} paleFoot={0} />
+      <Crumb outline={face} bake={GOLDEN} colour={COLOURS.biscuit}>
+        <Mosaic outline={face} fruits={[CUT_ALMOND]} size={22} spacing={50} />
+      </Crumb>
+    </g>
+  );
+});
+
+function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
+  const top = raised(FOOTPRINT, THICKNESS);
+  return garnished(
+    { art: <Croquant />, footprint: FOOTPRINT, height: THICKNESS, top, scale: 0.8 },
+    layers,
+    variant,
+  );
+}
+
+export default batchOf({ drawPiece, columns: 3, rows: 3 });

@@ -1,0 +1,41 @@
+import type { Figure } from "../../figure";
+import { stamp } from "../../kit/at";
+import { Shadow } from "../../kit/light";
+import type { Point } from "../../kit/maths";
+import { dot } from "../../kit/paths";
+import { round } from "../../kit/surface";
+import { batchOf } from "../batch";
+import type { DrawnLayer } from "../layers";
+import { type BakeProps, bakeOf } from "./bake";
+import { Crust } from "./crust";
+import { strand } from "./silhouettes";
+
+const NECK: Point[] = [
+  [-150, -46],
+  [0, -56],
+];
+
+const Skittle = stamp(({ bake }: BakeProps) => {
+  const shape = dot([90, -78], 150, 122) + dot([-176, -46], 72, 66) + strand(NECK, () => 30);
+  return (
+    <g>
+      <Shadow at={[90, 4]} rx={135} />
+      <Shadow at={[-176, 0]} rx={64} />
+      <Crust d={shape} bake={bake} depth={24} />
+    </g>
+  );
+});
+
+function drawPiece(layers: readonly DrawnLayer[]): Figure {
+  const top = round(150, { at: [0, -110] });
+  const art = <Skittle bake={bakeOf(layers)} />;
+  return {
+    art,
+    footprint: round(250, { halfDepth: 200 }),
+    height: 150,
+    top,
+    workPoint: [-84, -140],
+  };
+}
+
+export default batchOf({ drawPiece, columns: 3, rows: 2 });
