@@ -21,6 +21,7 @@ export const SCENES = {
   tremper: "The step's ingredients, or the subject's toppings, soaking",
 
   chauffer: "On the hob, with the thermometer if the step gives a temperature",
+  tiédir: "The same, with no bubbles and no steam",
   "bain-marie": "A bowl over simmering water",
   mesurer: "Off the heat, with the thermometer at the step's temperature",
   "laver les parois": "A wet brush on the wall of a pan, above its syrup",
@@ -46,6 +47,7 @@ export const SCENES = {
   fraser: "The heel of a hand smearing dough",
   abaisser: "A rolling pin",
   plier: "Hands folding, with an arrow",
+  parer: "A knife trimming a strip off the edge of a sheet",
   détailler: "A cutter, wheel or knife beside the pieces it has cut",
   estamper: "A carved block pressed into the subject, beside its prints",
   façonner: "Hands shaping",
@@ -68,6 +70,7 @@ export const SCENES = {
   vider: "The subject's mould held upside down, raining chocolate onto the place",
   trancher: "A serrated knife through the subject",
   pocher: "A piping bag",
+  taper: "Two hands rapping a tray on the table",
   déposer: "A spoon setting down the last layer",
   étaler: "A palette knife spreading the last layer",
   masquer: "An upright palette knife smoothing the side of a cake",
