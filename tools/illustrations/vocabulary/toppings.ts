@@ -71,6 +71,7 @@ export const TOPPINGS = [
   "sirop de café",
   "sirop de cerise",
   "trous",
+  "puits",
   "billes de cuisson",
   "fève",
   "rayures",
@@ -88,6 +89,8 @@ export const TOPPINGS = [
   "filets de chocolat",
   "filets de caramel",
   "filets blancs",
+  "perles de glace",
+  "coup de pinceau",
   "feuille guitare",
   "mot Opéra",
 ] as const;
