@@ -3,6 +3,7 @@ export const PLACES = [
   "cul-de-poule",
   "bol",
   "casserole",
+  "faitout",
   "poêle",
   "robot",
   "mixeur",
