@@ -14,6 +14,8 @@ import { PulledDough } from "./pressed-dough";
 const HALF_CLOSED = 0.74;
 const FOLDS: FormName[] = [
   "enveloppe",
+  "coins rabattus",
+  "rectangle plié",
   "tour simple",
   "tour double",
   "bords rabattus",
