@@ -23,7 +23,7 @@ function Shaping({ props, staged }: { props: SceneProps; staged: Staged }): VNod
     "spatule-coudee": offsetSpatula(),
   });
   if (tool && !isForm(props, "billes")) return <Wielding tool={tool} on={workPoint} slant={-26} />;
-  if (props.place.name === "moule" || isForm(props, "coques", "miche", "galette")) {
+  if (props.place.name === "moule" || isForm(props, "coques retournées", "pompe", "galette")) {
     return (
       <BothHands
         pose="point"
