@@ -44,6 +44,9 @@ const STACKS: FormName[] = [
 ];
 /** Forms built up from many parts, each placed with one hand. */
 const ASSEMBLED: FormName[] = [
+  "premier macaron",
+  "premier rang de macarons",
+  "deuxième rang de macarons",
   "pyramide",
   "couronne de choux",
   "premier rang de choux",
@@ -58,6 +61,7 @@ const ASSEMBLED: FormName[] = [
   "bûche",
   "charlotte",
   "nanterre",
+  "brioche feuilletée",
   "bandelettes",
   "tarte fine",
   "roulé",
@@ -174,9 +178,7 @@ function Gesture(props: SceneProps): VNode {
       "plat-de-service",
       "grille",
       "spatule-coudee",
-    ) ||
-    isForm(props, "fruits", "macarons") ||
-    (isForm(props, "couronne") && props.place.name === "moule");
+    ) || isForm(props, "fruits", "macarons");
   if (layer.kind === "topping" && layer.Piece && (!isMoved || isForm(props, "vrac")))
     return <Garnishing {...props} Garnish={layer.Piece} />;
   if (pieceOf(props)) return <LayingPieces {...props} />;
