@@ -22,7 +22,7 @@ import type { Surface } from "../../kit/surface";
 import { rectangular, round, scatterOn } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import type { SolidForm } from "../form";
-import { coloursOf, type DrawnLayer, splitBody, Toppings } from "../layers";
+import { coloursOf, type DrawnLayer, splitBody, Toppings, toppingsOf } from "../layers";
 
 /** How a log is seen. `endWidth` is how wide its round end looks, for a height of 1. */
 type View = { halfLength: number; endWidth: number; slant: number };
@@ -57,12 +57,16 @@ function Mosaic({
 function CutEnd({ layers, radius }: { layers: readonly DrawnLayer[]; radius: number }): VNode {
   const [{ colour }, ...others] = splitBody(layers, "pâte crue");
   const [filling] = coloursOf(others);
-  const spiral = curve(sample(40, (share) => polar(radius * lerp(0.06, 0.9, share), share * 1130)));
+  const [fruit] = toppingsOf(others);
+  const onSpiral = (share: number): Point => polar(radius * lerp(0.06, 0.9, share), share * 1130);
+  const spiral = curve(sample(40, onSpiral));
+  const pieces = sample(12, (share) => dot(onSpiral(Math.sqrt(share)), 7));
   return (
     <g fill="none">
       <circle r={radius} fill={lit(colour, 0.3)} stroke={lit(colour, 0.5)} stroke-width={3} />
       {filling && <path d={spiral} stroke={darken(filling.colour, 0.3)} stroke-width={12} />}
       {filling && <path d={spiral} stroke={darken(filling.colour, 0.1)} stroke-width={8} />}
+      {filling && fruit && <path d={pieces.join("")} fill={fruit.colour} />}
     </g>
   );
 }
@@ -73,7 +77,8 @@ export function drawLog(
 ): Figure {
   const [{ colour }, ...others] = splitBody(layers, "pâte crue");
   const biscuit = others.find(({ name }) => name === "miettes");
-  const radius = coloursOf(others).length > 0 ? 92 : 68;
+  const isRolledUp = coloursOf(others).length > 0;
+  const radius = isRolledUp ? 92 : 68;
   const side = (sign: number): Point[] =>
     sample(
       9,
@@ -118,7 +123,7 @@ export function drawLog(
       </Texture>
       <g clip-path={clip(body + dot([-halfLength, 0], radius * endWidth, radius))}>
         <Toppings
-          layers={others.filter((layer) => layer !== biscuit)}
+          layers={isRolledUp ? [] : others.filter((layer) => layer !== biscuit)}
           surface={rectangular(halfLength + radius, radius / TILT)}
         />
       </g>
