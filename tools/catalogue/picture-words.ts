@@ -207,7 +207,7 @@ const NOUN_PHRASES: Partial<Record<FormName | ToppingName, string>> = {
   gouttes: "de petits dômes",
   bûche: "une bûche",
   ovale: "un ovale de pâte",
-  quilles: "des boudins de pâte à tête ronde",
+  "boudins à tête": "des boudins de pâte à tête ronde",
   "pain en damier": "un pain de pâte en damier",
   gabarits: "des gabarits en carton",
   pignon: "un pignon adossé à un verre",
