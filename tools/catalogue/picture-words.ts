@@ -167,6 +167,7 @@ const NOUN_PHRASES: Partial<Record<FormName | ToppingName, string>> = {
   cake: "un cake",
   savarin: "un savarin",
   kouglof: "un kouglof",
+  "moule à kouglof": "un moule à kouglof",
   charlotte: "une charlotte",
   nid: "un nid de meringue",
   "couronne de choux": "une couronne de pâte à choux",

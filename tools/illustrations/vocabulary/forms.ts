@@ -92,6 +92,7 @@ const CAKE_FORMS = {
   cake: "A loaf",
   savarin: "A smooth ring",
   kouglof: "A tall fluted ring",
+  "moule à kouglof": "Its empty mould: the fat that greases it, then an almond in each flute",
   charlotte: "A wall of sponge fingers, then what fills it",
   nid: "A large meringue nest, then what fills it",
   dômes: "Individual domes on a base of the first layer",
