@@ -5,7 +5,7 @@ import { At } from "../../../kit/at";
 import { dim, lighten } from "../../../kit/colour";
 import type { Point } from "../../../kit/maths";
 import { add, clamp, lerp, ORIGIN, scaled } from "../../../kit/maths";
-import { circle, fluted, rectangle, turned } from "../../../kit/outlines";
+import { circle, rectangle, turned } from "../../../kit/outlines";
 import { linear, STEEL } from "../../../kit/paint";
 import { polygon } from "../../../kit/paths";
 import { projectAll } from "../../../kit/projection";
@@ -17,7 +17,6 @@ import papier from "../../../places/papier";
 import type { DrawnPlace } from "../../../places/place";
 import { LINING } from "../../../places/trough";
 import { MetalWall } from "../../../utensils/cutter";
-import { GlovedHand } from "../../../utensils/gloved-hand";
 import type { ColourName } from "../../../vocabulary/colours";
 import type { FormName } from "../../../vocabulary/forms";
 import type { SceneProps } from "../../scene";
@@ -26,6 +25,7 @@ import { aloneOf, atTheBench, isForm, onBench, partlyLaid, pieceOf, showing, use
 import { sizedAt } from "../close-up";
 import { BothHands, Motion, Touching } from "../hands";
 import { drawEmptyTin } from "./empty-tin";
+import { LiftedMould } from "./lifted-mould";
 import { LiftedSheet } from "./lifted-sheet";
 import type { TinShape } from "./tin-shapes";
 import { TIN_SHAPES } from "./tin-shapes";
@@ -35,13 +35,17 @@ const BEFORE_THE_TIN: Box = { centre: [560, 540], width: 780, height: 420 };
 const ALL_BUT_DONE = 0.99;
 const GAP = 76;
 const CRUSTS: ColourName[] = ["blond", "doré", "brun doré", "caramel", "cacao"];
+/** Their tops would be crushed if they were turned out upside down. */
+const DOMED_LOAVES: FormName[] = ["nanterre", "brioche feuilletée"];
 
 const TINS: Partial<Record<FormName, TinShape>> = {
+  "brioche feuilletée": TIN_SHAPES["moule-a-cake"],
   "brioches à tête": TIN_SHAPES["moules-a-brioche"],
   cannelés: TIN_SHAPES["moules-a-canneles"],
   "demi-œufs": TIN_SHAPES["moule-a-oeufs"],
   lingots: TIN_SHAPES["moule-a-financiers"],
   madeleines: TIN_SHAPES["moule-a-madeleines"],
+  nanterre: TIN_SHAPES["moule-a-cake"],
 };
 
 /** Where the pastry ends up, since a note may name the tin that it leaves. */
@@ -59,12 +63,10 @@ function isHot({ subject }: SceneProps): boolean {
 }
 
 function liftedTin(props: SceneProps): TinShape {
-  if (isForm(props, "petits gâteaux")) return TIN_SHAPES.ramequins;
-  return TIN_SHAPES[isForm(props, "kouglof") ? "moule-a-kouglof" : "moule-a-manque"];
+  return TIN_SHAPES[isForm(props, "petits gâteaux") ? "ramequins" : "moule-a-manque"];
 }
 
-function openingOver(props: SceneProps, { shape, halfWidth, halfDepth, turn }: Surface): Point[] {
-  if (isForm(props, "kouglof")) return fluted(halfWidth, 14, 20);
+function openingOver({ shape, halfWidth, halfDepth, turn }: Surface): Point[] {
   return shape === "round"
     ? circle(halfWidth + 4)
     : turned(rectangle(halfWidth, halfDepth, 10), turn);
@@ -77,7 +79,7 @@ function Lifting({ props, isRing }: { props: SceneProps; isRing: boolean }): VNo
   const height = (food.height * top.halfWidth) / food.footprint.halfWidth;
   const depth = clamp(height * 0.8, 50, 130);
   const { colour, floor } = liftedTin(props);
-  const outline = openingOver(props, top).map((point) => scaled(point, isRing ? 1 : floor));
+  const outline = openingOver(top).map((point) => scaled(point, isRing ? 1 : floor));
   const mouth = add(top.at, [0, -Math.min(250, height + (isRing ? GAP : GAP * 1.6))]);
   const reach = Math.max(...outline.map(([x]) => x)) / (isRing ? 1 : lerp(1, floor, 0.4));
   return (
@@ -117,14 +119,20 @@ function Lifting({ props, isRing }: { props: SceneProps; isRing: boolean }): VNo
 
 function Emptying(props: SceneProps): VNode {
   const shape = (props.subject && TINS[props.subject.name]) ?? TIN_SHAPES["moule-a-muffins"];
-  // Cannelés are turned out while their caramel still boils.
-  const Taking = isForm(props, "cannelés") ? GlovedHand : Touching;
+  // Cannelés and brioches are turned out straight from the oven.
+  const isGloved = isForm(props, "cannelés", ...DOMED_LOAVES) || uses(props, "gants-epais");
   const { art, workPoint } = stage(partlyLaid(props, ALL_BUT_DONE), BEFORE_THE_TIN);
   return (
     <g>
       {movedFigure(drawEmptyTin(shape, {}), [300, 220], 0.58).art}
       {art}
-      <Taking pose="hold" at={add(workPoint, [30, 0])} turn={-10} scale={0.8} />
+      <Touching
+        isGloved={isGloved}
+        pose="hold"
+        at={add(workPoint, [30, 0])}
+        turn={-10}
+        scale={0.8}
+      />
       <Motion from={[70, 370]} by={[90, 110]} bow={-26} />
     </g>
   );
@@ -145,7 +153,9 @@ function Gesture(props: SceneProps): VNode {
   const landed = { ...props, place: landingOf(props) };
   const isRing = ["cercle", "cadre", "plaque"].includes(props.place.name);
   if (isForm(props, "feuille")) return <Peeling {...props} />;
-  return pieceOf(props) && props.place.name === "moule" ? (
+  if (isForm(props, "kouglof")) return <LiftedMould {...landed} />;
+  const staysUpright = pieceOf(props) !== undefined || isForm(props, ...DOMED_LOAVES);
+  return staysUpright && props.place.name === "moule" ? (
     <Emptying {...landed} />
   ) : (
     <Lifting props={landed} isRing={isRing} />

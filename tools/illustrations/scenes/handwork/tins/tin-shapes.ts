@@ -70,13 +70,6 @@ export const TIN_SHAPES = {
     colour: TINPLATE,
     chimney: 120,
   },
-  "moule-a-kouglof": {
-    outline: fluted(310, 14, 22),
-    depth: 210,
-    floor: 0.66,
-    colour: "#b9683c",
-    chimney: 50,
-  },
   "moules-a-brioche": {
     outline: fluted(125, 10, 14),
     depth: 74,
