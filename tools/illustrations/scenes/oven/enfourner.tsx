@@ -39,7 +39,14 @@ function Baking(props: SceneProps): VNode {
   );
 }
 
-export function InTheOven({ palette, step, children }: SceneProps & { children: VNode }): VNode {
+type OvenProps = SceneProps & { isOff?: boolean };
+
+export function InTheOven({
+  palette,
+  step,
+  isOff,
+  children,
+}: OvenProps & { children: VNode }): VNode {
   const mouth = mouthOf(CAVITY);
   return (
     <g>
@@ -67,7 +74,7 @@ export function InTheOven({ palette, step, children }: SceneProps & { children: 
   );
 }
 
-export function LoadedOven({ isOff, ...props }: SceneProps & { isOff?: boolean }): VNode {
+export function LoadedOven(props: OvenProps): VNode {
   return (
     <InTheOven {...props}>
       <Baking {...risen(props)} />
