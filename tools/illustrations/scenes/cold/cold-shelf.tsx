@@ -9,11 +9,10 @@ import { line } from "../../kit/paths";
 import { HEIGHT, WIDTH } from "../../kit/svg";
 import { enamelFill } from "../../places/enamel";
 import { type Cavity, mouthOf, runnerOf, shelfOf, Walls } from "../cavity";
-import { offItsStand } from "../mixing/churning";
 import { StepProbe, StepTimer } from "../readings";
 import type { SceneProps } from "../scene";
 import { stage } from "../stage";
-import { Covering } from "../waiting/covering";
+import { Covering, putAway } from "../waiting/covering";
 import { Film } from "../waiting/film";
 import { Snowflake } from "./snowflake";
 
@@ -84,7 +83,7 @@ type Props = SceneProps & {
 
 /** The subject on the glass shelf of an open fridge or freezer. */
 export function ColdShelf({ wall, flakes, drawer, children, ...props }: Props): VNode {
-  const staged = stage(offItsStand(props), ON_THE_SHELF);
+  const staged = stage(putAway(props), ON_THE_SHELF);
   const { halfWidth, top, bottom } = COMPARTMENT.mouth;
   const opening = { x: WIDTH / 2 - halfWidth, width: 2 * halfWidth };
   return (

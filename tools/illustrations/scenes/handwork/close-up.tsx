@@ -27,10 +27,10 @@ export function sizedAt(piece: Figure, spot: Point, reach: number): Figure {
   );
 }
 
-/** A batch as one large piece in front of a few others. Anything else, or a batch in a tin, is unchanged. */
+/** A batch as one large piece in front of a few others. One that is large already, or in a tin, is unchanged. */
 export function closeUp(props: SceneProps): SceneProps {
   const piece = pieceOf(props);
-  if (!piece || props.place.kind === "vessel") return props;
+  if (!piece || props.place.kind === "vessel" || isForm(props, "bonshommes")) return props;
   const size = isForm(props, "fruits", "billes", "rochers", "doigts", "bûchettes") ? BITE_SIZED : 1;
   // Cut fruit lies in front, where the arms do not hide it.
   const side = isForm(props, "fruits") ? -1 : 1;

@@ -1,11 +1,14 @@
 import type { VNode } from "preact";
 import { Aside } from "../../ingredients/aside";
 import { Arrow } from "../../kit/arrow";
+import { Hand } from "../../kit/hand";
+import { Glow } from "../../kit/light";
 import { add } from "../../kit/maths";
 import { taper } from "../../kit/paths";
 import { arc } from "../../kit/projection";
 import { pointOn } from "../../kit/surface";
 import { Table } from "../../kit/table";
+import { Blowtorch } from "../../utensils/blowtorch";
 import { HandMixer } from "../../utensils/hand-mixers";
 import { StepTimer } from "../readings";
 import type { Scene, SceneProps } from "../scene";
@@ -33,11 +36,24 @@ function ByHand(props: SceneProps): VNode {
   );
 }
 
+/** A blowtorch played on the outside of the bowl. */
+function Warming({ enamel }: { enamel: string }): VNode {
+  return (
+    <g>
+      <Glow at={[668, 588]} rx={110} colour="#ffb04a" opacity={0.6} />
+      <Hand pose="fist" at={[930, 680]} scale={0.76}>
+        <Blowtorch enamel={enamel} />
+      </Hand>
+    </g>
+  );
+}
+
 function ByMachine(props: SceneProps): VNode {
   return (
     <g>
       <StepTimer {...props} at={[962, 340]} />
       <Churning {...props} beater={props.subject?.name === "masse" ? "paddle" : "whisk"} />
+      {props.step.utensilIds.includes("chalumeau") && <Warming enamel={props.palette.enamel} />}
       <Aside isLeftTaken ingredients={props.ingredients} palette={props.palette} />
     </g>
   );

@@ -30,10 +30,11 @@ const HIGHEST_LIP = 230;
 const MIXER_SHIFT: Point = [-20, 90];
 const MIXER_SCALE = 0.86;
 
-function pourerOf({ step, place }: SceneProps, colour: string): PourerName {
+function pourerOf({ step, place, subject }: SceneProps, colour: string): PourerName {
   if (step.utensilIds.includes("louche")) return "ladle";
   if (step.ingredientIds.some((id) => DAIRY.includes(id))) return "bowl";
-  return HEATED.includes(colour) && place.name !== "casserole" ? "saucepan" : "bowl";
+  const isHot = HEATED.includes(colour) || subject?.name === "sirop" || subject?.name === "tasses";
+  return isHot && place.name !== "casserole" ? "saucepan" : "bowl";
 }
 
 /** Syrup goes down the side of the bowl while the stand mixer runs. */

@@ -1,13 +1,12 @@
 import type { VNode } from "preact";
 import { Table } from "../../kit/table";
-import { offItsStand } from "../mixing/churning";
 import { StepTimer, WAITING_BOX, WaitingTemperature } from "../readings";
 import type { Scene, SceneProps } from "../scene";
 import { stage } from "../stage";
-import { Covering } from "./covering";
+import { Covering, putAway } from "./covering";
 
 function draw(props: SceneProps): VNode {
-  const staged = stage(offItsStand(props), WAITING_BOX);
+  const staged = stage(putAway(props), WAITING_BOX);
   return (
     <g>
       <Table palette={props.palette} />

@@ -15,15 +15,15 @@ import { PANELS, type PanelName } from "./house-panels";
 const CARD = lieOf({ thickness: 4, tilt: 0.8 });
 
 const TEMPLATES: { panel: PanelName; at: Point; sizes: Record<string, Point> }[] = [
-  { panel: "roof", at: [-250, -130], sizes: { "20 cm": [0, 126], "12 cm": [-188, 0] } },
-  { panel: "wall", at: [-250, 150], sizes: { "16 cm": [0, 84], "9 cm": [-160, 0] } },
+  { panel: "roof", at: [230, -130], sizes: { "20 cm": [0, 126], "12 cm": [-188, 0] } },
+  { panel: "wall", at: [230, 150], sizes: { "16 cm": [0, 84], "9 cm": [-160, 0] } },
   {
     panel: "back",
-    at: [270, 60],
+    at: [-290, 60],
     sizes: { "14 cm": [0, 196], "9 cm": [-132, 104], "17 cm": [0, -100] },
   },
 ];
-const GABLE_SLOPE: Point = [400, -10];
+const GABLE_SLOPE: Point = [-140, 20];
 
 function draw(): Figure {
   const art = (

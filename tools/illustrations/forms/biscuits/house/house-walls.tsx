@@ -45,7 +45,7 @@ export function FrontGable(look: Look): VNode {
 
 /** The tumbler that holds the first gable up. */
 export const PropGlass = stamp(() => (
-  <At at={inHouse([110, WALL.halfWidth - 110])}>
+  <At at={inHouse([96, WALL.halfWidth - 110])}>
     <Shadow rx={76} opacity={0.25} />
     <path d={roundWall(74, 270, 90)} fill="#dfeaee" fill-opacity={0.55} />
     <path d={roundWall(74, 270, 90)} fill={GLASS_FILL} stroke={GLASS_EDGE} stroke-width={3} />

@@ -2,7 +2,7 @@ import type { Figure } from "../../../figure";
 import type { FormProps, SolidForm } from "../../form";
 import { GABLE, WALL } from "./house-panels";
 import { FrontGable, houseFigure, lookOf, PropGlass } from "./house-walls";
-import { inHouse, Seam } from "./standing-panel";
+import { inHouse, RIDGE_HEIGHT, Seam } from "./standing-panel";
 
 const LEFT_FOOT = inHouse([-GABLE.halfWidth, WALL.halfWidth]);
 const RIGHT_FOOT = inHouse([GABLE.halfWidth, WALL.halfWidth]);
@@ -15,7 +15,7 @@ function draw({ layers }: FormProps): Figure {
       <Seam from={LEFT_FOOT} to={RIGHT_FOOT} radius={15} />
     </g>
   );
-  return houseFigure(art, RIGHT_FOOT);
+  return houseFigure(art, inHouse([0, WALL.halfWidth], RIDGE_HEIGHT - 40));
 }
 
 export default { kind: "solid", usualPlace: "assiette", draw } satisfies SolidForm;

@@ -29,10 +29,10 @@ const RIDGES = [
   { apart: 0, height: 27 },
 ];
 const DIPPED_END: Point[] = [
-  [36, -190],
-  [190, -190],
-  [190, 150],
-  [30, 150],
+  [-36, -190],
+  [-190, -190],
+  [-190, 150],
+  [-30, 150],
 ];
 
 function ridgesOf(lie: Lie): Point[][] {
@@ -96,7 +96,7 @@ export const Spritz = stamp(({ colour, raw, dipped, ...rest }: Props) => {
           {ridgesOf(lie)
             .slice(-3)
             .map((ridge) => (
-              <Gloss along={ridge.slice(17, 22)} width={1.8} opacity={0.65} />
+              <Gloss along={ridge.slice(3, 8)} width={1.8} opacity={0.65} />
             ))}
         </g>
       )}

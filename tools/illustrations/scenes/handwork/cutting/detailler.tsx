@@ -40,8 +40,12 @@ const STOCKS: Partial<Record<FormName, Stock>> = {
   palets: "log",
   palmiers: "log",
   cubes: "slab",
+  pavés: "slab",
   carrés: "sheet",
   rectangles: "sheet",
+  spéculoos: "sheet",
+  springerle: "sheet",
+  leckerlis: "sheet",
   losanges: "sheet",
   langues: "sheet",
 };

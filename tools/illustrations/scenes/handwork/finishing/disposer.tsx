@@ -12,6 +12,7 @@ import { pointOn, raised } from "../../../kit/surface";
 import { Texture } from "../../../kit/texture";
 import type { PieceProps } from "../../../toppings/topping";
 import { offsetSpatula, paletteKnife } from "../../../utensils/palette-knife";
+import { SKIMMER } from "../../../utensils/stirrers";
 import type { FormName } from "../../../vocabulary/forms";
 import type { SceneProps } from "../../scene";
 import { applying, stage } from "../../stage";
@@ -55,6 +56,7 @@ const ASSEMBLED: FormName[] = [
   "pièce montée",
   "saint-honoré",
   "maison",
+  "pignon",
   "trois murs",
   "maison à glaçons",
   "pain en damier",
@@ -69,7 +71,11 @@ const ASSEMBLED: FormName[] = [
 
 function LayingPieces(props: SceneProps): VNode {
   const { art, top, workPoint } = onBench(partlyLaid(props, NEARLY_FULL), NEARLY_FULL);
-  const lifter = byUtensil(props, { palette: paletteKnife(), "spatule-coudee": offsetSpatula() });
+  const lifter = byUtensil(props, {
+    palette: paletteKnife(),
+    "spatule-coudee": offsetSpatula(),
+    ecumoire: SKIMMER,
+  });
   return (
     <g>
       {art}
