@@ -16,7 +16,7 @@ const VESSELS: Record<string, Place> = {
   "cul-de-poule": "cul-de-poule",
   bol: "bol",
   casserole: "casserole",
-  faitout: "casserole",
+  faitout: "faitout",
   poele: "poêle",
   "robot-patissier": "robot",
   mixeur: "mixeur",

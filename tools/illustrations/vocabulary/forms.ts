@@ -137,6 +137,7 @@ const VIENNOISERIE_FORMS = {
   chaussons: "Half-moons",
   pliés: "Folded rectangles: dough, then filling",
   boules: "Buns",
+  quilles: "Balls of dough rolled to a head and a thin neck",
   "brioches à tête": "Fluted buns with a head",
   nanterre: "Balls side by side as a loaf",
   "brioche feuilletée": "Upright spirals side by side as a loaf",

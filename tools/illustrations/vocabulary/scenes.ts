@@ -49,6 +49,7 @@ export const SCENES = {
   plier: "Hands folding, with an arrow",
   parer: "A knife trimming a strip off the edge of a sheet",
   détailler: "A cutter, wheel or knife beside the pieces it has cut",
+  "découper à l'emporte-pièce": "The same with a cutter, in a step that marks none",
   estamper: "A carved block pressed into the subject, beside its prints",
   façonner: "Hands shaping",
   rouler: "Hands rolling up or rolling out a rope, with an arrow",
