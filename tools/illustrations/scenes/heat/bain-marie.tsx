@@ -12,6 +12,7 @@ import { Burner } from "./burner";
 import { Cooking } from "./cooking";
 import { panOf } from "./pan-of";
 import { Steam } from "./steam";
+import { WaterBath } from "./water-bath";
 
 /** How far the bowl's rim stands above the pan's. */
 const PERCH = 105;
