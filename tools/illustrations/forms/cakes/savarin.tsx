@@ -4,11 +4,12 @@ import { At } from "../../kit/at";
 import { darken, dim } from "../../kit/colour";
 import { Disc, roundWall } from "../../kit/cylinder";
 import { Shadow } from "../../kit/light";
-import type { Point } from "../../kit/maths";
+import { ORIGIN, type Point } from "../../kit/maths";
 import { metalFill } from "../../kit/paint";
 import { pointOn, round } from "../../kit/surface";
 import type { FormProps, SolidForm } from "../form";
 import { doughTexture, splitBody, Toppings } from "../layers";
+import { Spread } from "../spread";
 import { isBatter } from "./baked";
 import { RoundTin, TIN_LIP, TINPLATE } from "./round-tin";
 import { RING, SavarinRing } from "./savarin-ring";
@@ -35,9 +36,10 @@ function RingTin({ children }: { children: ComponentChildren }): VNode {
   );
 }
 
-function draw({ layers, place }: FormProps): Figure {
+function draw({ layers, place, room }: FormProps): Figure {
   const [body, ...above] = splitBody(layers, "brun doré");
-  const glaze = above.find(({ name }) => name === "nappage");
+  const syrup = above.find(({ name }) => name === "sirop d'imbibage");
+  const glaze = syrup ?? above.find(({ name }) => name === "nappage");
   const cream = above.find(({ name }) => name === "rosaces blanches");
   const top = round(RING.radius + 40, { at: [0, -RING.height], hole: 0.65 });
   const ring = (
@@ -50,6 +52,7 @@ function draw({ layers, place }: FormProps): Figure {
   );
   const art = (
     <g>
+      {syrup && <Spread colour={syrup.colour} surface={{ ...room, at: ORIGIN }} />}
       <Shadow rx={OUTER * 0.92} opacity={0.5} />
       {place === "moule" ? (
         <RingTin>
