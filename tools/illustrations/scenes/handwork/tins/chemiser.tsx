@@ -39,11 +39,12 @@ function LiningTin({ props, shape }: { props: SceneProps; shape: TinShape }): VN
   const [fat, dust] = props.ingredients;
   const isRing = props.place.name !== "moule";
   const floor = isRing || uses(props, "papier-cuisson") ? LINING : undefined;
+  const walls = isRing || fat ? undefined : floor;
   const place: DrawnPlace = isRing ? { name: "plaque", ...plaque } : WORKTOP;
   const { art, top, workPoint } = onBench(
     showing(
       { ...props, place },
-      drawEmptyTin(shape, { fat: fat?.colour, dust: dust?.colour, floor }),
+      drawEmptyTin(shape, { fat: fat?.colour, dust: dust?.colour, floor, walls }),
     ),
   );
   if (uses(props, "ruban-d-acetate"))

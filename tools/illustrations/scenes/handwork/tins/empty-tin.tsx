@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
 import type { Figure } from "../../../figure";
-import { stamp } from "../../../kit/at";
+import { At, stamp } from "../../../kit/at";
 import { dim, lighten, mix, SHADOW } from "../../../kit/colour";
 import { Disc, roundWall } from "../../../kit/cylinder";
 import { CastShadow } from "../../../kit/light";
@@ -18,10 +18,11 @@ import { WITHIN_REACH } from "../bench";
 import type { TinShape } from "./tin-shapes";
 
 /** What a tin is being lined with, by colour. */
-type Coats = { fat?: string; dust?: string; floor?: string };
+type Coats = { fat?: string; dust?: string; floor?: string; walls?: string };
 
 const PLATE = rectangle(410, 385, 34);
 
+const PAPER_OVERHANG = 36;
 const PLATE_THICKNESS = 18;
 
 /** Brushed fat, and the grains that have stuck to it. */
@@ -52,6 +53,28 @@ export function Greased({ surface, fat, dust }: Coats & { surface: Surface }): V
 
 function reachOf({ outline }: TinShape): number {
   return Math.max(...outline.map(([x]) => x));
+}
+
+/** Paper that lines the sides and stands above the rim. */
+function PaperWalls({ outline, depth, colour }: TinShape): VNode {
+  const inside = linear(
+    [
+      [0, colour],
+      [1, dim(colour, 0.2)],
+    ],
+    90,
+  );
+  return (
+    <At at={[0, -depth]}>
+      <Prism outline={outline} bands={[{ colour, height: PAPER_OVERHANG }]} />
+      <path
+        d={polygon(projectAll(outline, PAPER_OVERHANG))}
+        fill={inside}
+        stroke={lighten(colour, 0.6)}
+        stroke-width={3}
+      />
+    </At>
+  );
 }
 
 const Hollow = stamp(({ shape, coats }: { shape: TinShape; coats: Coats }) => {
@@ -97,6 +120,7 @@ const Hollow = stamp(({ shape, coats }: { shape: TinShape; coats: Coats }) => {
           )}
         </g>
       </MetalWall>
+      {coats.walls && <PaperWalls {...shape} colour={coats.walls} />}
     </g>
   );
 });
