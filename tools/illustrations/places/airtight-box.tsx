@@ -12,6 +12,8 @@ import { LINING, troughOf } from "./trough";
 
 const SIZE = { halfWidth: 390, halfDepth: 330, height: 150, lip: 24 };
 const FROSTED = "#cfdfe5";
+/** The part of the floor where even a tall sweet stays under the lid. */
+const IN_SIGHT = rectangular(370, 280, { at: [0, -92] });
 const OUTLINE = rectangle(SIZE.halfWidth + 14, SIZE.halfDepth + 14, 38);
 const NEAR_SIDE = OUTLINE.slice(0, OUTLINE.length / 2);
 const WALL = polygon([
@@ -55,7 +57,6 @@ const Front = stamp(({ palette: { enamel } }: PlaceProps) => (
 /** A plastic tub, shut by a clear lid with two clips. */
 export const AIRTIGHT_BOX: Vessel = {
   ...TUB,
-  surfaceAt: (level) =>
-    rectangular(SIZE.halfWidth, SIZE.halfDepth, { at: [0, -SIZE.height * Math.sqrt(level)] }),
+  surfaceAt: () => IN_SIGHT,
   Front,
 };

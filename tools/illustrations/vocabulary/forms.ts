@@ -149,7 +149,6 @@ const VIENNOISERIE_FORMS = {
   pain: "An oval loaf",
   navettes: "Small pointed rolls, slit along their length when scored",
   "pains au lait": "Plump rolls, snipped into points when scored",
-  "boudins à tête": "Logs with a head, not yet cut into little men",
   bonshommes: "Little men",
   "kouign-amann": "A round with its corners folded in, scored in diamonds",
   bugnes: "Slit and twisted diamonds",

@@ -40,6 +40,7 @@ export const SCENES = {
   pousser: "Dough risen under a cloth",
   refroidir: "Steam leaving the subject",
   "bain froid": "A bowl standing in iced water",
+  rafraîchir: "The same in cool water, with no ice",
   réfrigérer: "On a fridge shelf",
   congeler: "In the freezer",
 

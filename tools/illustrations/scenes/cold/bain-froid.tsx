@@ -33,7 +33,7 @@ function Ice({ water, side }: { water: Surface; side: "near" | "far" }): VNode {
   );
 }
 
-function draw(props: SceneProps): VNode {
+export function WaterBath({ isIced, ...props }: SceneProps & { isIced: boolean }): VNode {
   const basin = stage(
     { ...panOf("eau", props.palette), place: { name: "cul-de-poule", ...BASIN } },
     BASIN_BOX,
@@ -45,13 +45,16 @@ function draw(props: SceneProps): VNode {
       <Table palette={props.palette} linen={false} />
       {basin.art}
       <g clip-path={clipAbove(basin.rim ?? water)}>
-        <Ice water={water} side="far" />
+        {isIced && <Ice water={water} side="far" />}
         <g clip-path={clipAbove(round(WATERLINE_RADIUS, { at: water.at }))}>{bowl.art}</g>
-        <Ice water={water} side="near" />
+        {isIced && <Ice water={water} side="near" />}
       </g>
       <Cooking {...props} top={bowl.top} />
     </g>
   );
 }
 
-export default { usualPlaces: { none: "cul-de-poule" }, draw } satisfies Scene;
+export default {
+  usualPlaces: { none: "cul-de-poule" },
+  draw: (props) => <WaterBath {...props} isIced />,
+} satisfies Scene;
