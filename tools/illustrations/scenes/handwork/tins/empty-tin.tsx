@@ -6,7 +6,7 @@ import { Disc, roundWall } from "../../../kit/cylinder";
 import { CastShadow } from "../../../kit/light";
 import { distance, lerp, ORIGIN, pointAt, polar, sample, scaled } from "../../../kit/maths";
 import { rectangle } from "../../../kit/outlines";
-import { clip, linear, metalFill } from "../../../kit/paint";
+import { clip, linear, metalFill, wallFill } from "../../../kit/paint";
 import { dot, polygon, taper } from "../../../kit/paths";
 import { Prism } from "../../../kit/prism";
 import { project, projectAll } from "../../../kit/projection";
@@ -56,23 +56,20 @@ function reachOf({ outline }: TinShape): number {
 }
 
 /** Paper that lines the sides and stands above the rim. */
-function PaperWalls({ outline, depth, colour }: TinShape): VNode {
-  const inside = linear(
-    [
-      [0, colour],
-      [1, dim(colour, 0.2)],
-    ],
-    90,
+function PaperWalls({ outline, depth, floor, colour }: TinShape): VNode {
+  const rim = projectAll(outline, PAPER_OVERHANG);
+  const bottom = projectAll(
+    outline.map((point) => scaled(point, floor)),
+    PAPER_OVERHANG - depth * 0.8,
   );
   return (
     <At at={[0, -depth]}>
       <Prism outline={outline} bands={[{ colour, height: PAPER_OVERHANG }]} />
-      <path
-        d={polygon(projectAll(outline, PAPER_OVERHANG))}
-        fill={inside}
-        stroke={lighten(colour, 0.6)}
-        stroke-width={3}
-      />
+      <g clip-path={clip(polygon(rim))}>
+        <path d={polygon(rim)} fill={wallFill(dim(colour, 0.08), 180)} />
+        <path d={polygon(bottom)} fill={colour} stroke={dim(colour, 0.3)} stroke-width={3} />
+      </g>
+      <path d={polygon(rim)} fill="none" stroke={lighten(colour, 0.7)} stroke-width={4} />
     </At>
   );
 }
