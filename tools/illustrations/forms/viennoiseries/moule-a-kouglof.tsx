@@ -2,8 +2,8 @@ import type { VNode } from "preact";
 import type { Figure } from "../../figure";
 import { darken, mix } from "../../kit/colour";
 import { Disc } from "../../kit/cylinder";
-import { Volume } from "../../kit/light";
-import { add, backToFront, heading, lerp, polar } from "../../kit/maths";
+import { Gloss, Glow, Volume } from "../../kit/light";
+import { add, backToFront, heading, lerp, polar, sample } from "../../kit/maths";
 import { project } from "../../kit/projection";
 import { pointOn, round } from "../../kit/surface";
 import { ringOn } from "../../toppings/laying";
@@ -12,39 +12,45 @@ import type { FormProps, SolidForm } from "../form";
 import { splitBody } from "../layers";
 import { progressOf } from "./bake";
 import { Chimney, EARTHENWARE, MOULD, Mould } from "./kouglof-mould";
-import { strand } from "./silhouettes";
+import { bezier, strand } from "./silhouettes";
 
 const FLUTES = 14;
 /** Higher than life, or the near wall would hide it. */
-const FLOOR_HEIGHT = 222;
-const FLOOR = round(160, { at: [0, -FLOOR_HEIGHT] });
+const FLOOR_HEIGHT = 206;
+const FLOOR = round(140, { at: [0, -FLOOR_HEIGHT] });
 
 function Flute({ angle, colour }: { angle: number; colour: string }): VNode {
   const spine = [
     project(polar(84, angle), FLOOR_HEIGHT),
-    project(polar(230, angle), FLOOR_HEIGHT - 14),
-    project(polar(262, angle), FLOOR_HEIGHT + 30),
+    project(polar(210, angle), FLOOR_HEIGHT - 34),
+    project(polar(262, angle), FLOOR_HEIGHT + 36),
   ];
   return (
     <Volume depth={8} shade={darken(EARTHENWARE, 0.3)} shadeOpacity={0.8} lightOpacity={0.25}>
       <path d={strand(spine, (share) => lerp(14, 46, share))} fill={colour} />
+      <Gloss
+        along={sample(4, (share) => bezier(spine, lerp(0.3, 1, share)))}
+        width={4}
+        opacity={0.55}
+      />
     </Volume>
   );
 }
 
 function draw({ layers }: FormProps): Figure {
   const [fat] = splitBody(layers, "beurre");
-  const greased = mix(EARTHENWARE, fat.colour, 0.62);
+  const greased = mix(EARTHENWARE, fat.colour, 0.16);
   const flutes = backToFront(ringOn(FLOOR, 1, FLUTES));
   const filled = flutes.filter(({ order }) => 1 - order <= progressOf(layers, "amandes"));
   const art = (
     <Mould>
-      <Disc at={add(FLOOR.at, [0, -28])} radius={280} fill={darken(greased, 0.25)} />
+      <Disc at={add(FLOOR.at, [0, -44])} radius={280} fill={darken(greased, 0.25)} />
       {flutes.map(({ angle }) => (
         <Flute angle={angle} colour={greased} />
       ))}
+      <Glow at={FLOOR.at} rx={290} colour={darken(EARTHENWARE, 0.6)} opacity={0.8} />
       {filled.map(({ at }, index) => (
-        <Almond at={at} turn={heading(at, FLOOR.at)} shape={index % 3} />
+        <Almond at={at} turn={heading(at, FLOOR.at)} shape={index % 3} scale={0.9} blanched />
       ))}
       <Chimney foot={FLOOR_HEIGHT} shade={darken(EARTHENWARE, 0.3)} />
     </Mould>

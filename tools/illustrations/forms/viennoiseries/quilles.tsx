@@ -16,11 +16,11 @@ const NECK: Point[] = [
 ];
 
 const Skittle = stamp(({ bake }: BakeProps) => {
-  const shape = dot([90, -78], 150, 122) + dot([-176, -46], 72, 66) + strand(NECK, () => 30);
+  const shape = dot([90, -78], 150, 122) + dot([-150, -50], 76, 70) + strand(NECK, () => 36);
   return (
     <g>
       <Shadow at={[90, 4]} rx={135} />
-      <Shadow at={[-176, 0]} rx={64} />
+      <Shadow at={[-150, 0]} rx={64} />
       <Crust d={shape} bake={bake} depth={24} />
     </g>
   );

@@ -8,27 +8,27 @@ import { Crust } from "./crust";
 import { strand } from "./silhouettes";
 import { STRANDS } from "./tresse";
 
-const CROSSINGS_MADE = 4;
+const CROSSINGS_MADE = 5;
 const ROPE_RADIUS = 46;
 /** As Bézier curves. The last is on its way over the middle one. */
 const LOOSE_ENDS: Point[][] = [
   [
-    [150, -130],
-    [0, -190],
-    [-160, -200],
-    [-370, -170],
+    [70, -90],
+    [-40, -160],
+    [-200, -190],
+    [-390, -160],
   ],
   [
-    [130, -90],
-    [0, -70],
-    [-120, 70],
-    [-310, 130],
+    [20, -100],
+    [-90, -70],
+    [-130, 70],
+    [-290, 150],
   ],
   [
-    [150, -44],
-    [0, 30],
-    [-140, -70],
-    [-380, -30],
+    [60, -30],
+    [-60, 40],
+    [-200, -70],
+    [-400, -20],
   ],
 ];
 
@@ -45,7 +45,7 @@ function draw({ layers }: FormProps): Figure {
       ))}
     </g>
   );
-  const top = round(380, { halfDepth: 130, turn: -22, at: [-10, -86] });
+  const top = round(230, { halfDepth: 130, turn: 38, at: [-210, 10] });
   return { art, footprint: round(440, { halfDepth: 330 }), height: 110, top, workPoint: top.at };
 }
 

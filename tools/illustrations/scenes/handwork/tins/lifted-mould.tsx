@@ -16,7 +16,7 @@ export function LiftedMould(props: SceneProps): VNode {
   return (
     <g>
       {art}
-      <At at={add(top.at, [0, -130])}>
+      <At at={add(top.at, [0, -70])}>
         <At scale={top.scale}>
           <UpturnedMould />
         </At>
