@@ -1,4 +1,5 @@
 import type { Layer, Picture, StepPicture, Subject } from "../illustrations/picture";
+import { MIXTURE_FORMS } from "../illustrations/vocabulary/forms";
 import { nounPhraseOf, PLACE_WORDS, SCENE_WORDS } from "./picture-words";
 import { OVEN_SCENES } from "./staging";
 import type { Tables } from "./tables";
@@ -25,6 +26,9 @@ function describeScene(
   const fallback = ingredients ? `les ingrédients (${ingredients})` : "la préparation";
   // The subject of a soak is the bath, not what soaks in it.
   const worked = subject && scene !== "tremper" ? describeSubject(subject) : fallback;
+  if (scene === "pocher" && subject && subject.form in MIXTURE_FORMS) {
+    return `On remplit une poche à douille avec ${worked}`;
+  }
   const action = SCENE_WORDS[scene].replace("…", worked);
   const isOven = OVEN_SCENES.includes(scene);
   const where = place && scene !== "démouler" ? ` ${PLACE_WORDS[place]}` : "";
