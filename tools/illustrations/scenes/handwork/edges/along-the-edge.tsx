@@ -14,8 +14,8 @@ export function alongTheEdge(tool: Tool, reach: number): Scene {
     return (
       <g>
         {art}
-        <Arrow along={arc(top.halfWidth * reach, 100, 45, top.at)} />
-        <Working tool={tool} on={pointOn(top, polar(reach, 122))} slant={-48} />
+        <Arrow along={arc(top.halfWidth * reach, 130, 65, top.at)} />
+        <Working tool={tool} on={pointOn(top, polar(reach, 48))} slant={-62} />
       </g>
     );
   });

@@ -9,7 +9,7 @@ const FAR_WALL = polar(1, 255);
 
 export default atTheBench((props) => {
   const { art, top, rim } = onBench(props);
-  const wall = towards(pointOn(top, FAR_WALL), pointOn(rim ?? top, FAR_WALL), 0.4);
+  const wall = towards(pointOn(top, FAR_WALL), pointOn(rim ?? top, FAR_WALL), 0.2);
   return (
     <g>
       {art}
