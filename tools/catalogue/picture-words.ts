@@ -110,6 +110,7 @@ export const PLACE_WORDS: Record<Place, string> = {
   "grille sur papier": "sur une grille, au-dessus d'une feuille de papier",
   assiette: "sur une assiette",
   papier: "sur une feuille de papier",
+  tapis: "sur un tapis de cuisson",
   cercle: "dans un cercle",
   cadre: "dans un cadre",
   moule: "dans un moule",

@@ -18,6 +18,7 @@ export const PLACES = [
   "grille sur papier",
   "assiette",
   "papier",
+  "tapis",
   "cercle",
   "cadre",
   "moule",
