@@ -28,6 +28,13 @@ test("a mixture whose step marks no vessel stays in the last one", () => {
   );
 });
 
+test("what was just cooked is poured from its saucepan", () => {
+  assert.deepEqual(
+    lastSceneOf(HEAT_MILK, "Versez dans un #bol{}.\n> Image : verser, liquide lait").utensilIds,
+    ["bol", "casserole"],
+  );
+});
+
 test("a dough is not put in the last vessel", () => {
   assert.equal(
     lastSceneOf(HEAT_MILK, "Étalez.\n> Image : abaisser, abaisse pâte crue").place,

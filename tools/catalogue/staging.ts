@@ -43,7 +43,7 @@ export function stagePicture(step: Sentence, note: ImageNote | null, context: Co
     subject: subject ?? (scene === "présenter" ? lastSubject(earlier) : null),
     place: place ?? (isMixture ? (vesselMarkedIn(step) ?? lastVessel(earlier)) : null),
     ingredientIds,
-    utensilIds: [...new Set(step.utensils.map((utensil) => utensil.id))],
+    utensilIds: utensilIdsOf(step, scene, earlier),
     ...heatOf(step, scene, earlier),
     seconds: step.timers[0]?.minSec ?? null,
   };
@@ -57,6 +57,13 @@ function lastSubjectAgain(earlier: EarlierStep[]): ImageNote {
   const last = scenesOf(earlier).findLast(({ subject }) => subject !== null);
   if (!last) return { scene: "présenter", subject: null, place: null };
   return { scene: "montrer", subject: last.subject, place: last.place };
+}
+
+/** A step that pours what the one before has cooked uses its pan without naming it. */
+function utensilIdsOf({ utensils }: Sentence, scene: SceneName, earlier: EarlierStep[]): string[] {
+  const marked = utensils.map(({ id }) => id);
+  const isFromThePan = scene === "verser" && scenesOf(earlier).at(-1)?.place === "casserole";
+  return [...new Set(isFromThePan ? [...marked, "casserole"] : marked)];
 }
 
 function vesselMarkedIn({ utensils }: Sentence): Place | undefined {

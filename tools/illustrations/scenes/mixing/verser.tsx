@@ -33,7 +33,11 @@ const MIXER_SCALE = 0.86;
 function pourerOf({ step, place, subject }: SceneProps, colour: string): PourerName {
   if (step.utensilIds.includes("louche")) return "ladle";
   if (step.ingredientIds.some((id) => DAIRY.includes(id))) return "bowl";
-  const isHot = HEATED.includes(colour) || subject?.name === "sirop" || subject?.name === "tasses";
+  const isHot =
+    step.utensilIds.includes("casserole") ||
+    HEATED.includes(colour) ||
+    subject?.name === "sirop" ||
+    subject?.name === "tasses";
   return isHot && place.name !== "casserole" ? "saucepan" : "bowl";
 }
 
