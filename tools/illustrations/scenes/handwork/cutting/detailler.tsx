@@ -50,6 +50,14 @@ const STOCKS: Partial<Record<FormName, Stock>> = {
   langues: "sheet",
 };
 
+/** Where the blade meets what is trimmed around its edge. */
+const TRIMMED_AT: Partial<Record<FormName, Point>> = {
+  "tarte fine": polar(1.06, 60),
+  galette: polar(1.06, 60),
+  disques: polar(1.06, 130),
+  voile: [0.5, 1],
+};
+
 function cutterOf(props: SceneProps): Point[] | undefined {
   const isStamped = uses(props, "emporte-piece", "cercles-a-tartelettes");
   return props.subject && isStamped
@@ -100,19 +108,14 @@ export default {
     const { art, top, workPoint } = onBench(
       stock ? showing(props, cutFrom(stock, props, cutter)) : closeUp(props),
     );
-    const isTrimmed = isForm(props, "tarte fine", "galette", "disques");
+    const edge = props.subject && TRIMMED_AT[props.subject.name];
     return (
       <Bench {...props}>
         {art}
         {cutter ? (
           <Stamping on={workPoint} />
         ) : (
-          <Blade
-            props={props}
-            on={
-              isTrimmed ? pointOn(top, polar(1.06, isForm(props, "disques") ? 130 : 60)) : workPoint
-            }
-          />
+          <Blade props={props} on={edge ? pointOn(top, edge) : workPoint} />
         )}
       </Bench>
     );
