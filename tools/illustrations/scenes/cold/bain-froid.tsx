@@ -1,7 +1,9 @@
 import type { VNode } from "preact";
 import { type Box, movedFigure } from "../../figure";
 import { add, backToFront, polar, sin, times } from "../../kit/maths";
+import { clip } from "../../kit/paint";
 import { clipAbove, pointOn, round, type Surface } from "../../kit/surface";
+import { WIDTH } from "../../kit/svg";
 import { Table } from "../../kit/table";
 import { bowlOf } from "../../places/bowl";
 import { Cooking } from "../heat/cooking";
@@ -40,6 +42,8 @@ export function WaterBath({ isIced, ...props }: SceneProps & { isIced: boolean }
   );
   const water = basin.top;
   const bowl = movedFigure(setOut(props), add(water.at, [0, SUNK]), BOWL_SCALE);
+  // A saucepan's handle reaches beyond the basin.
+  const aboveTheWater = clip(`M0 0H${WIDTH}V${Math.round(water.at[1])}H0Z`);
   return (
     <g>
       <Table palette={props.palette} linen={false} />
@@ -49,6 +53,7 @@ export function WaterBath({ isIced, ...props }: SceneProps & { isIced: boolean }
         <g clip-path={clipAbove(round(WATERLINE_RADIUS, { at: water.at }))}>{bowl.art}</g>
         {isIced && <Ice water={water} side="near" />}
       </g>
+      <g clip-path={aboveTheWater}>{bowl.art}</g>
       <Cooking {...props} top={bowl.top} />
     </g>
   );
