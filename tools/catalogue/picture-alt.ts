@@ -39,8 +39,14 @@ function describeScene(
 /** Colours are left out: their names tell the painter a shade, not the cook an ingredient. */
 function describeSubject({ form, layers }: Subject): string {
   const toppings = frenchList.format(new Set(layers.flatMap(describeTopping)));
-  if (!toppings) return nounPhraseOf(form);
-  return form === "vrac" || form === "fruits" ? toppings : `${nounPhraseOf(form)} avec ${toppings}`;
+  const noun = isEmptyShell({ form, layers }) ? "un fond de tarte" : nounPhraseOf(form);
+  if (!toppings) return noun;
+  return form === "vrac" || form === "fruits" ? toppings : `${noun} avec ${toppings}`;
+}
+
+function isEmptyShell({ form, layers }: Subject): boolean {
+  if (form !== "tarte" && form !== "tarte haute") return false;
+  return layers.slice(1).every(({ name }) => name === "trous" || name === "billes de cuisson");
 }
 
 function describeTopping(layer: Layer): string[] {
