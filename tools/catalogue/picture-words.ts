@@ -41,6 +41,7 @@ export const SCENE_WORDS: Record<SceneName, string> = {
   reposer: "On laisse reposer …",
   pousser: "Sous un torchon, on laisse lever …",
   refroidir: "On laisse refroidir …",
+  "arrêter la cuisson": "Sur un fond d'eau froide, une main gantée refroidit …",
   rafraîchir: "Un fond d'eau fraîche refroidit …",
   "bain froid": "Un bain d'eau glacée refroidit …",
   réfrigérer: "Au réfrigérateur, …",

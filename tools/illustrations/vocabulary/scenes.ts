@@ -39,6 +39,7 @@ export const SCENES = {
   reposer: "Waiting at room temperature, beside a timer",
   pousser: "Dough risen under a cloth",
   refroidir: "Steam leaving the subject",
+  "arrêter la cuisson": "A gloved hand standing a saucepan in a little cold water",
   "bain froid": "A bowl standing in iced water",
   rafraîchir: "The same in cool water, with no ice",
   réfrigérer: "On a fridge shelf",
