@@ -46,6 +46,7 @@ export function PageScroll({
 }): ReactElement {
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName={mergeClasses("gap-6 px-4 pb-8 pt-2", className)}
     >

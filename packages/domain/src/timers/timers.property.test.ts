@@ -17,7 +17,7 @@ type Input = { timers: Timer[]; id: string; seconds: number; now: number };
 
 const ACTIONS: Record<string, (input: Input) => Timer[]> = {
   start: ({ timers, seconds, now }) => {
-    const step = { recipeId: null, stepIndex: null };
+    const step = { recipeId: null, stepIndex: null, isSuggested: false };
     return startTimer(timers, { id: `${now}`, label: "", durationSec: seconds, ...step }, now)
       .timers;
   },
