@@ -1,6 +1,6 @@
 import type { Layer, Picture, StepPicture, Subject } from "../illustrations/picture";
 import { MIXTURE_FORMS } from "../illustrations/vocabulary/forms";
-import { nounPhraseOf, PLACE_WORDS, SCENE_WORDS } from "./picture-words";
+import { CHOCOLATE_PHRASES, nounPhraseOf, PLACE_WORDS, SCENE_WORDS } from "./picture-words";
 import { OVEN_SCENES } from "./staging";
 import type { Tables } from "./tables";
 import { typesetSentence } from "./typography";
@@ -36,12 +36,18 @@ function describeScene(
   return action + where + heat;
 }
 
-/** Colours are left out: their names tell the painter a shade, not the cook an ingredient. */
+/** Most colours are left out: their names tell the painter a shade, not the cook an ingredient. */
 function describeSubject({ form, layers }: Subject): string {
   const toppings = frenchList.format(new Set(layers.flatMap(describeTopping)));
-  const noun = isEmptyShell({ form, layers }) ? "un fond de tarte" : nounPhraseOf(form);
+  const noun = nameSubject({ form, layers });
   if (!toppings) return noun;
   return form === "vrac" || form === "fruits" ? toppings : `${noun} avec ${toppings}`;
+}
+
+function nameSubject(subject: Subject): string {
+  if (isEmptyShell(subject)) return "un fond de tarte";
+  const isChocolate = subject.layers[0]?.name.startsWith("chocolat");
+  return (isChocolate && CHOCOLATE_PHRASES[subject.form]) || nounPhraseOf(subject.form);
 }
 
 function isEmptyShell({ form, layers }: Subject): boolean {

@@ -6,7 +6,7 @@ import type { ToppingName } from "../illustrations/vocabulary/toppings";
 /** "…" stands for the subject. */
 export const SCENE_WORDS: Record<SceneName, string> = {
   couper: "Un couteau coupe …",
-  hacher: "On réduit en morceaux …",
+  hacher: "On hache …",
   éplucher: "Un économe épluche …",
   zester: "Une râpe fine fait tomber le zeste d'un agrume",
   presser: "Un demi-agrume sur un presse-agrumes",
@@ -73,7 +73,7 @@ export const SCENE_WORDS: Record<SceneName, string> = {
   vider: "Le moule retourné laisse couler son chocolat",
   trancher: "Un couteau-scie tranche …",
   pocher: "Une poche à douille dresse …",
-  taper: "Deux mains tapent la plaque pour lisser …",
+  taper: "Deux mains tapotent …",
   déposer: "À la cuillère, on dresse …",
   étaler: "On lisse …",
   masquer: "Une palette tenue debout lisse …",
@@ -215,6 +215,17 @@ const NOUN_PHRASES: Partial<Record<FormName | ToppingName, string>> = {
   bûche: "une bûche",
   ovale: "un ovale de pâte",
   "pain en damier": "un pain de pâte en damier",
+  "orange incisée": "une orange",
+  "orange pelée": "une orange pelée et ses quatre quartiers d'écorce",
+  lunettes: "des sablés évidés",
+  lunes: "des croissants de lune",
+  serpentins: "des sablés en S",
+  damiers: "des sablés en damier",
+  panneaux: "des panneaux de pain d'épices",
+  "demi-œufs": "des demi-œufs en chocolat",
+  œufs: "un œuf en chocolat",
+  pavés: "des palets de ganache",
+  bonbons: "des bonbons de chocolat",
   gabarits: "des gabarits en carton",
   pignon: "un pignon adossé à un verre",
   "trois murs": "trois murs de pain d'épices",
@@ -222,7 +233,7 @@ const NOUN_PHRASES: Partial<Record<FormName | ToppingName, string>> = {
   "quatre murs": "quatre murs de pain d'épices",
   maison: "une maison en pain d'épices",
   "maison à glaçons": "une maison au toit bordé de glaçons",
-  dalle: "une plaque épaisse",
+  dalle: "une dalle de confiserie",
 
   "noix de coco": "de la noix de coco",
   "poudre d'amandes": "de la poudre d'amandes",
@@ -254,6 +265,16 @@ const NOUN_PHRASES: Partial<Record<FormName | ToppingName, string>> = {
   "feuille guitare": "de la feuille guitare",
   craquelin: "du craquelin",
   "meringue dorée": "de la meringue dorée",
+};
+
+/** For the forms whose usual words would hide that they are chocolate. */
+export const CHOCOLATE_PHRASES: Partial<Record<FormName, string>> = {
+  morceaux: "des morceaux de chocolat",
+  appareil: "une préparation au chocolat",
+  crème: "une crème au chocolat",
+  masse: "une masse au chocolat",
+  boudin: "un boudin au chocolat",
+  brins: "trois boudins au chocolat",
 };
 
 export function nounPhraseOf(name: FormName | ToppingName): string {

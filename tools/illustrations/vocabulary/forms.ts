@@ -207,6 +207,8 @@ const SWEET_FORMS = {
   tablettes: "Bars of chocolate",
   "demi-œufs": "Hollow egg halves",
   œufs: "Whole Easter eggs",
+  "orange incisée": "An orange whose peel is scored in four",
+  "orange pelée": "A bare orange beside the four quarters of its peel",
   calissons: "Pointed ovals",
   fruits: "Whole fruit named by a topping; a colour after it coats or stuffs them",
 } as const;
