@@ -1,52 +1,62 @@
 import type { Figure } from "../../figure";
 import { CastShadow } from "../../kit/light";
-import type { Point } from "../../kit/maths";
+import { type Point, times } from "../../kit/maths";
 import { round } from "../../kit/surface";
 import type { FormProps, SolidForm } from "../form";
 import { bakeOf } from "./bake";
 import { Crust } from "./crust";
 import { strand } from "./silhouettes";
-import { STRANDS } from "./tresse";
 
-const CROSSINGS_MADE = 5;
-const ROPE_RADIUS = 46;
-/** As Bézier curves. The last is on its way over the middle one. */
+const ROPE_RADIUS = 40;
+const PITCH = 66;
+
+/** As Bézier curves, from the far end. Each comes in from one side, over the one before. */
+const CROSSINGS = times(4, (index): Point[] => {
+  const reach = (index % 2 ? 1 : -1) * Math.min(1, 0.5 + index * 0.25);
+  const y = index * PITCH - 290;
+  return [
+    [44 * reach, y],
+    [84 * reach, y + 50],
+    [-34 * reach, y + 116],
+  ];
+});
+
+/** The last is on its way over the middle one. */
 const LOOSE_ENDS: Point[][] = [
   [
-    [70, -90],
-    [-40, -160],
-    [-200, -190],
-    [-390, -160],
+    [-20, 20],
+    [-100, 70],
+    [-190, 110],
+    [-270, 200],
   ],
   [
-    [20, -100],
-    [-90, -70],
-    [-130, 70],
-    [-290, 150],
+    [-44, -26],
+    [-100, 50],
+    [150, 90],
+    [270, 200],
   ],
   [
-    [60, -30],
-    [-60, 40],
-    [-200, -70],
-    [-400, -20],
+    [50, 30],
+    [110, 90],
+    [-20, 150],
+    [-30, 260],
   ],
 ];
 
 function draw({ layers }: FormProps): Figure {
-  const ropes = LOOSE_ENDS.map((spine) =>
-    strand(spine, (share) => ROPE_RADIUS * (1 - 0.45 * share ** 4)),
-  );
-  const shapes = [...ropes, ...STRANDS.slice(0, CROSSINGS_MADE).map(({ d }) => d)];
+  const ropes = [...CROSSINGS, ...LOOSE_ENDS].map((spine) => strand(spine, () => ROPE_RADIUS));
   const art = (
     <g>
-      <CastShadow d={shapes.join("")} height={14} opacity={0.5} />
-      {shapes.map((d) => (
-        <Crust d={d} bake={bakeOf(layers)} depth={20} />
+      {ropes.map((d) => (
+        <g>
+          <CastShadow d={d} height={8} opacity={0.4} />
+          <Crust d={d} bake={bakeOf(layers)} depth={15} />
+        </g>
       ))}
     </g>
   );
-  const top = round(230, { halfDepth: 130, turn: 38, at: [-210, 10] });
-  return { art, footprint: round(440, { halfDepth: 330 }), height: 110, top, workPoint: top.at };
+  const top = round(250, { at: [0, 130] });
+  return { art, footprint: round(320, { halfDepth: 560 }), height: 60, top, workPoint: top.at };
 }
 
 export default { kind: "solid", usualPlace: "plan de travail", draw } satisfies SolidForm;

@@ -22,7 +22,7 @@ const CROSSING: Point[] = [
 ];
 
 /** Each strand comes up from one flank and dives under the next in the middle of the plait. */
-export const STRANDS = times(CROSSINGS, (index) => {
+const STRANDS = times(CROSSINGS, (index) => {
   const position = lerp(1, -1, index / (CROSSINGS - 1));
   const side = index % 2 ? 1 : -1;
   const size = 1.14 - 0.36 * position ** 2;

@@ -33,15 +33,17 @@ function Boil({ subject, top }: SceneProps & { top: Surface }): VNode | null {
 function draw(props: SceneProps): VNode {
   const { art, top, rim, footprint } = stage(props, HOB_BOX);
   const celsius = props.step.celsius ?? SIMMER_CELSIUS;
+  // Frying oil lies still: if it bubbles or smokes, it is wet or too hot.
+  const isWatery = props.subject?.layers[0]?.name !== "huile";
   return (
     <g>
       <Table palette={props.palette} linen={false} />
       <Burner under={footprint} />
       {art}
       <g clip-path={clipAbove(rim ?? top)}>
-        {celsius >= SIMMER_CELSIUS && <Boil {...props} top={top} />}
+        {isWatery && celsius >= SIMMER_CELSIUS && <Boil {...props} top={top} />}
       </g>
-      {celsius >= STEAM_CELSIUS && <Steam over={rim ?? top} opacity={0.5} />}
+      {isWatery && celsius >= STEAM_CELSIUS && <Steam over={rim ?? top} opacity={0.5} />}
       <Cooking {...props} top={top} />
     </g>
   );
