@@ -17,7 +17,7 @@ const BASIN_BOX: Box = { centre: [470, 480], width: 800, height: 520 };
 const BOWL_SCALE = 0.84;
 /** How far the bowl's foot is under the water. */
 const SUNK = 90;
-const WATERLINE_RADIUS = 222;
+const WATERLINE_RADIUS = 256;
 const CUBES = 20;
 
 function Ice({ water, side }: { water: Surface; side: "near" | "far" }): VNode {
