@@ -12,4 +12,7 @@ const SPOON_HANDLE: Tool = {
   ),
 };
 
-export default alongTheEdge(SPOON_HANDLE, 0.84);
+/** There, the hand is seen to be clear of the hot tin. */
+const FAR_RIGHT = -14;
+
+export default alongTheEdge(SPOON_HANDLE, 0.95, FAR_RIGHT);
