@@ -107,10 +107,15 @@ function GoingIn({ addition, enamel }: { addition: Addition; enamel: string }): 
   );
 }
 
+/** Eggs go in beaten, since a bowlful of yolks would belie a step that asks for one. */
+function asPoured(addition: Addition): Addition {
+  return addition.id === "oeuf" ? { colour: addition.colour, falls: "liquid" } : addition;
+}
+
 /** A step that marks no ingredient adds something made earlier: the subject's last layer. */
 function additionsOf({ ingredients, subject }: SceneProps): Addition[] {
   const last = subject?.layers.at(-1);
-  if (ingredients.length > 0 || !last) return ingredients;
+  if (ingredients.length > 0 || !last) return ingredients.map(asPoured);
   const { colour } = last;
   if (last.kind === "topping")
     return [

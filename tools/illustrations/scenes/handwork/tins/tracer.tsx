@@ -30,7 +30,11 @@ function OneOutline(props: SceneProps): VNode {
 }
 
 function Gesture(props: SceneProps): VNode {
-  return uses(props, "cercle-a-entremets") ? <Tracing {...props} /> : <OneOutline {...props} />;
+  return uses(props, "cercle-a-entremets", "emporte-piece") ? (
+    <Tracing {...props} />
+  ) : (
+    <OneOutline {...props} />
+  );
 }
 
 export default atTheBench(Gesture, { none: "papier" });
