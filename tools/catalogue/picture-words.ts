@@ -13,7 +13,7 @@ export const SCENE_WORDS: Record<SceneName, string> = {
   ajouter: "Des ingrédients tombent sur …",
   verser: "On verse en filet pour préparer …",
   mélanger: "On remue …",
-  fouetter: "On fouette …",
+  fouetter: "Un fouet bat …",
   battre: "Un batteur travaille …",
   incorporer: "Une maryse soulève …",
   tamiser: "Une poudre tombe d'un tamis",

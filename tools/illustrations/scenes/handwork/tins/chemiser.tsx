@@ -14,7 +14,6 @@ import { Greasing } from "./greasing";
 import { LiftedSheet } from "./lifted-sheet";
 import type { TinShape } from "./tin-shapes";
 import { RING_SHAPES, TIN_SHAPES } from "./tin-shapes";
-import { Tracing } from "./tracing";
 import { WrappedCone } from "./wrapped-cone";
 
 const BARE_TRAY: Support = {
@@ -113,11 +112,7 @@ function Gesture(props: SceneProps): VNode {
         }
       />
     );
-  return uses(props, "cercle-a-entremets", "emporte-piece") ? (
-    <Tracing {...props} />
-  ) : (
-    <LiningFlat {...props} />
-  );
+  return <LiningFlat {...props} />;
 }
 
 export default atTheBench(Gesture, { none: "moule" });
