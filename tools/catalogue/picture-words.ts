@@ -233,7 +233,7 @@ const NOUN_PHRASES: Partial<Record<FormName | ToppingName, string>> = {
   "quatre murs": "quatre murs de pain d'épices",
   maison: "une maison en pain d'épices",
   "maison à glaçons": "une maison au toit bordé de glaçons",
-  dalle: "une dalle de confiserie",
+  dalle: "une dalle épaisse",
 
   "noix de coco": "de la noix de coco",
   "poudre d'amandes": "de la poudre d'amandes",
