@@ -60,7 +60,10 @@ test("a rest too long for a timer is only a wait", () => {
 });
 
 test("a picture is described in French", () => {
-  assert.equal(cream.steps[1]?.pictureAlt, "On fouette un mélange mousseux dans un cul-de-poule.");
+  assert.equal(
+    cream.steps[1]?.pictureAlt,
+    "Un fouet bat un mélange mousseux dans un cul-de-poule.",
+  );
 });
 
 test("changing one picture changes its key alone", async () => {
