@@ -1,5 +1,4 @@
 import type { VNode } from "preact";
-import { clamp } from "../kit/maths";
 import type { Palette } from "../kit/palette";
 
 /** `time` runs from 0 to 1. The video then fades back to its first frame. */
@@ -15,9 +14,3 @@ export type Gesture = {
   /** The whole picture, background included. */
   Frame(props: FrameProps): VNode;
 };
-
-/** One movement of a gesture: 0 until `start`, 1 from `end`, and eased in between. */
-export function phase(time: number, start: number, end: number): number {
-  const share = clamp((time - start) / (end - start), 0, 1);
-  return share * share * (3 - 2 * share);
-}

@@ -7,15 +7,18 @@ import { xy } from "../../kit/paths";
 import { onEllipse } from "../../kit/projection";
 import { maryse } from "../../utensils/stirrers";
 import { Wielding } from "../../utensils/tool";
-import { Mass, Smear } from "../bowls/mass";
-import { PeakTest } from "../bowls/peak-test";
-import { Orbit, Tag } from "../bowls/signs";
-import { AtTheBowl } from "../bowls/station";
-import { coated } from "../bowls/working";
-import { Cue, route } from "../doughs/cue";
-import { placeAt, points, repeating, steady } from "../doughs/keyframes";
-import { inShots } from "../doughs/shots";
-import { type FrameProps, type Gesture, phase } from "../gesture";
+import type { FrameProps, Gesture } from "../gesture";
+import { coated } from "../shared/hands/loaded-tools";
+import { PeakTest } from "../shared/hands/peak-test";
+import { Mass } from "../shared/mixtures/mass";
+import { Smear } from "../shared/mixtures/smears";
+import { placeAt } from "../shared/motion/keyframes";
+import { points, route } from "../shared/motion/lines";
+import { inShots } from "../shared/motion/shots";
+import { phase, repeating, steady } from "../shared/motion/timing";
+import { AtTheBowl } from "../shared/sets/at-the-bowl";
+import { Cue, Orbit } from "../shared/signs/arrows";
+import { Tag } from "../shared/signs/badges";
 
 /** Each stroke crushes one pile of dice against the wall. */
 const STROKES: { from: Point; to: Point }[] = [

@@ -20,13 +20,18 @@ import {
 import { blob, wobble } from "../../kit/paths";
 import { arc, onEllipse, project } from "../../kit/projection";
 import { Touching } from "../../scenes/handwork/hands";
-import { Cue, route } from "../doughs/cue";
-import { placeAt, repeating, steady, valueAt } from "../doughs/keyframes";
-import { Creases, dome, Lump, Slab } from "../doughs/lump";
-import { CAGE, lettingGo } from "../doughs/poses";
-import { inShots } from "../doughs/shots";
-import { DOUGH, Worktop } from "../doughs/worktop";
-import { type FrameProps, type Gesture, phase } from "../gesture";
+import type { FrameProps, Gesture } from "../gesture";
+import { DOUGH } from "../shared/colours";
+import { lettingGo } from "../shared/hands/blend-poses";
+import { CAGE } from "../shared/hands/poses";
+import { placeAt, valueAt } from "../shared/motion/keyframes";
+import { route } from "../shared/motion/lines";
+import { inShots } from "../shared/motion/shots";
+import { phase, repeating, steady } from "../shared/motion/timing";
+import { Worktop } from "../shared/sets/worktop";
+import { Cue } from "../shared/signs/arrows";
+import { Creases, dome, Lump } from "../shared/solids/lump";
+import { Slab } from "../shared/solids/slab";
 
 const CENTRE: Point = [500, 520];
 const RADIUS = 230;

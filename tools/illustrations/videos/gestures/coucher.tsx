@@ -16,14 +16,16 @@ import { line } from "../../kit/paths";
 import { arc } from "../../kit/projection";
 import { GRAPHITE } from "../../utensils/pencil";
 import { Piping } from "../../utensils/piping-bag";
-import { during, Tag } from "../bowls/signs";
-import { Cue, route } from "../doughs/cue";
-import { placeAt, points, repeating, steady } from "../doughs/keyframes";
-import { inShots } from "../doughs/shots";
-import { Worktop } from "../doughs/worktop";
-import { endingWell } from "../finishing/ending-well";
-import { GuidedPiping } from "../finishing/guided-piping";
-import { type FrameProps, type Gesture, phase } from "../gesture";
+import type { FrameProps, Gesture } from "../gesture";
+import { GuidedPiping } from "../shared/hands/guided-piping";
+import { placeAt } from "../shared/motion/keyframes";
+import { points, route } from "../shared/motion/lines";
+import { inShots } from "../shared/motion/shots";
+import { during, phase, repeating, steady } from "../shared/motion/timing";
+import { Worktop } from "../shared/sets/worktop";
+import { Cue } from "../shared/signs/arrows";
+import { Tag } from "../shared/signs/badges";
+import { endingWell } from "../shared/signs/endings";
 
 /** Yellower than life, so that it shows against the paper. */
 const PASTE = "#f0cf82";

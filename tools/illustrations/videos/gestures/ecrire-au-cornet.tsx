@@ -22,16 +22,17 @@ import { Writing } from "../../utensils/paper-cone";
 import { SCISSORS } from "../../utensils/scissors";
 import { type Tool, Wielding } from "../../utensils/tool";
 import { COLOURS } from "../../vocabulary/colours";
-import { during, Tag } from "../bowls/signs";
-import { Cue, route } from "../doughs/cue";
-import { placeAt, points, steady, valueAt } from "../doughs/keyframes";
-import { inShots } from "../doughs/shots";
-import { Worktop } from "../doughs/worktop";
-import { drawnPart } from "../finishing/drawn-part";
-import { endingWell } from "../finishing/ending-well";
-import { MELTED_CHOCOLATE } from "../finishing/liquids";
-import { RolledCone } from "../finishing/rolled-cone";
-import { type FrameProps, type Gesture, phase } from "../gesture";
+import type { FrameProps, Gesture } from "../gesture";
+import { RolledCone } from "../props/rolled-cone";
+import { MELTED_CHOCOLATE } from "../shared/colours";
+import { placeAt, valueAt } from "../shared/motion/keyframes";
+import { drawnPart, points, route } from "../shared/motion/lines";
+import { inShots } from "../shared/motion/shots";
+import { during, phase, steady } from "../shared/motion/timing";
+import { Worktop } from "../shared/sets/worktop";
+import { Cue } from "../shared/signs/arrows";
+import { Tag } from "../shared/signs/badges";
+import { endingWell } from "../shared/signs/endings";
 
 function Rolling({ time, palette }: FrameProps): VNode {
   return (

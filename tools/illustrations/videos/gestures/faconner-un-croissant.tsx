@@ -11,14 +11,17 @@ import { projectAll } from "../../kit/projection";
 import { Texture } from "../../kit/texture";
 import { PARING_KNIFE } from "../../utensils/knives";
 import { Wielding } from "../../utensils/tool";
-import { Cue, route } from "../doughs/cue";
-import { Facets } from "../doughs/facets";
-import { placeAt, valueAt } from "../doughs/keyframes";
-import { inShots } from "../doughs/shots";
-import { rolledUp } from "../doughs/spiral";
-import { facetsOf, onStrip, type Strip } from "../doughs/strip";
-import { DOUGH, Worktop } from "../doughs/worktop";
-import { type FrameProps, type Gesture, phase } from "../gesture";
+import type { FrameProps, Gesture } from "../gesture";
+import { DOUGH } from "../shared/colours";
+import { placeAt, valueAt } from "../shared/motion/keyframes";
+import { route } from "../shared/motion/lines";
+import { inShots } from "../shared/motion/shots";
+import { phase } from "../shared/motion/timing";
+import { Worktop } from "../shared/sets/worktop";
+import { Cue } from "../shared/signs/arrows";
+import { Facets } from "../shared/solids/facets";
+import { rolledUp } from "../shared/solids/rolled-up";
+import { facetsOf, onStrip, type Strip } from "../shared/solids/strip";
 
 /** The middle of the base. The point lies towards the viewer. */
 const BASE: Point = [490, 280];

@@ -13,13 +13,17 @@ import { projectAll } from "../../kit/projection";
 import { Texture } from "../../kit/texture";
 import { PARING_KNIFE } from "../../utensils/knives";
 import { Wielding } from "../../utensils/tool";
-import { BothSides } from "../doughs/both-sides";
-import { Cue, route } from "../doughs/cue";
-import { Facets, pairs, swept } from "../doughs/facets";
-import { placeAt, points, shapeAt, steady, valueAt } from "../doughs/keyframes";
-import { blendPoses, lettingGo, THUMB_DOWN } from "../doughs/poses";
-import { DOUGH, Worktop } from "../doughs/worktop";
-import { type FrameProps, type Gesture, phase } from "../gesture";
+import type { FrameProps, Gesture } from "../gesture";
+import { DOUGH } from "../shared/colours";
+import { blendPoses, lettingGo } from "../shared/hands/blend-poses";
+import { BothSides } from "../shared/hands/both-sides";
+import { THUMB_DOWN } from "../shared/hands/poses";
+import { placeAt, shapeAt, valueAt } from "../shared/motion/keyframes";
+import { pairs, points, route } from "../shared/motion/lines";
+import { phase, steady } from "../shared/motion/timing";
+import { Worktop } from "../shared/sets/worktop";
+import { Cue } from "../shared/signs/arrows";
+import { Facets, swept } from "../shared/solids/facets";
 
 // The ring is cut in two, to show the dough going down into the angle.
 

@@ -19,12 +19,16 @@ import { blob, curve, dot, polygon } from "../../kit/paths";
 import { round } from "../../kit/surface";
 import { maryse } from "../../utensils/stirrers";
 import { Wielding } from "../../utensils/tool";
-import { Froth, Pool, Streaks } from "../bowls/pool";
-import { during, Orbit, Tick } from "../bowls/signs";
-import { Station, SteadyingHand } from "../bowls/station";
-import { Cue, route } from "../doughs/cue";
-import { points, repeating, steady, valueAt } from "../doughs/keyframes";
-import { type FrameProps, type Gesture, phase } from "../gesture";
+import type { FrameProps, Gesture } from "../gesture";
+import { Froth, Streaks } from "../shared/mixtures/marks";
+import { Pool } from "../shared/mixtures/pool";
+import { valueAt } from "../shared/motion/keyframes";
+import { points, route } from "../shared/motion/lines";
+import { during, phase, repeating, steady } from "../shared/motion/timing";
+import { SteadyingHand } from "../shared/sets/at-the-bowl";
+import { Station } from "../shared/sets/station";
+import { Cue, Orbit } from "../shared/signs/arrows";
+import { Tick } from "../shared/signs/badges";
 
 // The bowl is cut in half, so that the maryse can be followed under the surface.
 

@@ -18,13 +18,8 @@ import { STRAWBERRY_SHAPES, Strawberry } from "../../toppings/fruit/strawberry";
 import { paletteKnife } from "../../utensils/palette-knife";
 import { Piping } from "../../utensils/piping-bag";
 import { type Tool, Wielding } from "../../utensils/tool";
-import { BothSides } from "../doughs/both-sides";
-import { Cue, route } from "../doughs/cue";
-import { placeAt, repeating, valueAt } from "../doughs/keyframes";
-import { inShots } from "../doughs/shots";
-import { InRing, RING } from "../finishing/cake-ring";
-import { drawnPart } from "../finishing/drawn-part";
-import { endingWell } from "../finishing/ending-well";
+import type { FrameProps, Gesture } from "../gesture";
+import { InRing, RING } from "../props/cake-ring";
 import {
   BASE,
   Bank,
@@ -35,9 +30,15 @@ import {
   FLOOR,
   Fruit,
   Layer,
-} from "../finishing/ring-layers";
-import { SpongeDisc } from "../finishing/sponge-disc";
-import { type FrameProps, type Gesture, phase } from "../gesture";
+} from "../props/ring-layers";
+import { BothSides } from "../shared/hands/both-sides";
+import { placeAt, valueAt } from "../shared/motion/keyframes";
+import { drawnPart, route } from "../shared/motion/lines";
+import { inShots } from "../shared/motion/shots";
+import { phase, repeating } from "../shared/motion/timing";
+import { Cue } from "../shared/signs/arrows";
+import { endingWell } from "../shared/signs/endings";
+import { SpongeDisc } from "../shared/solids/sponge-disc";
 
 const LAST_BERRIES = 2;
 

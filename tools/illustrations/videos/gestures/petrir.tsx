@@ -9,13 +9,17 @@ import { add, lerp, type Point, pointAt, scaled, times, towards } from "../../ki
 import { lit, radial } from "../../kit/paint";
 import { blob, taper, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { Cue, route } from "../doughs/cue";
-import { morph, placeAt, points, repeating, shapeAt, valueAt } from "../doughs/keyframes";
-import { Creases, dome, Lump } from "../doughs/lump";
-import { HEEL, lettingGo } from "../doughs/poses";
-import { inShots } from "../doughs/shots";
-import { DOUGH, Worktop } from "../doughs/worktop";
-import { type FrameProps, type Gesture, phase } from "../gesture";
+import type { FrameProps, Gesture } from "../gesture";
+import { DOUGH } from "../shared/colours";
+import { lettingGo } from "../shared/hands/blend-poses";
+import { HEEL } from "../shared/hands/poses";
+import { morph, placeAt, shapeAt, valueAt } from "../shared/motion/keyframes";
+import { points, route } from "../shared/motion/lines";
+import { inShots } from "../shared/motion/shots";
+import { phase, repeating } from "../shared/motion/timing";
+import { Worktop } from "../shared/sets/worktop";
+import { Cue } from "../shared/signs/arrows";
+import { Creases, dome, Lump } from "../shared/solids/lump";
 
 const FOLDS = 2;
 

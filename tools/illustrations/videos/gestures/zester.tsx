@@ -25,8 +25,7 @@ import { CITRUS, Zest } from "../../toppings/fruit/citrus";
 import { GRATER } from "../../utensils/grater";
 import { PARING_KNIFE } from "../../utensils/knives";
 import { Wielding } from "../../utensils/tool";
-import { Cue, route } from "../doughs/cue";
-import { placeAt, repeating, steady } from "../doughs/keyframes";
+import type { FrameProps, Gesture } from "../gesture";
 import {
   EmptySegment,
   HalfPeeledOrange,
@@ -37,11 +36,14 @@ import {
   SEGMENT_ANGLE,
   SLICED_AT,
   Supreme,
-} from "../doughs/orange";
-import { CAGE } from "../doughs/poses";
-import { inShots } from "../doughs/shots";
-import { Worktop } from "../doughs/worktop";
-import { type FrameProps, type Gesture, phase } from "../gesture";
+} from "../props/orange";
+import { CAGE } from "../shared/hands/poses";
+import { placeAt } from "../shared/motion/keyframes";
+import { route } from "../shared/motion/lines";
+import { inShots } from "../shared/motion/shots";
+import { phase, repeating, steady } from "../shared/motion/timing";
+import { Worktop } from "../shared/sets/worktop";
+import { Cue } from "../shared/signs/arrows";
 
 const STROKES = 3;
 /** How far the fruit is turned between two strokes. */

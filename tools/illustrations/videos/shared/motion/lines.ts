@@ -1,0 +1,33 @@
+import { add, along, type Point, sample, sin, towards } from "../../../kit/maths";
+
+/** Reads "x y, x y", which keeps a shape on one line, above the one that it turns into. */
+export function points(list: string): Point[] {
+  return list.split(",").map((pair) => {
+    const [x = 0, y = 0] = pair.trim().split(" ").map(Number);
+    return [x, y];
+  });
+}
+
+export const SMOOTHNESS = 16;
+
+/** A way from one point to another, which `bow` bends upwards. */
+export function route(from: Point, to: Point, bow = 0): Point[] {
+  return sample(SMOOTHNESS, (share): Point => {
+    const [x, y] = towards(from, to, share);
+    return [x, y - 4 * bow * share * (1 - share)];
+  });
+}
+
+/** The first part of a line, as far as a hand has drawn it. */
+export function drawnPart(path: readonly Point[], share: number): Point[] {
+  return [...path.slice(0, Math.floor(share * (path.length - 1)) + 1), along(path, share)];
+}
+
+/** A point on a figure of eight that lies on its side. */
+export function onEight(reach: number, degrees: number, centre: Point): Point {
+  return add(centre, [reach * sin(degrees), reach * 0.3 * sin(degrees * 2)]);
+}
+
+export function pairs<T>(items: readonly T[]): [T, T][] {
+  return items.slice(1).map((item, index) => [items[index] ?? item, item]);
+}
