@@ -12,10 +12,10 @@ import { Stream } from "../../scenes/mixing/falling";
 import { WOODEN_SPATULA } from "../../utensils/stirrers";
 import { Tipped } from "../../utensils/tipped";
 import type { FrameProps, Gesture } from "../gesture";
-import { Working } from "../shared/hands/stirring";
+import { Working } from "../shared/hands/working";
 import { Froth, Grains } from "../shared/mixtures/marks";
 import { Pool } from "../shared/mixtures/pool";
-import { points, route } from "../shared/motion/lines";
+import { circuit, points, route } from "../shared/motion/lines";
 import { inShots } from "../shared/motion/shots";
 import { during, phase } from "../shared/motion/timing";
 import { BOWL } from "../shared/sets/at-the-bowl";
@@ -106,11 +106,7 @@ function Browning({ time, palette }: FrameProps): VNode {
     <AtTheHob palette={palette} contents={contents}>
       <Working tool={WOODEN_SPATULA} at={tip} colour={mix(MELTED, FOAM, foam)} />
       <Spitting time={time} amount={foam - quiet} />
-      <Orbit
-        path={(degrees) => onEllipse(250, degrees, [0, 25])}
-        angle={angle}
-        opacity={during(time, 0.08, 0.6)}
-      />
+      <Orbit path={circuit(250, [0, 25])} angle={angle} opacity={during(time, 0.08, 0.6)} />
       <Cue time={time} from={0.66} to={1.1} path={route([-190, -55], [90, -65], 16)} />
     </AtTheHob>
   );

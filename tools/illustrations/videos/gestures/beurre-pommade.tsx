@@ -13,7 +13,7 @@ import { PeakTest } from "../shared/hands/peak-test";
 import { Mass } from "../shared/mixtures/mass";
 import { Smear } from "../shared/mixtures/smears";
 import { placeAt } from "../shared/motion/keyframes";
-import { points, route } from "../shared/motion/lines";
+import { circuit, points, route } from "../shared/motion/lines";
 import { inShots } from "../shared/motion/shots";
 import { phase, repeating, steady } from "../shared/motion/timing";
 import { AtTheBowl } from "../shared/sets/at-the-bowl";
@@ -98,7 +98,7 @@ function Softening({ time, palette }: FrameProps): VNode {
         path={route(add(from, [-80, 10]), add(to, [-60, 30]), -14)}
       />
       <Orbit
-        path={(degrees) => onEllipse(285, degrees, [0, 15])}
+        path={circuit(285, [0, 15])}
         angle={angle}
         opacity={phase(time, CRUSHING_ENDS, 0.62)}
       />

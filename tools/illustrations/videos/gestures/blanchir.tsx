@@ -7,11 +7,11 @@ import type { FrameProps, Gesture } from "../gesture";
 import { SUGAR } from "../shared/colours";
 import { loadedWhisk, WHISK } from "../shared/hands/loaded-tools";
 import { Adding } from "../shared/hands/pouring";
-import { raised, Working } from "../shared/hands/stirring";
+import { raised, Working } from "../shared/hands/working";
 import { Grains, Streaks } from "../shared/mixtures/marks";
 import { Pool } from "../shared/mixtures/pool";
 import { Ribbon, Trail } from "../shared/mixtures/ribbon";
-import { points } from "../shared/motion/lines";
+import { circuit, points } from "../shared/motion/lines";
 import { during, phase, steady } from "../shared/motion/timing";
 import { AtTheBowl, BOWL } from "../shared/sets/at-the-bowl";
 import { surfaceIn } from "../shared/sets/station";
@@ -87,11 +87,7 @@ function Frame({ time, palette }: FrameProps): VNode {
         colour={colour}
         lift={lift}
       />
-      <Orbit
-        path={(degrees) => onEllipse(275, degrees, [0, 25])}
-        angle={angle}
-        opacity={during(time, 0.02, 0.72)}
-      />
+      <Orbit path={circuit(275, [0, 25])} angle={angle} opacity={during(time, 0.02, 0.72)} />
       <Adding
         to={[-130, 50]}
         colour={SUGAR}

@@ -14,12 +14,12 @@ import { Probe } from "../../utensils/thermometer";
 import type { FrameProps, Gesture } from "../gesture";
 import { WATER } from "../shared/colours";
 import { coated } from "../shared/hands/loaded-tools";
-import { raised, Working } from "../shared/hands/stirring";
+import { raised, Working } from "../shared/hands/working";
 import { Streaks } from "../shared/mixtures/marks";
 import { Pool } from "../shared/mixtures/pool";
 import { Ribbon } from "../shared/mixtures/ribbon";
 import { placeAt } from "../shared/motion/keyframes";
-import { points, route } from "../shared/motion/lines";
+import { circuit, points, route } from "../shared/motion/lines";
 import { inShots } from "../shared/motion/shots";
 import { during, phase, repeating, steady } from "../shared/motion/timing";
 import { AtTheBowl, BOWL } from "../shared/sets/at-the-bowl";
@@ -172,11 +172,7 @@ function Melting({ time, palette }: FrameProps): VNode {
       )}
       <Ribbon from={raised(tip, lift)} to={tip} width={14} colour={PUREE} time={time / 3} />
       <Working tool={coated(maryse(palette.enamel), PUREE)} at={tip} colour={PUREE} lift={lift} />
-      <Orbit
-        path={(degrees) => onEllipse(240, degrees, [0, 25])}
-        angle={angle}
-        opacity={during(time, 0.15, 0.7)}
-      />
+      <Orbit path={circuit(240, [0, 25])} angle={angle} opacity={during(time, 0.15, 0.7)} />
       <Tick at={[-10, -270]} shown={phase(time, 0.8, 0.88)} />
     </Station>
   );

@@ -10,11 +10,12 @@ import { BEATEN_EGG, SUGAR } from "../shared/colours";
 import { coated } from "../shared/hands/loaded-tools";
 import { Adding } from "../shared/hands/pouring";
 import { Scraping } from "../shared/hands/scraping";
-import { Working } from "../shared/hands/stirring";
+import { Working } from "../shared/hands/working";
 import { Grains, Streaks } from "../shared/mixtures/marks";
 import { Mass } from "../shared/mixtures/mass";
 import { Pool } from "../shared/mixtures/pool";
 import { WallSmears } from "../shared/mixtures/smears";
+import { circuit } from "../shared/motion/lines";
 import { inShots } from "../shared/motion/shots";
 import { during, phase, repeating, steady } from "../shared/motion/timing";
 import { AtTheBowl, BOWL } from "../shared/sets/at-the-bowl";
@@ -28,9 +29,7 @@ const BOUND = "#f9e3a0";
 const MIDDLE: Point = [0, 78];
 const SPLASH_ANGLES = [200, 222, 246, 270, 294, 318];
 
-function around(degrees: number): Point {
-  return onEllipse(290, degrees, [0, 15]);
-}
+const around = circuit(290, [0, 15]);
 
 function WithSugar({ time, palette }: FrameProps): VNode {
   const angle = time * 2 * 360;

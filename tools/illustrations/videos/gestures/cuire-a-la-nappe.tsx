@@ -12,10 +12,10 @@ import { round } from "../../kit/surface";
 import { WOODEN_SPATULA } from "../../utensils/stirrers";
 import { Probe } from "../../utensils/thermometer";
 import type { FrameProps, Gesture } from "../gesture";
-import { Working } from "../shared/hands/stirring";
+import { Working } from "../shared/hands/working";
 import { Froth, Grains } from "../shared/mixtures/marks";
 import { Pool } from "../shared/mixtures/pool";
-import { onEight, points, route } from "../shared/motion/lines";
+import { figureOfEight, points, route } from "../shared/motion/lines";
 import { inShots } from "../shared/motion/shots";
 import { phase, steady } from "../shared/motion/timing";
 import { AtTheHob, PAN } from "../shared/sets/at-the-hob";
@@ -36,9 +36,7 @@ const TRACE: [Point, Point] = [
   [-402, 0],
 ];
 
-function eight(degrees: number): Point {
-  return onEight(190, degrees, MIDDLE);
-}
+const eight = figureOfEight(190, MIDDLE);
 
 function Stirring({ time, palette }: FrameProps): VNode {
   const angle = time * 2 * 360;

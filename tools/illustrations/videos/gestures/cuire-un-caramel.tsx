@@ -5,10 +5,9 @@ import { Arrow } from "../../kit/arrow";
 import { At } from "../../kit/at";
 import { lighten, mix } from "../../kit/colour";
 import { Glow } from "../../kit/light";
-import { add, lerp, type Point, sin } from "../../kit/maths";
-import { circle } from "../../kit/outlines";
-import { blob, wobble, xy } from "../../kit/paths";
-import { arc, onEllipse, projectAll } from "../../kit/projection";
+import { lerp, type Point, sin } from "../../kit/maths";
+import { xy } from "../../kit/paths";
+import { arc, onEllipse } from "../../kit/projection";
 import { inset, pointOn, scatterOn } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import casserole from "../../places/casserole";
@@ -23,6 +22,7 @@ import { Pouring } from "../shared/hands/pouring";
 import { Stirring } from "../shared/hands/stirring";
 import { Boil } from "../shared/mixtures/boil";
 import { Glossy } from "../shared/mixtures/pool";
+import { puddle } from "../shared/mixtures/puddle";
 import { points } from "../shared/motion/lines";
 import { inShots } from "../shared/motion/shots";
 import { during, phase, repeating, steady } from "../shared/motion/timing";
@@ -47,9 +47,7 @@ function Melting({ time, palette }: FrameProps): VNode {
   const unmelted = 1 - phase(time, 0, 0.5);
   const sugar = scatterOn(inset(surface, 70), 16).map(({ at, order }) => {
     const radius = 110 * Math.max(0, unmelted - order * 0.4);
-    return blob(
-      projectAll(wobble(circle(radius, 10), radius * 0.2, order)).map((point) => add(point, at)),
-    );
+    return puddle({ at, radius, lobes: 10, unevenness: radius * 0.2, seed: order });
   });
   return (
     <Worktop palette={palette}>

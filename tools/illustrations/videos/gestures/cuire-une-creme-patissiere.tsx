@@ -5,16 +5,16 @@ import { Gloss, Glow } from "../../kit/light";
 import { add, cos, lerp, type Point, sin } from "../../kit/maths";
 import { ballFill, lit } from "../../kit/paint";
 import { dot } from "../../kit/paths";
-import { arc, onEllipse } from "../../kit/projection";
+import { arc } from "../../kit/projection";
 import { round } from "../../kit/surface";
 import { Steam } from "../../scenes/heat/steam";
 import type { FrameProps, Gesture } from "../gesture";
 import { loadedWhisk, WHISK } from "../shared/hands/loaded-tools";
-import { raised, Working } from "../shared/hands/stirring";
+import { raised, Working } from "../shared/hands/working";
 import { Froth } from "../shared/mixtures/marks";
 import { Pool } from "../shared/mixtures/pool";
 import { Folds, Ribbon, Trail } from "../shared/mixtures/ribbon";
-import { points } from "../shared/motion/lines";
+import { circuit, points } from "../shared/motion/lines";
 import { during, phase, steady } from "../shared/motion/timing";
 import { AtTheHob, PAN } from "../shared/sets/at-the-hob";
 import { surfaceIn } from "../shared/sets/station";
@@ -83,11 +83,7 @@ function Frame({ time, palette }: FrameProps): VNode {
         colour={colour}
         lift={lift}
       />
-      <Orbit
-        path={(degrees) => onEllipse(295, degrees, [0, 10])}
-        angle={angle}
-        opacity={1 - phase(time, 0.7, 0.76)}
-      />
+      <Orbit path={circuit(295, [0, 10])} angle={angle} opacity={1 - phase(time, 0.7, 0.76)} />
       <Tag text="1-2 min" at={[-300, -215]} shown={during(time, 0.43, 0.8)} />
       <Steam
         over={round(300, { at: [20, -40] })}

@@ -13,11 +13,11 @@ import type { FrameProps, Gesture } from "../gesture";
 import { BEATEN_EGG } from "../shared/colours";
 import { coated } from "../shared/hands/loaded-tools";
 import { Adding } from "../shared/hands/pouring";
-import { Working } from "../shared/hands/stirring";
+import { Working } from "../shared/hands/working";
 import { Grains, Streaks } from "../shared/mixtures/marks";
 import { Mass } from "../shared/mixtures/mass";
 import { Pool } from "../shared/mixtures/pool";
-import { route } from "../shared/motion/lines";
+import { circuit, route } from "../shared/motion/lines";
 import { inShots } from "../shared/motion/shots";
 import { during, phase, repeating } from "../shared/motion/timing";
 import { AtTheBowl, BOWL } from "../shared/sets/at-the-bowl";
@@ -74,7 +74,7 @@ function Drying({ time, palette }: FrameProps): VNode {
         slant={-40 - 8 * cos(angle)}
       />
       <Steam over={round(260, { at: [-30, -30] })} time={time * 3} opacity={0.7 * dried} />
-      <Orbit path={(degrees) => onEllipse(280, degrees, [0, 15])} angle={angle} />
+      <Orbit path={circuit(280, [0, 15])} angle={angle} />
       <Tag text="1-2 min" at={[-300, -215]} shown={phase(time, 0.3, 0.38)} />
     </AtTheHob>
   );
@@ -104,7 +104,7 @@ function WithEggs({ time, palette }: FrameProps): VNode {
   return (
     <AtTheBowl palette={palette} contents={contents} steadied={0}>
       <Working tool={WOODEN_SPATULA} at={onEllipse(80, angle, [30, 55])} colour={colour} />
-      <Orbit path={(degrees) => onEllipse(290, degrees, [0, 15])} angle={angle} />
+      <Orbit path={circuit(290, [0, 15])} angle={angle} />
       <Adding
         to={[-100, 40]}
         colour={BEATEN_EGG}

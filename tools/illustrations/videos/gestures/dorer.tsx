@@ -10,8 +10,9 @@ import { topFill, url } from "../../kit/paint";
 import type { Palette } from "../../kit/palette";
 import { curve, taper } from "../../kit/paths";
 import { arc } from "../../kit/projection";
-import { clipAbove, pathOf } from "../../kit/surface";
+import { pathOf } from "../../kit/surface";
 import bol from "../../places/bol";
+import { Filled } from "../../places/filled";
 import { pastryBrush } from "../../utensils/pastry-brush";
 import { Wielding } from "../../utensils/tool";
 import { COLOURS } from "../../vocabulary/colours";
@@ -45,12 +46,10 @@ function Egg({ palette }: { palette: Palette }): VNode {
   const surface = bol.surfaceAt(0.72);
   return (
     <At {...BOWL}>
-      <bol.Back palette={palette} />
-      <g clip-path={clipAbove(bol.rim)}>
+      <Filled vessel={bol} palette={palette}>
         <path d={pathOf(surface)} fill={topFill(EGG)} />
         <Gloss along={arc(190, 190, 260, surface.at)} width={9} />
-      </g>
-      <bol.Front palette={palette} />
+      </Filled>
     </At>
   );
 }

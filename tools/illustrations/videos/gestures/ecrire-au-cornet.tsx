@@ -10,7 +10,6 @@ import {
   lerp,
   ORIGIN,
   type Point,
-  pointAt,
   polar,
   sample,
   scaled,
@@ -26,7 +25,7 @@ import type { FrameProps, Gesture } from "../gesture";
 import { RolledCone } from "../props/rolled-cone";
 import { MELTED_CHOCOLATE } from "../shared/colours";
 import { placeAt, valueAt } from "../shared/motion/keyframes";
-import { drawnPart, points, route } from "../shared/motion/lines";
+import { drawnPart, points, rounded, route } from "../shared/motion/lines";
 import { inShots } from "../shared/motion/shots";
 import { during, phase, steady } from "../shared/motion/timing";
 import { Worktop } from "../shared/sets/worktop";
@@ -88,22 +87,14 @@ function Snipping({ time, palette }: FrameProps): VNode {
   );
 }
 
-/** Cuts the corners of a line, again and again, until it flows like handwriting. */
-function flowing(path: readonly Point[], passes = 3): readonly Point[] {
-  if (passes === 0) return path;
-  const cut = path.flatMap((point, index) =>
-    [-1, 1].map((side) => towards(point, pointAt(path, index + side), 0.25)),
-  );
-  return flowing(cut, passes - 1);
-}
-
 /** "Léa" in one stroke, then its accent. */
-const NAME = flowing(
+const NAME = rounded(
   [
     "270 450, 350 470, 430 420, 420 370, 360 400, 350 520, 310 590, 250 580, 270 530, 360 570, 440 590",
     "530 540, 550 480, 490 480, 480 570, 550 590, 600 540",
     "630 486, 700 490, 700 496, 630 480, 596 570, 660 586, 704 490, 704 490, 690 580, 750 580, 800 520",
   ].flatMap((letter) => points(letter)),
+  3,
 );
 const ACCENT = route([526, 450], [566, 416]);
 /** From where the thread lands to the point of the raised cone. */

@@ -1,10 +1,9 @@
 import type { VNode } from "preact";
 import { Level } from "../../forms/mixtures/mixture";
 import { mix } from "../../kit/colour";
-import { add, lerp, type Point, rotated, scaled } from "../../kit/maths";
-import { circle } from "../../kit/outlines";
-import { blob, dot, wobble } from "../../kit/paths";
-import { arc, onEllipse, projectAll } from "../../kit/projection";
+import { lerp, type Point, rotated, scaled } from "../../kit/maths";
+import { dot } from "../../kit/paths";
+import { arc, onEllipse } from "../../kit/projection";
 import { inset, pointOn, round, type Surface, scatterOn } from "../../kit/surface";
 import culDePoule from "../../places/cul-de-poule";
 import { Chunk } from "../../toppings/chunk";
@@ -15,6 +14,7 @@ import { Pouring } from "../shared/hands/pouring";
 import { Stirring } from "../shared/hands/stirring";
 import { Streaks } from "../shared/mixtures/marks";
 import { Glossy } from "../shared/mixtures/pool";
+import { puddle } from "../shared/mixtures/puddle";
 import { valueAt } from "../shared/motion/keyframes";
 import { during, phase, repeating, steady } from "../shared/motion/timing";
 import { InVessel, levelIn, type Standing } from "../shared/sets/vessels";
@@ -67,7 +67,7 @@ function Frame({ time, palette }: FrameProps): VNode {
   const circling = valueAt(time, { 0.06: 0, 0.12: 44, 0.66: 44, 0.78: 160, 0.88: 0 });
   const angle = 360 * TURNS * steady(time, 0.06, 0.88);
   const landing = pointOn(surface, [-0.54, 0]);
-  const puddle = phase(beat, 0.04, 0.3) - phase(beat, 0.34, 0.6);
+  const poured = phase(beat, 0.04, 0.3) - phase(beat, 0.34, 0.6);
 
   const loose = mix(MELTED_CHOCOLATE, SPLIT, lerp(0.3, 1, phase(time, 0.05, 0.25)));
   return (
@@ -77,11 +77,7 @@ function Frame({ time, palette }: FrameProps): VNode {
         <Unbound surface={surface} time={time} />
         {bound > 0.05 && <Glossy surface={core} colour={MELTED_CHOCOLATE} swirl={angle / 2} />}
         <path
-          d={blob(
-            projectAll(wobble(circle(110 * puddle, 9), 16 * puddle)).map((point) =>
-              add(point, landing),
-            ),
-          )}
+          d={puddle({ at: landing, radius: 110 * poured, lobes: 9, unevenness: 16 * poured })}
           fill={CREAM}
         />
         <Streaks

@@ -4,7 +4,6 @@ import { darken } from "../../kit/colour";
 import { PosedHand } from "../../kit/hand";
 import { Glow } from "../../kit/light";
 import { add, lerp, type Point, pointAt, sample, sin, times } from "../../kit/maths";
-import { Texture } from "../../kit/texture";
 import type { FrameProps, Gesture } from "../gesture";
 import { BUTTER, DOUGH } from "../shared/colours";
 import { lettingGo } from "../shared/hands/blend-poses";
@@ -15,10 +14,9 @@ import { route } from "../shared/motion/lines";
 import { phase, repeating, steady } from "../shared/motion/timing";
 import { Worktop } from "../shared/sets/worktop";
 import { Cue } from "../shared/signs/arrows";
-import { Facets } from "../shared/solids/facets";
 import { foldedHalf, joined } from "../shared/solids/folded";
 import { Creases } from "../shared/solids/lump";
-import { facetsOf, onStrip, type Strip, StripShadow } from "../shared/solids/strip";
+import { LaidStrip, onStrip, type Strip } from "../shared/solids/strip";
 
 const THICKNESS = 24;
 const BUTTER_HALF = 193;
@@ -103,10 +101,7 @@ function Frame({ time, palette }: FrameProps): VNode {
   const changingHold = { 0.13: 0, 0.17: 0.2, 0.21: 0 };
   return (
     <Worktop palette={palette} at={[540, 520]} scale={1.08} floured>
-      <StripShadow strip={dough} />
-      <Texture of="dough">
-        <Facets facets={[...facetsOf(dough), ...facetsOf(butter)]} />
-      </Texture>
+      <LaidStrip strip={dough} among={[butter]} />
       <FoldingHand
         strip={held}
         end="right"

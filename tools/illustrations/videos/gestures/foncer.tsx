@@ -5,7 +5,7 @@ import { darken, dim } from "../../kit/colour";
 import { PosedHand } from "../../kit/hand";
 import { POSES } from "../../kit/hand-poses";
 import { CastShadow } from "../../kit/light";
-import { add, type Point, pointAt, towards } from "../../kit/maths";
+import { add, type Point, pointAt } from "../../kit/maths";
 import { sector } from "../../kit/outlines";
 import { lit, STEEL } from "../../kit/paint";
 import { edgesOf, line, polygon } from "../../kit/paths";
@@ -19,7 +19,7 @@ import { blendPoses, lettingGo } from "../shared/hands/blend-poses";
 import { BothSides } from "../shared/hands/both-sides";
 import { THUMB_DOWN } from "../shared/hands/poses";
 import { placeAt, shapeAt, valueAt } from "../shared/motion/keyframes";
-import { pairs, points, route } from "../shared/motion/lines";
+import { points, rounded, route } from "../shared/motion/lines";
 import { phase, steady } from "../shared/motion/timing";
 import { Worktop } from "../shared/sets/worktop";
 import { Cue } from "../shared/signs/arrows";
@@ -49,15 +49,6 @@ const SQUARED = points(
 );
 const TRIMMED = points("0 12, 150 12, 306 12, 318 12, 318 26, 318 96, 318 112");
 
-/** Cuts every corner, and keeps both ends. */
-function rounded(line: readonly Point[]): Point[] {
-  const inner = pairs(line).flatMap(([from, to]) => [
-    towards(from, to, 0.25),
-    towards(from, to, 0.75),
-  ]);
-  return [pointAt(line, 0), ...inner, pointAt(line, line.length)];
-}
-
 function upright([radius, height]: Point): Point {
   return [radius, -height];
 }
@@ -75,7 +66,7 @@ function CutFace({ spine }: { spine: readonly Point[] }): VNode {
 }
 
 function LinedRing({ profile }: { profile: readonly Point[] }): VNode {
-  const spine = rounded(rounded(profile));
+  const spine = rounded(profile, 2);
   const [under, over] = edgesOf(spine, () => THICKNESS);
   const ring = points(`${RADIUS} 0, ${RADIUS} ${HEIGHT}, ${RADIUS + 10} ${HEIGHT}`);
   return (
@@ -140,7 +131,7 @@ function Trimming({ time }: { time: number }): VNode {
       {time > CUT && (
         <BothSides>
           <At at={[50 * fall, 88 * fall]}>
-            <CutFace spine={rounded(SQUARED.slice(-4))} />
+            <CutFace spine={rounded(SQUARED.slice(-4), 1)} />
           </At>
           <path
             d={`M${RADIUS - 70} 20H${RADIUS + 30}V-80`}

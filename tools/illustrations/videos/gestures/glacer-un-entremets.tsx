@@ -3,16 +3,16 @@ import { Cord } from "../../forms/cakes/cord";
 import { Rack, Tray } from "../../kit/boards";
 import { dim } from "../../kit/colour";
 import { add, along, lerp, ORIGIN, type Point, sample, sin } from "../../kit/maths";
-import { circle } from "../../kit/outlines";
 import { lit } from "../../kit/paint";
-import { blob, wobble, xy } from "../../kit/paths";
-import { arc, onEllipse, projectAll } from "../../kit/projection";
+import { xy } from "../../kit/paths";
+import { arc, onEllipse } from "../../kit/projection";
 import { Snowflake } from "../../scenes/cold/snowflake";
 import { offsetSpatula, paletteKnife } from "../../utensils/palette-knife";
 import { Wielding } from "../../utensils/tool";
 import type { FrameProps, Gesture } from "../gesture";
 import { ENTREMETS, GLAZE, MirrorCake } from "../props/mirror-cake";
 import { Pouring } from "../shared/hands/pouring";
+import { puddle } from "../shared/mixtures/puddle";
 import { placeAt, valueAt } from "../shared/motion/keyframes";
 import { route } from "../shared/motion/lines";
 import { during, phase, steady } from "../shared/motion/timing";
@@ -54,7 +54,7 @@ function Frame({ time, palette }: FrameProps): VNode {
     <Worktop palette={palette} at={[520, 490]}>
       <Tray at={DISH} halfWidth={470} halfDepth={380} />
       <path
-        d={blob(projectAll(wobble(circle(300 * phase(time, 0.3, 0.56), 16), 12), -DISH[1]))}
+        d={puddle({ at: DISH, radius: 300 * phase(time, 0.3, 0.56), lobes: 16, unevenness: 12 })}
         fill={dim(GLAZE, 0.5)}
       />
       <Rack halfWidth={420} halfDepth={350} />

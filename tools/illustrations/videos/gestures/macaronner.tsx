@@ -7,7 +7,7 @@ import { Wielding } from "../../utensils/tool";
 import type { FrameProps, Gesture } from "../gesture";
 import { coated } from "../shared/hands/loaded-tools";
 import { Scraping } from "../shared/hands/scraping";
-import { raised, Working } from "../shared/hands/stirring";
+import { raised, Working } from "../shared/hands/working";
 import { Grains } from "../shared/mixtures/marks";
 import { Mass } from "../shared/mixtures/mass";
 import { Pool } from "../shared/mixtures/pool";

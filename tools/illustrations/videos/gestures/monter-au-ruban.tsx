@@ -10,11 +10,11 @@ import type { FrameProps, Gesture } from "../gesture";
 import { BEATEN_EGG, WATER } from "../shared/colours";
 import { Beating } from "../shared/hands/beating";
 import { loadedWhisk, WHISK } from "../shared/hands/loaded-tools";
-import { raised, Working } from "../shared/hands/stirring";
+import { raised, Working } from "../shared/hands/working";
 import { Froth } from "../shared/mixtures/marks";
 import { Pool } from "../shared/mixtures/pool";
 import { Folds, Ribbon, Trail } from "../shared/mixtures/ribbon";
-import { onEight, route } from "../shared/motion/lines";
+import { circuit, figureOfEight, route } from "../shared/motion/lines";
 import { inShots } from "../shared/motion/shots";
 import { during, phase, steady } from "../shared/motion/timing";
 import { AtTheBowl, BOWL } from "../shared/sets/at-the-bowl";
@@ -58,7 +58,7 @@ function Warming({ time, palette }: FrameProps): VNode {
       <Steam over={round(600, { at: [0, 90] })} time={time} opacity={0.55} />
       <Probe celsius={lerp(25, 45, steady(time, 0, 0.7))} tip={[-190, 15]} length={210} />
       <Working tool={WHISK} at={onEllipse(70, angle, [40, 0])} colour={stirred.colour} />
-      <Orbit path={(degrees) => onEllipse(180, degrees, [40, -15])} angle={angle} />
+      <Orbit path={circuit(180, [40, -15])} angle={angle} />
     </AtTheHob>
   );
 }
@@ -81,7 +81,7 @@ function Tripling({ time, palette }: FrameProps): VNode {
         enamel={palette.enamel}
         swirl={angle}
       />
-      <Orbit path={(degrees) => onEllipse(260, degrees, [0, 25])} angle={angle} />
+      <Orbit path={circuit(260, [0, 25])} angle={angle} />
       <Cue time={time} from={0.05} to={1.1} path={route([440, 200], [440, 10])} />
     </AtTheBowl>
   );
@@ -89,7 +89,7 @@ function Tripling({ time, palette }: FrameProps): VNode {
 
 function DrawingAnEight({ time, palette }: FrameProps): VNode {
   const lift = phase(time, -0.05, 0.12);
-  const eight = (degrees: number): Point => onEight(-205, degrees, MIDDLE);
+  const eight = figureOfEight(-205, MIDDLE);
   const angle = lerp(-90, 275, steady(time, 0.1, 0.76));
   const landing = eight(angle);
   const contents = <Pool surface={surfaceIn(BOWL, 0.92)} colour={FOAM} body={0.12} />;

@@ -7,10 +7,11 @@ import { SUGAR } from "../shared/colours";
 import { loadedWhisk, WHISK } from "../shared/hands/loaded-tools";
 import { PeakTest } from "../shared/hands/peak-test";
 import { Adding } from "../shared/hands/pouring";
-import { Working } from "../shared/hands/stirring";
+import { Working } from "../shared/hands/working";
 import { Froth, WireMarks } from "../shared/mixtures/marks";
 import { Peaks } from "../shared/mixtures/peaks";
 import { Pool } from "../shared/mixtures/pool";
+import { circuit } from "../shared/motion/lines";
 import { inShots } from "../shared/motion/shots";
 import { during, phase, repeating, steady } from "../shared/motion/timing";
 import { AtTheBowl, BOWL } from "../shared/sets/at-the-bowl";
@@ -51,7 +52,7 @@ function Whipping({ time, palette }: FrameProps): VNode {
         at={onEllipse(125, angle, [30, lerp(75, 30, firm)])}
         colour={colour}
       />
-      <Orbit path={(degrees) => onEllipse(275, degrees, [0, 20])} angle={angle} />
+      <Orbit path={circuit(275, [0, 20])} angle={angle} />
       <Adding
         to={[-150, 10]}
         colour={SUGAR}

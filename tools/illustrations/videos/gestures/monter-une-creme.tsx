@@ -13,7 +13,7 @@ import { Beating } from "../shared/hands/beating";
 import { Froth, WireMarks } from "../shared/mixtures/marks";
 import { Peak, Peaks } from "../shared/mixtures/peaks";
 import { Pool } from "../shared/mixtures/pool";
-import { points, route } from "../shared/motion/lines";
+import { circuit, points, route } from "../shared/motion/lines";
 import { during, phase, steady } from "../shared/motion/timing";
 import { BOWL } from "../shared/sets/at-the-bowl";
 import { IceCube } from "../shared/sets/ice-cube";
@@ -93,11 +93,7 @@ function Frame({ time, palette }: FrameProps): VNode {
       ) : (
         <Beating at={tip} colour={colour} enamel={enamel} swirl={angle} />
       )}
-      <Orbit
-        path={(degrees) => onEllipse(275, degrees, [0, 25])}
-        angle={angle}
-        opacity={1 - phase(time, 0.66, 0.72)}
-      />
+      <Orbit path={circuit(275, [0, 25])} angle={angle} opacity={1 - phase(time, 0.66, 0.72)} />
       <Cue time={time} from={0.72} to={0.88} path={route([-120, -80], [-90, -260])} />
       <Tag text="4 °C" shown={1 - phase(time, 0.3, 0.34)} />
     </Station>

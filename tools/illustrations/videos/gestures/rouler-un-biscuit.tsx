@@ -8,7 +8,6 @@ import { add, lerp, type Point, pointAt, polar, sample, towards } from "../../ki
 import { lit } from "../../kit/paint";
 import { edgesOf } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { Texture } from "../../kit/texture";
 import { COLOURS } from "../../vocabulary/colours";
 import type { FrameProps, Gesture } from "../gesture";
 import { valueAt } from "../shared/motion/keyframes";
@@ -17,9 +16,8 @@ import { inShots } from "../shared/motion/shots";
 import { phase } from "../shared/motion/timing";
 import { Worktop } from "../shared/sets/worktop";
 import { Cue } from "../shared/signs/arrows";
-import { Facets } from "../shared/solids/facets";
 import { type Roll, rolledUp } from "../shared/solids/rolled-up";
-import { facetsOf, onStrip, type Strip, StripShadow } from "../shared/solids/strip";
+import { LaidStrip, onStrip, type Strip } from "../shared/solids/strip";
 
 const [SPONGE, JAM] = [32, 12];
 const SHEET = { length: 960, pitch: SPONGE + JAM, core: 22 };
@@ -54,10 +52,7 @@ function Sponge({
   };
   return (
     <g>
-      <StripShadow strip={sponge} />
-      <Texture of="dough">
-        <Facets facets={[sponge, jam, ...among].flatMap((strip) => facetsOf(strip))} />
-      </Texture>
+      <LaidStrip strip={sponge} among={[jam, ...among]} />
       <JamGloss beyond={centre[0] + 2 * centre[1]} />
     </g>
   );

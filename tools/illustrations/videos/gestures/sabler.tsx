@@ -7,9 +7,10 @@ import { PosedHand } from "../../kit/hand";
 import { lerp, type Point, sample, sin, towards } from "../../kit/maths";
 import { topFill } from "../../kit/paint";
 import { seeded } from "../../kit/random";
-import { clipAbove, inset, pathOf, scatterOn } from "../../kit/surface";
+import { inset, pathOf, scatterOn } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import culDePoule from "../../places/cul-de-poule";
+import { Filled } from "../../places/filled";
 import { Chunk } from "../../toppings/chunk";
 import type { FrameProps, Gesture } from "../gesture";
 import { BUTTER, FLOUR } from "../shared/colours";
@@ -18,7 +19,7 @@ import { BothSides } from "../shared/hands/both-sides";
 import { RUBBED } from "../shared/hands/poses";
 import { placeAt, valueAt } from "../shared/motion/keyframes";
 import { route } from "../shared/motion/lines";
-import { phase, repeating, steady } from "../shared/motion/timing";
+import { during, phase, repeating, steady } from "../shared/motion/timing";
 import { Worktop } from "../shared/sets/worktop";
 import { Cue } from "../shared/signs/arrows";
 
@@ -36,7 +37,7 @@ function Mixture({ sanded }: { sanded: number }): VNode {
   const colour = mix(FLOUR, SAND, sanded);
   const random = seeded("sizes");
   return (
-    <g clip-path={clipAbove(culDePoule.rim)}>
+    <g>
       <Texture of="powder">
         <path d={pathOf(BED)} fill={topFill(darken(colour, 0.03))} />
       </Texture>
@@ -101,7 +102,7 @@ function RubbingHand({ beat, sanded }: { beat: number; sanded: number }): VNode 
       <Arrow
         along={route([170, -310], [240, -350])}
         bothWays
-        opacity={phase(beat, 0.36, 0.42) - phase(beat, 0.8, 0.86)}
+        opacity={during(beat, 0.36, 0.86, 0.06)}
       />
     </g>
   );
@@ -113,9 +114,9 @@ function Frame({ time, palette }: FrameProps): VNode {
   const away = phase(time, 0.89, 1);
   return (
     <Worktop palette={palette} at={[540, 690]} scale={1.12}>
-      <culDePoule.Back palette={palette} />
-      <Mixture sanded={sanded} />
-      <culDePoule.Front palette={palette} />
+      <Filled vessel={culDePoule} palette={palette}>
+        <Mixture sanded={sanded} />
+      </Filled>
       <Rain beat={beat} sanded={sanded} />
       <BothSides>
         <At at={[240 * away, -240 * away]}>

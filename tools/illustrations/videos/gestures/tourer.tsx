@@ -3,7 +3,6 @@ import { Hand } from "../../kit/hand";
 import { add, type Point, pointAt, towards } from "../../kit/maths";
 import { lit } from "../../kit/paint";
 import { arc } from "../../kit/projection";
-import { Texture } from "../../kit/texture";
 import type { FrameProps, Gesture } from "../gesture";
 import { BUTTER, DOUGH } from "../shared/colours";
 import { FoldingHand } from "../shared/hands/folding-hand";
@@ -13,9 +12,8 @@ import { inShots } from "../shared/motion/shots";
 import { phase } from "../shared/motion/timing";
 import { Worktop } from "../shared/sets/worktop";
 import { Cue } from "../shared/signs/arrows";
-import { Facets } from "../shared/solids/facets";
 import { foldedHalf, joined } from "../shared/solids/folded";
-import { facetsOf, onStrip, type Strip, StripShadow } from "../shared/solids/strip";
+import { LaidStrip, onStrip, type Strip } from "../shared/solids/strip";
 
 const CENTRE: Point = [540, 530];
 const THICKNESS = 28;
@@ -27,17 +25,6 @@ const PATON: Omit<Strip, "spine"> = {
   halfWidth: () => 175,
   turn: SLANT,
 };
-
-function Paton({ strip }: { strip: Strip }): VNode {
-  return (
-    <g>
-      <StripShadow strip={strip} />
-      <Texture of="dough">
-        <Facets facets={facetsOf(strip)} />
-      </Texture>
-    </g>
-  );
-}
 
 function TurningHands({ strip, away }: { strip: Strip; away: number }): VNode {
   return (
@@ -67,7 +54,7 @@ function InThree({ time, palette }: FrameProps): VNode {
   };
   return (
     <Worktop palette={palette} at={CENTRE} scale={valueAt(time, { 0.2: 0.92, 0.7: 1.2 })} floured>
-      <Paton strip={strip} />
+      <LaidStrip strip={strip} />
       <FoldingHand strip={strip} end="right" away={phase(time, 0.32, 0.48)} />
       <FoldingHand
         strip={strip}
@@ -105,7 +92,7 @@ function InFour({ time, palette }: FrameProps): VNode {
       scale={valueAt(time, { 0.05: 0.88, 0.86: 1.25 })}
       floured
     >
-      <Paton strip={strip} />
+      <LaidStrip strip={strip} />
       <FoldingHand strip={strip} end="left" away={phase(time, 0.4, 0.58)} />
       <FoldingHand
         strip={{ ...PATON, spine: [grasp] }}

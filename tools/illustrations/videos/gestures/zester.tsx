@@ -19,8 +19,8 @@ import {
 import type { Palette } from "../../kit/palette";
 import { taper } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { clipAbove } from "../../kit/surface";
 import bol from "../../places/bol";
+import { Filled } from "../../places/filled";
 import { CITRUS, Zest } from "../../toppings/fruit/citrus";
 import { GRATER } from "../../utensils/grater";
 import { PARING_KNIFE } from "../../utensils/knives";
@@ -61,9 +61,9 @@ function OverBowl({
 }): VNode {
   return (
     <Worktop palette={palette} at={[540, 770]}>
-      <bol.Back palette={palette} />
-      <g clip-path={clipAbove(bol.rim)}>{inside}</g>
-      <bol.Front palette={palette} />
+      <Filled vessel={bol} palette={palette}>
+        {inside}
+      </Filled>
       {children}
     </Worktop>
   );

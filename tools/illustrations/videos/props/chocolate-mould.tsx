@@ -8,10 +8,10 @@ import { Gloss } from "../../kit/light";
 import { add, type Point } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { clip, metalFill } from "../../kit/paint";
-import { blob, wobble } from "../../kit/paths";
-import { arc, projectAll } from "../../kit/projection";
+import { arc } from "../../kit/projection";
 import { COLOURS } from "../../vocabulary/colours";
 import { MELTED_CHOCOLATE } from "../shared/colours";
+import { puddle } from "../shared/mixtures/puddle";
 import { points } from "../shared/motion/lines";
 import { phase } from "../shared/motion/timing";
 
@@ -81,7 +81,7 @@ export function UpturnedMould(): VNode {
 /** Drained to thin shells. It is still smeared to the right of `scrapedTo`. */
 export function LinedMould({ scrapedTo }: { scrapedTo: number }): VNode {
   const smears = CAVITIES.map((at, seed) =>
-    blob(projectAll(wobble(circle(84, 9), 14, seed)).map((point) => add(point, at))),
+    puddle({ at, radius: 84, lobes: 9, unevenness: 14, seed }),
   );
   return (
     <g>

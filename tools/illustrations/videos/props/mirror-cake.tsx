@@ -3,12 +3,12 @@ import { RoundCake } from "../../forms/cakes/round-cake";
 import { At } from "../../kit/at";
 import { Gloss } from "../../kit/light";
 import { add, clamp, lerp, type Point, sample, sin } from "../../kit/maths";
-import { circle } from "../../kit/outlines";
 import { clip, linear, lit, topFill, wallFill } from "../../kit/paint";
-import { blob, patch, wobble } from "../../kit/paths";
-import { arc, onEllipse, projectAll } from "../../kit/projection";
+import { patch } from "../../kit/paths";
+import { arc, onEllipse } from "../../kit/projection";
 import { round } from "../../kit/surface";
 import { Streaks } from "../shared/mixtures/marks";
+import { puddle } from "../shared/mixtures/puddle";
 import { route } from "../shared/motion/lines";
 import { phase } from "../shared/motion/timing";
 
@@ -59,17 +59,22 @@ type Props = {
 
 /** A frozen cake on the origin, under as much glaze as has been poured. */
 export function MirrorCake({ spread, fallen, swept }: Props): VNode {
-  const puddle = round((radius + 2) * spread, { at: TOP });
-  const edge = wobble(circle(puddle.halfWidth, 16), 16 * sin(spread * 180));
+  const covered = round((radius + 2) * spread, { at: TOP });
+  const edge = puddle({
+    at: TOP,
+    radius: covered.halfWidth,
+    lobes: 16,
+    unevenness: 16 * sin(spread * 180),
+  });
   const sweptTo = lerp(-radius, radius, swept);
   return (
     <g>
       <RoundCake size={ENTREMETS} colour={FROZEN} />
       {fallen > 0 && <Curtain fallen={fallen} />}
-      <path d={blob(projectAll(edge, -TOP[1]))} fill={topFill(GLAZE)} />
+      <path d={edge} fill={topFill(GLAZE)} />
       <g clip-path={clip(`M${sweptTo} -400h700v600h-700Z`)}>
         <Streaks
-          surface={puddle}
+          surface={covered}
           colour={lit(GLAZE, 0.3)}
           swirl={200 * (spread + fallen)}
           amount={0.3 * spread}

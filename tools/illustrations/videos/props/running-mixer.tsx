@@ -3,13 +3,13 @@ import { At } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { Volume } from "../../kit/light";
 import { add, type Point, scaled, sin } from "../../kit/maths";
-import { onEllipse } from "../../kit/projection";
 import { Beater } from "../../utensils/beaters";
 import { MIXER_BOWL, MIXER_SHAFT, MixerHead, MixerStand } from "../../utensils/stand-mixer";
 import type { FrameProps } from "../gesture";
 import { Whirl } from "../shared/hands/beating";
 import { Peak } from "../shared/mixtures/peaks";
 import { Pool, type Stirred } from "../shared/mixtures/pool";
+import { circuit } from "../shared/motion/lines";
 import { phase } from "../shared/motion/timing";
 import { Holding, Plunged } from "../shared/sets/station";
 import { Orbit } from "../shared/signs/arrows";
@@ -69,11 +69,7 @@ export function RunningMixer({ palette, stirred, tilt = 0, children }: MixerProp
       )}
       {tilt === 0 && <Whirl at={churn} swirl={swirl} radius={112} />}
       {head(<MixerHead enamel={palette.enamel} isRaised={false} />)}
-      <Orbit
-        path={(degrees) => onEllipse(215, degrees, [0, 18])}
-        angle={swirl * 2}
-        opacity={1 - phase(tilt, 0, 0.2)}
-      />
+      <Orbit path={circuit(215, [0, 18])} angle={swirl * 2} opacity={1 - phase(tilt, 0, 0.2)} />
     </At>
   );
 }

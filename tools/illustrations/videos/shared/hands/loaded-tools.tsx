@@ -1,3 +1,4 @@
+import type { VNode } from "preact";
 import { darken } from "../../../kit/colour";
 import { Gloss } from "../../../kit/light";
 import { topFill } from "../../../kit/paint";
@@ -14,19 +15,28 @@ const COAT = blob(
   ),
 );
 
-/** The same tool, with its end covered. */
-export function coated({ art, tip }: Tool, colour: string): Tool {
+/** The same tool, with something drawn over it. */
+export function carrying({ art, tip }: Tool, load: VNode): Tool {
   return {
     tip,
     art: (
       <g>
         {art}
-        <path d={COAT} transform="translate(2 4)" fill={darken(colour, 0.22)} />
-        <path d={COAT} fill={topFill(colour)} />
-        <Gloss along={points("-416 -10, -404 -40, -352 -44")} width={4} opacity={0.7} />
+        {load}
       </g>
     ),
   };
+}
+
+export function coated(tool: Tool, colour: string): Tool {
+  return carrying(
+    tool,
+    <g>
+      <path d={COAT} transform="translate(2 4)" fill={darken(colour, 0.22)} />
+      <path d={COAT} fill={topFill(colour)} />
+      <Gloss along={points("-416 -10, -404 -40, -352 -44")} width={4} opacity={0.7} />
+    </g>,
+  );
 }
 
 /** A whisk with some of the mixture caught between its wires. */

@@ -11,6 +11,7 @@ import { phase } from "../motion/timing";
 import { CloseUp } from "../sets/close-up";
 import { Cue } from "../signs/arrows";
 import { Tick } from "../signs/badges";
+import { carrying } from "./loaded-tools";
 
 // Each edge runs from the tool to the point, which is first drawn out straight, then droops.
 const STRAIGHT = {
@@ -27,7 +28,8 @@ const HEM = points("-335 74, -318 52, -340 30, -312 4, -338 -22, -316 -50, -335 
 type Props = FrameProps & {
   tool: Tool;
   colour: string;
-  shine: number /** Shortens and thins the point, for a firmer mixture. */;
+  shine: number;
+  /** Shortens and thins the point, for a firmer mixture. */
   size?: Point;
   children?: VNode;
 };
@@ -50,9 +52,8 @@ export function PeakTest({
   const lower = fitted(morph(STRAIGHT.lower, DROOPING.lower, droop));
   const ridges = [0.3, 0.56, 0.8].map((across) => taper(morph(upper, lower, across), 6)).join("");
   const crest = morph(upper, lower, 0.14);
-  const art = (
+  const peak = (
     <g>
-      {tool.art}
       <Volume depth={11} shade={darken(colour, 0.32)}>
         <path d={patch(upper, lower.toReversed(), fitted(HEM))} fill={colour} />
         <path d={ridges} fill={darken(colour, 0.18)} fill-opacity={0.45} />
@@ -64,7 +65,7 @@ export function PeakTest({
   return (
     <CloseUp palette={palette}>
       <Wielding
-        tool={{ ...tool, art }}
+        tool={carrying(tool, peak)}
         on={[lerp(-120, -70, turned), lerp(90, -30, turned)]}
         slant={lerp(-24, 32, turned)}
         scale={1.45}

@@ -2,13 +2,16 @@ import type { ComponentProps, VNode } from "preact";
 import { At } from "../../../kit/at";
 import { add, lerp, ORIGIN, type Point, scaled } from "../../../kit/maths";
 import { Dust, Stream } from "../../../scenes/mixing/falling";
-import { type PourerName, Tipped } from "../../../utensils/tipped";
+import { Tipped } from "../../../utensils/tipped";
 import { phase } from "../motion/timing";
 
 const OFF_STAGE: Point = [760, -160];
 const UPRIGHT = 26;
 
-type Props = Pick<ComponentProps<typeof Tipped>, "pourer" | "lip" | "enamel" | "isGloved"> & {
+type PouringProps = Pick<
+  ComponentProps<typeof Tipped>,
+  "pourer" | "lip" | "enamel" | "isGloved"
+> & {
   colour: string;
   /** Where the stream lands, and how wide it is at full flow. */
   to: Point;
@@ -20,7 +23,15 @@ type Props = Pick<ComponentProps<typeof Tipped>, "pourer" | "lip" | "enamel" | "
   isLeftHanded?: boolean;
 };
 
-export function Pouring({ lip, to, width, flow, away = 0, isLeftHanded, ...vessel }: Props): VNode {
+export function Pouring({
+  lip,
+  to,
+  width,
+  flow,
+  away = 0,
+  isLeftHanded,
+  ...vessel
+}: PouringProps): VNode {
   const stream = width * phase(flow, 0.3, 1);
   return (
     <g>
@@ -47,10 +58,9 @@ type AddingProps = {
   /** From nothing at 0 to a full stream at 1. */
   flow: number;
   isPowder?: boolean;
-  pourer?: PourerName;
 };
 
-/** The left hand pours, which leaves the right one to stir. */
+/** The left hand tips a bowl in, which leaves the right one to stir. */
 export function Adding({
   to,
   colour,
@@ -58,7 +68,6 @@ export function Adding({
   presence,
   flow,
   isPowder,
-  pourer = "bowl",
 }: AddingProps): VNode | null {
   if (presence <= 0) return null;
   const lip = add(to, [lerp(-520, -46, presence), -215]);
@@ -66,7 +75,7 @@ export function Adding({
   return (
     <g>
       <At at={lip} turn={lerp(-20, 0, flow)} scale={0.9} mirror>
-        <Tipped pourer={pourer} lip={[0, 0]} enamel={enamel} colour={colour} />
+        <Tipped pourer="bowl" lip={ORIGIN} enamel={enamel} colour={colour} />
       </At>
       {flow > 0.2 && (isPowder ? <Dust {...fall} spread={110 * flow} /> : <Stream {...fall} />)}
     </g>

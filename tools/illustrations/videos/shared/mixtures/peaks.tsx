@@ -11,7 +11,8 @@ import type { Stirred } from "./pool";
 type PeakProps = {
   colour: string;
   height: number;
-  width: number /** How far its point droops, in degrees. */;
+  width: number;
+  /** How far its point droops, in degrees. */
   curl: number;
 };
 

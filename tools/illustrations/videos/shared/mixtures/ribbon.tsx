@@ -76,7 +76,8 @@ export function Trail({ along, width, colour }: TrailProps): VNode {
 
 type FoldsProps = {
   at: Point;
-  colour: string /** The last may be part-way down. */;
+  colour: string;
+  /** The last may be part-way down. */
   count: number;
 };
 

@@ -2,7 +2,7 @@ import { clamp } from "../../../kit/maths";
 
 /** One movement of a gesture: 0 until `start`, 1 from `end`, and eased in between. */
 export function phase(time: number, start: number, end: number): number {
-  const share = clamp((time - start) / (end - start), 0, 1);
+  const share = steady(time, start, end);
   return share * share * (3 - 2 * share);
 }
 

@@ -2,7 +2,7 @@ import type { VNode } from "preact";
 import { Hand } from "../../../kit/hand";
 import { add, type Point } from "../../../kit/maths";
 import { bowlOf } from "../../../places/bowl";
-import { Holding, type Props, Station } from "./station";
+import { Holding, Station, type StationProps } from "./station";
 
 export const BOWL = bowlOf({ radius: 360, height: 200, inside: "#b9c0c7" });
 /** The left hand is on the rim at a `steadied` of 1, and out of the picture at 0. */
@@ -11,7 +11,7 @@ export function AtTheBowl({
   contents,
   children,
   steadied = 1,
-}: Props & { steadied?: number }): VNode {
+}: StationProps & { steadied?: number }): VNode {
   return (
     <Station palette={palette}>
       <Holding vessel={BOWL} palette={palette} contents={contents} />

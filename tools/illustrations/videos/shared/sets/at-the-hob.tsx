@@ -6,7 +6,7 @@ import { round } from "../../../kit/surface";
 import { potOf } from "../../../places/pot";
 import { Burner } from "../../../scenes/heat/burner";
 import { COPPER, PanHandle } from "../../../utensils/pan-handle";
-import { footOf, Holding, type Props, Station } from "./station";
+import { footOf, Holding, Station, type StationProps } from "./station";
 
 const PAN_HEIGHT = 125;
 const HANDLE_TURN = 16;
@@ -27,7 +27,7 @@ export function AtTheHob({
   contents,
   children,
   isHeld = true,
-}: Props & { isHeld?: boolean }): VNode {
+}: StationProps & { isHeld?: boolean }): VNode {
   const root: Point = [-318, -16];
   const handle = <PanHandle at={[-190, 0]} />;
   const grip = {

@@ -1,13 +1,13 @@
 import type { VNode } from "preact";
 import { Arrow } from "../../../kit/arrow";
 import { along, lerp, type Point, sample } from "../../../kit/maths";
-import { SMOOTHNESS } from "../motion/lines";
+import { type Circuit, SMOOTHNESS } from "../motion/lines";
 import { phase, steady } from "../motion/timing";
 
-type Props = { time: number; from: number; to: number; path: readonly Point[] };
+type CueProps = { time: number; from: number; to: number; path: readonly Point[] };
 
 /** An arrow that grows ahead of a movement, and fades when it is over. */
-export function Cue({ time, from, to, path }: Props): VNode | null {
+export function Cue({ time, from, to, path }: CueProps): VNode | null {
   if (time <= from || time >= to) return null;
   const elapsed = steady(time, from, to);
   const length = lerp(0.35, 1, phase(elapsed, 0, 0.55));
@@ -19,7 +19,7 @@ export function Cue({ time, from, to, path }: Props): VNode | null {
   );
 }
 
-type OrbitProps = { path(degrees: number): Point; angle: number; opacity?: number };
+type OrbitProps = { path: Circuit; angle: number; opacity?: number };
 
 /** An arrow that runs round a closed path, just ahead of the tool. */
 export function Orbit({ path, angle, opacity = 1 }: OrbitProps): VNode | null {

@@ -7,7 +7,11 @@ import { Numerals } from "../../../kit/numerals";
 const GREEN = "#3d7d54";
 const CORNER: Point = [-370, -280];
 
-type SignProps = { at?: Point /** From hidden at 0 to full size at 1. */; shown?: number };
+type SignProps = {
+  at?: Point;
+  /** From hidden at 0 to full size at 1. */
+  shown?: number;
+};
 
 /** A time, a temperature or a count. */
 export function Tag({ text, at = CORNER, shown = 1 }: SignProps & { text: string }): VNode | null {

@@ -3,8 +3,9 @@ import { darken } from "../../../kit/colour";
 import { CastShadow } from "../../../kit/light";
 import { type Point, pointAt, towards } from "../../../kit/maths";
 import { edgesOf, polygon } from "../../../kit/paths";
+import { Texture } from "../../../kit/texture";
 import { pairs } from "../motion/lines";
-import { type Facet, inPicture, moved, swivelled, type Vertex } from "./facets";
+import { type Facet, Facets, inPicture, moved, swivelled, type Vertex } from "./facets";
 
 /** A sheet that bends along its length only, and shows its layers on its sides. */
 export type Strip = {
@@ -64,11 +65,25 @@ export function onStrip(
 }
 
 /** Under a strip of even width. */
-export function StripShadow({ strip }: { strip: Strip }): VNode {
+function StripShadow({ strip }: { strip: Strip }): VNode {
   const reaches = strip.spine.map(([x]) => x);
   const halfWidth = strip.halfWidth(0, 0);
   const end = (x: number): Point[] =>
     [-1, 1].map((side) => onStrip(strip, [x, 0], side * halfWidth));
   const outline = [...end(Math.min(...reaches)), ...end(Math.max(...reaches)).toReversed()];
   return <CastShadow d={polygon(outline)} height={11} opacity={0.45} />;
+}
+
+type Props = { strip: Strip; among?: readonly Strip[] };
+
+/** On the table, among the other strips that it hides in part and that hide a part of it. */
+export function LaidStrip({ strip, among = [] }: Props): VNode {
+  return (
+    <g>
+      <StripShadow strip={strip} />
+      <Texture of="dough">
+        <Facets facets={[strip, ...among].flatMap(facetsOf)} />
+      </Texture>
+    </g>
+  );
 }
