@@ -5,11 +5,14 @@ import { RECOGNITION_HINTS } from "./phrases";
 
 describe.each([
   ["next", ["suivant", "Suivant !", "ok, étape suivante", "passez à la suite s’il vous plaît"]],
+  ["next", ["et ensuite ?", "on continue", "ça y est, qu'est-ce que je fais après"]],
   ["previous", ["précédent", "precedant", "reviens à l'étape d'avant", "retour en arrière"]],
+  ["previous", ["oups, la précédente", "c'était quoi l'étape d'avant ?"]],
   ["repeat", ["répète", "répéter", "Répétez, merci", "est-ce que tu peux relire l'étape"]],
+  ["repeat", ["j'ai pas compris, répète", "attends, redis-moi", "encore une fois"]],
   ["ingredients", ["ingrédients", "INGRÉDIENT", "répète les ingrédients de cette étape"]],
   ["tip", ["astuce", "donne-moi l'astuce"]],
-  ["help", ["aide", "qu'est-ce que je peux dire ?"]],
+  ["help", ["aide", "aide-moi", "qu'est-ce que je peux dire ?"]],
   ["pauseVideo", ["pause vidéo", "pose vidéo", "mettez la vidéo en pause", "arrête la vidéo"]],
   ["playVideo", ["lecture", "relance la vidéo"]],
   ["silence", ["stop", "coupe la sonnerie"]],
@@ -36,6 +39,8 @@ test.each([
   ["nonante minutes", 5400],
   ["cent vingt minutes", 7200],
   ["1h30", 5400],
+  ["1:30", 5400],
+  ["20 5 minutes", 1500],
   ["1 h 05", 3900],
   ["1,5 heure", 5400],
   ["une heure et demie", 5400],
@@ -81,6 +86,7 @@ test.each([
   ["coupe tous les chronos", "stopTimer", { by: "all" }],
   ["pause minuteur du four", "pauseTimer", { by: "name", name: "four" }],
   ["relance le minuteur de dix minutes", "resumeTimer", { by: "duration", seconds: 600 }],
+  ["le four, il reste combien de temps", "timeLeft", { by: "name", name: "four" }],
   ["il reste combien pour la pâte", "timeLeft", { by: "name", name: "pâte" }],
 ])("“%s” points at a timer", (utterance, type, target) => {
   expect(parseCommand(utterance)).toStrictEqual({ type, target });
@@ -99,6 +105,7 @@ test.each([
 test.each([
   ["étape cinq", 5],
   ["allez à l'étape 12", 12],
+  ["et tape 5", 5],
   ["neuvième étape", 9],
   ["retour à la 1re étape", 1],
 ])("“%s” goes to step %i", (utterance, step) => {
@@ -107,11 +114,16 @@ test.each([
 
 test.each([
   ["combien de sucre ?", "sucre"],
+  ["le sucre, c'est combien déjà", "sucre"],
   ["combien de grammes de beurre", "beurre"],
   ["combien faut-il de jaunes d'œufs", "jaunes d'œufs"],
   ["quelle quantité de crème liquide pour cette étape", "crème liquide"],
 ])("“%s” asks about %s", (utterance, ingredient) => {
   expect(parseCommand(utterance)).toStrictEqual({ type: "quantity", ingredient });
+});
+
+test("a command said twice in one breath counts once", () => {
+  expect(parseCommand("stop minuteur, stop minuteur")).toStrictEqual({ type: "stopTimer" });
 });
 
 test("a rare ingredient is known from the open recipe", () => {
@@ -127,6 +139,9 @@ test.each([
   "répétez l'opération avec le reste de la pâte",
   "laissez reposer dix minutes",
   "ajoute le sucre",
+  "prolongez de deux minutes",
+  "encore deux minutes",
+  "continuez",
   "combien de personnes",
   "le minuteur sonne dans 5 minutes",
   "j'ai mis un minuteur de 5 minutes",

@@ -1,8 +1,8 @@
 import type { Command, TimerTarget } from "./command";
-import { readPhrase } from "./grammar/match";
+import { type Reading, readPhrase } from "./grammar/match";
 import { isFood } from "./grammar/pantry";
-import type { Slots } from "./grammar/slots";
-import { splitWords, type Word } from "./grammar/words";
+import type { SlotValues } from "./grammar/slots";
+import { foldedText, splitWords, type Word } from "./grammar/words";
 import { PHRASES, TIMER_ANSWER } from "./phrases";
 
 const MAX_UTTERANCE_LENGTH = 200;
@@ -38,15 +38,21 @@ export function parseTimerAnswer(utterance: string): TimerTarget | null {
 }
 
 /** The words with and without their lead-ins, since "allez" may be either one or a verb. */
-function possibleStarts(utterance: string): Word[][] {
+function possibleStarts(utterance: string): Reading[] {
   if (utterance.length > MAX_UTTERANCE_LENGTH) return [];
-  return readPhrase(LEAD_INS, splitWords(utterance)).map((reading) => reading.rest);
+  const starts = readPhrase(LEAD_INS, [{ slots: {}, rest: splitWords(utterance) }]);
+  return starts.map(({ slots, rest }) => ({ slots, rest: saidOnce(rest) }));
+}
+
+/** A cook who fears not being heard says it twice in one breath: "suivant, suivant". */
+function saidOnce(words: Word[]): Word[] {
+  const firstHalf = words.slice(0, Math.floor(words.length / 2));
+  return foldedText(firstHalf) === foldedText(words.slice(firstHalf.length)) ? firstHalf : words;
 }
 
 /** The shortest label wins, so that "une heure trois quarts" is not an hour named "trois quarts". */
-function readWhole(phrase: string, starts: Word[][]): Slots | undefined {
-  return starts
-    .flatMap((words) => readPhrase(`(${phrase}) ${POLITE_ENDING}`, words))
+function readWhole(phrase: string, starts: Reading[]): SlotValues | undefined {
+  return readPhrase(POLITE_ENDING, readPhrase(phrase, starts))
     .filter((reading) => reading.rest.length === 0)
     .map((reading) => reading.slots)
     .sort((a, b) => (a.label?.length ?? 0) - (b.label?.length ?? 0))[0];

@@ -4,7 +4,7 @@ import { pickTimers } from "./pick-timers";
 
 function withTimer(timers: Timer[], label: string, durationSec: number): Timer[] {
   const request = { id: label, label, durationSec, recipeId: null, stepIndex: null };
-  return startTimer(timers, request, 0).timers;
+  return startTimer(timers, { ...request, isSuggested: false }, 0).timers;
 }
 
 function pick(command: TimerCommand, timers: Timer[]) {

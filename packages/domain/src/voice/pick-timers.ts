@@ -2,7 +2,7 @@ import { isActive, isRunning, type Timer } from "../timers";
 import type { TimerCommand, TimerTarget } from "./command";
 import { findNamed } from "./grammar/names";
 
-export type TimerPick =
+type TimerPick =
   | { status: "picked"; timers: Timer[] }
   /** Ask which of `timers`, then pick again with the target that `parseTimerAnswer` gives. */
   | { status: "ambiguous"; timers: Timer[] }

@@ -16,6 +16,7 @@ const FRACTIONS = lookUpTable([
 /** Counts only before a unit: round figures, and what a recogniser writes for a number. */
 const LOOSE_COUNTS = lookUpTable([
   [2, "de"],
+  [3, "troyes, troie"],
   [6, "si"],
   [7, "cet, cette, set"],
   [10, "dis, dit, une dizaine"],

@@ -1,72 +1,44 @@
-import { SLOTS, type Slots } from "./slots";
-import { VOCABULARY } from "./vocabulary";
-import { splitWords, type Word } from "./words";
+import { canStartWith, type Part, type Pattern, patternOf } from "./pattern";
+import type { Slot, SlotValues } from "./slots";
+import type { Word } from "./words";
 
 /** One way to read the start of an utterance: the values found, and the words left. */
-type Reading = { slots: Slots; rest: Word[] };
-type Matcher = (reading: Reading) => Reading[];
+export type Reading = { slots: SlotValues; rest: Word[] };
 
-const PHRASE_TOKEN = /[()[\]|]|<\w+>|\{\w+\}|[^()[\]|<{\s]+/g;
-const matchers = new Map<string, Matcher>();
-
-/** Every way in which `words` start with the phrase, the preferred one first. */
-export function readPhrase(phrase: string, words: Word[]): Reading[] {
-  return matcherOf(phrase)({ slots: {}, rest: words });
+/** Every way in which the phrase can follow one of `readings`, the preferred one first. */
+export function readPhrase(phrase: string, readings: Reading[]): Reading[] {
+  const pattern = patternOf(phrase);
+  return readings.flatMap((reading) => readPattern(pattern, reading));
 }
 
-function matcherOf(phrase: string): Matcher {
-  const matcher = matchers.get(phrase) ?? compileChoice(phrase.match(PHRASE_TOKEN) ?? []);
-  matchers.set(phrase, matcher);
-  return matcher;
+function readPattern(pattern: Pattern, reading: Reading): Reading[] {
+  const nextStem = reading.rest[0]?.stem ?? "";
+  return pattern
+    .filter((sequence) => canStartWith(sequence, nextStem))
+    .flatMap(({ parts }) => readParts(parts, reading));
 }
 
-/** Takes tokens up to the closing bracket, or the end. */
-function compileChoice(tokens: string[]): Matcher {
-  let sequence: Matcher[] = [];
-  const choices = [sequence];
-  for (let token = tokens.shift(); token && !")]".includes(token); token = tokens.shift()) {
-    if (token === "|") {
-      sequence = [];
-      choices.push(sequence);
-    } else {
-      sequence.push(compileToken(token, tokens));
-    }
+function readParts(parts: Part[], start: Reading): Reading[] {
+  let readings = [start];
+  for (const part of parts) {
+    readings = readings.flatMap((reading) => readPart(part, reading));
+    if (readings.length === 0) break;
   }
-  return (reading) =>
-    choices.flatMap((choice) =>
-      choice.reduce((readings, matcher) => readings.flatMap(matcher), [reading]),
-    );
+  return readings;
 }
 
-function compileToken(token: string, following: string[]): Matcher {
-  if (token === "(") return compileChoice(following);
-  if (token === "[") return optional(compileChoice(following));
-  if (token.startsWith("<")) return matcherOf(lookUp(VOCABULARY, token));
-  if (token.startsWith("{")) return slot(lookUp(SLOTS, token));
-  return literal(splitWords(token));
+function readPart(part: Part, reading: Reading): Reading[] {
+  if (part.kind === "choice") return readPattern(part.pattern, reading);
+  if (part.kind === "slot") return readSlot(part.slot, reading);
+  const { slots, rest } = reading;
+  return rest[0]?.stem === part.stem ? [{ slots, rest: rest.slice(1) }] : [];
 }
 
-function optional(matcher: Matcher): Matcher {
-  return (reading) => [...matcher(reading), reading];
-}
-
-function slot(read: (words: Word[]) => Slots | null): Matcher {
-  return ({ slots, rest }) =>
-    rest.flatMap((_, index) => {
-      const found = read(rest.slice(0, index + 1));
-      return found ? [{ slots: { ...slots, ...found }, rest: rest.slice(index + 1) }] : [];
-    });
-}
-
-function literal(words: Word[]): Matcher {
-  return ({ slots, rest }) =>
-    words.every((word, index) => word.stem === rest[index]?.stem)
-      ? [{ slots, rest: rest.slice(words.length) }]
-      : [];
-}
-
-function lookUp<Entry>(table: Record<string, Entry>, token: string): Entry {
-  const entry = table[token.slice(1, -1)];
-  if (entry === undefined) throw new Error(`A voice phrase uses ${token}, which is not defined`);
-  return entry;
+function readSlot({ maxWords, read }: Slot, { slots, rest }: Reading): Reading[] {
+  const readings: Reading[] = [];
+  for (let length = 1; length <= Math.min(rest.length, maxWords); length += 1) {
+    const values = read(rest.slice(0, length));
+    if (values) readings.push({ slots: { ...slots, ...values }, rest: rest.slice(length) });
+  }
+  return readings;
 }

@@ -2,7 +2,7 @@ import { isTimeUnit } from "./durations";
 import { readNumber } from "./numbers";
 import { splitWords, stemSet, type Word, writtenText } from "./words";
 
-const MAX_NAME_WORDS = 5;
+const FIT = { none: 0, nameAndMore: 1, partOfName: 2, startOfName: 3, exact: 4 };
 
 /** Found inside a name, as in "pâte à choux", but at neither end. */
 const LINKS = stemSet("a au aux d de des du en et l la le les mon ma mes un une sans");
@@ -22,7 +22,7 @@ const NEVER_IN_A_NAME = stemSet(`
 export function readName(words: Word[]): string | null {
   const [first] = words;
   const last = words.at(-1);
-  if (!first || !last || words.length > MAX_NAME_WORDS) return null;
+  if (!first || !last) return null;
   if (LINKS.has(first.stem) || LINKS.has(last.stem)) return null;
   if (readNumber(last.folded) !== null) return null;
   return words.every(fitsInName) ? writtenText(words) : null;
@@ -45,18 +45,19 @@ export function findNamed<Item>(
   nameOf: (item: Item) => string,
 ): Item[] {
   const said = nameStems(spoken);
-  const scores = items.map((item) => closeness(said, nameStems(nameOf(item))));
-  const best = Math.max(...scores);
-  return best > 0 ? items.filter((_, index) => scores[index] === best) : [];
+  const fits = items.map((item) => fitOf(said, nameStems(nameOf(item))));
+  const best = Math.max(...fits);
+  return best > FIT.none ? items.filter((_, index) => fits[index] === best) : [];
 }
 
-function closeness(said: string[], name: string[]): number {
-  if (said.length === 0) return 0;
+function fitOf(said: string[], name: string[]): number {
+  if (said.length === 0) return FIT.none;
   const startsAlike = said[0] === name[0];
   const isWhollySaid = name.every((stem) => said.includes(stem));
-  if (!said.every((stem) => name.includes(stem))) return startsAlike && isWhollySaid ? 1 : 0;
-  if (isWhollySaid) return 4;
-  return startsAlike ? 3 : 2;
+  const saysMore = said.some((stem) => !name.includes(stem));
+  if (saysMore) return startsAlike && isWhollySaid ? FIT.nameAndMore : FIT.none;
+  if (isWhollySaid) return FIT.exact;
+  return startsAlike ? FIT.startOfName : FIT.partOfName;
 }
 
 function fitsInName({ folded, stem }: Word): boolean {

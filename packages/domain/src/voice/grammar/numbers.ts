@@ -37,6 +37,8 @@ const IRREGULAR_ORDINALS = new Map([
 /** Reads folded text that is one whole number: digits, or French words up to 999. */
 export function readNumber(text: string): number | null {
   if (/^\d{1,6}$/.test(text)) return Number(text);
+  // A recogniser writes a slow "vingt… cinq" as two numbers.
+  if (/^[2-9]0 [1-9]$/.test(text)) return Number(text.replace("0 ", ""));
 
   const spelled = text
     .replace(/\bune$/, "un")

@@ -14,11 +14,18 @@ const WORD = new RegExp(`([${LETTER}]+)|\\d+(?:[.,/:]\\d+)*|[½¼¾]`, "gi");
 const LEADING_SEPARATORS = new RegExp(`^[^${LETTER}\\d½¼¾]+`, "i");
 const HESITATIONS = new Set(["euh", "heu", "hum", "hmm"]);
 
+/** What a recogniser may write, and what was said. It takes "une heure trente" for a time of day. */
+const REWRITINGS: [written: RegExp, said: string][] = [
+  [/\+/g, " plus "],
+  [/ -(?=\d)/g, " moins "],
+  [/(\d):(?=[0-5]\d\b)/g, "$1h"],
+  [/\bsuis vent\b/gi, "suivant"],
+  [/\bet tape\b/gi, "étape"],
+];
+
 export function splitWords(text: string): Word[] {
-  const composed = text
-    .normalize("NFC")
-    .replace(/\+/g, " plus ")
-    .replace(/ -(?=\d)/g, " moins ");
+  let composed = text.normalize("NFC");
+  for (const [written, said] of REWRITINGS) composed = composed.replace(written, said);
   const words: Word[] = [];
   let start = 0;
   for (const match of composed.matchAll(WORD)) {

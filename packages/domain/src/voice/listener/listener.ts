@@ -34,27 +34,27 @@ type ListenerOptions = {
 };
 
 /** From `start` to `stop`. It has no attempt until the permissions have been read. */
-type Session = { attempt: Attempt | null; isModelKnown: boolean };
+type Listening = { attempt: Attempt | null; isModelKnown: boolean };
 
 export function createListener(options: ListenerOptions): Listener {
   const { voiceInput, speech, onUtterance, onStatus } = options;
-  let session: Session | null = null;
+  let listening: Listening | null = null;
   let speaking: Promise<void> | null = null;
   let abortRun: (() => void) | null = null;
   let restart: ReturnType<typeof setTimeout> | undefined;
 
   async function start(): Promise<void> {
-    if (session) return;
-    const opened: Session = { attempt: null, isModelKnown: false };
-    session = opened;
+    if (listening) return;
+    const opened: Listening = { attempt: null, isModelKnown: false };
+    listening = opened;
     onStatus({ state: speaking ? "speaking" : "starting" });
 
     const [access, model] = await Promise.all([
       voiceInput.getAccess(),
       voiceInput.getFrenchModel(),
     ]);
-    if (session !== opened) return;
-    if (access !== "granted") return endSession({ state: "stopped", cause: access });
+    if (listening !== opened) return;
+    if (access !== "granted") return endListening({ state: "stopped", cause: access });
 
     opened.isModelKnown = model !== "unknown";
     const mayHaveModel = model === "installed" || model === "unknown";
@@ -63,9 +63,9 @@ export function createListener(options: ListenerOptions): Listener {
   }
 
   function listen(): void {
-    if (!session?.attempt || speaking || abortRun) return;
-    const current = session;
-    const attempt = session.attempt;
+    if (!listening?.attempt || speaking || abortRun) return;
+    const current = listening;
+    const attempt = listening.attempt;
     const mode = attempt.mode === "on-device" && !current.isModelKnown ? "unknown" : attempt.mode;
     abortRun = startRun({
       voiceInput,
@@ -76,7 +76,7 @@ export function createListener(options: ListenerOptions): Listener {
     });
   }
 
-  async function recover(current: Session, attempt: Attempt, outcome: RunOutcome): Promise<void> {
+  async function recover(current: Listening, attempt: Attempt, outcome: RunOutcome): Promise<void> {
     abortRun = null;
     onStatus({ state: "starting" });
     const next = nextAttempt(attempt, outcome);
@@ -87,19 +87,19 @@ export function createListener(options: ListenerOptions): Listener {
     }
     // The recogniser's error does not say which permission, if any, is missing.
     const access = await voiceInput.getAccess();
-    if (session !== current) return;
-    endSession({ state: "stopped", cause: access === "granted" ? next : access });
+    if (listening !== current) return;
+    endListening({ state: "stopped", cause: access === "granted" ? next : access });
   }
 
   async function say(text: string): Promise<void> {
     closeMicrophone();
-    if (session) onStatus({ state: "speaking" });
+    if (listening) onStatus({ state: "speaking" });
     const sentence = speech.say(text);
     speaking = sentence;
     await sentence;
     if (speaking !== sentence) return;
     speaking = null;
-    if (!session) return;
+    if (!listening) return;
     onStatus({ state: "starting" });
     // The delay lets the room's echo of the last word die away.
     restart = setTimeout(listen, RESTART_DELAY_MS);
@@ -108,13 +108,13 @@ export function createListener(options: ListenerOptions): Listener {
   function stop(): void {
     speaking = null;
     speech.stop();
-    endSession({ state: "off" });
+    endListening({ state: "off" });
   }
 
-  function endSession(status: ListenerStatus): void {
+  function endListening(status: ListenerStatus): void {
     closeMicrophone();
-    if (session?.attempt) voiceInput.release();
-    session = null;
+    if (listening?.attempt) voiceInput.release();
+    listening = null;
     onStatus(status);
   }
 

@@ -41,6 +41,25 @@ test("a transcript that starts over without a final is a new utterance", () => {
   expect(replay("suivant", 2000, "répète", 2000)).toEqual(["suivant", "répète"]);
 });
 
+test("a transcript may start over with the same first word", () => {
+  const reported = replay("étape suivante", 2000, "étape", "étape précédente", 2000);
+  expect(reported).toEqual(["étape suivante", "étape précédente"]);
+});
+
+test("“et quart” rewritten as digits does not swallow the next number", () => {
+  const said = "minuteur une heure et quart";
+  expect(replay(said, 2000, "minuteur 1h15 étape 5", 2000)).toEqual([said, "étape 5"]);
+});
+
+test("a word taken back does not swallow a repeat", () => {
+  const reported = replay("et suivant", 2000, "suivant", "suivant suivant", 2000);
+  expect(reported).toEqual(["et suivant", "suivant"]);
+});
+
+test("a homophone corrected late is not reported again", () => {
+  expect(replay("suis vent", 2000, "suivant", 2000)).toEqual(["suivant"]);
+});
+
 test("an empty final closes what was heard", () => {
   expect(replay("suivant", { final: "" })).toEqual(["suivant"]);
 });

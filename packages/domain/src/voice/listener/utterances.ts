@@ -1,6 +1,6 @@
 import { readNumber } from "../grammar/numbers";
 import { stemSet, type Word, writtenText } from "../grammar/words";
-import { continues, splitTerms, type Term, unusedWords } from "./transcript";
+import { groupWords, startsOver, usedPart, type WordGroup } from "./transcript";
 
 const PAUSE_MS = 800;
 const MID_SENTENCE_PAUSE_MS = 1600;
@@ -22,25 +22,26 @@ export type Utterances = {
  * transcript, so a pause closes an utterance; iOS 18 and Android also repeat it as a final.
  */
 export function createUtterances(onUtterance: (utterance: string) => void): Utterances {
-  let heard: Term[] = [];
-  let used: Term[] = [];
+  let heard: WordGroup[] = [];
+  let used: WordGroup[] = [];
   let open = "";
   let pause: ReturnType<typeof setTimeout> | undefined;
 
   function hear(transcript: string, isFinal: boolean): void {
-    const terms = splitTerms(transcript);
+    const groups = groupWords(transcript);
     // An empty result takes back nothing that was heard.
-    if (terms.length > 0) revise(terms, isFinal);
+    if (groups.length > 0) revise(groups, isFinal);
     if (!isFinal) return;
     heard = [];
     close();
   }
 
-  function revise(terms: Term[], isFinal: boolean): void {
+  function revise(groups: WordGroup[], isFinal: boolean): void {
     // Some iOS 18 phones start a new transcript without a final for the last one.
-    if (!isFinal && !continues(terms, used)) used = [];
-    heard = terms;
-    const words = unusedWords(heard, used);
+    if (!isFinal && startsOver(groups, used)) used = [];
+    heard = groups;
+    used = usedPart(heard, used);
+    const words = heard.slice(used.length).flatMap((group) => group.words);
     const text = writtenText(words);
     if (text === open) return;
     open = text;
