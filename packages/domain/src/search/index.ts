@@ -1,5 +1,5 @@
 export { buildSearchIndex, type SearchIndex, searchIndexSchema } from "./search-index";
 export { EMPTY_QUERY, type SearchQuery, searchRecipes } from "./search-recipes";
 export { suggestIngredients } from "./suggest-ingredients";
-export { compareTitles, sortByTitle } from "./titles";
+export { sortByTitle } from "./titles";
 export { keywordsOf } from "./words";

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { allergenSchema, type Ingredient } from "../catalogue/ingredient";
 import { idSchema } from "../catalogue/keys";
 import { type Recipe, recipeSchema, totalMinutes } from "../catalogue/recipe";
+import { otherNamesOf } from "./other-names";
 import { sortByTitle } from "./titles";
 import { keywordsOf, spaced } from "./words";
 
@@ -16,6 +17,7 @@ const indexedRecipeSchema = z.object({
   allergens: z.array(allergenSchema),
   titleWords: z.string(),
   ingredientWords: z.string(),
+  /** Its kind of dish and its other names, searched only when the rest finds nothing. */
   dishWords: z.string(),
 });
 export type IndexedRecipe = z.infer<typeof indexedRecipeSchema>;
@@ -34,7 +36,7 @@ export function buildSearchIndex(recipes: Recipe[], ingredients: Ingredient[]): 
   const used = mostUsedFirst(ingredients, recipes);
   const vocabulary = new Set([
     ...recipes.flatMap(titleWordsOf),
-    ...recipes.flatMap(({ dishType }) => keywordsOf(dishType)),
+    ...recipes.flatMap(dishWordsOf),
     ...used.flatMap(({ name }) => keywordsOf(name)),
   ]);
   return {
@@ -42,6 +44,10 @@ export function buildSearchIndex(recipes: Recipe[], ingredients: Ingredient[]): 
     ingredients: used.map(({ name }) => ({ name, words: spaced(keywordsOf(name)) })),
     vocabulary: spaced([...vocabulary].sort()),
   };
+}
+
+export function ingredientVocabularyOf({ ingredients }: SearchIndex): string {
+  return ingredients.map(({ words }) => words).join("");
 }
 
 function indexRecipe(recipe: Recipe, ingredients: Ingredient[]): IndexedRecipe {
@@ -56,13 +62,17 @@ function indexRecipe(recipe: Recipe, ingredients: Ingredient[]): IndexedRecipe {
       .filter((ingredient) => uses(recipe, ingredient))
       .map(({ name }) => spaced(keywordsOf(name)))
       .join(NAME_SEPARATOR),
-    dishWords: spaced(keywordsOf(recipe.dishType)),
+    dishWords: spaced(dishWordsOf(recipe)),
   };
 }
 
 /** A name with a hyphen is also typed as one word: "micuit", "quatrequarts". */
 function titleWordsOf({ title }: Recipe): string[] {
   return [...new Set([...keywordsOf(title), ...keywordsOf(title.replace(/-/g, ""))])];
+}
+
+function dishWordsOf({ dishType, title }: Recipe): string[] {
+  return keywordsOf(`${dishType} ${otherNamesOf(title)}`);
 }
 
 function mostUsedFirst(ingredients: Ingredient[], recipes: Recipe[]): Ingredient[] {

@@ -80,6 +80,8 @@ describe("text", () => {
     ["pâte s", "pate-sablee"],
     ["noix", "brownies"],
     ["gâteau au chocolat", "brownies"],
+    ["1000 feuilles", "millefeuille"],
+    ["île flottante", "oeufs-a-la-neige"],
     ["bredeles", "butterbredele"],
   ])("%s finds only %s", (text, id) => {
     expect(search({ text })).toEqual([id]);

@@ -1,6 +1,6 @@
 import type { Allergen, Difficulty } from "../catalogue";
 import { withoutPlural } from "../text";
-import type { IndexedRecipe, SearchIndex } from "./search-index";
+import { type IndexedRecipe, ingredientVocabularyOf, type SearchIndex } from "./search-index";
 import { hasTerm, type Term, termsOf } from "./terms";
 import { spaced, typedWordsOf } from "./words";
 
@@ -29,12 +29,15 @@ export const EMPTY_QUERY: SearchQuery = {
 export function searchRecipes(index: SearchIndex, query: SearchQuery): string[] {
   const terms = termsOf(query.text, index.vocabulary);
   const candidates = applyFilters(index.recipes, query);
-  const found = withEveryTerm(candidates, terms, mentions);
+
+  // Titles are short, so the words that name no ingredient narrow the search at little cost.
+  const pantry = ingredientVocabularyOf(index);
+  const titleTerms = terms.filter((term) => !hasTerm(pantry, term));
+  const found = withEveryTerm(withEveryTerm(candidates, titleTerms, isTitled), terms, mentions);
+  if (found.length > 0) return titlesFirst(found, terms);
+
   // No title says "gâteau au chocolat", yet several recipes are one.
-  return titlesFirst(
-    found.length > 0 ? found : withEveryTerm(candidates, terms, mentionsOrIs),
-    terms,
-  );
+  return titlesFirst(withEveryTerm(candidates, terms, mentionsOrIs), terms);
 }
 
 function withEveryTerm(
@@ -43,6 +46,10 @@ function withEveryTerm(
   matches: (recipe: IndexedRecipe, term: Term) => boolean,
 ): IndexedRecipe[] {
   return terms.reduce((kept, term) => kept.filter((recipe) => matches(recipe, term)), recipes);
+}
+
+function isTitled({ titleWords }: IndexedRecipe, term: Term): boolean {
+  return term.some((form) => titleWords.includes(form));
 }
 
 function mentions({ titleWords, ingredientWords }: IndexedRecipe, term: Term): boolean {

@@ -1,12 +1,11 @@
-import type { SearchIndex } from "./search-index";
+import { ingredientVocabularyOf, type SearchIndex } from "./search-index";
 import { hasTerm, termsOf } from "./terms";
 
 const MAX_SUGGESTIONS = 8;
 
 /** Names to offer as chips: those that start with what is typed, then the most used. */
 export function suggestIngredients(index: SearchIndex, typed: string): string[] {
-  const vocabulary = index.ingredients.map(({ words }) => words).join("");
-  const terms = termsOf(typed, vocabulary);
+  const terms = termsOf(typed, ingredientVocabularyOf(index));
   const [firstTerm] = terms;
   if (!firstTerm) return [];
 

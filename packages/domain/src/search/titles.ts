@@ -1,11 +1,6 @@
 import { foldText } from "../text";
 
 /** Alphabetical order that ignores case and accents, and is the same on every phone. */
-export function compareTitles(first: string, second: string): number {
-  return compare(foldText(first), foldText(second));
-}
-
-/** Sorts as `compareTitles` does, but folds each title only once. */
 export function sortByTitle<Item>(items: Item[], titleOf: (item: Item) => string): Item[] {
   return items
     .map((item) => ({ item, title: foldText(titleOf(item)) }))

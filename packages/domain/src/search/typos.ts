@@ -9,12 +9,22 @@ export function correctionsOf(typed: string, vocabulary: string): string[] {
   if (typed.length < MIN_LENGTH) return [];
   const shortest = typed.length - 1;
   const longest = typed.length < MIN_UNFINISHED_LENGTH ? typed.length + 1 : Infinity;
-  // One slip cannot spoil both the first letter and the tail, which rules out most words cheaply.
-  const tail = typed.slice(2);
-  return vocabulary
-    .split(" ")
-    .filter((word) => word[0] === typed[0] || word.includes(tail))
+  // One slip cannot spoil both sides of the middle letter, which rules out most words cheaply.
+  const middle = Math.floor((typed.length - 1) / 2);
+  return [typed.slice(0, middle), typed.slice(middle + 1)]
+    .flatMap((side) => wordsContaining(side, vocabulary))
     .filter((word) => word.length >= shortest && word.length <= longest && startsLike(word, typed));
+}
+
+function wordsContaining(letters: string, vocabulary: string): string[] {
+  const words: string[] = [];
+  let position = vocabulary.indexOf(letters);
+  while (position >= 0) {
+    const end = vocabulary.indexOf(" ", position);
+    words.push(vocabulary.slice(vocabulary.lastIndexOf(" ", position) + 1, end));
+    position = vocabulary.indexOf(letters, position + 1);
+  }
+  return words;
 }
 
 function startsLike(word: string, typed: string): boolean {

@@ -7,6 +7,7 @@ const LITTLE_WORDS = new Set(
 const SHORTHANDS = new Map([
   ["st", "saint"],
   ["4", "quatre"],
+  ["1000", "mille"],
 ]);
 
 /** No title comes near this. Reading no further keeps a pasted page from freezing the screen. */

@@ -1,0 +1,23 @@
+import { foldText } from "../text";
+
+/** By the start of a title, what the same pastry is called in another region or another book. */
+const OTHER_NAMES: [titleStart: string, names: string][] = [
+  ["biscuits à la cuillère", "boudoirs"],
+  ["bugnes", "oreillettes, merveilles"],
+  ["cannelés", "canelés bordelais, de Bordeaux"],
+  ["crème au citron", "lemon curd"],
+  ["flan pâtissier", "flan parisien"],
+  ["kouglof", "kougelhopf, kugelhopf, gugelhupf"],
+  ["mannele", "manala, mannala"],
+  ["mi-cuits au chocolat", "moelleux, cœur coulant"],
+  ["œufs à la neige", "îles flottantes"],
+  ["pains au chocolat", "chocolatines"],
+  ["pains aux raisins", "escargots"],
+  ["rochers à la noix de coco", "congolais"],
+  ["tarte de Linz", "linzertorte"],
+];
+
+export function otherNamesOf(title: string): string {
+  const folded = foldText(title);
+  return OTHER_NAMES.find(([titleStart]) => folded.startsWith(foldText(titleStart)))?.[1] ?? "";
+}
