@@ -1,11 +1,8 @@
 import type { Span } from "./spans";
 
-export const NIGHT_STARTS_HOUR = 22;
-export const NIGHT_ENDS_HOUR = 6;
-
 export type Hours = { first: number; last: number };
 
-export const WAKING_HOURS: Hours = { first: NIGHT_ENDS_HOUR, last: NIGHT_STARTS_HOUR };
+export const WAKING_HOURS: Hours = { first: 6, last: 22 };
 
 /** Nobody is got up at six for what could as well be done the evening before. */
 export const EASY_HOURS: Hours = { first: 8, last: 21 };
@@ -24,6 +21,15 @@ export function daytimesAround(from: number, to: number, hours: Hours): Span[] {
     daytimes.push({ from: momentAt(day, hours.first), to: momentAt(day, hours.last) });
   }
   return daytimes;
+}
+
+/** Whoever serves a dessert late in the evening is up until then anyway. */
+export function stayingUpUntil(serveAt: number, daytimes: Span[]): Span[] {
+  const midnight = new Date(serveAt).setHours(0, 0, 0, 0);
+  return daytimes.map(({ from, to }) => ({
+    from,
+    to: from > midnight ? Math.max(to, serveAt) : to,
+  }));
 }
 
 /** When something that lasts `durationMs` can start and be over by nightfall. */

@@ -4,6 +4,7 @@ import {
   EASY_HOURS,
   type Hours,
   sleepLost,
+  stayingUpUntil,
   WAKING_HOURS,
 } from "./daytime";
 import { intersect, latestUpTo, notBefore, type Span, shift } from "./spans";
@@ -39,18 +40,16 @@ function scheduleWithin(
   serveAt: number,
   now: number,
 ): ScheduledTask[] {
-  const daytimes = daytimesAround(
-    Math.max(now, serveAt - totalMs(tasks, "longestMs")),
-    serveAt,
-    hours,
-  );
+  const earliest = Math.max(now, serveAt - totalMs(tasks, "longestMs"));
+  const daytimes = stayingUpUntil(serveAt, daytimesAround(earliest, serveAt, hours));
 
-  let limit = serveAt;
-  const started = possibleStarts(tasks, { from: now, to: serveAt }, daytimes).map((choice) => {
-    const start = latestUpTo(choice.starts, limit);
-    limit = start + choice.task.longestMs;
-    return { task: choice.task, start };
-  });
+  const started: { task: Task; start: number }[] = [];
+  let latestStart = serveAt;
+  for (const { task, starts } of possibleStarts(tasks, { from: now, to: serveAt }, daytimes)) {
+    const start = latestUpTo(starts, latestStart);
+    started.push({ task, start });
+    latestStart = start + task.longestMs;
+  }
 
   return started.map(({ task, start }, position) => ({
     task,

@@ -11,7 +11,7 @@ export function intersect(first: Span[], second: Span[]): Span[] {
 }
 
 /** The moments reached from `spans` by moving between `least` and `most` milliseconds. */
-export function shift(spans: Span[], least: number, most: number = least): Span[] {
+export function shift(spans: Span[], least: number, most: number): Span[] {
   const shifted: Span[] = [];
   for (const { from, to } of spans) {
     const previous = shifted.at(-1);
