@@ -27,7 +27,11 @@ async function fetchJson(url: string, limitMs: number): Promise<unknown> {
   try {
     const response = await fetch(url, { signal: request.signal });
     if (!response.ok) throw new Error(`${url} answered ${response.status}`);
-    return JSON.parse(await readBody(response));
+    checkSize(Number(response.headers.get("Content-Length")));
+    const body = await response.text();
+    // A compressed or chunked body does not announce its size.
+    checkSize(body.length);
+    return JSON.parse(body);
   } catch (error) {
     if (request.signal.aborted) throw new Error(`${url} took over ${limitMs / 1000} s`);
     // A refused body would otherwise go on downloading.
@@ -36,28 +40,6 @@ async function fetchJson(url: string, limitMs: number): Promise<unknown> {
   } finally {
     clearTimeout(timeout);
   }
-}
-
-/** Counts bytes as they arrive, since a compressed or chunked body does not announce its size. */
-async function readBody(response: Response): Promise<string> {
-  checkSize(Number(response.headers.get("Content-Length")));
-  // Expo's fetch streams the body; React Native's own hands it over whole.
-  if (!response.body) {
-    const whole = await response.text();
-    checkSize(whole.length);
-    return whole;
-  }
-
-  const reader = response.body.getReader();
-  const chunks: Uint8Array[] = [];
-  let bytes = 0;
-  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
-    bytes += chunk.value.length;
-    checkSize(bytes);
-    chunks.push(chunk.value);
-  }
-  const decoder = new TextDecoder();
-  return chunks.map((chunk) => decoder.decode(chunk, { stream: true })).join("");
 }
 
 function checkSize(bytes: number): void {

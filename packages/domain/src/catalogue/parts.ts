@@ -12,7 +12,7 @@ export type RecipeSummary = Pick<
   totalMinutes: number;
 };
 
-export type Overview = { version: number; categories: Category[]; recipes: RecipeSummary[] };
+type Overview = { version: number; categories: Category[]; recipes: RecipeSummary[] };
 
 export type Lesson = Technique & { recipeIds: string[] };
 

@@ -78,6 +78,7 @@ test.each<[string | null, number, Unit, Ingredient]>([
   ["≈~4~jaunes", 80, "g", yolk],
   ["≈~4½~blancs", 132, "g", white],
   ["≈~1~œuf", 55, "g", egg],
+  ["≈~5~œufs", 250, "g", egg],
   ["≈~21~œufs", 1.03, "kg", egg],
   [null, 5, "g", egg],
   [null, 3, "piece", egg],

@@ -4,11 +4,10 @@ export { describeLine, formatAmount, formatNumber, nameFor, pieceHint } from "./
 export {
   batchForAmount,
   batchForIngredient,
-  canBeBasis,
   ingredientTotal,
 } from "./ingredient-batch";
 export { amountOf, measureOf, sharedUnit } from "./measure";
-export { batchForMould, parseSize, suggestMould } from "./mould-batch";
+export { batchForMould, suggestMould } from "./mould-batch";
 export { roundAmount, withoutFloatNoise } from "./rounding";
 export { speakLine } from "./speak";
 export { batchForTypedMould } from "./typed-mould";

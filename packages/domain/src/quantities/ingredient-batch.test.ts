@@ -12,14 +12,7 @@ import {
   white,
 } from "../../../../test/support/builders";
 import type { Ingredient } from "../catalogue";
-import {
-  batchForIngredient,
-  batchSchema,
-  canBeBasis,
-  formatAmount,
-  ingredientTotal,
-  scaleLine,
-} from ".";
+import { batchForIngredient, batchSchema, formatAmount, ingredientTotal, scaleLine } from ".";
 
 const recipe = aRecipe({
   ingredientLines: [
@@ -74,6 +67,8 @@ test.each<[string, string, Ingredient]>([
   ["0,25 kg", "250 g", flour],
   [".5kg", "500 g", flour],
   ["1,250 kg", "1.25 kg", flour],
+  ["1kg200", "1.2 kg", flour],
+  ["environ 130 g", "130 g", flour],
   ["1 000 g", "1 kg", flour],
   ["1\u202f000\u00a0g", "1 kg", flour],
   ["62,5", "63 g", flour],
@@ -142,12 +137,12 @@ test("whatever is typed gives a refusal or a batch that can be stored", () => {
   fc.assert(property, { seed: 1, numRuns: 2000 });
 });
 
-test("the total adds up an ingredient's lines at the chosen yield", () => {
-  expect(ingredientTotal(recipe, white, 12)).toEqual({ quantity: 220, unit: "g" });
+test("the total adds up an ingredient's lines", () => {
+  expect(ingredientTotal(recipe, white)).toEqual({ quantity: 110, unit: "g" });
 });
 
-test("only an ingredient that scales can be a basis", () => {
-  expect([white, salt].filter((ingredient) => canBeBasis(recipe, ingredient))).toEqual([white]);
+test("a pinch has no total", () => {
+  expect(ingredientTotal(recipe, salt)).toBeNull();
 });
 
 test("a pinch is refused as a basis", () => {

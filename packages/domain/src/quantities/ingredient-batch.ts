@@ -6,24 +6,15 @@ import { roundAmount } from "./rounding";
 import { parseAmount } from "./typed-amount";
 import type { TypingRefusal } from "./typed-number";
 
-export type IngredientRefusal =
-  TypingRefusal | OutOfRange<Amount> | { ok: false; reason: "notScalable" };
+type IngredientRefusal = TypingRefusal | OutOfRange<Amount> | { ok: false; reason: "notScalable" };
 
 type IngredientBasis = Extract<Batch["basis"], { kind: "ingredient" }>;
 type IngredientBatch = { ok: true; batch: Batch } | IngredientRefusal;
 
-/** False for what the recipe only takes by the pinch, to taste or in a fixed amount. */
-export function canBeBasis(recipe: Recipe, ingredient: Ingredient): boolean {
-  return comparableLines(recipe, ingredient).length > 0;
-}
-
-/** All that the recipe takes of the ingredient. Null when it cannot be a basis. */
-export function ingredientTotal(
-  recipe: Recipe,
-  ingredient: Ingredient,
-  newYield: number = recipe.baseYield,
-): Amount | null {
-  return canBeBasis(recipe, ingredient) ? totalAt(recipe, ingredient, newYield) : null;
+/** All that the recipe takes of the ingredient. Null if none of it scales, as with a pinch. */
+export function ingredientTotal(recipe: Recipe, ingredient: Ingredient): Amount | null {
+  if (comparableLines(recipe, ingredient).length === 0) return null;
+  return totalAt(recipe, ingredient, recipe.baseYield);
 }
 
 /** The batch that uses up what the cook has. A bare number is in the unit of `ingredientTotal`. */

@@ -1,6 +1,6 @@
 import { aRecipe } from "../../../../test/support/builders";
 import type { Mould } from "../catalogue";
-import { batchForMould, parseSize, suggestMould } from ".";
+import { batchForMould, suggestMould } from ".";
 
 const ring = (diameterCm: number): Mould => ({ shape: "round", diameterCm });
 const frame = (lengthCm: number, widthCm: number): Mould => ({
@@ -35,30 +35,6 @@ describe("a 20 cm recipe in another mould", () => {
 
 test("a recipe with no mould cannot be scaled to one", () => {
   expect(batchForMould(aRecipe(), ring(24))).toEqual({ ok: false, reason: "noMould" });
-});
-
-describe("a typed size", () => {
-  test.each([
-    ["24", 24],
-    [" 24 cm ", 24],
-    ["24CM", 24],
-    ["Ø 24", 24],
-    ["240 mm", 24],
-    ["22,5", 22.5],
-    ["22.5 centimètres", 22.5],
-  ])("%s is %d cm", (typed, centimetres) => {
-    expect(parseSize(typed)).toEqual({ ok: true, centimetres });
-  });
-
-  test.each([
-    ["", "unreadable"],
-    ["0", "unreadable"],
-    ["-24", "unreadable"],
-    ["30 x 20", "unreadable"],
-    ["9 pouces", "wrongUnit"],
-  ])("%j is refused as %s", (typed, reason) => {
-    expect(parseSize(typed)).toEqual({ ok: false, reason });
-  });
 });
 
 describe("the suggested mould", () => {

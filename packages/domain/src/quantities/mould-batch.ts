@@ -1,30 +1,11 @@
 import type { Mould, Recipe } from "../catalogue";
 import { BATCH_LIMITS, type Batch, isWithinLimits, type OutOfRange } from "./batch";
 import { roundToParts } from "./rounding";
-import { readTypedNumber, type TypingRefusal } from "./typed-number";
 
-export type MouldRefusal = OutOfRange<Mould> | { ok: false; reason: "noMould" };
+type MouldRefusal = OutOfRange<Mould> | { ok: false; reason: "noMould" };
 
 /** Rings are sold in even sizes. */
 const RING_STEP_CM = 2;
-
-const UNITS_PER_CENTIMETRE = new Map([
-  ["", 1],
-  ["cm", 1],
-  ["centimetre", 1],
-  ["centimeter", 1],
-  ["mm", 10],
-]);
-
-/** Reads one side or diameter: "24", "22,5 cm", "Ø 24". */
-export function parseSize(typed: string): { ok: true; centimetres: number } | TypingRefusal {
-  const number = readTypedNumber(typed.trim().replace(/^[øØ⌀]/, ""));
-  if (!number || number.value === 0) return { ok: false, reason: "unreadable" };
-
-  const perCentimetre = UNITS_PER_CENTIMETRE.get(number.nouns.join(" "));
-  if (!perCentimetre) return { ok: false, reason: "wrongUnit" };
-  return { ok: true, centimetres: number.value / perCentimetre };
-}
 
 /** Scales by area, so the cake keeps its height. The allowed range has the shape of `mould`. */
 export function batchForMould(

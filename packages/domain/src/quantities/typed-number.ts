@@ -17,13 +17,19 @@ const NUMBER_THEN_WORDS = /^([\d.,/ ]+)([a-zà-öø-ÿœ][a-zà-öø-ÿœ'’. -
 const DECIMAL = /^(\d*|\d{1,3}( \d{3})+)([.,]\d*)?$/;
 const FRACTION = /^(?:(\d+) )?(\d) ?\/ ?([1-9])$/;
 const MAYBE_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const ABOUT = /^(environ|about|~|≈)/;
+const KILOS_THEN_GRAMS = /^(\d+) ?(?:kg|kilos?) ?(\d{3})(?: ?g)?$/;
 
 const LINK_WORDS = ["a", "au", "d", "de", "l", "la"];
 
-/** Reads "132g", "0,25 kg", "1 000 g", "1½" or "1 1/2 œuf". Null for anything else. */
+/** Reads "132g", "0,25 kg", "1kg200", "1 000 g", "1½" or "1 1/2 œuf". Null for anything else. */
 export function readTypedNumber(typed: string): TypedNumber | null {
   if (typed.length > MAX_TYPED_LENGTH) return null;
-  const [, number = "", words = ""] = NUMBER_THEN_WORDS.exec(withPlainCharacters(typed)) ?? [];
+  const plain = withPlainCharacters(typed)
+    .replace(ABOUT, "")
+    .trim()
+    .replace(KILOS_THEN_GRAMS, "$1,$2 kg");
+  const [, number = "", words = ""] = NUMBER_THEN_WORDS.exec(plain) ?? [];
   const digits = number.trim();
   const value = numberFrom(digits);
   if (value === null) return null;

@@ -20,7 +20,7 @@ import {
   recipeOf,
 } from "../../../../test/support/shopping-lists";
 import type { IngredientLine } from "../catalogue";
-import { EMPTY_LIST, eggsToBuy, linesByAisle } from ".";
+import { addFreeItem, EMPTY_LIST, eggsToBuy, linesByAisle } from ".";
 
 const oneRecipeEach = (lines: IngredientLine[], guests?: number) =>
   listOf(
@@ -73,6 +73,11 @@ test("the lines of one ingredient stay side by side", () => {
 test("aisles come in the shop's order", () => {
   const list = oneRecipeEach([aLine(salt, 5), aLine(flour, 250), aLine(butter, 100)]);
   expect(linesByAisle(list).map(({ aisle }) => aisle)).toEqual(["dairy", "flours_sugars", "other"]);
+});
+
+test("a free item goes under other, whatever its name", () => {
+  const list = addFreeItem(EMPTY_LIST, { id: "pack", name: "beurre", quantity: "1 paquet" });
+  expect(linesByAisle(list).map(({ aisle }) => aisle)).toEqual(["other"]);
 });
 
 test("the egg lines end their aisle", () => {

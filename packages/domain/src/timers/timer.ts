@@ -41,8 +41,8 @@ export const timerSchema = z.discriminatedUnion("state", [
 ]);
 
 export type Timer = z.infer<typeof timerSchema>;
-export type RunningTimer = Extract<Timer, { state: "running" }>;
-export type DoneTimer = Extract<Timer, { state: "done" }>;
+type RunningTimer = Extract<Timer, { state: "running" }>;
+type DoneTimer = Extract<Timer, { state: "done" }>;
 export type TimerStep = Pick<Timer, "recipeId" | "stepIndex">;
 
 export function isRunning(timer: Timer): timer is RunningTimer {
@@ -82,7 +82,7 @@ export function secondsSinceDone(timer: DoneTimer, now: number): number {
 export function ringingTimers(
   timers: Timer[],
   foregroundSince: number | null,
-  canNotify: boolean = true,
+  canNotify: boolean,
 ): Timer[] {
   if (foregroundSince === null) return [];
   return timers.filter(

@@ -16,7 +16,7 @@ import {
 const SECOND = 1000;
 
 function request(id: string, durationSec: number) {
-  return { id, label: "Flan", durationSec, recipeId: "flan", stepIndex: 2 };
+  return { id, label: "Flan", durationSec, recipeId: "flan", stepIndex: 2, isSuggested: false };
 }
 
 /** Timers "a", "b" and "c", started at time 0. */
@@ -80,9 +80,13 @@ describe("counting", () => {
     expect(timer.endsAt).toBe(new Date(2027, 2, 28, 3, 20).getTime());
   });
 
-  test("a timer paused at once has no alert and never ends", () => {
+  test("a timer paused at once has no alert", () => {
+    expect(pauseTimer(started(10), "a", 0)).toMatchObject([{ notificationId: null }]);
+  });
+
+  test("a paused timer never ends", () => {
     const timers = settleTimers(pauseTimer(started(10), "a", 0), 3600 * SECOND);
-    expect(timers).toMatchObject([{ state: "paused", remainingSec: 10, notificationId: null }]);
+    expect(timers).toMatchObject([{ state: "paused", remainingSec: 10 }]);
   });
 
   test("a resumed timer runs for what it had left", () => {
@@ -124,18 +128,26 @@ describe("ending", () => {
     expect(nextSettleAt(pauseTimer(started(10), "a", 0))).toBeNull();
   });
 
-  test("a timer that ends in the foreground rings until dismissed", () => {
+  test("a timer that ends in the foreground rings", () => {
     const done = settleTimers(started(10), 10 * SECOND);
-    expect(ringingTimers(done, 0)).toEqual(done);
-    expect(ringingTimers(dismissTimer(done, "a"), 0)).toEqual([]);
+    expect(ringingTimers(done, 0, true)).toEqual(done);
+  });
+
+  test("dismissing removes a done timer", () => {
+    expect(dismissTimer(settleTimers(started(10), 10 * SECOND), "a")).toEqual([]);
+  });
+
+  test("a timer that no notification announced rings on return from the background", () => {
+    const done = settleTimers(started(10), 15 * SECOND);
+    expect(ringingTimers(done, 15 * SECOND, false)).toEqual(done);
   });
 
   test("the sound is not replayed on return from the background", () => {
-    expect(ringingTimers(settleTimers(started(10), 15 * SECOND), 15 * SECOND)).toEqual([]);
+    expect(ringingTimers(settleTimers(started(10), 15 * SECOND), 15 * SECOND, true)).toEqual([]);
   });
 
   test("the app does not ring in the background", () => {
-    expect(ringingTimers(settleTimers(started(10), 10 * SECOND), null)).toEqual([]);
+    expect(ringingTimers(settleTimers(started(10), 10 * SECOND), null, true)).toEqual([]);
   });
 
   test("dismissing leaves a running timer alone", () => {
