@@ -3,7 +3,7 @@ import { bilingual, englishCount, frenchCount } from "./bilingual";
 export const searchMessages = bilingual({
   fr: {
     title: "Recherche",
-    placeholder: "Recette ou ingrédient",
+    placeholder: "Titre, ingrédient",
     filters: "Filtres",
     removeFilter: (name: string) => `Retirer le filtre : ${name}`,
     category: "Type de plat",
@@ -22,7 +22,7 @@ export const searchMessages = bilingual({
   },
   en: {
     title: "Search",
-    placeholder: "Recipe or ingredient",
+    placeholder: "Title, ingredient",
     filters: "Filters",
     removeFilter: (name) => `Remove filter: ${name}`,
     category: "Dish type",

@@ -34,16 +34,18 @@ export function CategoryRecipesScreen({ categoryId }: { categoryId: string }): R
       <Text look="detail" className="grow">
         {common.recipeCount(recipes.length)}
       </Text>
-      {ORDERS.map((option) => (
-        <Chip
-          key={option}
-          role="radio"
-          label={messages.sortBy[option]}
-          checked={option === order}
-          className="px-3"
-          onPress={() => setOrder(option)}
-        />
-      ))}
+      <View className="flex-row gap-2">
+        {ORDERS.map((option) => (
+          <Chip
+            key={option}
+            role="radio"
+            label={messages.sortBy[option]}
+            checked={option === order}
+            className="px-3"
+            onPress={() => setOrder(option)}
+          />
+        ))}
+      </View>
     </View>
   );
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import type { OpenRecipe } from "../../catalogue/scaled-lines";
 import { Page, PageScroll } from "../../components/page";
 import { Controls } from "./controls";
@@ -20,6 +20,7 @@ import { VoiceBanner } from "./voice/voice-banner";
 export function CookingScreen(open: OpenRecipe): ReactElement {
   const session = useSession(open);
   const retryListening = useVoiceControl(session);
+  const [visibleHeight, setVisibleHeight] = useState<number>();
   useStayAwake();
   useTimerOrigin(session);
   useStepAnnouncement(session);
@@ -30,10 +31,14 @@ export function CookingScreen(open: OpenRecipe): ReactElement {
     <Page footer={<Controls session={session} onRetryListening={retryListening} />}>
       <CookingHeader recipe={recipe} position={position} />
       <VoiceBanner onRetry={retryListening} />
-      <SwipeArea onSwipe={(steps) => goTo(position + steps)}>
+      <SwipeArea onSwipe={(steps) => goTo(position + steps)} onResize={setVisibleHeight}>
         {/* A new key for each step scrolls back to the top and releases the last step's video. */}
         <PageScroll key={position} className="gap-4 pt-3">
-          {step ? <StepView session={session} step={step} /> : <FinishedPanel recipe={recipe} />}
+          {step ? (
+            <StepView session={session} step={step} visibleHeight={visibleHeight} />
+          ) : (
+            <FinishedPanel recipe={recipe} />
+          )}
         </PageScroll>
       </SwipeArea>
       <ReplyBubble />

@@ -9,20 +9,21 @@ import { useMessages } from "../../messages/bilingual";
 import { cookingMessages } from "../../messages/cooking";
 import type { Session } from "./use-session";
 
-type Props = { session: Session; step: Step; posterKey?: string };
+type Props = { session: Session; step: Step; posterKey?: string; maxHeight?: number };
 
 /** A step with a video shows that first, and has a button to swap it for its own picture. */
 export function StepMedia({
   session: { recipe, isVideoPlaying, setVideoPlaying },
   step,
   posterKey,
+  maxHeight,
 }: Props): ReactElement {
   const messages = useMessages(cookingMessages);
   const [wantsPicture, setWantsPicture] = useState(false);
   const [pictureKey, videoKey] = step.mediaKeys;
 
   return (
-    <MediaFrame>
+    <MediaFrame maxHeight={maxHeight}>
       {videoKey && !wantsPicture ? (
         <Video
           mediaKey={videoKey}

@@ -2,7 +2,7 @@ import type { Step } from "@mitron/domain/catalogue";
 import { Card, Panel, Text } from "@mitron/ui";
 import { LifeBuoyIcon, LightbulbIcon } from "@mitron/ui/icons";
 import { useAtomValue } from "jotai";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { lessonsByIdAtom } from "../../atoms/catalogue";
 import { preparationName } from "../../catalogue/by-preparation";
@@ -16,26 +16,46 @@ import { StepMedia } from "./step-media";
 import { StepTimer } from "./step-timer";
 import type { Session } from "./use-session";
 
-export function StepView({ session, step }: { session: Session; step: Step }): ReactElement {
+const SMALLEST_PICTURE = 112;
+const SPACING = 36;
+
+type Props = { session: Session; step: Step; visibleHeight?: number };
+
+export function StepView({ session, step, visibleHeight }: Props): ReactElement {
   const { recipe, batch } = session;
   const messages = useMessages(cookingMessages);
   const language = useLanguage();
   const lesson = useAtomValue(lessonsByIdAtom).get(step.techniqueId ?? "");
   const isLayingOut = step.index === 0;
 
+  // Floury hands cannot scroll, so the picture gives way to the text and its amounts.
+  const [essentialsHeight, setEssentialsHeight] = useState(0);
+  const roomForPicture =
+    visibleHeight && Math.max(SMALLEST_PICTURE, visibleHeight - essentialsHeight - SPACING);
+
   return (
     <>
-      <StepMedia session={session} step={step} posterKey={lesson?.video?.posterKey} />
-      <View className="gap-1">
-        <Text look="detail" className="font-semibold">
-          {isLayingOut
-            ? describeBatch(batch, recipe.yieldUnit, language)
-            : preparationName(recipe, step.preparationIndex)}
-        </Text>
-        <Text className="text-[22px] font-medium leading-[30px] text-ink">{step.text}</Text>
+      <StepMedia
+        session={session}
+        step={step}
+        posterKey={lesson?.video?.posterKey}
+        maxHeight={isLayingOut ? undefined : roomForPicture}
+      />
+      <View
+        className="gap-4"
+        onLayout={({ nativeEvent }) => setEssentialsHeight(nativeEvent.layout.height)}
+      >
+        <View className="gap-1">
+          <Text look="detail" className="font-semibold">
+            {isLayingOut
+              ? describeBatch(batch, recipe.yieldUnit, language)
+              : preparationName(recipe, step.preparationIndex)}
+          </Text>
+          <Text className="text-[22px] font-medium leading-[30px] text-ink">{step.text}</Text>
+        </View>
+        {isLayingOut && <BatchRemarks recipe={recipe} batch={batch} />}
+        <StepAmounts recipe={recipe} lines={session.stepLines} />
       </View>
-      {isLayingOut && <BatchRemarks recipe={recipe} batch={batch} />}
-      <StepAmounts recipe={recipe} lines={session.stepLines} />
       {step.suggestedTimerSec !== null && (
         <StepTimer origin={session.timerOrigin} seconds={step.suggestedTimerSec} />
       )}

@@ -5,9 +5,13 @@ import { scheduleOnRN } from "react-native-worklets";
 
 const SWIPE_DISTANCE = 60;
 
-type Props = { onSwipe: (steps: 1 | -1) => void; children: ReactNode };
+type Props = {
+  onSwipe: (steps: 1 | -1) => void;
+  onResize: (height: number) => void;
+  children: ReactNode;
+};
 
-export function SwipeArea({ onSwipe, children }: Props): ReactElement {
+export function SwipeArea({ onSwipe, onResize, children }: Props): ReactElement {
   const offset = useSharedValue(0);
   const followFinger = useAnimatedStyle(() => ({ transform: [{ translateX: offset.value }] }));
 
@@ -31,7 +35,12 @@ export function SwipeArea({ onSwipe, children }: Props): ReactElement {
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <Animated.View style={[{ flex: 1 }, followFinger]}>{children}</Animated.View>
+      <Animated.View
+        style={[{ flex: 1 }, followFinger]}
+        onLayout={({ nativeEvent }) => onResize(nativeEvent.layout.height)}
+      >
+        {children}
+      </Animated.View>
     </GestureDetector>
   );
 }

@@ -21,7 +21,9 @@ export function UtensilsScreen(): ReactElement {
         contentContainerStyle={{ paddingBottom: 24 }}
         renderItem={({ item }) => (
           <Card className="mx-4 my-1.5 gap-1 p-4">
-            <Heading className="text-lg">{item.name}</Heading>
+            <Heading className="text-lg">
+              {item.name.charAt(0).toUpperCase() + item.name.slice(1)}
+            </Heading>
             <Text>{item.description}</Text>
             <Text look="detail" className="mt-1 font-semibold">
               {messages.substitute}

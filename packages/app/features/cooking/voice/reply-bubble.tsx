@@ -18,7 +18,7 @@ export function ReplyBubble(): ReactElement | null {
 
   if (!reply) return null;
   return (
-    <View className="pointer-events-none absolute bottom-2 left-4 right-4 items-center">
+    <View className="pointer-events-none absolute left-4 right-4 top-20 items-center">
       <View className="rounded-2xl bg-ink px-4 py-2">
         <Text
           numberOfLines={6}
