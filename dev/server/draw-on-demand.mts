@@ -1,9 +1,9 @@
 import { readFile } from "node:fs/promises";
 import { basename, dirname, join } from "node:path";
 import { type MediaSource, mediaFolder } from "@mitron/api";
-import type { Original } from "../../tools/catalogue/originals";
+import type { Original } from "../../tools/catalogue/media/originals";
+import type { RenderPool } from "../../tools/catalogue/media/render-pool";
 import type { Paths } from "../../tools/catalogue/paths";
-import type { RenderPool } from "../../tools/catalogue/render-pool";
 
 /** Draws a picture when it is first asked for and keeps it, so that nobody waits for a full build. */
 export function drawOnDemand(paths: Paths, pool: RenderPool): MediaSource {

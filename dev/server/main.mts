@@ -1,6 +1,6 @@
 import { runServer } from "@mitron/api";
+import { withRenderPool } from "../../tools/catalogue/media/render-pool";
 import { PROJECT_PATHS } from "../../tools/catalogue/paths";
-import { withRenderPool } from "../../tools/catalogue/render-pool";
 import { drawOnDemand } from "./draw-on-demand.mjs";
 
 await withRenderPool((pool) =>

@@ -7,7 +7,7 @@ import { splitCatalogue } from "@mitron/domain/catalogue";
 import type { CatalogueBundle } from "@mitron/domain/services";
 import { buildCatalogue } from "./build";
 import { readText, writeWhole } from "./files";
-import * as inThisProcess from "./originals";
+import * as inThisProcess from "./media/originals";
 import { addFile, cookFile, scratchProject } from "./scratch-project";
 
 const SYRUP = cookFile("Chauffez le @sucre{100%g}.\n> Image : chauffer, sirop caramel, casserole");

@@ -1,8 +1,8 @@
 import type { Catalogue } from "@mitron/domain/catalogue";
-import { assemble } from "./assemble";
-import { drawThumbnails, writeOutputs } from "./outputs";
+import { assemble } from "./edition/assemble";
+import { drawThumbnails, writeOutputs } from "./edition/outputs";
+import type { RenderPool } from "./media/render-pool";
 import type { Paths } from "./paths";
-import type { RenderPool } from "./render-pool";
 
 /** All that the app and the development server need. Full pictures wait for `npm run build`. */
 export async function buildCatalogue(paths: Paths, pool: RenderPool): Promise<Catalogue> {

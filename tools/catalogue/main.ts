@@ -1,10 +1,10 @@
 import { parseArgs } from "node:util";
 import { buildCatalogue } from "./build";
-import { readContent } from "./content";
 import { collectFaults, Fault, runCommand } from "./faults";
+import { withRenderPool } from "./media/render-pool";
 import { PROJECT_PATHS } from "./paths";
 import { proofOf } from "./proof";
-import { withRenderPool } from "./render-pool";
+import { readContent } from "./reading/content";
 
 function check(named: string[]): void {
   const files = named.length > 0 ? named : undefined;

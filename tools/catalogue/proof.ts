@@ -1,9 +1,14 @@
 import type { Preparation } from "@mitron/domain/catalogue";
 import { describeLine } from "@mitron/domain/quantities";
-import { formatDuration } from "./durations";
-import type { Line } from "./lines";
-import { type SourceRecipe, type SourceStep, timesOf, utensilNamesOf } from "./source-recipe";
-import type { Tables } from "./tables";
+import { formatDuration } from "./reading/durations";
+import type { Line } from "./reading/lines";
+import {
+  type SourceRecipe,
+  type SourceStep,
+  timesOf,
+  utensilNamesOf,
+} from "./reading/source-recipe";
+import type { Tables } from "./reading/tables";
 
 const YIELD_WORDS = { persons: "personne(s)", cakes: "gâteau(x)", pieces: "pièce(s)" };
 const INDENT = " ".repeat(7);

@@ -1,11 +1,11 @@
 import { copyFileSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { readContent } from "./content";
 import { collectFaults } from "./faults";
 import { writeWhole } from "./files";
 import { type Paths, PROJECT_PATHS, pathsUnder } from "./paths";
-import type { SourceRecipe } from "./source-recipe";
+import { readContent } from "./reading/content";
+import type { SourceRecipe } from "./reading/source-recipe";
 
 const scratch = mkdtempSync(join(tmpdir(), "mitron-test-"));
 process.on("exit", () => rmSync(scratch, { recursive: true, force: true }));

@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import sharp from "sharp";
-import { readContent } from "../catalogue/content";
 import { collectFaults } from "../catalogue/faults";
 import { PROJECT_PATHS } from "../catalogue/paths";
-import { openingPictureOf } from "../catalogue/source-recipe";
+import { readContent } from "../catalogue/reading/content";
+import { openingPictureOf } from "../catalogue/reading/source-recipe";
 import { drawPicture } from "./draw";
 import { rasterise } from "./rasterise";
 

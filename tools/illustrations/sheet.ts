@@ -1,7 +1,7 @@
 import { readdirSync } from "node:fs";
 import { parse } from "node:path";
 import { parseArgs } from "node:util";
-import { parseImageNote } from "../catalogue/image-note";
+import { parseImageNote } from "../catalogue/pictures/image-note";
 import { type Cell, contactSheet } from "./contact-sheet";
 import { drawFrame, drawPicture } from "./draw";
 import { times } from "./kit/maths";
@@ -35,7 +35,7 @@ function cellOf(label: string, picture: Picture): Cell {
 
 /** Imported late, since reading the recipes takes longer than drawing a small sheet. */
 async function storyboard(recipeId: string): Promise<{ text: string; picture: Picture }[]> {
-  const { storyboardOf } = await import("../catalogue/storyboard");
+  const { storyboardOf } = await import("../catalogue/pictures/storyboard");
   return storyboardOf(recipeId);
 }
 

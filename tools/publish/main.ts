@@ -1,6 +1,6 @@
 import { runCommand } from "../catalogue/faults";
+import { withRenderPool } from "../catalogue/media/render-pool";
 import { PROJECT_PATHS } from "../catalogue/paths";
-import { withRenderPool } from "../catalogue/render-pool";
 import { publish } from "./publish";
 
 await runCommand(async () => {

@@ -5,7 +5,7 @@ import { test } from "node:test";
 import { mediaKeysOf } from "@mitron/domain/catalogue";
 import sharp from "sharp";
 import { readText } from "../catalogue/files";
-import * as inThisProcess from "../catalogue/originals";
+import * as inThisProcess from "../catalogue/media/originals";
 import { addFile, cookFile, scratchProject, setVersion } from "../catalogue/scratch-project";
 import { publish } from "./publish";
 

@@ -2,13 +2,13 @@ import { existsSync } from "node:fs";
 import { join } from "node:path";
 import { isDeepStrictEqual } from "node:util";
 import { type Catalogue, catalogueVersionSchema } from "@mitron/domain/catalogue";
-import { assemble, type Edition } from "../catalogue/assemble";
+import { assemble, type Edition } from "../catalogue/edition/assemble";
+import { committedFilesOf, drawThumbnails, writeOutputs } from "../catalogue/edition/outputs";
 import { Fault } from "../catalogue/faults";
 import { readText, shown, writeWhole } from "../catalogue/files";
-import type { Original } from "../catalogue/originals";
-import { committedFilesOf, drawThumbnails, writeOutputs } from "../catalogue/outputs";
+import type { Original } from "../catalogue/media/originals";
+import { type RenderPool, renderMissing } from "../catalogue/media/render-pool";
 import type { Paths } from "../catalogue/paths";
-import { type RenderPool, renderMissing } from "../catalogue/render-pool";
 
 /** Fills the folder that the server reads. Earlier media stay, for phones that have not updated. */
 export async function publish(paths: Paths, pool: RenderPool): Promise<Catalogue> {
