@@ -4,7 +4,7 @@ import { Resting } from "../forms/macarons/resting";
 import { FLAVOURS } from "../heroes/macarons/parts/flavours";
 import { add, type Point } from "../kit/maths";
 import { Plate } from "../kit/plate";
-import { leanOf } from "../toppings/laying";
+import { leanOf } from "../kit/variants";
 
 const { caramel, chocolate, lemon, pistachio, raspberry } = FLAVOURS;
 const MACARON = { scale: 1.2, tilt: 0.38 };

@@ -5,8 +5,8 @@ import { lerp, type Point, sample } from "../kit/maths";
 import { linear, lit } from "../kit/paint";
 import { blob, taper, wobble } from "../kit/paths";
 import { onEllipse } from "../kit/projection";
+import { specks } from "../kit/shading";
 import { Texture } from "../kit/texture";
-import { specks } from "../toppings/shading";
 
 /** Flour is fine, sugar sparkles, and vergeoise is damp enough to clump. */
 export type Grain = "fine" | "crystals" | "coarse" | "damp";

@@ -6,7 +6,7 @@ import { Glow, Shadow } from "../kit/light";
 import { add, backToFront, lerp, type Point, times } from "../kit/maths";
 import { onEllipse, TILT } from "../kit/projection";
 import { seeded } from "../kit/random";
-import { shapeOf } from "../toppings/laying";
+import { shapeOf } from "../kit/variants";
 import type { PieceProps } from "../toppings/topping";
 import { DISHES } from "./containers/dishes";
 import { type Ingredient, ingredient } from "./ingredient";

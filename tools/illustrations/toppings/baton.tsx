@@ -5,7 +5,7 @@ import { along, cos, lerp, type Point, rotated, sample, sin } from "../kit/maths
 import { linear, topFill } from "../kit/paint";
 import { patch, polygon, taper } from "../kit/paths";
 import { project } from "../kit/projection";
-import { evenly } from "./shading";
+import { evenly } from "../kit/shading";
 
 type Props = {
   colour: string;

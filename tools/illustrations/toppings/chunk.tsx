@@ -8,7 +8,7 @@ import { ballFill, linear, lit, topFill } from "../kit/paint";
 import { polygon, taper, wobble } from "../kit/paths";
 import { onEllipse } from "../kit/projection";
 import { seeded } from "../kit/random";
-import { evenly, specks } from "./shading";
+import { evenly, specks } from "../kit/shading";
 
 const RADIUS = 20;
 const HEIGHT = 23;

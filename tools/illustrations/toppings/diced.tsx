@@ -1,6 +1,7 @@
 import { darken } from "../kit/colour";
+import { inTurn, leanOf, shapeOf } from "../kit/variants";
 import { Chunk } from "./chunk";
-import { inTurn, leanOf, shapeOf, strewn } from "./laying";
+import { strewn } from "./laying";
 import type { Topping } from "./topping";
 
 const CHUNK_RADIUS = 22;

@@ -13,32 +13,10 @@ import {
 } from "../kit/surface";
 import { type OverProps, Pieces, type Topping } from "./topping";
 
-/** How many shapes a piece comes in. Each one that a picture uses adds to its markup. */
-const SHAPES = 6;
 const MOST_PIECES = 170;
 /** Large pieces are strewn more evenly, so that they do not land on one another. */
 const DISORDER = { small: 0.5, large: 0.2 };
 const LARGE_RADIUS = 20;
-const FACING_STEP = 15;
-
-export function shapeOf(variant: number): number {
-  return variant % SHAPES;
-}
-
-/** How far a piece that lies on its side is turned in the picture. */
-export function leanOf(variant: number): number {
-  return ((variant * 47 + 20) % 76) - 38;
-}
-
-/** The nearest of a few directions, so that pieces which lie alike share a stamp. */
-export function facingOf(degrees: number): number {
-  return (Math.round(degrees / FACING_STEP + 0.001) * FACING_STEP + 360) % 360;
-}
-
-/** One of several kinds in turn. */
-export function inTurn<T>(kinds: readonly [T, ...T[]], variant: number): T {
-  return kinds[variant % kinds.length] ?? kinds[0];
-}
 
 export function narrowerHalf({ halfWidth, halfDepth }: Surface): number {
   return Math.min(halfWidth, halfDepth);
@@ -145,7 +123,7 @@ export function arranged(loose: Loose): InPieces {
 }
 
 /** Spots around one ring, in the order in which they are laid, each with its direction from the centre. */
-export function ringOn(
+export function spotsAround(
   surface: Surface,
   reach: number,
   count: number,

@@ -8,9 +8,9 @@ import { clip, linear, lit } from "../../kit/paint";
 import { polygon, wobble } from "../../kit/paths";
 import { Prism } from "../../kit/prism";
 import { projectAll } from "../../kit/projection";
+import { specks } from "../../kit/shading";
 import { round, scatterOn } from "../../kit/surface";
-import { inTurn, leanOf, shapeOf } from "../../toppings/laying";
-import { specks } from "../../toppings/shading";
+import { inTurn, leanOf, shapeOf } from "../../kit/variants";
 import { Nibs } from "./nibs";
 
 const THICKNESS = 11;

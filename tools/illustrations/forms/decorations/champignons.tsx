@@ -1,4 +1,4 @@
-import { shapeOf } from "../../toppings/laying";
+import { shapeOf } from "../../kit/variants";
 import { batchOf } from "../batch";
 import { Mushroom } from "./mushroom";
 import { roundPiece } from "./piece";

@@ -1,6 +1,6 @@
 import { At } from "../../kit/at";
 import { Shadow } from "../../kit/light";
-import { leanOf, shapeOf } from "../../toppings/laying";
+import { leanOf, shapeOf } from "../../kit/variants";
 import { ChocolateCurl } from "../../toppings/sweets/chocolate";
 import { batchOf } from "../batch";
 import { splitBody } from "../layers";

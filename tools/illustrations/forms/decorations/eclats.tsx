@@ -1,5 +1,5 @@
 import { round } from "../../kit/surface";
-import { shapeOf } from "../../toppings/laying";
+import { shapeOf } from "../../kit/variants";
 import { batchOf } from "../batch";
 import { splitBody } from "../layers";
 import { FlakeCluster, NougatineShard } from "./brittle";

@@ -1,5 +1,5 @@
 import { Shadow } from "../../kit/light";
-import { leanOf, shapeOf } from "../../toppings/laying";
+import { leanOf, shapeOf } from "../../kit/variants";
 import { ChocolateCurl } from "../../toppings/sweets/chocolate";
 import { batchOf } from "../batch";
 import { splitBody } from "../layers";

@@ -1,4 +1,4 @@
-import { leanOf } from "../../toppings/laying";
+import { leanOf } from "../../kit/variants";
 import { batchOf } from "../batch";
 import { splitBody } from "../layers";
 import { MarzipanLeaf } from "./marzipan";

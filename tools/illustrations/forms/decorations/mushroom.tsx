@@ -7,7 +7,7 @@ import { ballFill, clip, linear, radial, type Stop, wallFill } from "../../kit/p
 import { blob, dot, wobble } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { seeded } from "../../kit/random";
-import { leanOf } from "../../toppings/laying";
+import { leanOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
 
 const MERINGUE = "#fbf3e2";

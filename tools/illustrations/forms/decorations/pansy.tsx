@@ -5,7 +5,7 @@ import { add, polar, times } from "../../kit/maths";
 import { ballFill, radial } from "../../kit/paint";
 import { dot } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { inTurn, leanOf } from "../../toppings/laying";
+import { inTurn, leanOf } from "../../kit/variants";
 
 const PANSIES = [
   { upper: "#4d2a8c", lower: "#7a52bc" },

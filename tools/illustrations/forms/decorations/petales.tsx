@@ -2,7 +2,7 @@ import { stamp } from "../../kit/at";
 import { darken, lighten } from "../../kit/colour";
 import { Glow, Shadow } from "../../kit/light";
 import { radial } from "../../kit/paint";
-import { leanOf } from "../../toppings/laying";
+import { leanOf } from "../../kit/variants";
 import { batchOf } from "../batch";
 import { splitBody } from "../layers";
 import { roundPiece } from "./piece";

@@ -2,8 +2,8 @@ import { stamp } from "../../kit/at";
 import { browning } from "../../kit/colour";
 import { Disc } from "../../kit/cylinder";
 import { radial } from "../../kit/paint";
+import { specks } from "../../kit/shading";
 import { round } from "../../kit/surface";
-import { specks } from "../../toppings/shading";
 import { Sheen } from "../mixtures/wet";
 import { Scorch } from "./scorch";
 

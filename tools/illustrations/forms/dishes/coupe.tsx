@@ -1,8 +1,8 @@
 import type { ComponentChildren, VNode } from "preact";
 import type { Figure } from "../../figure";
-import { mouthOf, profileOf, radiusAt } from "../../ingredients/containers/profile";
 import { At } from "../../kit/at";
 import { ORIGIN } from "../../kit/maths";
+import { mouthOf, profileOf, radiusAt } from "../../kit/profile";
 import { inset, movedSurface, pointOn, round } from "../../kit/surface";
 import type { FormProps, SolidForm } from "../form";
 import { type ColourLayer, coloursOf } from "../layers";

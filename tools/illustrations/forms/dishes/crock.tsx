@@ -1,16 +1,11 @@
 import type { ComponentProps, VNode } from "preact";
 import { Pot } from "../../ingredients/containers/pot";
-import {
-  meridianOf,
-  mouthOf,
-  type Profile,
-  silhouetteOf,
-} from "../../ingredients/containers/profile";
 import { At } from "../../kit/at";
 import { LIGHT, SHADOW } from "../../kit/colour";
 import { lerp, sample } from "../../kit/maths";
 import { clip } from "../../kit/paint";
 import { taper } from "../../kit/paths";
+import { meridianOf, mouthOf, type Profile, silhouetteOf } from "../../kit/profile";
 
 type CrockProps = ComponentProps<typeof Pot> & { zoom: number };
 

@@ -1,7 +1,7 @@
 import type { ComponentChildren, VNode } from "preact";
 import { Glassware } from "../../ingredients/containers/glassware";
-import { mouthOf, type Profile } from "../../ingredients/containers/profile";
 import { curve } from "../../kit/paths";
+import { mouthOf, type Profile } from "../../kit/profile";
 import { arc } from "../../kit/projection";
 import { GlassRod } from "../../places/glassware";
 

@@ -2,7 +2,7 @@ import { stamp } from "../../kit/at";
 import { brightness, darken } from "../../kit/colour";
 import { lerp } from "../../kit/maths";
 import { lit } from "../../kit/paint";
-import { specks } from "../../toppings/shading";
+import { specks } from "../../kit/shading";
 
 type Props = { colour: string; rx: number; ry: number; count: number; size: number };
 

@@ -1,8 +1,8 @@
 import type { VNode } from "preact";
 import type { Figure } from "../../figure";
-import { mouthOf, profileOf } from "../../ingredients/containers/profile";
 import { stamp } from "../../kit/at";
 import { PORCELAIN } from "../../kit/plate";
+import { mouthOf, profileOf } from "../../kit/profile";
 import { raised, round } from "../../kit/surface";
 import type { DrawnLayer } from "../layers";
 import { LayersOn } from "../spread";

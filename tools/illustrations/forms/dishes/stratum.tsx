@@ -1,16 +1,10 @@
 import type { VNode } from "preact";
-import {
-  mouthOf,
-  type Profile,
-  partOf,
-  radiusAt,
-  silhouetteOf,
-} from "../../ingredients/containers/profile";
 import { darken } from "../../kit/colour";
 import { Disc } from "../../kit/cylinder";
 import { lerp, sample } from "../../kit/maths";
 import { clip, lit, topFill, wallFill } from "../../kit/paint";
 import { wobble } from "../../kit/paths";
+import { mouthOf, type Profile, partOf, radiusAt, silhouetteOf } from "../../kit/profile";
 import { arc } from "../../kit/projection";
 import { seeded } from "../../kit/random";
 import { round, scatterOn } from "../../kit/surface";

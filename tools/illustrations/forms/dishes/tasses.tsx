@@ -1,10 +1,10 @@
 import type { ComponentChildren, VNode } from "preact";
 import { type Figure, movedFigure } from "../../figure";
 import { Stripe } from "../../ingredients/containers/pot";
-import { mouthOf, profileOf } from "../../ingredients/containers/profile";
 import { mix, SHADOW } from "../../kit/colour";
 import { ORIGIN } from "../../kit/maths";
 import { Plate, PORCELAIN } from "../../kit/plate";
+import { mouthOf, profileOf } from "../../kit/profile";
 import { raised, round } from "../../kit/surface";
 import type { DrawnLayer } from "../layers";
 import { LayersOn } from "../spread";

@@ -1,8 +1,8 @@
 import type { Figure } from "../../figure";
-import { mouthOf, profileOf, radiusAt } from "../../ingredients/containers/profile";
 import { stamp } from "../../kit/at";
 import { Dollop } from "../../kit/dollop";
 import { lerp } from "../../kit/maths";
+import { mouthOf, profileOf, radiusAt } from "../../kit/profile";
 import { inset, round } from "../../kit/surface";
 import { COLOURS, type ColourName } from "../../vocabulary/colours";
 import { coloursOf, type DrawnLayer, Toppings } from "../layers";

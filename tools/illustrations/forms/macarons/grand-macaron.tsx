@@ -6,7 +6,7 @@ import { backToFront } from "../../kit/maths";
 import { ballFill } from "../../kit/paint";
 import { inset, pointOn, raised, round } from "../../kit/surface";
 import { STRAWBERRY_SHAPES, Strawberry } from "../../toppings/fruit/strawberry";
-import { ringOn } from "../../toppings/laying";
+import { spotsAround } from "../../toppings/laying";
 import type { FormProps, SolidForm } from "../form";
 import { coloursOf, type DrawnLayer, splitBody, Toppings, toppingsOf } from "../layers";
 import { LEVEL } from "../posed";
@@ -42,7 +42,7 @@ const Pearl = stamp(({ colour }: { colour: string }) => (
 
 /** Berries and cream in turn, all round the edge. */
 function crownOf(berries: DrawnLayer | undefined, cream: DrawnLayer | undefined): VNode[] {
-  const places = ringOn(FLOOR, 0.88, CROWN_PLACES).map((spot, index) => ({ ...spot, index }));
+  const places = spotsAround(FLOOR, 0.88, CROWN_PLACES).map((spot, index) => ({ ...spot, index }));
   return backToFront(places).map(({ at, order, index }) => {
     const layer = index % 2 === 0 ? berries : cream;
     if (!layer || order >= layer.progress) return <g />;

@@ -4,7 +4,7 @@ import { darken, SHADOW } from "../../kit/colour";
 import { Cylinder } from "../../kit/cylinder";
 import { Glow, Shadow } from "../../kit/light";
 import { add } from "../../kit/maths";
-import { inTurn } from "../../toppings/laying";
+import { inTurn } from "../../kit/variants";
 import { type Perch, perchesOn } from "../cone";
 import { type ColourLayer, coloursOf, type DrawnLayer, splitBody } from "../layers";
 import { type Flavour, Macaron } from "./macaron";

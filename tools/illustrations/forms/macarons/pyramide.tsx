@@ -1,8 +1,8 @@
 import type { VNode } from "preact";
 import { mix, SHADOW } from "../../kit/colour";
 import { add } from "../../kit/maths";
+import { inTurn } from "../../kit/variants";
 import { IcingPearl } from "../../toppings/finishes/perles-de-glace";
-import { inTurn } from "../../toppings/laying";
 import { COLOURS } from "../../vocabulary/colours";
 import { showpieceOf } from "../cone";
 import { toppingsOf } from "../layers";

@@ -1,6 +1,6 @@
 import type { Figure } from "../../figure";
 import { round } from "../../kit/surface";
-import { shapeOf } from "../../toppings/laying";
+import { shapeOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
 import { type DrawnLayer, Toppings } from "../layers";

@@ -6,7 +6,7 @@ import { rectangle, turned } from "../../kit/outlines";
 import { clip, linear } from "../../kit/paint";
 import { polygon, xy } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
-import { evenly, specks } from "../../toppings/shading";
+import { evenly, specks } from "../../kit/shading";
 import { Crystals, warmed } from "./sweet";
 
 /** How far each finish rounds the edges. */

@@ -1,6 +1,6 @@
 import type { Figure } from "../../figure";
 import { round } from "../../kit/surface";
-import { leanOf } from "../../toppings/laying";
+import { leanOf } from "../../kit/variants";
 import { batchOf } from "../batch";
 import type { DrawnLayer } from "../layers";
 import { LOG, SmallLog } from "./small-log";

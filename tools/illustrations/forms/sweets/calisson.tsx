@@ -6,7 +6,7 @@ import { linear } from "../../kit/paint";
 import { polygon } from "../../kit/paths";
 import { Prism } from "../../kit/prism";
 import { projectAll } from "../../kit/projection";
-import { evenly } from "../../toppings/shading";
+import { evenly } from "../../kit/shading";
 import { COLOURS } from "../../vocabulary/colours";
 
 export const CALISSON = { halfLength: 104, halfWidth: 46, height: 36 };

@@ -1,6 +1,6 @@
 import type { Figure } from "../../figure";
 import { round } from "../../kit/surface";
-import { inTurn, shapeOf } from "../../toppings/laying";
+import { inTurn, shapeOf } from "../../kit/variants";
 import { batchOf } from "../batch";
 import type { DrawnLayer } from "../layers";
 import { BLOCK_HALF, Block, type BlockFinish } from "./block";

@@ -5,7 +5,7 @@ import { ORIGIN } from "../../kit/maths";
 import { rectangle, turned } from "../../kit/outlines";
 import { Prism } from "../../kit/prism";
 import { arrangeOn, inset, pathOf, raised, rectangular, type Surface } from "../../kit/surface";
-import { shapeOf } from "../../toppings/laying";
+import { shapeOf } from "../../kit/variants";
 import { Pieces } from "../../toppings/topping";
 import type { FormProps, SolidForm } from "../form";
 import { type DrawnLayer, splitBody } from "../layers";

@@ -5,9 +5,9 @@ import { circle } from "../../kit/outlines";
 import { wallFill } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
+import { Shine } from "../../kit/shading";
 import { Cherry } from "../../toppings/fruit/cherry";
 import { Calyx, Strawberry } from "../../toppings/fruit/strawberry";
-import { Shine } from "../../toppings/shading";
 import { COLOURS } from "../../vocabulary/colours";
 import { coatFill, warmed } from "./sweet";
 

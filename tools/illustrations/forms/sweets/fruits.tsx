@@ -8,13 +8,13 @@ import { At } from "../../kit/at";
 import { Shadow } from "../../kit/light";
 import { ORIGIN } from "../../kit/maths";
 import { round } from "../../kit/surface";
+import { leanOf, nearestFacing, shapeOf } from "../../kit/variants";
 import { Cherry } from "../../toppings/fruit/cherry";
 import { DriedDate, Prune } from "../../toppings/fruit/dried-fruit";
 import { FigQuarter } from "../../toppings/fruit/fig";
 import { PearHalf } from "../../toppings/fruit/pear";
 import { ApricotHalf, QuetscheHalf } from "../../toppings/fruit/stone-fruit";
 import { LooseStrawberry, STRAWBERRY_SHAPES } from "../../toppings/fruit/strawberry";
-import { facingOf, leanOf, shapeOf } from "../../toppings/laying";
 import { COLOURS } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
 import type { SolidForm } from "../form";
@@ -100,7 +100,7 @@ const FRUITS: Partial<Record<DrawnLayer["name"], Fruit>> = {
     Art: ({ variant }) => (
       <g>
         <Shadow rx={78} ry={30} />
-        <PearHalf facing={facingOf(leanOf(variant))} />
+        <PearHalf facing={nearestFacing(leanOf(variant))} />
       </g>
     ),
   },

@@ -7,8 +7,8 @@ import { linear } from "../../kit/paint";
 import { blob, dot, line, polygon, wobble } from "../../kit/paths";
 import { onEllipse } from "../../kit/projection";
 import { seeded } from "../../kit/random";
-import { shapeOf } from "../../toppings/laying";
-import { evenly, specks } from "../../toppings/shading";
+import { evenly, specks } from "../../kit/shading";
+import { shapeOf } from "../../kit/variants";
 import { BALL_CENTRE, RolledBall } from "./rolled-ball";
 import { coatFill, warmed } from "./sweet";
 

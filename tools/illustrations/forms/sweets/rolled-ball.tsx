@@ -6,8 +6,8 @@ import { circle } from "../../kit/outlines";
 import { clip, linear } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
+import { Shine, specks } from "../../kit/shading";
 import { Texture } from "../../kit/texture";
-import { Shine, specks } from "../../toppings/shading";
 import { coatFill, warmed } from "./sweet";
 
 export const BALL_RADIUS = 80;

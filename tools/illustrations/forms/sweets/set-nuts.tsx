@@ -6,9 +6,9 @@ import { pointAt, times } from "../../kit/maths";
 import { clip, radial } from "../../kit/paint";
 import { OnWall } from "../../kit/prism";
 import { seeded } from "../../kit/random";
+import { evenly } from "../../kit/shading";
 import type { Wall } from "../../kit/walls";
 import { Hazelnut } from "../../toppings/nuts/hazelnut";
-import { evenly } from "../../toppings/shading";
 
 const ABOVE_THE_SURFACE = "M-30-50H30V-2H21A21 10 0 0 1-21-2H-30Z";
 

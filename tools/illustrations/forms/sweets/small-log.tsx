@@ -6,8 +6,8 @@ import { add, type Point, sample, times } from "../../kit/maths";
 import { clip, linear, wallFill } from "../../kit/paint";
 import { blob, taper, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
+import { specks } from "../../kit/shading";
 import { Texture } from "../../kit/texture";
-import { specks } from "../../toppings/shading";
 import { warmed } from "./sweet";
 
 export const LOG = { halfLength: 100, thickness: 66 };

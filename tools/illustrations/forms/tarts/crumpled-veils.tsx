@@ -8,7 +8,7 @@ import { patch, taper } from "../../kit/paths";
 import { project } from "../../kit/projection";
 import { seeded } from "../../kit/random";
 import { arrangeOn, inset, type Surface } from "../../kit/surface";
-import { leanOf, shapeOf } from "../../toppings/laying";
+import { leanOf, shapeOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
 
 type Props = { shape: number; baked: boolean };

@@ -6,7 +6,8 @@ import { radial } from "../../kit/paint";
 import { dot, taper } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { raised, round } from "../../kit/surface";
-import { ringOn, shapeOf } from "../../toppings/laying";
+import { shapeOf } from "../../kit/variants";
+import { spotsAround } from "../../toppings/laying";
 import type { OverProps } from "../../toppings/topping";
 
 /** From the edge to the heart of the rose. */
@@ -55,7 +56,7 @@ const FigSlice = stamp(({ shape }: { shape: number }) => {
 /** Slices laid flat over a whole thin tart, from the edge to the centre. */
 export function FigRose({ surface, progress }: Omit<OverProps, "variant">): VNode {
   const spots = RINGS.flatMap(({ reach, slices }, ring) =>
-    backToFront(ringOn(round(reach, { at: raised(surface, 7 + ring * 6).at }), 1, slices)),
+    backToFront(spotsAround(round(reach, { at: raised(surface, 7 + ring * 6).at }), 1, slices)),
   );
   return (
     <g>

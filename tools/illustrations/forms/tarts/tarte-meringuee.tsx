@@ -1,7 +1,7 @@
 import type { Figure } from "../../figure";
 import { At } from "../../kit/at";
 import { raised } from "../../kit/surface";
-import { leanOf } from "../../toppings/laying";
+import { leanOf } from "../../kit/variants";
 import type { FormProps, SolidForm } from "../form";
 import { colourLayer } from "../layers";
 import { MERINGUE_DEPTH, MeringueBlanket, MeringuePeak, peakSpots } from "./meringue-peaks";

@@ -6,8 +6,9 @@ import { backToFront, lerp, rotated, sample } from "../../kit/maths";
 import { ballFill, lit, topFill } from "../../kit/paint";
 import { curve } from "../../kit/paths";
 import { pathOf, pointOn, round, type Spot } from "../../kit/surface";
+import { shapeOf } from "../../kit/variants";
 import { Raspberry } from "../../toppings/fruit/raspberry";
-import { ringOn, shapeOf } from "../../toppings/laying";
+import { spotsAround } from "../../toppings/laying";
 import { COLOURS } from "../../vocabulary/colours";
 import type { ShellSize } from "./tart-shell";
 
@@ -70,7 +71,7 @@ export const CreamMound = stamp(({ cream }: { cream: string }) => (
 
 /** Raspberries standing around a dome of cream, with three more on top. */
 export const RaspberryDome = stamp(({ cream }: { cream: string }) => {
-  const ring = backToFront(ringOn(round(TARTLET.radius - 28), 1, 11));
+  const ring = backToFront(spotsAround(round(TARTLET.radius - 28), 1, 11));
   const berry = ({ at }: Pick<Spot, "at">, index: number): VNode => (
     <At at={at} scale={0.8}>
       <Shadow at={[0, -4]} rx={28} />
@@ -81,7 +82,7 @@ export const RaspberryDome = stamp(({ cream }: { cream: string }) => {
     <g>
       {ring.filter(({ at }) => at[1] < 0).map(berry)}
       <CreamMound cream={cream} />
-      {backToFront(ringOn(round(25, { at: [0, -56], turn: 180 }), 1, 3)).map(berry)}
+      {backToFront(spotsAround(round(25, { at: [0, -56], turn: 180 }), 1, 3)).map(berry)}
       {ring.filter(({ at }) => at[1] >= 0).map(berry)}
     </g>
   );

@@ -10,7 +10,8 @@ import { blob, wobble } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { round } from "../../kit/surface";
 import { define } from "../../kit/svg";
-import { inTurn, ringOn } from "../../toppings/laying";
+import { inTurn } from "../../kit/variants";
+import { spotsAround } from "../../toppings/laying";
 
 export const APPLES_HEIGHT = 56;
 
@@ -73,7 +74,7 @@ function Quarter({ outline, colour }: { outline: Point[]; colour: string }): VNo
 /** The fruit of a Tatin on the origin: quarters packed tight, candied through and level on top. */
 export const UpturnedApples = stamp(({ radius }: { radius: number }) => {
   const quarters = RINGS.flatMap(({ reach, quarters: count, size }) =>
-    ringOn(round(radius), reach, count).map(({ at, angle }) => {
+    spotsAround(round(radius), reach, count).map(({ at, angle }) => {
       const kidney = wobble(
         KIDNEY.map((point) => scaled(point, size * radius)),
         4,

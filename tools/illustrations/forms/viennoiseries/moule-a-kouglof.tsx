@@ -6,7 +6,7 @@ import { Gloss, Glow, Volume } from "../../kit/light";
 import { add, backToFront, heading, lerp, polar, sample } from "../../kit/maths";
 import { project } from "../../kit/projection";
 import { pointOn, round } from "../../kit/surface";
-import { ringOn } from "../../toppings/laying";
+import { spotsAround } from "../../toppings/laying";
 import { Almond } from "../../toppings/nuts/almond";
 import type { FormProps, SolidForm } from "../form";
 import { splitBody } from "../layers";
@@ -40,7 +40,7 @@ function Flute({ angle, colour }: { angle: number; colour: string }): VNode {
 function draw({ layers }: FormProps): Figure {
   const [fat] = splitBody(layers, "beurre");
   const greased = mix(EARTHENWARE, fat.colour, 0.16);
-  const flutes = backToFront(ringOn(FLOOR, 1, FLUTES));
+  const flutes = backToFront(spotsAround(FLOOR, 1, FLUTES));
   const filled = flutes.filter(({ order }) => 1 - order <= progressOf(layers, "amandes"));
   const art = (
     <Mould>

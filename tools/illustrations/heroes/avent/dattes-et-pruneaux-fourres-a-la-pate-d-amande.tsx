@@ -3,7 +3,7 @@ import { StuffedFruit } from "../../forms/sweets/stuffed-fruit";
 import { At } from "../../kit/at";
 import { Shadow } from "../../kit/light";
 import { Plate } from "../../kit/plate";
-import { shapeOf } from "../../toppings/laying";
+import { shapeOf } from "../../kit/variants";
 
 const DATE = { fruit: "date", paste: "#aec47a" } as const;
 const PRUNE = { fruit: "prune", paste: "#f0a4b0" } as const;

@@ -3,7 +3,7 @@ import { SNOW } from "../../forms/biscuits/cut/coatings";
 import { GingerbreadHouse } from "../../forms/biscuits/house/maison";
 import { At } from "../../kit/at";
 import { Glow } from "../../kit/light";
-import { specks } from "../../toppings/shading";
+import { specks } from "../../kit/shading";
 import { COLOURS } from "../../vocabulary/colours";
 import { EnamelPlate } from "../macarons/parts/stoneware";
 import { NIGHT_BLUE } from "./biscuit-props/festive-colours";

@@ -6,7 +6,7 @@ import { Gloss, Shadow } from "../../kit/light";
 import { add, cos, lerp, ORIGIN, type Point, polar, sample } from "../../kit/maths";
 import { linear, wallFill } from "../../kit/paint";
 import { polygon, taper } from "../../kit/paths";
-import { evenly } from "../../toppings/shading";
+import { evenly } from "../../kit/shading";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../macarons/parts/stoneware";
 

@@ -8,9 +8,9 @@ import { circle } from "../../kit/outlines";
 import { linear, radial } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
+import { evenly } from "../../kit/shading";
+import { leanOf } from "../../kit/variants";
 import { Cherry } from "../../toppings/fruit/cherry";
-import { leanOf } from "../../toppings/laying";
-import { evenly } from "../../toppings/shading";
 import { COLOURS } from "../../vocabulary/colours";
 
 const CHOCOLATE = COLOURS["chocolat noir"];

@@ -5,7 +5,7 @@ import { Gloss, Shadow, Volume } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import { linear } from "../../kit/paint";
 import { Plate } from "../../kit/plate";
-import { evenly } from "../../toppings/shading";
+import { evenly } from "../../kit/shading";
 import { COLOURS } from "../../vocabulary/colours";
 import { MouldedDome } from "./parts/moulded-dome";
 

@@ -8,7 +8,7 @@ import { ORIGIN, type Point, times } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { linear } from "../../kit/paint";
 import { dot, line } from "../../kit/paths";
-import { evenly } from "../../toppings/shading";
+import { evenly } from "../../kit/shading";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../macarons/parts/stoneware";

@@ -6,7 +6,7 @@ import { At, type Placement } from "../../kit/at";
 import { darken, LIGHT } from "../../kit/colour";
 import { topFill } from "../../kit/paint";
 import { dot } from "../../kit/paths";
-import { specks } from "../../toppings/shading";
+import { specks } from "../../kit/shading";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../macarons/parts/stoneware";

@@ -11,8 +11,8 @@ import { type Band, heightOf, Prism } from "../../kit/prism";
 import { projectAll } from "../../kit/projection";
 import { seeded } from "../../kit/random";
 import { pathOf, rectangular } from "../../kit/surface";
+import { inTurn } from "../../kit/variants";
 import { parallels, traced } from "../../toppings/finishes/lines";
-import { inTurn } from "../../toppings/laying";
 import { LooseAlmonds } from "../gateaux-classiques/parts/loose-nuts";
 import { Platter, SLATE } from "../viennoiseries/platter";
 

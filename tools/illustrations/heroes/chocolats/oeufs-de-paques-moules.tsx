@@ -6,7 +6,7 @@ import { darken, lighten, SHADOW } from "../../kit/colour";
 import { Glow } from "../../kit/light";
 import { ballFill, linear } from "../../kit/paint";
 import { Plate } from "../../kit/plate";
-import { evenly } from "../../toppings/shading";
+import { evenly } from "../../kit/shading";
 import { COLOURS } from "../../vocabulary/colours";
 
 const CHOCOLATE = warmed(COLOURS["chocolat noir"], 0.04);

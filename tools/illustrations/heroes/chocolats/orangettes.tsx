@@ -8,7 +8,7 @@ import { Gloss, Soft } from "../../kit/light";
 import { add, lerp, type Point, sample, sin } from "../../kit/maths";
 import { linear } from "../../kit/paint";
 import { curve, wobble } from "../../kit/paths";
-import { evenly, specks } from "../../toppings/shading";
+import { evenly, specks } from "../../kit/shading";
 import { COLOURS } from "../../vocabulary/colours";
 
 const CHOCOLATE = COLOURS["chocolat noir"];

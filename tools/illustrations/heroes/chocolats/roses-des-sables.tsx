@@ -3,7 +3,7 @@ import { Flake, FlakyRock } from "../../forms/sweets/rocks";
 import { warmed } from "../../forms/sweets/sweet";
 import { Wrapper } from "../../ingredients/containers/wrapper";
 import type { Point } from "../../kit/maths";
-import { leanOf } from "../../toppings/laying";
+import { leanOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
 
 const CHOCOLATE = warmed(COLOURS["chocolat noir"], 0.08);

@@ -10,10 +10,10 @@ import { circle } from "../../kit/outlines";
 import { clip, linear, topFill, wallFill } from "../../kit/paint";
 import { blob, patch, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
+import { evenly, specks } from "../../kit/shading";
 import { rectangular, scatterOn } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
-import { inTurn, leanOf } from "../../toppings/laying";
-import { evenly, specks } from "../../toppings/shading";
+import { inTurn, leanOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
 
 const CHOCOLATE = warmed(COLOURS["chocolat noir"], 0.06);

@@ -1,10 +1,10 @@
 import type { VNode } from "preact";
 import { Glass } from "../../forms/dishes/glass";
 import { CreamStratum } from "../../forms/dishes/stratum";
-import { profileOf } from "../../ingredients/containers/profile";
 import { VanillaFlower, VanillaPod } from "../../ingredients/vanilla";
 import { type Placement, stamp } from "../../kit/at";
 import { Gloss } from "../../kit/light";
+import { profileOf } from "../../kit/profile";
 import { arc } from "../../kit/projection";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../macarons/parts/stoneware";

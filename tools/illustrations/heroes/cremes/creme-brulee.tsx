@@ -1,7 +1,6 @@
 import type { VNode } from "preact";
 import { BurntSugar } from "../../forms/dishes/burnt-sugar";
 import { Crock, Pleats } from "../../forms/dishes/crock";
-import { profileOf } from "../../ingredients/containers/profile";
 import { VanillaFlower, VanillaPod } from "../../ingredients/vanilla";
 import { At, type Placement, stamp } from "../../kit/at";
 import { browning, darken, LIGHT } from "../../kit/colour";
@@ -9,6 +8,7 @@ import type { Point } from "../../kit/maths";
 import { clip, linear, lit } from "../../kit/paint";
 import { polygon } from "../../kit/paths";
 import { PORCELAIN } from "../../kit/plate";
+import { profileOf } from "../../kit/profile";
 import type { HeroProps } from "../hero";
 import { Spoon } from "./parts/spoon";
 import { Quenelle, Seeds } from "./parts/spooned";

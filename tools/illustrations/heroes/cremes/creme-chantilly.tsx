@@ -1,12 +1,12 @@
 import type { VNode } from "preact";
 import { Crock } from "../../forms/dishes/crock";
 import { Level } from "../../forms/mixtures/mixture";
-import { profileOf, silhouetteOf } from "../../ingredients/containers/profile";
 import { At } from "../../kit/at";
 import { darken, dim, lighten } from "../../kit/colour";
 import { Disc, roundWall } from "../../kit/cylinder";
 import { Shadow } from "../../kit/light";
 import { metalFill, STEEL } from "../../kit/paint";
+import { profileOf, silhouetteOf } from "../../kit/profile";
 import { round } from "../../kit/surface";
 import { Raspberry } from "../../toppings/fruit/raspberry";
 import { LooseStrawberry } from "../../toppings/fruit/strawberry";

@@ -1,11 +1,11 @@
 import type { VNode } from "preact";
 import { Crock, Pleats } from "../../forms/dishes/crock";
 import { Level } from "../../forms/mixtures/mixture";
-import { profileOf } from "../../ingredients/containers/profile";
 import { At } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { Hand } from "../../kit/hand";
 import type { Point } from "../../kit/maths";
+import { profileOf } from "../../kit/profile";
 import { round } from "../../kit/surface";
 import { RedcurrantSprig } from "../../toppings/fruit/redcurrant";
 import { Whisk } from "../../utensils/whisk";

@@ -1,11 +1,11 @@
 import type { VNode } from "preact";
 import { Crock } from "../../forms/dishes/crock";
 import { Level } from "../../forms/mixtures/mixture";
-import { profileOf } from "../../ingredients/containers/profile";
 import { At } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { Shadow } from "../../kit/light";
 import { STEEL } from "../../kit/paint";
+import { profileOf } from "../../kit/profile";
 import { round } from "../../kit/surface";
 import { LooseStrawberry, StrawberryHalf } from "../../toppings/fruit/strawberry";
 import { SteelWire } from "../../utensils/beaters";

@@ -2,14 +2,14 @@ import type { VNode } from "preact";
 import { Glass } from "../../forms/dishes/glass";
 import { Pores } from "../../forms/dishes/pores";
 import { CreamStratum } from "../../forms/dishes/stratum";
-import { profileOf } from "../../ingredients/containers/profile";
 import { At, stamp } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { Glow, Shadow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import { lit } from "../../kit/paint";
+import { profileOf } from "../../kit/profile";
+import { leanOf } from "../../kit/variants";
 import { Raspberry } from "../../toppings/fruit/raspberry";
-import { leanOf } from "../../toppings/laying";
 import { Mint } from "../../toppings/mint";
 
 const MOUSSE = "#e47c92";

@@ -9,9 +9,10 @@ import { Plate, PORCELAIN } from "../../kit/plate";
 import { onEllipse } from "../../kit/projection";
 import { Rosette } from "../../kit/rosette";
 import { inset, pathOf, rectangular, type Surface, scatterOn } from "../../kit/surface";
+import { leanOf, shapeOf } from "../../kit/variants";
 import { bowlOf } from "../../places/bowl";
 import { Filled } from "../../places/filled";
-import { leanOf, ringOn, shapeOf } from "../../toppings/laying";
+import { spotsAround } from "../../toppings/laying";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
 
@@ -34,7 +35,7 @@ function CoatedCake(): VNode {
           scale={0.78}
         />
       ))}
-      {backToFront(ringOn(top, 1, 14)).map(({ at }) => (
+      {backToFront(spotsAround(top, 1, 14)).map(({ at }) => (
         <Rosette at={at} colour={COLOURS.lait} scale={0.82} />
       ))}
       <FlakeCluster at={top.at} shape={2} scale={0.8} />

@@ -7,7 +7,8 @@ import { add, backToFront, type Point, sin } from "../../kit/maths";
 import { lit } from "../../kit/paint";
 import { Plate } from "../../kit/plate";
 import { raised, round, scatterOn } from "../../kit/surface";
-import { leanOf, ringOn, shapeOf } from "../../toppings/laying";
+import { leanOf, shapeOf } from "../../kit/variants";
+import { spotsAround } from "../../toppings/laying";
 import { ChocolateCurl } from "../../toppings/sweets/chocolate";
 import { COLOURS } from "../../vocabulary/colours";
 import { IcedCake } from "./parts/iced-cake";
@@ -15,7 +16,7 @@ import { IcedCake } from "./parts/iced-cake";
 const CAKE: CakeSize = { radius: 320, topRadius: 320, height: 135, dome: 0 };
 const CHOCOLATE = "#4e2a1c";
 const TOP = cakeTop(CAKE);
-const CROWN = backToFront(ringOn(TOP, 0.46, 7));
+const CROWN = backToFront(spotsAround(TOP, 0.46, 7));
 
 /** Those at the back stand up, and those in front lie open so as not to hide the curls. */
 function Fan({ at, angle }: { at: Point; angle: number }): VNode {

@@ -11,7 +11,7 @@ import { blob, dot, wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
 import { seeded } from "../../kit/random";
 import { rectangular, scatterOn } from "../../kit/surface";
-import { shapeOf } from "../../toppings/laying";
+import { shapeOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
 import { CutLoaf, LyingSlice } from "../gateaux-classiques/parts/loaf-slices";
 import { LooseAlmonds } from "../gateaux-classiques/parts/loose-nuts";

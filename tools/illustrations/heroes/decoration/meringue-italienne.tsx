@@ -13,7 +13,7 @@ import { Plate } from "../../kit/plate";
 import { Rosette } from "../../kit/rosette";
 import { bowlOf } from "../../places/bowl";
 import { Filled } from "../../places/filled";
-import { ringOn } from "../../toppings/laying";
+import { spotsAround } from "../../toppings/laying";
 import { Blowtorch } from "../../utensils/blowtorch";
 import type { HeroProps } from "../hero";
 
@@ -44,7 +44,7 @@ export default function MeringueItalienne({ palette }: HeroProps): VNode {
       <At at={[690, 610]}>
         <Plate radius={255} />
         {tartlet.art}
-        {backToFront([tartlet.top, ...ringOn(tartlet.top, 0.68, 7)]).map(TorchedPeak)}
+        {backToFront([tartlet.top, ...spotsAround(tartlet.top, 0.68, 7)]).map(TorchedPeak)}
       </At>
       <Hand pose="fist" at={[985, 300]} turn={-48} scale={0.85}>
         <Blowtorch enamel={palette.thread} />

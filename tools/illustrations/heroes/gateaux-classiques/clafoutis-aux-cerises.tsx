@@ -1,19 +1,19 @@
 import type { VNode } from "preact";
 import { BakedBatter, SunkenFruit } from "../../forms/dishes/batter";
 import { Crock, Pleats } from "../../forms/dishes/crock";
-import { profileOf } from "../../ingredients/containers/profile";
 import { At } from "../../kit/at";
 import { browning } from "../../kit/colour";
 import { Shadow, Volume } from "../../kit/light";
 import { circle } from "../../kit/outlines";
 import { blob, wobble } from "../../kit/paths";
 import { PORCELAIN } from "../../kit/plate";
+import { profileOf } from "../../kit/profile";
 import { projectAll } from "../../kit/projection";
+import { specks } from "../../kit/shading";
 import { inset, round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import cerises from "../../toppings/fruit/cerises";
 import { Cherry } from "../../toppings/fruit/cherry";
-import { specks } from "../../toppings/shading";
 import { COLOURS } from "../../vocabulary/colours";
 
 const FLUTED_DISH = profileOf({ 0: 150, 6: 157, 22: 163, 42: 168 });

@@ -6,7 +6,7 @@ import { At } from "../../kit/at";
 import { Shadow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import { Plate } from "../../kit/plate";
-import { leanOf } from "../../toppings/laying";
+import { leanOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
 
 const FINISH = { icing: "#b07a48", collar: COLOURS.ivoire };

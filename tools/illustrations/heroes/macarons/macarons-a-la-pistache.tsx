@@ -6,7 +6,7 @@ import { At } from "../../kit/at";
 import { Shadow } from "../../kit/light";
 import { Plate } from "../../kit/plate";
 import { round, scatterOn } from "../../kit/surface";
-import { shapeOf } from "../../toppings/laying";
+import { shapeOf } from "../../kit/variants";
 import { Pistachio, PistachioNib } from "../../toppings/nuts/pistachio";
 import { FLAVOURS } from "./parts/flavours";
 

@@ -12,9 +12,9 @@ import { blob, curve, polygon, wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
 import { arc, projectAll } from "../../kit/projection";
 import { seeded } from "../../kit/random";
+import { specks } from "../../kit/shading";
 import { pointOn, round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
-import { specks } from "../../toppings/shading";
 import { LooseAlmonds } from "../gateaux-classiques/parts/loose-nuts";
 import type { HeroProps } from "../hero";
 

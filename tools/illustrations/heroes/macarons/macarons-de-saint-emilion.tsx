@@ -2,7 +2,7 @@ import type { VNode } from "preact";
 import { CRACKED_SHAPES, CrackedMacaron, crackedTop } from "../../forms/macarons/craqueles";
 import { At } from "../../kit/at";
 import type { Point } from "../../kit/maths";
-import { leanOf } from "../../toppings/laying";
+import { leanOf } from "../../kit/variants";
 import icingSugar from "../../toppings/sweets/sucre-glace";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";

@@ -6,9 +6,9 @@ import { Glow, Shadow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import { PORCELAIN } from "../../kit/plate";
 import { round, type Spot, scatterOn } from "../../kit/surface";
+import { shapeOf } from "../../kit/variants";
 import { bowlOf } from "../../places/bowl";
 import { Filled } from "../../places/filled";
-import { shapeOf } from "../../toppings/laying";
 import { PearlSugar } from "../../toppings/sweets/sugar";
 import type { HeroProps } from "../hero";
 

@@ -6,9 +6,9 @@ import { At, stamp } from "../../kit/at";
 import { Gloss, Glow } from "../../kit/light";
 import { lerp, polar, sample } from "../../kit/maths";
 import { Plate } from "../../kit/plate";
+import { inTurn, shapeOf } from "../../kit/variants";
 import { CandiedFruit, OrangePeel } from "../../toppings/fruit/candied-fruit";
 import { Cherry } from "../../toppings/fruit/cherry";
-import { inTurn, shapeOf } from "../../toppings/laying";
 import { COLOURS } from "../../vocabulary/colours";
 import { Strewn } from "./parts/strewn";
 

@@ -1,15 +1,15 @@
 import type { VNode } from "preact";
 import { Biscuit, type BiscuitProps, type BiscuitShape } from "../../forms/petits-fours/biscuit";
 import { Glassware } from "../../ingredients/containers/glassware";
-import { profileOf } from "../../ingredients/containers/profile";
 import { At, stamp } from "../../kit/at";
 import { Paper } from "../../kit/boards";
 import { browning } from "../../kit/colour";
 import { times } from "../../kit/maths";
+import { profileOf } from "../../kit/profile";
 import { round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
+import { leanOf } from "../../kit/variants";
 import flocons from "../../toppings/grains/flocons";
-import { leanOf } from "../../toppings/laying";
 import { COLOURS } from "../../vocabulary/colours";
 import { Strewn } from "./parts/strewn";
 

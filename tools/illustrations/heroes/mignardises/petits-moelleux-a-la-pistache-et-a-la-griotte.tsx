@@ -7,8 +7,8 @@ import { Gloss, Glow, Shadow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import { clip, radial } from "../../kit/paint";
 import { Plate } from "../../kit/plate";
+import { leanOf } from "../../kit/variants";
 import { Cherry } from "../../toppings/fruit/cherry";
-import { leanOf } from "../../toppings/laying";
 import { Pistachio } from "../../toppings/nuts/pistachio";
 import { COLOURS } from "../../vocabulary/colours";
 

@@ -7,10 +7,10 @@ import { browning } from "../../kit/colour";
 import { add, distance, type Point } from "../../kit/maths";
 import { inset, pathOf, pointOn, round, scatterOn } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
+import { leanOf, shapeOf } from "../../kit/variants";
 import { Filled } from "../../places/filled";
 import plat from "../../places/plat";
 import { Chunk } from "../../toppings/chunk";
-import { leanOf, shapeOf } from "../../toppings/laying";
 import { Spoon } from "../cremes/parts/spoon";
 import type { HeroProps } from "../hero";
 

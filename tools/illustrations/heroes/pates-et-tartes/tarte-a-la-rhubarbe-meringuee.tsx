@@ -15,7 +15,7 @@ import { add, type Point, sample, times } from "../../kit/maths";
 import { topFill } from "../../kit/paint";
 import { line, polygon, wobble } from "../../kit/paths";
 import { Texture } from "../../kit/texture";
-import { inTurn, leanOf } from "../../toppings/laying";
+import { inTurn, leanOf } from "../../kit/variants";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../macarons/parts/stoneware";
 import { type Cuts, clearOf, Opened, type Sliceable } from "./parts/cutaway";

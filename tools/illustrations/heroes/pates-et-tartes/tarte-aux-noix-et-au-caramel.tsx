@@ -4,8 +4,9 @@ import { At } from "../../kit/at";
 import { browning } from "../../kit/colour";
 import { Glow, Shadow } from "../../kit/light";
 import { add, backToFront, type Point } from "../../kit/maths";
+import { leanOf, shapeOf } from "../../kit/variants";
 import { Chunk } from "../../toppings/chunk";
-import { leanOf, ringOn, shapeOf } from "../../toppings/laying";
+import { spotsAround } from "../../toppings/laying";
 import { Walnut } from "../../toppings/nuts/walnut";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../macarons/parts/stoneware";
@@ -47,7 +48,7 @@ export default function TarteAuxNoixEtAuCaramel({ palette }: HeroProps): VNode {
     <At at={[548, 456]} scale={1.14}>
       <EnamelPlate radius={400} colour={palette.enamel} />
       <Opened pastry={WALNUT_TART} cuts={GAP} />
-      {backToFront(clearOf(GAP, ringOn(TOP, 0.79, 12), 0.1)).map(({ at }, index) => (
+      {backToFront(clearOf(GAP, spotsAround(TOP, 0.79, 12), 0.1)).map(({ at }, index) => (
         <At at={at}>
           <Glow at={[4, 6]} rx={62} ry={36} colour={browning(1)} opacity={0.85} />
           <Walnut at={[0, -10]} turn={leanOf(index) / 2} scale={1.05} />

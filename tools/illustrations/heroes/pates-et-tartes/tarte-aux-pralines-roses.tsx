@@ -6,7 +6,7 @@ import { browning } from "../../kit/colour";
 import { Shadow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import { Plate } from "../../kit/plate";
-import { leanOf } from "../../toppings/laying";
+import { leanOf } from "../../kit/variants";
 import { Almond } from "../../toppings/nuts/almond";
 import { PinkPraline } from "../../toppings/sweets/sugar";
 import { Helping, Opened } from "./parts/cutaway";

@@ -9,8 +9,8 @@ import { darken } from "../../kit/colour";
 import { Glow } from "../../kit/light";
 import { dot } from "../../kit/paths";
 import { arrangeOn, inset, raised, scatterOn } from "../../kit/surface";
+import { leanOf, shapeOf } from "../../kit/variants";
 import { QuetscheHalf } from "../../toppings/fruit/stone-fruit";
-import { leanOf, shapeOf } from "../../toppings/laying";
 import type { HeroProps } from "../hero";
 import { fillingTop, WholeTart } from "./parts/filled-tart";
 

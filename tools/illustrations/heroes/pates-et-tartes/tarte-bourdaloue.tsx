@@ -6,8 +6,9 @@ import { browning } from "../../kit/colour";
 import { Gloss, Glow } from "../../kit/light";
 import { add, backToFront } from "../../kit/maths";
 import { Plate } from "../../kit/plate";
+import { nearestFacing } from "../../kit/variants";
 import { PearHalf } from "../../toppings/fruit/pear";
-import { facingOf, ringOn } from "../../toppings/laying";
+import { spotsAround } from "../../toppings/laying";
 import { AlmondFlake } from "../../toppings/nuts/almond";
 import type { HeroProps } from "../hero";
 import { BakedCream } from "./parts/baked-cream";
@@ -18,7 +19,7 @@ const PEARS = 6;
 
 export default function TarteBourdaloue({ palette }: HeroProps): VNode {
   const almonds = [0.6, 0.74, 0.86].flatMap((reach, ring) =>
-    ringOn({ ...TOP, turn: ring === 2 ? 5 : -ring * 3 }, reach, PEARS),
+    spotsAround({ ...TOP, turn: ring === 2 ? 5 : -ring * 3 }, reach, PEARS),
   );
   return (
     <g>
@@ -33,12 +34,12 @@ export default function TarteBourdaloue({ palette }: HeroProps): VNode {
         {almonds.map(({ at }, index) => (
           <AlmondFlake at={at} shape={index % 5} scale={0.8} toasted />
         ))}
-        {backToFront(ringOn({ ...TOP, turn: 30 }, 0.56, PEARS)).map(({ at, angle }) => (
+        {backToFront(spotsAround({ ...TOP, turn: 30 }, 0.56, PEARS)).map(({ at, angle }) => (
           <At at={add(at, [0, 4])} scale={1.27}>
             <Flat at={[2, 2]} turn={angle}>
               <Glow at={[10, 0]} rx={122} ry={88} colour={browning(0.9)} opacity={0.9} />
             </Flat>
-            <PearHalf facing={facingOf(angle + 180)} sliced baked />
+            <PearHalf facing={nearestFacing(angle + 180)} sliced baked />
             <Gloss
               along={[
                 [-36, -24],

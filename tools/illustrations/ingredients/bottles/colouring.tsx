@@ -2,12 +2,12 @@ import { Gloss } from "../../kit/light";
 import { ballFill } from "../../kit/paint";
 import { dot } from "../../kit/paths";
 import { PORCELAIN } from "../../kit/plate";
+import { profileOf } from "../../kit/profile";
 import { arc } from "../../kit/projection";
 import { Glassware } from "../containers/glassware";
 import { Drop, Label } from "../containers/label";
 import { Lid } from "../containers/lid";
 import { glazeOf } from "../containers/pot";
-import { profileOf } from "../containers/profile";
 import { type Ingredient, ingredient } from "../ingredient";
 
 const DROPPER = profileOf({ 0: 28, 4: 34, 16: 34, 62: 34, 76: 32, 86: 15, 102: 15 });

@@ -4,7 +4,7 @@ import { times } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { linear } from "../../kit/paint";
 import { dot } from "../../kit/paths";
-import { evenly } from "../../toppings/shading";
+import { evenly } from "../../kit/shading";
 import { COLOURS } from "../../vocabulary/colours";
 import { bottleOf } from "../containers/bottle";
 import { FruitLeaf } from "../fruit/leaf";

@@ -1,6 +1,6 @@
+import { profileOf } from "../../kit/profile";
 import { bottleOf } from "../containers/bottle";
 import { Glassware } from "../containers/glassware";
-import { profileOf } from "../containers/profile";
 import { Grapes } from "./grapes";
 
 const WINE = "#ecd070";

@@ -1,6 +1,6 @@
 import { At } from "../../kit/at";
 import { sample, towards } from "../../kit/maths";
-import { leanOf } from "../../toppings/laying";
+import { leanOf } from "../../kit/variants";
 import batons from "../../toppings/sweets/batons-de-chocolat";
 import { Wrapper } from "../containers/wrapper";
 import { ingredient } from "../ingredient";

@@ -2,7 +2,7 @@ import { stamp } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { Gloss, Glow } from "../../kit/light";
 import { lit, topFill } from "../../kit/paint";
-import { ovalArc } from "../../toppings/shading";
+import { ovalArc } from "../../kit/shading";
 import { COLOURS } from "../../vocabulary/colours";
 import { dishOf } from "../pile";
 

@@ -1,10 +1,10 @@
 import type { VNode } from "preact";
 import { At } from "../../kit/at";
+import { profileOf } from "../../kit/profile";
 import { type Ingredient, ingredient } from "../ingredient";
 import { Glassware } from "./glassware";
 import { Label } from "./label";
 import { Cork, Lid } from "./lid";
-import { profileOf } from "./profile";
 
 /** Each with how high it is filled, and the heights between which its label lies. */
 const BOTTLES = {

@@ -7,7 +7,7 @@ import { linear, topFill } from "../../kit/paint";
 import { polygon, xy } from "../../kit/paths";
 import { Prism } from "../../kit/prism";
 import { project, projectAll } from "../../kit/projection";
-import { evenly } from "../../toppings/shading";
+import { evenly } from "../../kit/shading";
 import { Spill } from "../heap";
 import { STONEWARE } from "./dishes";
 import { LABEL_PAPER } from "./label";

@@ -3,11 +3,11 @@ import { lighten, mix, SHADOW } from "../../kit/colour";
 import { lerp, sample } from "../../kit/maths";
 import { taper, wobble } from "../../kit/paths";
 import { PORCELAIN } from "../../kit/plate";
+import { meridianOf, profileOf, radiusAt } from "../../kit/profile";
 import { arc } from "../../kit/projection";
 import { seeded } from "../../kit/random";
 import type { PortionProps } from "../ingredient";
 import { Pot, Stripe } from "./pot";
-import { meridianOf, profileOf, radiusAt } from "./profile";
 
 const BOWL = profileOf({ 0: 50, 8: 64, 36: 92, 72: 100 });
 const WOODEN_BOWL = profileOf({ 0: 58, 8: 76, 34: 92, 54: 88 });

@@ -4,9 +4,16 @@ import { Disc } from "../../kit/cylinder";
 import { Gloss, Glow } from "../../kit/light";
 import { lerp } from "../../kit/maths";
 import { linear, lit, radial, topFill } from "../../kit/paint";
+import {
+  meridianOf,
+  mouthOf,
+  type Profile,
+  partOf,
+  radiusAt,
+  silhouetteOf,
+} from "../../kit/profile";
 import { arc } from "../../kit/projection";
 import { glazeOf, StandingShadow } from "./pot";
-import { meridianOf, mouthOf, type Profile, partOf, radiusAt, silhouetteOf } from "./profile";
 
 const GLASS = "#dcebec";
 const GLASS_EDGE = "#5f7f88";

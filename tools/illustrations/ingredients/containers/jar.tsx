@@ -1,6 +1,7 @@
 import type { VNode } from "preact";
 import { At } from "../../kit/at";
 import { darken } from "../../kit/colour";
+import { profileOf } from "../../kit/profile";
 import { COLOURS } from "../../vocabulary/colours";
 import { type Ingredient, ingredient } from "../ingredient";
 import { STONEWARE } from "./dishes";
@@ -8,7 +9,6 @@ import { Glassware } from "./glassware";
 import { Label } from "./label";
 import { ClothCover, Lid } from "./lid";
 import { Pot } from "./pot";
-import { profileOf } from "./profile";
 
 export const JAR = profileOf({ 0: 52, 5: 61, 20: 61, 96: 61, 110: 61, 118: 51, 132: 52 });
 export const FULL_JAR = 104;

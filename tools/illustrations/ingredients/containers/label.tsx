@@ -1,8 +1,8 @@
 import type { ComponentChildren, VNode } from "preact";
 import { At, stamp } from "../../kit/at";
+import { type Profile, radiusAt } from "../../kit/profile";
 import { onEllipse } from "../../kit/projection";
 import { Stripe } from "./pot";
-import { type Profile, radiusAt } from "./profile";
 
 export const LABEL_PAPER = "#f8f0dc";
 

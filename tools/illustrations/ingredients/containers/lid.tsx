@@ -6,11 +6,11 @@ import { lerp, ORIGIN, sample } from "../../kit/maths";
 import { fluted } from "../../kit/outlines";
 import { clip, linear, metalFill, topFill } from "../../kit/paint";
 import { curve, dot, line, polygon, xy } from "../../kit/paths";
+import { mouthOf, type Profile } from "../../kit/profile";
 import { arc, onEllipse, projectAll } from "../../kit/projection";
+import { evenly, specks } from "../../kit/shading";
 import { LINEN } from "../../kit/table";
-import { evenly, specks } from "../../toppings/shading";
 import { glazeOf } from "./pot";
-import { mouthOf, type Profile } from "./profile";
 
 type Props = { profile: Profile; colour: string; height?: number };
 

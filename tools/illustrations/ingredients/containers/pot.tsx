@@ -5,9 +5,9 @@ import { Disc, roundWall } from "../../kit/cylinder";
 import { Gloss, Glow, Shadow } from "../../kit/light";
 import { clip, linear, lit, metalFill, topFill } from "../../kit/paint";
 import { curve, polygon } from "../../kit/paths";
+import { meridianOf, mouthOf, type Profile, radiusAt, silhouetteOf } from "../../kit/profile";
 import { arc } from "../../kit/projection";
 import { PORTION_SIZE } from "../ingredient";
-import { meridianOf, mouthOf, type Profile, radiusAt, silhouetteOf } from "./profile";
 
 /** Across a glazed, painted or paper wall. White keeps a paler shade than `wallFill` gives it. */
 export function glazeOf(colour: string, angle = 0): string {

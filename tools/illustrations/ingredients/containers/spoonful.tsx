@@ -2,7 +2,7 @@ import { stamp } from "../../kit/at";
 import { lighten, mix, SHADOW } from "../../kit/colour";
 import { CastShadow } from "../../kit/light";
 import { metalFill, STEEL, topFill } from "../../kit/paint";
-import { specks } from "../../toppings/shading";
+import { specks } from "../../kit/shading";
 import { type Grain, Heap } from "../heap";
 import { glazeOf } from "./pot";
 

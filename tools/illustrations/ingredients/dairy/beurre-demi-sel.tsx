@@ -4,7 +4,7 @@ import { Disc } from "../../kit/cylinder";
 import { Shadow } from "../../kit/light";
 import { fluted } from "../../kit/outlines";
 import { Prism } from "../../kit/prism";
-import { specks } from "../../toppings/shading";
+import { specks } from "../../kit/shading";
 import { COLOURS } from "../../vocabulary/colours";
 import { Wrapper } from "../containers/wrapper";
 import { WheatEar } from "../flours-sugars/wheat-ear";

@@ -1,10 +1,10 @@
 import { At } from "../../kit/at";
 import { Gloss } from "../../kit/light";
+import { profileOf } from "../../kit/profile";
 import { arc } from "../../kit/projection";
-import { specks } from "../../toppings/shading";
+import { specks } from "../../kit/shading";
 import { COLOURS } from "../../vocabulary/colours";
 import { Glassware } from "../containers/glassware";
-import { profileOf } from "../containers/profile";
 import { ingredient } from "../ingredient";
 import { EggShell } from "./egg";
 

@@ -1,8 +1,8 @@
 import { Dollop } from "../../kit/dollop";
+import { profileOf } from "../../kit/profile";
 import { COLOURS } from "../../vocabulary/colours";
 import { STONEWARE } from "../containers/dishes";
 import { Pool, Pot, Stripe } from "../containers/pot";
-import { profileOf } from "../containers/profile";
 import { ingredient } from "../ingredient";
 
 const CROCK = profileOf({ 0: 54, 8: 64, 46: 76, 80: 66, 92: 70 });

@@ -1,8 +1,8 @@
 import { dim, lighten } from "../../kit/colour";
 import { PORCELAIN } from "../../kit/plate";
+import { profileOf } from "../../kit/profile";
 import { STONEWARE } from "../containers/dishes";
 import { Pool, Pot, Stripe } from "../containers/pot";
-import { profileOf } from "../containers/profile";
 import { ingredient } from "../ingredient";
 
 const JUG = profileOf({ 0: 44, 8: 56, 48: 72, 96: 52, 120: 47, 140: 54 });

@@ -6,7 +6,7 @@ import { clip } from "../../kit/paint";
 import { line, polygon, xy } from "../../kit/paths";
 import { onEllipse } from "../../kit/projection";
 import { seeded } from "../../kit/random";
-import { plump, Shine, specks, type Tones } from "../../toppings/shading";
+import { plump, Shine, specks, type Tones } from "../../kit/shading";
 import { glazeOf } from "../containers/pot";
 
 const EGG = "M0-54C24-54 41-18 41 8 41 34 23 50 0 50-23 50-41 34-41 8-41-18-24-54 0-54Z";

@@ -1,9 +1,9 @@
 import { PORCELAIN } from "../../kit/plate";
+import { profileOf } from "../../kit/profile";
 import { COLOURS } from "../../vocabulary/colours";
 import { Glassware } from "../containers/glassware";
 import { Drop, Label } from "../containers/label";
 import { Lid } from "../containers/lid";
-import { profileOf } from "../containers/profile";
 import { ingredient } from "../ingredient";
 
 const BOTTLE = profileOf({ 0: 44, 5: 52, 20: 52, 104: 52, 128: 50, 172: 26, 198: 25, 208: 30 });

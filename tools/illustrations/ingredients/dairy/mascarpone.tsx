@@ -1,9 +1,9 @@
 import { Dollop } from "../../kit/dollop";
 import { PORCELAIN } from "../../kit/plate";
+import { profileOf } from "../../kit/profile";
 import { COLOURS } from "../../vocabulary/colours";
 import { Label } from "../containers/label";
 import { Pool, Pot } from "../containers/pot";
-import { profileOf } from "../containers/profile";
 import { ingredient } from "../ingredient";
 
 const TUB = profileOf({ 0: 68, 30: 74, 66: 82 });

@@ -4,9 +4,9 @@ import { fluted } from "../../kit/outlines";
 import { metalFill, STEEL } from "../../kit/paint";
 import { polygon } from "../../kit/paths";
 import { PORCELAIN } from "../../kit/plate";
+import { profileOf } from "../../kit/profile";
 import { COLOURS } from "../../vocabulary/colours";
 import { Glassware } from "../containers/glassware";
-import { profileOf } from "../containers/profile";
 import { ingredient } from "../ingredient";
 
 const POT = profileOf({ 0: 42, 6: 52, 50: 60, 92: 52, 104: 43, 116: 47 });

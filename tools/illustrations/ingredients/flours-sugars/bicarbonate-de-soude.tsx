@@ -2,11 +2,11 @@ import { At } from "../../kit/at";
 import { STEEL } from "../../kit/paint";
 import { dot } from "../../kit/paths";
 import { PORCELAIN } from "../../kit/plate";
+import { profileOf } from "../../kit/profile";
 import { COLOURS } from "../../vocabulary/colours";
 import { Label } from "../containers/label";
 import { Lid } from "../containers/lid";
 import { Pot } from "../containers/pot";
-import { profileOf } from "../containers/profile";
 import { Spoonful } from "../containers/spoonful";
 import { ingredient } from "../ingredient";
 

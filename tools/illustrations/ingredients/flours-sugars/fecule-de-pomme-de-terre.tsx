@@ -1,5 +1,5 @@
 import { ballFill } from "../../kit/paint";
-import { specks } from "../../toppings/shading";
+import { specks } from "../../kit/shading";
 import { COLOURS } from "../../vocabulary/colours";
 import { Carton } from "../containers/carton";
 import { ingredient } from "../ingredient";

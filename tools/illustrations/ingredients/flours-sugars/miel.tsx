@@ -6,12 +6,12 @@ import { Gloss, Glow } from "../../kit/light";
 import { circle } from "../../kit/outlines";
 import { ballFill, linear, lit } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
+import { profileOf } from "../../kit/profile";
 import { arc, projectAll } from "../../kit/projection";
-import { evenly } from "../../toppings/shading";
+import { evenly } from "../../kit/shading";
 import { COLOURS } from "../../vocabulary/colours";
 import { Glassware } from "../containers/glassware";
 import { glazeOf } from "../containers/pot";
-import { profileOf } from "../containers/profile";
 import { ingredient } from "../ingredient";
 
 const POT = profileOf({ 0: 44, 6: 58, 50: 76, 96: 62, 106: 50, 122: 55 });

@@ -4,10 +4,10 @@ import { Gloss } from "../../kit/light";
 import { circle } from "../../kit/outlines";
 import { metalFill } from "../../kit/paint";
 import { polygon } from "../../kit/paths";
+import { profileOf } from "../../kit/profile";
 import { arc } from "../../kit/projection";
 import { Glassware } from "../containers/glassware";
 import { Label } from "../containers/label";
-import { profileOf } from "../containers/profile";
 import { ingredient } from "../ingredient";
 
 const TUB = profileOf({ 0: 56, 5: 63, 40: 66, 96: 70 });

@@ -1,9 +1,9 @@
 import { dim, lighten } from "../../kit/colour";
 import { Glow } from "../../kit/light";
 import { STEEL } from "../../kit/paint";
+import { profileOf } from "../../kit/profile";
 import { COLOURS } from "../../vocabulary/colours";
 import { Pot, Stripe } from "../containers/pot";
-import { profileOf } from "../containers/profile";
 import { Heap, Spill } from "../heap";
 import { ingredient } from "../ingredient";
 

@@ -1,6 +1,6 @@
 import { Shadow } from "../../kit/light";
+import type { Tones } from "../../kit/shading";
 import { ApricotHalf } from "../../toppings/fruit/stone-fruit";
-import type { Tones } from "../../toppings/shading";
 import { COLOURS } from "../../vocabulary/colours";
 import { ingredient } from "../ingredient";
 import { FruitLeaf } from "./leaf";

@@ -1,5 +1,5 @@
+import { leanOf } from "../../kit/variants";
 import { OrangePeel } from "../../toppings/fruit/candied-fruit";
-import { leanOf } from "../../toppings/laying";
 import { COLOURS } from "../../vocabulary/colours";
 import { dishOf } from "../pile";
 

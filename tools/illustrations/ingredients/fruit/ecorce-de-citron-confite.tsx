@@ -1,5 +1,5 @@
+import { leanOf } from "../../kit/variants";
 import { Baton } from "../../toppings/baton";
-import { leanOf } from "../../toppings/laying";
 import { dishOf } from "../pile";
 
 const PEEL = "#e9c23a";

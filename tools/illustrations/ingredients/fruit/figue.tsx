@@ -3,8 +3,8 @@ import { Glow, Shadow } from "../../kit/light";
 import { lerp, sample } from "../../kit/maths";
 import { linear } from "../../kit/paint";
 import { taper } from "../../kit/paths";
+import { plump, type Tones } from "../../kit/shading";
 import { FigQuarter } from "../../toppings/fruit/fig";
-import { plump, type Tones } from "../../toppings/shading";
 import { ingredient } from "../ingredient";
 
 const OUTLINE = "M-6-112C-8-84-52-78-52-38-52-10-26 3 0 3S52-10 52-38C52-78 10-84 7-112Z";

@@ -1,5 +1,5 @@
+import { inTurn } from "../../kit/variants";
 import { CandiedFruit } from "../../toppings/fruit/candied-fruit";
-import { inTurn } from "../../toppings/laying";
 import { COLOURS } from "../../vocabulary/colours";
 import { dishOf } from "../pile";
 

@@ -2,8 +2,8 @@ import { stamp } from "../../kit/at";
 import { lighten } from "../../kit/colour";
 import { Gloss, Shadow } from "../../kit/light";
 import { ballFill } from "../../kit/paint";
+import { ovalArc, plump, specks, type Tones } from "../../kit/shading";
 import { Texture } from "../../kit/texture";
-import { ovalArc, plump, specks, type Tones } from "../../toppings/shading";
 import { ingredient } from "../ingredient";
 
 const RIND: Tones = ["#a8687a", "#70344a", "#421a2c", "#4c2232"];

@@ -3,9 +3,9 @@ import { Shadow } from "../../kit/light";
 import { ORIGIN } from "../../kit/maths";
 import { clip } from "../../kit/paint";
 import { dot } from "../../kit/paths";
+import { plump, type Tones } from "../../kit/shading";
 import { Texture } from "../../kit/texture";
 import { KiwiSlice } from "../../toppings/fruit/tropical-fruit";
-import { plump, type Tones } from "../../toppings/shading";
 import { ingredient } from "../ingredient";
 
 const SKIN: Tones = ["#c0a068", "#94703e", "#64461f", "#6c4e2a"];

@@ -1,7 +1,7 @@
 import { stamp } from "../../kit/at";
 import { dim, lighten } from "../../kit/colour";
 import { linear } from "../../kit/paint";
-import { evenly } from "../../toppings/shading";
+import { evenly } from "../../kit/shading";
 
 const GREEN = "#5c8a3c";
 

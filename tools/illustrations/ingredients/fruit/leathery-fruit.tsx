@@ -5,7 +5,7 @@ import { times } from "../../kit/maths";
 import { ballFill, lit } from "../../kit/paint";
 import { taper, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { ovalArc } from "../../toppings/shading";
+import { ovalArc } from "../../kit/shading";
 import type { Ingredient } from "../ingredient";
 import { dishOf } from "../pile";
 

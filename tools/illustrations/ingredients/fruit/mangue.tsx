@@ -1,9 +1,9 @@
 import { At } from "../../kit/at";
 import { Shadow } from "../../kit/light";
 import { linear } from "../../kit/paint";
+import { plump, Shine } from "../../kit/shading";
 import { Chunk } from "../../toppings/chunk";
 import { MangoSlice } from "../../toppings/fruit/tropical-fruit";
-import { plump, Shine } from "../../toppings/shading";
 import { ingredient } from "../ingredient";
 
 const OUTLINE =

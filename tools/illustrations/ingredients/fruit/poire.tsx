@@ -1,8 +1,8 @@
 import { stamp } from "../../kit/at";
 import { Glow, Shadow } from "../../kit/light";
+import { plump, specks, type Tones } from "../../kit/shading";
+import { leanOf } from "../../kit/variants";
 import { PearHalf } from "../../toppings/fruit/pear";
-import { leanOf } from "../../toppings/laying";
-import { plump, specks, type Tones } from "../../toppings/shading";
 import { COLOURS } from "../../vocabulary/colours";
 import { ingredient } from "../ingredient";
 import { FruitLeaf } from "./leaf";

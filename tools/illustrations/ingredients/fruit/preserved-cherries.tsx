@@ -1,8 +1,8 @@
 import { At } from "../../kit/at";
 import { Shadow } from "../../kit/light";
 import { onEllipse } from "../../kit/projection";
+import { leanOf } from "../../kit/variants";
 import { Cherry } from "../../toppings/fruit/cherry";
-import { leanOf } from "../../toppings/laying";
 import { COLOURS } from "../../vocabulary/colours";
 import { Glassware } from "../containers/glassware";
 import { BRASS, FULL_JAR, JAR } from "../containers/jar";

@@ -1,6 +1,6 @@
 import { Shadow } from "../../kit/light";
+import type { Tones } from "../../kit/shading";
 import { QuetscheHalf } from "../../toppings/fruit/stone-fruit";
-import type { Tones } from "../../toppings/shading";
 import { ingredient } from "../ingredient";
 import { WholeStoneFruit } from "./whole-stone-fruit";
 

@@ -2,10 +2,10 @@ import { At, stamp } from "../../kit/at";
 import { Glow, Shadow } from "../../kit/light";
 import { ORIGIN } from "../../kit/maths";
 import { dot } from "../../kit/paths";
+import { profileOf } from "../../kit/profile";
+import { plump, specks, type Tones } from "../../kit/shading";
 import { CITRUS, type CitrusName, CitrusSlice, Zest } from "../../toppings/fruit/citrus";
-import { plump, specks, type Tones } from "../../toppings/shading";
 import { Glassware } from "../containers/glassware";
-import { profileOf } from "../containers/profile";
 import { type Ingredient, ingredient } from "../ingredient";
 import { FruitLeaf } from "./leaf";
 

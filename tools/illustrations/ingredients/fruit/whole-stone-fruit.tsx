@@ -2,7 +2,7 @@ import { At, stamp } from "../../kit/at";
 import { SHADOW } from "../../kit/colour";
 import { Glow, Shadow } from "../../kit/light";
 import { taper } from "../../kit/paths";
-import { ovalArc, plump, type Tones } from "../../toppings/shading";
+import { ovalArc, plump, type Tones } from "../../kit/shading";
 
 type Props = {
   rx: number;

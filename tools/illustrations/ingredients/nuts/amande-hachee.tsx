@@ -1,5 +1,5 @@
+import { shapeOf } from "../../kit/variants";
 import { Chunk } from "../../toppings/chunk";
-import { shapeOf } from "../../toppings/laying";
 import { COLOURS } from "../../vocabulary/colours";
 import { dishOf } from "../pile";
 

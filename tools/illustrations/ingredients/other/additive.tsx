@@ -1,10 +1,10 @@
 import type { VNode } from "preact";
 import { At } from "../../kit/at";
 import { PORCELAIN } from "../../kit/plate";
+import { profileOf } from "../../kit/profile";
 import { Label } from "../containers/label";
 import { Lid } from "../containers/lid";
 import { Pot } from "../containers/pot";
-import { profileOf } from "../containers/profile";
 import { Spoonful } from "../containers/spoonful";
 import { type Ingredient, ingredient } from "../ingredient";
 

@@ -1,9 +1,9 @@
 import { At } from "../../kit/at";
 import { Disc } from "../../kit/cylinder";
 import { Plate, PORCELAIN } from "../../kit/plate";
+import { profileOf } from "../../kit/profile";
 import { COLOURS } from "../../vocabulary/colours";
 import { glazeOf, Pool, Pot } from "../containers/pot";
-import { profileOf } from "../containers/profile";
 import { ingredient } from "../ingredient";
 import { CoffeeBeans } from "./coffee-bean";
 

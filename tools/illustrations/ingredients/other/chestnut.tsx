@@ -1,7 +1,7 @@
 import { stamp } from "../../kit/at";
 import { Gloss } from "../../kit/light";
 import { wallFill } from "../../kit/paint";
-import { plump } from "../../toppings/shading";
+import { plump } from "../../kit/shading";
 
 const SHELL = "M0-58C8-48 34-44 34-20 34-4 20 2 0 2S-34-4-34-20C-34-44-8-48 0-58Z";
 

@@ -3,7 +3,7 @@ import { stamp } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { Gloss } from "../../kit/light";
 import { ballFill } from "../../kit/paint";
-import { ovalArc } from "../../toppings/shading";
+import { ovalArc } from "../../kit/shading";
 import { Pile } from "../pile";
 
 const ROAST = "#64381e";

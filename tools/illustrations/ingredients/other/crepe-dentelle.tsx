@@ -6,8 +6,8 @@ import { circle } from "../../kit/outlines";
 import { topFill, wallFill } from "../../kit/paint";
 import { polygon, wobble } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
+import { specks } from "../../kit/shading";
 import { Texture } from "../../kit/texture";
-import { specks } from "../../toppings/shading";
 import { ingredient } from "../ingredient";
 
 const GOLDEN = browning(0.4);

@@ -1,10 +1,10 @@
 import { Gloss } from "../../kit/light";
 import { times } from "../../kit/maths";
 import { curve } from "../../kit/paths";
+import { profileOf, radiusAt } from "../../kit/profile";
 import { arc } from "../../kit/projection";
 import { COLOURS } from "../../vocabulary/colours";
 import { Glassware } from "../containers/glassware";
-import { profileOf, radiusAt } from "../containers/profile";
 import { ingredient } from "../ingredient";
 
 const MEASURE = profileOf({ 0: 48, 6: 55, 70: 60, 150: 66 });

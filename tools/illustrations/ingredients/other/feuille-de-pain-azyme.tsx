@@ -5,7 +5,7 @@ import { lerp, sample } from "../../kit/maths";
 import { rectangle } from "../../kit/outlines";
 import { topFill } from "../../kit/paint";
 import { polygon } from "../../kit/paths";
-import { leanOf } from "../../toppings/laying";
+import { leanOf } from "../../kit/variants";
 import { ingredient } from "../ingredient";
 
 const WAFER = "#fbf7ec";

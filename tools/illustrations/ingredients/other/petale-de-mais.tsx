@@ -4,8 +4,8 @@ import type { Point } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { linear, lit } from "../../kit/paint";
 import { polygon, wobble } from "../../kit/paths";
-import { shapeOf } from "../../toppings/laying";
-import { evenly, specks } from "../../toppings/shading";
+import { evenly, specks } from "../../kit/shading";
+import { shapeOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
 import { dishOf } from "../pile";
 

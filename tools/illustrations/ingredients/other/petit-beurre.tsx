@@ -5,7 +5,7 @@ import { lerp, sample, times } from "../../kit/maths";
 import { rectangle } from "../../kit/outlines";
 import { radial } from "../../kit/paint";
 import { dot, polygon } from "../../kit/paths";
-import { leanOf } from "../../toppings/laying";
+import { leanOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
 import { ingredient } from "../ingredient";
 

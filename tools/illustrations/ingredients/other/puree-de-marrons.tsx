@@ -2,11 +2,11 @@ import { At } from "../../kit/at";
 import { Disc } from "../../kit/cylinder";
 import { Shadow } from "../../kit/light";
 import { lit, STEEL, topFill } from "../../kit/paint";
+import { profileOf } from "../../kit/profile";
 import { Texture } from "../../kit/texture";
 import { COLOURS } from "../../vocabulary/colours";
 import { Label } from "../containers/label";
 import { Pot } from "../containers/pot";
-import { profileOf } from "../containers/profile";
 import { ingredient } from "../ingredient";
 import { Chestnut } from "./chestnut";
 

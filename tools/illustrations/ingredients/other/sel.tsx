@@ -4,10 +4,10 @@ import { add, ORIGIN } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { metalFill, STEEL } from "../../kit/paint";
 import { curve, dot, taper } from "../../kit/paths";
+import { meridianOf, profileOf } from "../../kit/profile";
 import { arc, projectAll } from "../../kit/projection";
 import { COLOURS } from "../../vocabulary/colours";
 import { Glassware } from "../containers/glassware";
-import { meridianOf, profileOf } from "../containers/profile";
 import { Spill } from "../heap";
 import { ingredient } from "../ingredient";
 

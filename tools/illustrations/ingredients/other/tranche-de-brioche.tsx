@@ -3,9 +3,9 @@ import { browning, darken } from "../../kit/colour";
 import { Shadow } from "../../kit/light";
 import { sample } from "../../kit/maths";
 import { linear, topFill, wallFill } from "../../kit/paint";
+import { evenly, specks } from "../../kit/shading";
 import { Texture } from "../../kit/texture";
-import { leanOf } from "../../toppings/laying";
-import { evenly, specks } from "../../toppings/shading";
+import { leanOf } from "../../kit/variants";
 import { ingredient } from "../ingredient";
 
 const SLICE =

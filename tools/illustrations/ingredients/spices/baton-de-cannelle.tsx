@@ -1,4 +1,4 @@
-import { leanOf } from "../../toppings/laying";
+import { leanOf } from "../../kit/variants";
 import { ingredient } from "../ingredient";
 import { CINNAMON, CinnamonStick } from "./cinnamon";
 

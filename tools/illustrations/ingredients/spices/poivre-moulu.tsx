@@ -1,9 +1,9 @@
 import { At } from "../../kit/at";
 import { ballFill, metalFill, STEEL } from "../../kit/paint";
-import { Shine } from "../../toppings/shading";
+import { profileOf } from "../../kit/profile";
+import { Shine } from "../../kit/shading";
 import { OLIVE_WOOD } from "../containers/dishes";
 import { Pot, Stripe } from "../containers/pot";
-import { profileOf } from "../containers/profile";
 import { ingredient } from "../ingredient";
 import { Pile } from "../pile";
 

@@ -3,9 +3,10 @@ import { stamp } from "../../kit/at";
 import { Shadow } from "../../kit/light";
 import { backToFront } from "../../kit/maths";
 import { linear } from "../../kit/paint";
+import { evenly, plump, specks, type Tones } from "../../kit/shading";
+import { leanOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
-import { leanOf, narrowerHalf, ringOn } from "../laying";
-import { evenly, plump, specks, type Tones } from "../shading";
+import { narrowerHalf, spotsAround } from "../laying";
 import { type OverProps, type PieceProps, Pieces, type Topping } from "../topping";
 
 const WHITES: Tones = ["#ffffff", "#fbf6ea", "#eadfc8", "#d8c8a8"];
@@ -41,7 +42,7 @@ function Piece({ variant }: PieceProps): VNode {
 function Over({ surface, progress }: OverProps): VNode {
   return (
     <Pieces
-      spots={backToFront(ringOn(surface, 0.58, 3))}
+      spots={backToFront(spotsAround(surface, 0.58, 3))}
       progress={progress}
       scale={narrowerHalf(surface) / ROOM}
       Piece={Piece}

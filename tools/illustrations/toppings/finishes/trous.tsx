@@ -2,8 +2,9 @@ import { stamp } from "../../kit/at";
 import { browning, LIGHT } from "../../kit/colour";
 import { dot } from "../../kit/paths";
 import { onEllipse } from "../../kit/projection";
+import { shapeOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
-import { arranged, shapeOf } from "../laying";
+import { arranged } from "../laying";
 import type { Topping } from "../topping";
 
 const TINES = [-18, -6, 6, 18];

@@ -1,8 +1,9 @@
 import type { VNode } from "preact";
 import { backToFront } from "../../kit/maths";
 import { pointOn, type Spot } from "../../kit/surface";
+import { leanOf, shapeOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
-import { arranged, leanOf, shapeOf } from "../laying";
+import { arranged } from "../laying";
 import { changedByBaking, type OverProps, Pieces } from "../topping";
 import { ApricotDome, ApricotHalf } from "./stone-fruit";
 

@@ -6,7 +6,7 @@ import { turned } from "../../kit/outlines";
 import { clip, linear } from "../../kit/paint";
 import { patch, taper } from "../../kit/paths";
 import { project } from "../../kit/projection";
-import { evenly, humped, plump, type Tones } from "../shading";
+import { evenly, humped, plump, type Tones } from "../../kit/shading";
 
 const FLESH = {
   raw: ["#fdf6d8", "#f6e8b0", "#e6cf86", "#d2b464"],

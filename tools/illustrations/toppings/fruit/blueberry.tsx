@@ -3,7 +3,7 @@ import { Glow } from "../../kit/light";
 import { type Point, polar, times } from "../../kit/maths";
 import { dot, polygon, taper } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { ovalArc, plump, Shine, type Tones } from "../shading";
+import { ovalArc, plump, Shine, type Tones } from "../../kit/shading";
 
 const BLOOM: Tones = ["#93a3cc", "#4f5c94", "#2c2f5c", "#1d1a3a"];
 const STEWED: Tones = ["#74487e", "#41234f", "#261232", "#1a0b22"];

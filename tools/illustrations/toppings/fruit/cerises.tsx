@@ -1,5 +1,6 @@
+import { leanOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
-import { leanOf, strewn } from "../laying";
+import { strewn } from "../laying";
 import { Cherry } from "./cherry";
 
 export default strewn({

@@ -2,7 +2,7 @@ import { stamp } from "../../kit/at";
 import { Gloss, Glow } from "../../kit/light";
 import { linear } from "../../kit/paint";
 import { dot } from "../../kit/paths";
-import { evenly, ovalArc, plump, Shine, type Tones } from "../shading";
+import { evenly, ovalArc, plump, Shine, type Tones } from "../../kit/shading";
 
 const FRESH: Tones = ["#d8384a", "#9c1428", "#5e0a1c", "#3e0714"];
 const CANDIED: Tones = ["#ff6a52", "#dc1f2a", "#a80f20", "#7d0a18"];

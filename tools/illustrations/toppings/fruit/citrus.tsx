@@ -6,7 +6,7 @@ import { sector } from "../../kit/outlines";
 import { linear, lit } from "../../kit/paint";
 import { dot, polygon, taper } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { evenly, ovalArc } from "../shading";
+import { evenly, ovalArc } from "../../kit/shading";
 
 export const CITRUS = {
   lemon: { peel: "#f0c92e", pith: "#fdf6d6", flesh: "#f5dc62" },

@@ -1,4 +1,5 @@
-import { leanOf, shapeOf, strewn } from "../laying";
+import { leanOf, shapeOf } from "../../kit/variants";
+import { strewn } from "../laying";
 import { DriedDate } from "./dried-fruit";
 
 export default strewn({

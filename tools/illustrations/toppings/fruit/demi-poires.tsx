@@ -2,8 +2,9 @@ import type { VNode } from "preact";
 import { At, Flat } from "../../kit/at";
 import { Glow } from "../../kit/light";
 import { backToFront } from "../../kit/maths";
+import { leanOf, nearestFacing } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
-import { facingOf, leanOf, narrowerHalf, ringOn } from "../laying";
+import { narrowerHalf, spotsAround } from "../laying";
 import { changedByBaking, type OverProps } from "../topping";
 import { PearHalf } from "./pear";
 
@@ -17,7 +18,7 @@ const LARGEST = 1.25;
 /** In a star, with their stalk ends towards the centre. */
 function Star({ surface, progress, baked }: OverProps & { baked: boolean }): VNode {
   const scale = Math.min(surface.scale * LARGEST, narrowerHalf(surface) / STAR_RADIUS);
-  const spots = ringOn(
+  const spots = spotsAround(
     { ...surface, turn: surface.shape === "round" ? 30 : surface.turn },
     0.58,
     HALVES,
@@ -30,7 +31,7 @@ function Star({ surface, progress, baked }: OverProps & { baked: boolean }): VNo
             <Glow at={[12, 0]} rx={118} ry={82} colour="#8e5a1a" opacity={0.7} />
           </Flat>
           <PearHalf
-            facing={facingOf(angle + 180)}
+            facing={nearestFacing(angle + 180)}
             sliced={narrowerHalf(surface) > PAN_RADIUS * surface.scale}
             baked={baked}
           />
@@ -44,5 +45,5 @@ export default changedByBaking((baked) => ({
   colour: COLOURS.poire,
   height: 45,
   Over: (props) => <Star {...props} baked={baked} />,
-  Piece: ({ variant }) => <PearHalf facing={facingOf(leanOf(variant) - 15)} />,
+  Piece: ({ variant }) => <PearHalf facing={nearestFacing(leanOf(variant) - 15)} />,
 }));

@@ -5,7 +5,7 @@ import { lerp, type Point, sample } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { blob, taper, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { plump, type Tones } from "../shading";
+import { plump, type Tones } from "../../kit/shading";
 
 const RAISIN: Tones = ["#96553c", "#622c22", "#3e1816", "#2a0f10"];
 const SULTANA: Tones = ["#eebb5c", "#c98530", "#98561c", "#6e3812"];

@@ -1,5 +1,6 @@
+import { leanOf, nearestFacing } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
-import { facingOf, leanOf, strewn } from "../laying";
+import { strewn } from "../laying";
 import { OrangePeel } from "./candied-fruit";
 
 export default strewn({
@@ -10,6 +11,6 @@ export default strewn({
   least: 3,
   stain: null,
   Piece: ({ variant }) => (
-    <OrangePeel facing={facingOf(leanOf(variant) * 1.8 + variant * 180)} scale={0.68} />
+    <OrangePeel facing={nearestFacing(leanOf(variant) * 1.8 + variant * 180)} scale={0.68} />
   ),
 });

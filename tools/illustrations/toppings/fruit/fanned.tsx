@@ -1,7 +1,8 @@
 import type { VNode } from "preact";
 import type { Placement } from "../../kit/at";
 import { backToFront, times } from "../../kit/maths";
-import { facingOf, fittingScale, narrowerHalf, ringOn, within } from "../laying";
+import { nearestFacing } from "../../kit/variants";
+import { fittingScale, narrowerHalf, spotsAround, within } from "../laying";
 import type { Topping } from "../topping";
 
 type Fan = {
@@ -27,7 +28,7 @@ export function fanned({ radius, spacing, overlapping, Piece }: Fan): Topping["O
     const rings = Math.max(1, Math.round(size / (radius * scale * RING_STEP) + 0.6));
     const spots = times(rings, (ring) => {
       const reach = 1 - ring / (rings - 0.6);
-      return ringOn(
+      return spotsAround(
         bed,
         reach,
         Math.ceil((Math.PI * (bed.halfWidth + bed.halfDepth) * reach) / (spacing * scale)),
@@ -37,7 +38,7 @@ export function fanned({ radius, spacing, overlapping, Piece }: Fan): Topping["O
     return (
       <g>
         {(overlapping ? reached : backToFront(reached)).map(({ at, angle }) => (
-          <Piece at={at} scale={scale} facing={facingOf(angle + SWIRL)} />
+          <Piece at={at} scale={scale} facing={nearestFacing(angle + SWIRL)} />
         ))}
       </g>
     );

@@ -4,7 +4,7 @@ import { add, lerp, type Point, polar, sample, sin, times } from "../../kit/math
 import { linear, radial } from "../../kit/paint";
 import { taper } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { evenly, ovalArc, plump, specks, type Tones } from "../shading";
+import { evenly, ovalArc, plump, specks, type Tones } from "../../kit/shading";
 
 const SKIN: Tones = ["#86608e", "#56305c", "#3a1c42", "#26122e"];
 const OUTLINE = "M0 0C-24 0-38-15-38-35-38-60-13-70-5-98L4-100C10-70 38-60 38-35 38-15 24 0 0 0Z";

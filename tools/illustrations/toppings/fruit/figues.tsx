@@ -1,4 +1,5 @@
-import { arranged, leanOf } from "../laying";
+import { leanOf } from "../../kit/variants";
+import { arranged } from "../laying";
 import { FigQuarter } from "./fig";
 
 export default arranged({

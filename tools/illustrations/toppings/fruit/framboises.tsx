@@ -1,5 +1,6 @@
+import { leanOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
-import { arranged, leanOf } from "../laying";
+import { arranged } from "../laying";
 import { Raspberry } from "./raspberry";
 
 export default arranged({

@@ -1,4 +1,5 @@
-import { inTurn, leanOf, strewn } from "../laying";
+import { inTurn, leanOf } from "../../kit/variants";
+import { strewn } from "../laying";
 import { CandiedFruit } from "./candied-fruit";
 
 export default strewn({

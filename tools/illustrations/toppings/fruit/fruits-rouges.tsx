@@ -1,6 +1,7 @@
 import type { VNode } from "preact";
+import { inTurn, leanOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
-import { inTurn, leanOf, strewn } from "../laying";
+import { strewn } from "../laying";
 import type { PieceProps } from "../topping";
 import { Blueberry } from "./blueberry";
 import { Raspberry } from "./raspberry";

@@ -1,5 +1,6 @@
 import type { VNode } from "preact";
-import { facingOf, inTurn, leanOf, strewn } from "../laying";
+import { inTurn, leanOf, nearestFacing } from "../../kit/variants";
+import { strewn } from "../laying";
 import { Hazelnut } from "../nuts/hazelnut";
 import type { PieceProps } from "../topping";
 import { OrangePeel } from "./candied-fruit";
@@ -11,7 +12,7 @@ function Piece({ variant }: PieceProps): VNode {
     [
       <Raisin at={[0, -8]} shape={shape} turn={turn} scale={1.7} golden />,
       <Raisin at={[0, -6]} shape={shape} turn={turn} scale={1.15} />,
-      <OrangePeel facing={facingOf(turn)} scale={0.55} />,
+      <OrangePeel facing={nearestFacing(turn)} scale={0.55} />,
       <Hazelnut at={[0, 6]} shape={shape} scale={0.85} skinned />,
       <DriedDate at={[0, -6]} shape={shape} turn={turn} scale={0.55} />,
     ],

@@ -1,5 +1,5 @@
+import { leanOf, nearestFacing } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
-import { facingOf, leanOf } from "../laying";
 import { changedByBaking } from "../topping";
 import { AppleSlice } from "./apple";
 import { fanned } from "./fanned";
@@ -14,6 +14,6 @@ export default changedByBaking((baked) => ({
     Piece: (props) => <AppleSlice {...props} state={baked ? "baked" : "raw"} />,
   }),
   Piece: ({ variant }) => (
-    <AppleSlice facing={facingOf(leanOf(variant) * 1.5)} state={baked ? "baked" : "raw"} />
+    <AppleSlice facing={nearestFacing(leanOf(variant) * 1.5)} state={baked ? "baked" : "raw"} />
   ),
 }));

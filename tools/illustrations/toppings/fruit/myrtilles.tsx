@@ -1,5 +1,6 @@
+import { leanOf, shapeOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
-import { arranged, leanOf, shapeOf } from "../laying";
+import { arranged } from "../laying";
 import { changedByBaking } from "../topping";
 import { Blueberry } from "./blueberry";
 

@@ -6,7 +6,7 @@ import { turned } from "../../kit/outlines";
 import { clip } from "../../kit/paint";
 import { taper } from "../../kit/paths";
 import { project, TILT } from "../../kit/projection";
-import { humped, ovalArc, plump, type Tones } from "../shading";
+import { humped, ovalArc, plump, type Tones } from "../../kit/shading";
 
 const POACHED: Tones = ["#fdf7da", "#f3e5ac", "#dfc77e", "#c4a45a"];
 const BAKED: Tones = ["#fdf0bc", "#f3d788", "#dea850", "#b8742c"];

@@ -2,8 +2,9 @@ import { stamp } from "../../kit/at";
 import { browning } from "../../kit/colour";
 import { Gloss } from "../../kit/light";
 import { linear } from "../../kit/paint";
+import { leanOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
-import { arranged, leanOf } from "../laying";
+import { arranged } from "../laying";
 import { changedByBaking } from "../topping";
 
 const QUARTER = "M2-98C34-78 50-36 36-6 26 12-24 12-35-6-48-36-30-78 2-98Z";

@@ -1,5 +1,5 @@
+import { leanOf, nearestFacing } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
-import { facingOf, leanOf } from "../laying";
 import type { Topping } from "../topping";
 import { AppleQuarter } from "./apple";
 import { fanned } from "./fanned";
@@ -14,7 +14,7 @@ export function appleQuarters(state: "raw" | "caramelised", colour: string): Top
       overlapping: false,
       Piece: (props) => <AppleQuarter {...props} state={state} />,
     }),
-    Piece: ({ variant }) => <AppleQuarter facing={facingOf(leanOf(variant))} state={state} />,
+    Piece: ({ variant }) => <AppleQuarter facing={nearestFacing(leanOf(variant))} state={state} />,
   };
 }
 

@@ -1,4 +1,5 @@
-import { arranged, leanOf, shapeOf } from "../laying";
+import { leanOf, shapeOf } from "../../kit/variants";
+import { arranged } from "../laying";
 import { changedByBaking } from "../topping";
 import { QuetscheHalf } from "./stone-fruit";
 

@@ -4,7 +4,7 @@ import { backToFront, clamp, cos, type Point, sin, times } from "../../kit/maths
 import { linear } from "../../kit/paint";
 import { dot } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { evenly, plump } from "../shading";
+import { evenly, plump } from "../../kit/shading";
 
 /** Each ring of drupelets, from the foot to the tip. */
 const RINGS = [

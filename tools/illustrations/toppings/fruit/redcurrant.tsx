@@ -12,7 +12,7 @@ import {
 } from "../../kit/maths";
 import { radial } from "../../kit/paint";
 import { curve, dot, line } from "../../kit/paths";
-import { evenly, Shine } from "../shading";
+import { evenly, Shine } from "../../kit/shading";
 
 const RADIUS = 13;
 const CENTRE: Point = [0, -12];

@@ -6,7 +6,7 @@ import { circle } from "../../kit/outlines";
 import { clip, radial } from "../../kit/paint";
 import { blob, taper, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { evenly, ovalArc, plump, Shine, specks, type Tones } from "../shading";
+import { evenly, ovalArc, plump, Shine, specks, type Tones } from "../../kit/shading";
 
 const APRICOT: Tones = ["#ffd06a", "#f7a42e", "#e07a1c", "#b85614"];
 const PLUM_SKIN: Tones = ["#8a6aa6", "#56306c", "#38184a", "#240f32"];

@@ -1,7 +1,8 @@
 import type { VNode } from "preact";
 import { darken } from "../../kit/colour";
+import { inTurn } from "../../kit/variants";
 import { Baton } from "../baton";
-import { inTurn, strewn } from "../laying";
+import { strewn } from "../laying";
 import type { PieceProps } from "../topping";
 
 const STALKS = ["#d23c52", "#dd6470", "#bf2a46", "#b4b866", "#d84e5c"] as const;

@@ -4,7 +4,7 @@ import { lerp, polar, sample } from "../../kit/maths";
 import { sector } from "../../kit/outlines";
 import { linear, radial } from "../../kit/paint";
 import { polygon, taper } from "../../kit/paths";
-import { evenly, ovalArc, plump } from "../shading";
+import { evenly, ovalArc, plump } from "../../kit/shading";
 
 const KIWI_RADIUS = 48;
 const SEEDS = 19;

@@ -1,4 +1,5 @@
-import { leanOf, shapeOf, strewn } from "../laying";
+import { leanOf, shapeOf } from "../../kit/variants";
+import { strewn } from "../laying";
 import { CITRUS, Zest } from "./citrus";
 
 export default strewn({

@@ -3,8 +3,9 @@ import { stamp } from "../../kit/at";
 import { Glow } from "../../kit/light";
 import { lit } from "../../kit/paint";
 import { TILT } from "../../kit/projection";
-import { narrowerHalf, shapeOf, strewn } from "../laying";
-import { specks } from "../shading";
+import { specks } from "../../kit/shading";
+import { shapeOf } from "../../kit/variants";
+import { narrowerHalf, strewn } from "../laying";
 import type { OverProps, Topping } from "../topping";
 
 /** Small surfaces take small puffs, so that the powder reaches their edge. */

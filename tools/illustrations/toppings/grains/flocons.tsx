@@ -4,7 +4,8 @@ import type { Point } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { topFill } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
-import { leanOf, shapeOf, strewn } from "../laying";
+import { leanOf, shapeOf } from "../../kit/variants";
+import { strewn } from "../laying";
 
 const OAT = "#ecd7a8";
 

@@ -4,9 +4,10 @@ import { circle } from "../../kit/outlines";
 import { ballFill } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
+import { specks } from "../../kit/shading";
 import { round, scatterOn } from "../../kit/surface";
-import { shapeOf, strewn } from "../laying";
-import { specks } from "../shading";
+import { shapeOf } from "../../kit/variants";
+import { strewn } from "../laying";
 import { changedByBaking } from "../topping";
 
 const RADIUS = 22;

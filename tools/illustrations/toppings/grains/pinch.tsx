@@ -3,7 +3,8 @@ import { add, times } from "../../kit/maths";
 import { xy } from "../../kit/paths";
 import { onEllipse } from "../../kit/projection";
 import { seeded } from "../../kit/random";
-import { shapeOf, strewn } from "../laying";
+import { shapeOf } from "../../kit/variants";
+import { strewn } from "../laying";
 import type { Topping } from "../topping";
 
 const PINCH_RADIUS = 30;

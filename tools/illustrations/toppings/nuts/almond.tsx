@@ -7,7 +7,7 @@ import { radial } from "../../kit/paint";
 import { blob, taper, wobble } from "../../kit/paths";
 import { project } from "../../kit/projection";
 import { seeded } from "../../kit/random";
-import { evenly, plump, type Tones } from "../shading";
+import { evenly, plump, type Tones } from "../../kit/shading";
 
 const SKIN: Tones = ["#dc9e5e", "#b8703a", "#8a4a22", "#663216"];
 const BLANCHED: Tones = ["#fff8e4", "#f5e4bc", "#dfc28a", "#c49e62"];

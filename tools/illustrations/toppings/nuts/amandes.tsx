@@ -1,4 +1,5 @@
-import { leanOf, strewn } from "../laying";
+import { leanOf } from "../../kit/variants";
+import { strewn } from "../laying";
 import { Almond } from "./almond";
 
 export default strewn({

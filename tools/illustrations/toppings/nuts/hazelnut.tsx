@@ -5,7 +5,7 @@ import { circle } from "../../kit/outlines";
 import { clip, linear, radial } from "../../kit/paint";
 import { polygon, taper, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { evenly, plump, type Tones } from "../shading";
+import { evenly, plump, type Tones } from "../../kit/shading";
 
 const SKIN: Tones = ["#c98a52", "#9c5a2c", "#70381a", "#502410"];
 const ROASTED: Tones = ["#fbe9bc", "#ebc47e", "#c98f48", "#a0642c"];

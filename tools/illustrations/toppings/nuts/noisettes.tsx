@@ -1,5 +1,6 @@
+import { leanOf, shapeOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
-import { leanOf, shapeOf, strewn } from "../laying";
+import { strewn } from "../laying";
 import { Hazelnut } from "./hazelnut";
 
 export default strewn({

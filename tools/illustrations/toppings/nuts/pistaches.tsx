@@ -1,5 +1,6 @@
 import type { VNode } from "preact";
-import { leanOf, shapeOf, strewn } from "../laying";
+import { leanOf, shapeOf } from "../../kit/variants";
+import { strewn } from "../laying";
 import type { PieceProps } from "../topping";
 import { Pistachio, PistachioNib } from "./pistachio";
 

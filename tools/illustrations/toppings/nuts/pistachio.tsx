@@ -5,8 +5,8 @@ import { circle } from "../../kit/outlines";
 import { ballFill, clip } from "../../kit/paint";
 import { polygon, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
+import { plump, type Tones } from "../../kit/shading";
 import { Chunk } from "../chunk";
-import { plump, type Tones } from "../shading";
 
 const KERNEL: Tones = ["#d5df8a", "#a3bb54", "#75923a", "#566e2a"];
 const SKIN = "#8a4a5a";

@@ -5,7 +5,7 @@ import { Glow } from "../../kit/light";
 import { ORIGIN, type Point } from "../../kit/maths";
 import { linear } from "../../kit/paint";
 import { dot, taper } from "../../kit/paths";
-import { evenly, specks, type Tones } from "../shading";
+import { evenly, specks, type Tones } from "../../kit/shading";
 
 const KERNEL: Tones = ["#f0cb92", "#cf9552", "#a0622c", "#633414"];
 

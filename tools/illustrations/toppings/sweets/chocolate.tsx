@@ -4,7 +4,7 @@ import { lerp, type Point, polar, sample, times } from "../../kit/maths";
 import { linear, lit } from "../../kit/paint";
 import { curve, dot, line, patch, taper } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { evenly, ovalArc, plump } from "../shading";
+import { evenly, ovalArc, plump } from "../../kit/shading";
 
 const DARK = "#4e2a1c";
 

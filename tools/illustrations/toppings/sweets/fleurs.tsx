@@ -1,5 +1,6 @@
 import type { VNode } from "preact";
-import { inTurn, leanOf, strewn } from "../laying";
+import { inTurn, leanOf } from "../../kit/variants";
+import { strewn } from "../laying";
 import type { PieceProps } from "../topping";
 import { Violet } from "./violet";
 

@@ -1,5 +1,6 @@
+import { shapeOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
-import { shapeOf, strewn } from "../laying";
+import { strewn } from "../laying";
 import { PearlSugar } from "./sugar";
 
 export default strewn({

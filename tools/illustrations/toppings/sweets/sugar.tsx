@@ -5,9 +5,9 @@ import { circle } from "../../kit/outlines";
 import { linear } from "../../kit/paint";
 import { blob, dot, polygon, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
+import { evenly, plump, specks, type Tones } from "../../kit/shading";
 import { round, scatterOn } from "../../kit/surface";
 import { Chunk } from "../chunk";
-import { evenly, plump, specks, type Tones } from "../shading";
 
 const PRALINE: Tones = ["#fb9db0", "#ea5580", "#c93462", "#a0224c"];
 const LUMPS = 48;

@@ -1,7 +1,7 @@
 import { At, stamp } from "../../kit/at";
 import { dim, lighten } from "../../kit/colour";
 import { ballFill, linear } from "../../kit/paint";
-import { evenly } from "../shading";
+import { evenly } from "../../kit/shading";
 
 const PETALS = [
   { turn: -32, scale: 1, shade: 0.2 },

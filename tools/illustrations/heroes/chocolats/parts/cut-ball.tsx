@@ -7,7 +7,7 @@ import { lerp, type Point, sample } from "../../../kit/maths";
 import { circle } from "../../../kit/outlines";
 import { clip, linear } from "../../../kit/paint";
 import { blob, taper, wobble } from "../../../kit/paths";
-import { evenly, specks } from "../../../toppings/shading";
+import { evenly, specks } from "../../../kit/shading";
 
 type Props = {
   shell: string;

@@ -7,7 +7,7 @@ import { add, lerp, type Point, sample, sin } from "../../../kit/maths";
 import { linear } from "../../../kit/paint";
 import { edgesOf, patch } from "../../../kit/paths";
 import { arc } from "../../../kit/projection";
-import { evenly } from "../../../toppings/shading";
+import { evenly } from "../../../kit/shading";
 
 type Props = { colour: string; height: number; width: number };
 

@@ -1,10 +1,10 @@
 import { Pot, Stripe } from "../../../ingredients/containers/pot";
-import { mouthOf, profileOf } from "../../../ingredients/containers/profile";
 import { At, stamp } from "../../../kit/at";
 import { darken, dim, lighten } from "../../../kit/colour";
 import { Gloss, Glow } from "../../../kit/light";
 import { ballFill } from "../../../kit/paint";
 import { PORCELAIN } from "../../../kit/plate";
+import { mouthOf, profileOf } from "../../../kit/profile";
 import { arc } from "../../../kit/projection";
 import { pathOf, round } from "../../../kit/surface";
 

@@ -1,8 +1,8 @@
-import { profileOf } from "../../../ingredients/containers/profile";
 import { stamp } from "../../../kit/at";
 import { darken, SHADOW } from "../../../kit/colour";
 import { Glow } from "../../../kit/light";
 import { along, cos, lerp, polar, rotated, sin } from "../../../kit/maths";
+import { profileOf } from "../../../kit/profile";
 import { Sculpted, type Skin, tubeAlong, underside } from "./sculpted";
 import type { Vector } from "./space";
 import { Billow } from "./spooned";

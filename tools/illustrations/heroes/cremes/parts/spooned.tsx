@@ -1,7 +1,7 @@
-import { profileOf } from "../../../ingredients/containers/profile";
 import { stamp } from "../../../kit/at";
 import { along, cos, lerp, polar, scaled, sin } from "../../../kit/maths";
-import { specks } from "../../../toppings/shading";
+import { profileOf } from "../../../kit/profile";
+import { specks } from "../../../kit/shading";
 import { COLOURS } from "../../../vocabulary/colours";
 import { Sculpted, type Skin, tubeAlong, underside } from "./sculpted";
 import type { Vector } from "./space";

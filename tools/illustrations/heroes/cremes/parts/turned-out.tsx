@@ -1,5 +1,4 @@
 import type { VNode } from "preact";
-import { meridianOf, profileOf, silhouetteOf } from "../../../ingredients/containers/profile";
 import { stamp } from "../../../kit/at";
 import { darken } from "../../../kit/colour";
 import { Disc } from "../../../kit/cylinder";
@@ -7,6 +6,7 @@ import { Gloss, Soft } from "../../../kit/light";
 import { circle } from "../../../kit/outlines";
 import { lit, radial, topFill, wallFill } from "../../../kit/paint";
 import { blob, wobble } from "../../../kit/paths";
+import { meridianOf, profileOf, silhouetteOf } from "../../../kit/profile";
 import { arc, projectAll } from "../../../kit/projection";
 
 type SauceProps = { colour: string; radius: number };

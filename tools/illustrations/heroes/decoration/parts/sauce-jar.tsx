@@ -1,7 +1,7 @@
 import { Glassware } from "../../../ingredients/containers/glassware";
-import { profileOf } from "../../../ingredients/containers/profile";
 import { stamp } from "../../../kit/at";
 import { curve } from "../../../kit/paths";
+import { profileOf } from "../../../kit/profile";
 import { arc } from "../../../kit/projection";
 
 const OPEN_JAR = profileOf({ 0: 104, 10: 122, 40: 122, 192: 122, 220: 122, 238: 104, 266: 106 });

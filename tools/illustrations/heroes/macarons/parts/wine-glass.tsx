@@ -1,11 +1,3 @@
-import {
-  meridianOf,
-  mouthOf,
-  partOf,
-  profileOf,
-  radiusAt,
-  silhouetteOf,
-} from "../../../ingredients/containers/profile";
 import { At, stamp } from "../../../kit/at";
 import { darken, lighten } from "../../../kit/colour";
 import { Disc } from "../../../kit/cylinder";
@@ -13,6 +5,14 @@ import { Gloss, Glow, Shadow } from "../../../kit/light";
 import { ORIGIN } from "../../../kit/maths";
 import { radial, topFill } from "../../../kit/paint";
 import { line } from "../../../kit/paths";
+import {
+  meridianOf,
+  mouthOf,
+  partOf,
+  profileOf,
+  radiusAt,
+  silhouetteOf,
+} from "../../../kit/profile";
 import { GLASS_EDGE, GLASS_FILL, GlassRod } from "../../../places/glassware";
 
 const BOWL = profileOf({ 0: 10, 14: 44, 50: 70, 100: 72, 165: 56 });

@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { Gloss, Glow } from "../kit/light";
+import { Gloss, Glow } from "./light";
 import {
   add,
   cos,
@@ -12,11 +12,11 @@ import {
   sample,
   sin,
   times,
-} from "../kit/maths";
-import { radial, type Stop } from "../kit/paint";
-import { blob, dot, taper } from "../kit/paths";
-import { project } from "../kit/projection";
-import { type Seed, seeded } from "../kit/random";
+} from "./maths";
+import { radial, type Stop } from "./paint";
+import { blob, dot, taper } from "./paths";
+import { project } from "./projection";
+import { type Seed, seeded } from "./random";
 
 /** From where the light falls to the deepest shade. */
 export type Tones = readonly [light: string, body: string, shade: string, edge: string];

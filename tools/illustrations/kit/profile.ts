@@ -1,6 +1,6 @@
-import { cos, lerp, type Point, pointAt, sample, towards } from "../../kit/maths";
-import { polygon } from "../../kit/paths";
-import { onEllipse, TILT } from "../../kit/projection";
+import { cos, lerp, type Point, pointAt, sample, towards } from "./maths";
+import { polygon } from "./paths";
+import { onEllipse, TILT } from "./projection";
 
 /** The side of something round, from its foot to its mouth. Its corners are rounded off. */
 export type Profile = readonly Point[];
