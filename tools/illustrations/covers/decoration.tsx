@@ -6,7 +6,7 @@ import { MarzipanLeaf, MarzipanRose } from "../forms/decorations/marzipan";
 import { Mushroom } from "../forms/decorations/mushroom";
 import { LyingPansy } from "../forms/decorations/pansy";
 import { IcedCake } from "../heroes/decoration/parts/iced-cake";
-import { PouredOver } from "../heroes/decoration/parts/poured-over";
+import { PouredOver } from "../heroes/parts/poured-over";
 import { At } from "../kit/at";
 import { lighten } from "../kit/colour";
 import { Plate } from "../kit/plate";

@@ -12,9 +12,9 @@ import { round, scatterOn } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import aniseed from "../../toppings/grains/graines-d-anis";
 import { COLOURS } from "../../vocabulary/colours";
-import { EnamelPlate } from "../macarons/parts/stoneware";
-import { HOLLY_RED } from "./biscuit-props/festive-colours";
-import { FirSprig } from "./biscuit-props/fir-sprig";
+import { EnamelPlate } from "../parts/enamel-plate";
+import { HOLLY_RED } from "./parts/festive-colours";
+import { FirSprig } from "./parts/fir-sprig";
 
 const FOOT = { radius: 92, height: 30 };
 const CAP = "M-100-34C-100-76-54-100 0-100S100-76 100-34A100 50 0 0 1-100-34Z";

@@ -21,7 +21,7 @@ import { wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
 import { Texture } from "../../kit/texture";
 import { Walnut } from "../../toppings/nuts/walnut";
-import { LyingSlice } from "../viennoiseries/lying-slice";
+import { BreadSlice } from "../parts/bread-slice";
 
 const CRUMB = "#7c4522";
 const LENGTH: Point = [440, -190];
@@ -75,9 +75,9 @@ export default function Berawecka(): VNode {
       </At>
       {SLICES.map((at, index) => (
         <At at={at} scale={1.05}>
-          <LyingSlice section={SECTION} thickness={12} bake={MAHOGANY} colour={CRUMB}>
+          <BreadSlice section={SECTION} thickness={12} bake={MAHOGANY} colour={CRUMB}>
             <Mosaic outline={SECTION} fruits={FRUITS} size={24 + index} spacing={29} />
-          </LyingSlice>
+          </BreadSlice>
         </At>
       ))}
       <Shadow at={[130, 692]} rx={44} />

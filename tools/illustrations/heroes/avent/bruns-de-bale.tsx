@@ -2,8 +2,8 @@ import type { VNode } from "preact";
 import { CutBiscuit } from "../../forms/biscuits/cut/cut-biscuit";
 import { At } from "../../kit/at";
 import { CakeStand } from "../../kit/plate";
-import { FirSprig } from "./biscuit-props/fir-sprig";
-import { PLATEFUL } from "./biscuit-props/plateful";
+import { FirSprig } from "./parts/fir-sprig";
+import { PLATEFUL } from "./parts/plateful";
 
 export const BRUN = {
   shape: "heart",

@@ -8,7 +8,7 @@ import { At } from "../../kit/at";
 import { lerp, type Point, sample, sin, times } from "../../kit/maths";
 import { Plate } from "../../kit/plate";
 import { seeded } from "../../kit/random";
-import { Holly } from "../decoration/parts/holly";
+import { Holly } from "../parts/holly";
 
 const LIE: Lie = { halfLength: 290, turn: -36 };
 const BARK = "#64391f";

@@ -2,9 +2,9 @@ import type { VNode } from "preact";
 import { CutBiscuit } from "../../forms/biscuits/cut/cut-biscuit";
 import { At } from "../../kit/at";
 import { COLOURS } from "../../vocabulary/colours";
-import { BiscuitTin } from "./biscuit-props/biscuit-tin";
-import { HOLLY_RED } from "./biscuit-props/festive-colours";
-import { FirSprig } from "./biscuit-props/fir-sprig";
+import { BiscuitTin } from "./parts/biscuit-tin";
+import { HOLLY_RED } from "./parts/festive-colours";
+import { FirSprig } from "./parts/fir-sprig";
 
 const BUTTER = { colour: COLOURS.biscuit, finish: "eggWash", thickness: 21 } as const;
 const IN_TIN = [

@@ -9,7 +9,7 @@ import { bowlOf } from "../../places/bowl";
 import { Filled } from "../../places/filled";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
-import { HOLLY_RED } from "./biscuit-props/festive-colours";
+import { HOLLY_RED } from "./parts/festive-colours";
 
 const BOWL = bowlOf({ radius: 370, height: 190, inside: HOLLY_RED });
 const BED = BOWL.surfaceAt(0.72);

@@ -2,9 +2,9 @@ import type { VNode } from "preact";
 import { CutBiscuit } from "../../forms/biscuits/cut/cut-biscuit";
 import { CinnamonStick } from "../../ingredients/spices/cinnamon";
 import { COLOURS } from "../../vocabulary/colours";
-import { EnamelPlate } from "../macarons/parts/stoneware";
-import { NIGHT_BLUE } from "./biscuit-props/festive-colours";
-import { PLATEFUL } from "./biscuit-props/plateful";
+import { EnamelPlate } from "../parts/enamel-plate";
+import { NIGHT_BLUE } from "./parts/festive-colours";
+import { PLATEFUL } from "./parts/plateful";
 
 export const CINNAMON_STAR = {
   shape: "star",

@@ -11,10 +11,10 @@ import { polygon, taper, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { Texture } from "../../kit/texture";
 import { COLOURS } from "../../vocabulary/colours";
-import { LooseCrumbs } from "../gateaux-classiques/parts/loose-crumbs";
-import { EnamelPlate } from "../macarons/parts/stoneware";
-import { FIR_GREEN } from "./biscuit-props/festive-colours";
-import { FirSprig } from "./biscuit-props/fir-sprig";
+import { EnamelPlate } from "../parts/enamel-plate";
+import { LooseCrumbs } from "../parts/loose-crumbs";
+import { FIR_GREEN } from "./parts/festive-colours";
+import { FirSprig } from "./parts/fir-sprig";
 
 const WHOLE = rectangle(150, 56, 55);
 const BREAK = wobble(

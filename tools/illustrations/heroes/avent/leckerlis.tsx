@@ -12,8 +12,8 @@ import { projectAll } from "../../kit/projection";
 import { seeded } from "../../kit/random";
 import type { Wall } from "../../kit/walls";
 import { COLOURS } from "../../vocabulary/colours";
-import { LooseAlmonds } from "../gateaux-classiques/parts/loose-nuts";
-import { Platter, SLATE } from "../viennoiseries/platter";
+import { LooseAlmonds } from "../parts/loose-nuts";
+import { Platter, SLATE } from "../parts/platter";
 
 const CRUST = browning(0.68);
 const BANDS = [

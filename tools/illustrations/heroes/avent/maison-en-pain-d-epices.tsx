@@ -5,9 +5,9 @@ import { At } from "../../kit/at";
 import { Glow } from "../../kit/light";
 import { specks } from "../../kit/shading";
 import { COLOURS } from "../../vocabulary/colours";
-import { EnamelPlate } from "../macarons/parts/stoneware";
-import { NIGHT_BLUE } from "./biscuit-props/festive-colours";
-import { FirSprig } from "./biscuit-props/fir-sprig";
+import { EnamelPlate } from "../parts/enamel-plate";
+import { NIGHT_BLUE } from "./parts/festive-colours";
+import { FirSprig } from "./parts/fir-sprig";
 
 export default function MaisonEnPainDEpices(): VNode {
   return (

@@ -12,9 +12,9 @@ import { Texture } from "../../kit/texture";
 import { leanOf } from "../../kit/variants";
 import { CitrusSlice } from "../../toppings/fruit/citrus";
 import { COLOURS } from "../../vocabulary/colours";
-import { PouredOver } from "../decoration/parts/poured-over";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
+import { EnamelPlate } from "../parts/enamel-plate";
+import { PouredOver } from "../parts/poured-over";
 
 const SIZE: CakeSize = { radius: 136, topRadius: 150, height: 118, dome: 14 };
 const CRUST = "#a3561c";

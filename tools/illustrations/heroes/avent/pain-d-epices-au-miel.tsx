@@ -14,8 +14,8 @@ import { blob, taper, wobble } from "../../kit/paths";
 import { arc, projectAll } from "../../kit/projection";
 import { Texture } from "../../kit/texture";
 import { COLOURS } from "../../vocabulary/colours";
-import { CutLoaf, LyingSlice } from "../gateaux-classiques/parts/loaf-slices";
 import type { HeroProps } from "../hero";
+import { CutLoaf, LoafSlice } from "../parts/loaf-slices";
 
 const LIE: Lie = { halfLength: 205, turn: -44 };
 const BREAD = { colour: "#7a3a14", crumb: "#b9752f" };
@@ -88,7 +88,7 @@ export default function PainDEpices({ palette }: HeroProps): VNode {
         </At>
       </At>
       <At at={[290, 680]} scale={1.15}>
-        <LyingSlice turn={-10} {...BREAD} />
+        <LoafSlice turn={-10} {...BREAD} />
         <At at={[-16, -82]} turn={-5}>
           <Volume depth={4} shadeOpacity={0.3}>
             <path d={BUTTER} fill={topFill(COLOURS.beurre)} />

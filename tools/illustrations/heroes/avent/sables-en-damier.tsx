@@ -2,7 +2,7 @@ import type { VNode } from "preact";
 import { Chequered } from "../../forms/biscuits/cut/damiers";
 import { Plate } from "../../kit/plate";
 import { COLOURS } from "../../vocabulary/colours";
-import { FirSprig } from "./biscuit-props/fir-sprig";
+import { FirSprig } from "./parts/fir-sprig";
 
 export const DAMIER = {
   light: COLOURS.biscuit,

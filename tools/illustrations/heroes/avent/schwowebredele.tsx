@@ -10,7 +10,7 @@ import { round } from "../../kit/surface";
 import { CitrusSlice } from "../../toppings/fruit/citrus";
 import choppedAlmonds from "../../toppings/nuts/amandes-hachees";
 import { COLOURS } from "../../vocabulary/colours";
-import { PLATEFUL } from "./biscuit-props/plateful";
+import { PLATEFUL } from "./parts/plateful";
 
 const CUTTERS: ShapeName[] = [
   "diamond",

@@ -10,8 +10,8 @@ import { rectangle } from "../../kit/outlines";
 import { ballFill } from "../../kit/paint";
 import { dot, polygon } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
-import { LooseCrumbs } from "../gateaux-classiques/parts/loose-crumbs";
-import { HOLLY_RED } from "./biscuit-props/festive-colours";
+import { LooseCrumbs } from "../parts/loose-crumbs";
+import { HOLLY_RED } from "./parts/festive-colours";
 
 const SPECULOOS = { shape: "pinked", colour: browning(0.57), thickness: 13 } as const;
 const STACK = { facing: -18, count: 8 };

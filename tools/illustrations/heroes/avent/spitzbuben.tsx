@@ -6,8 +6,8 @@ import type { Point } from "../../kit/maths";
 import { times } from "../../kit/maths";
 import { Raspberry } from "../../toppings/fruit/raspberry";
 import { COLOURS } from "../../vocabulary/colours";
-import { EnamelPlate } from "../macarons/parts/stoneware";
-import { FIR_GREEN } from "./biscuit-props/festive-colours";
+import { EnamelPlate } from "../parts/enamel-plate";
+import { FIR_GREEN } from "./parts/festive-colours";
 
 export const SPITZBUB = { colour: COLOURS.blond, jam: COLOURS.framboise, dusted: true };
 const BERRY_SPOTS: Point[] = [

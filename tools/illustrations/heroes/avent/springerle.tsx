@@ -10,8 +10,8 @@ import { darken } from "../../kit/colour";
 import { round } from "../../kit/surface";
 import aniseed from "../../toppings/grains/graines-d-anis";
 import { COLOURS } from "../../vocabulary/colours";
-import { EnamelPlate } from "../macarons/parts/stoneware";
-import { NIGHT_BLUE } from "./biscuit-props/festive-colours";
+import { EnamelPlate } from "../parts/enamel-plate";
+import { NIGHT_BLUE } from "./parts/festive-colours";
 
 const BISCUIT = { colour: COLOURS.ivoire, risen: true, scale: 1.3, tilt: 0.62 };
 const MOULD = lieOf({ thickness: 0 });

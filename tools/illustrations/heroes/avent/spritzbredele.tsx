@@ -2,8 +2,8 @@ import type { VNode } from "preact";
 import { Spritz } from "../../forms/biscuits/shaped/serpentins";
 import { browning } from "../../kit/colour";
 import { PORCELAIN } from "../../kit/plate";
-import { LooseHazelnuts } from "../gateaux-classiques/parts/loose-nuts";
-import { Platter } from "../viennoiseries/platter";
+import { LooseHazelnuts } from "../parts/loose-nuts";
+import { Platter } from "../parts/platter";
 
 const POSES = [
   { at: [340, 345], facing: -8 },

@@ -15,8 +15,8 @@ import { clip } from "../../kit/paint";
 import { blob, curve, taper, wobble } from "../../kit/paths";
 import { Texture } from "../../kit/texture";
 import { COLOURS } from "../../vocabulary/colours";
-import { LyingSlice } from "../viennoiseries/lying-slice";
-import { Platter, SLATE } from "../viennoiseries/platter";
+import { BreadSlice } from "../parts/bread-slice";
+import { Platter, SLATE } from "../parts/platter";
 
 const CRUMB = "#f6dfa6";
 const MARZIPAN = "#f6d67c";
@@ -125,7 +125,7 @@ export default function Stollen(): VNode {
       </At>
       {SLICES.map((at) => (
         <At at={at}>
-          <LyingSlice
+          <BreadSlice
             section={SECTION}
             thickness={20}
             bake={GOLDEN}
@@ -133,7 +133,7 @@ export default function Stollen(): VNode {
             rind={<SugarRind />}
           >
             <Filling />
-          </LyingSlice>
+          </BreadSlice>
         </At>
       ))}
     </g>

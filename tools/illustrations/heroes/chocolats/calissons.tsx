@@ -2,9 +2,9 @@ import type { VNode } from "preact";
 import { Calisson } from "../../forms/sweets/calisson";
 import { backToFront, type Point, times } from "../../kit/maths";
 import { onEllipse } from "../../kit/projection";
-import { LooseAlmonds } from "../gateaux-classiques/parts/loose-nuts";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
+import { EnamelPlate } from "../parts/enamel-plate";
+import { LooseAlmonds } from "../parts/loose-nuts";
 
 const CENTRE: Point = [540, 450];
 const PETALS = 9;

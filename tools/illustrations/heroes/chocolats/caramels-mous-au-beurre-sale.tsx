@@ -8,7 +8,7 @@ import { linear, wallFill } from "../../kit/paint";
 import { polygon, taper } from "../../kit/paths";
 import { evenly } from "../../kit/shading";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
+import { EnamelPlate } from "../parts/enamel-plate";
 
 const CARAMEL = "#b96a22";
 const PAPER = "#f7eedb";

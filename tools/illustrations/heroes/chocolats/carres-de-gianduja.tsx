@@ -4,8 +4,8 @@ import { SunkHazelnut } from "../../forms/sweets/set-nuts";
 import { At } from "../../kit/at";
 import { add, backToFront, rotated, times } from "../../kit/maths";
 import { project } from "../../kit/projection";
-import { LooseHazelnuts } from "../gateaux-classiques/parts/loose-nuts";
-import { Platter } from "../viennoiseries/platter";
+import { LooseHazelnuts } from "../parts/loose-nuts";
+import { Platter } from "../parts/platter";
 
 const GIANDUJA = "#7f4d2e";
 const HEIGHT = 66;

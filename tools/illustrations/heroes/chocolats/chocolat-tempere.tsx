@@ -10,7 +10,7 @@ import { polygon } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import marbre from "../../places/marbre";
 import { COLOURS } from "../../vocabulary/colours";
-import { LooseCrumbs } from "../gateaux-classiques/parts/loose-crumbs";
+import { LooseCrumbs } from "../parts/loose-crumbs";
 
 const CHOCOLATE = warmed(COLOURS["chocolat noir"], 0.06);
 const HALF_SQUARE = 23;

@@ -5,7 +5,7 @@ import type { Placement } from "../../kit/at";
 import { STRAWBERRY_SHAPES } from "../../toppings/fruit/strawberry";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
+import { EnamelPlate } from "../parts/enamel-plate";
 
 const BERRIES: Placement[] = [
   { at: [420, 410], turn: -4 },

@@ -11,7 +11,7 @@ import { dot, line } from "../../kit/paths";
 import { evenly } from "../../kit/shading";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
+import { EnamelPlate } from "../parts/enamel-plate";
 
 const CUBES: { at: Point; facing: number }[] = [
   { at: [560, 440], facing: 40 },

@@ -9,7 +9,7 @@ import { dot } from "../../kit/paths";
 import { specks } from "../../kit/shading";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
+import { EnamelPlate } from "../parts/enamel-plate";
 
 const CHOCOLATE = COLOURS["chocolat noir"];
 const LOGS: Placement[] = [

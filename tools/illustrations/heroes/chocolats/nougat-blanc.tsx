@@ -13,8 +13,8 @@ import { seeded } from "../../kit/random";
 import { pathOf, rectangular } from "../../kit/surface";
 import { inTurn } from "../../kit/variants";
 import { parallels, traced } from "../../toppings/finishes/lines";
-import { LooseAlmonds } from "../gateaux-classiques/parts/loose-nuts";
-import { Platter, SLATE } from "../viennoiseries/platter";
+import { LooseAlmonds } from "../parts/loose-nuts";
+import { Platter, SLATE } from "../parts/platter";
 
 const NOUGAT = "#fbf3df";
 const WAFER = "#fdfbf5";

@@ -9,7 +9,7 @@ import { polygon } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { Texture } from "../../kit/texture";
 import { COLOURS } from "../../vocabulary/colours";
-import { Platter } from "../viennoiseries/platter";
+import { Platter } from "../parts/platter";
 
 const CHOCOLATE = COLOURS["chocolat noir"];
 const PALET = { colour: CHOCOLATE, finish: "glossy", height: 46, halfLength: 78 } as const;

@@ -12,7 +12,7 @@ import { profileOf } from "../../kit/profile";
 import { specks } from "../../kit/shading";
 import { round } from "../../kit/surface";
 import { TABLESPOON } from "../../utensils/stirrers";
-import { LooseAlmonds, LooseHazelnuts } from "../gateaux-classiques/parts/loose-nuts";
+import { LooseAlmonds, LooseHazelnuts } from "../parts/loose-nuts";
 import { FallingRibbon } from "./parts/falling-ribbon";
 
 const PRALINE = "#b4752f";

@@ -4,9 +4,9 @@ import { warmed } from "../../forms/sweets/sweet";
 import { At } from "../../kit/at";
 import type { Point } from "../../kit/maths";
 import { COLOURS } from "../../vocabulary/colours";
-import { LooseAlmonds } from "../gateaux-classiques/parts/loose-nuts";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
+import { EnamelPlate } from "../parts/enamel-plate";
+import { LooseAlmonds } from "../parts/loose-nuts";
 import { CutBall } from "./parts/cut-ball";
 import { GOLD_FOIL, PaperCase } from "./parts/paper-case";
 

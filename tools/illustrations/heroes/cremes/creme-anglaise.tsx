@@ -5,7 +5,7 @@ import { Gloss, Glow, Volume } from "../../kit/light";
 import { lit } from "../../kit/paint";
 import { WOODEN_SPATULA } from "../../utensils/stirrers";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
+import { EnamelPlate } from "../parts/enamel-plate";
 import { Jug } from "./parts/jug";
 import { Seeds } from "./parts/spooned";
 import { Sauce } from "./parts/turned-out";

@@ -5,7 +5,7 @@ import { add, type Point, rotated, times } from "../../kit/maths";
 import { project } from "../../kit/projection";
 import { Piping } from "../../utensils/piping-bag";
 import type { HeroProps } from "../hero";
-import { Slate } from "../macarons/parts/stoneware";
+import { Slate } from "../parts/platter";
 import { PipedShell } from "./parts/piped";
 
 const BUTTERCREAM = "#fae7ac";

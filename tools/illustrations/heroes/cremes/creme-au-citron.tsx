@@ -11,7 +11,7 @@ import { arc } from "../../kit/projection";
 import { GlassRod } from "../../places/glassware";
 import { CitrusSlice } from "../../toppings/fruit/citrus";
 import { COLOURS } from "../../vocabulary/colours";
-import { Spoon } from "./parts/spoon";
+import { Spoon } from "../parts/spoon";
 import { Billow, Quenelle } from "./parts/spooned";
 
 const CURD = "#f8d648";

@@ -7,7 +7,7 @@ import { Gloss } from "../../kit/light";
 import { profileOf } from "../../kit/profile";
 import { arc } from "../../kit/projection";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
+import { EnamelPlate } from "../parts/enamel-plate";
 import { Seeds } from "./parts/spooned";
 
 const BAVAROISE = "#f9e9bc";

@@ -10,7 +10,7 @@ import { polygon } from "../../kit/paths";
 import { PORCELAIN } from "../../kit/plate";
 import { profileOf } from "../../kit/profile";
 import type { HeroProps } from "../hero";
-import { Spoon } from "./parts/spoon";
+import { Spoon } from "../parts/spoon";
 import { Quenelle, Seeds } from "./parts/spooned";
 
 const CUSTARD = "#fbe3a0";

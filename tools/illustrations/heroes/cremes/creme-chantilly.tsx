@@ -12,7 +12,7 @@ import { Raspberry } from "../../toppings/fruit/raspberry";
 import { LooseStrawberry } from "../../toppings/fruit/strawberry";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
+import { EnamelPlate } from "../parts/enamel-plate";
 import { Whirl } from "./parts/piped";
 
 const SILVER_CUP = profileOf({ 0: 14, 6: 62, 26: 92, 48: 100 });

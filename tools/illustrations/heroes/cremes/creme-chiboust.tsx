@@ -10,7 +10,7 @@ import { polygon } from "../../kit/paths";
 import { type Band, heightOf, Prism } from "../../kit/prism";
 import { projectAll } from "../../kit/projection";
 import { Texture } from "../../kit/texture";
-import { Slate } from "../macarons/parts/stoneware";
+import { Slate } from "../parts/platter";
 import { Wave } from "./parts/piped";
 
 const CHIBOUST = "#fcefc9";

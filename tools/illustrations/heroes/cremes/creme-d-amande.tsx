@@ -7,8 +7,8 @@ import { browning, darken } from "../../kit/colour";
 import { specks } from "../../kit/shading";
 import { round } from "../../kit/surface";
 import { maryse } from "../../utensils/stirrers";
-import { LooseAlmonds } from "../gateaux-classiques/parts/loose-nuts";
 import type { HeroProps } from "../hero";
+import { LooseAlmonds } from "../parts/loose-nuts";
 import { Billow } from "./parts/spooned";
 
 const ALMOND_CREAM = "#f9e3a8";

@@ -8,8 +8,8 @@ import { Shadow } from "../../kit/light";
 import { specks } from "../../kit/shading";
 import { Texture } from "../../kit/texture";
 import { Piping } from "../../utensils/piping-bag";
-import { LooseAlmonds } from "../gateaux-classiques/parts/loose-nuts";
 import type { HeroProps } from "../hero";
+import { LooseAlmonds } from "../parts/loose-nuts";
 import { Spiral } from "./parts/piped";
 
 const FRANGIPANE = "#f6d88c";

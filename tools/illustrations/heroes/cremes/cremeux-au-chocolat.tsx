@@ -12,7 +12,7 @@ import { profileOf } from "../../kit/profile";
 import { pointOn, round, scatterOn } from "../../kit/surface";
 import { Relief } from "../../kit/texture";
 import type { HeroProps } from "../hero";
-import { Spoon } from "./parts/spoon";
+import { Spoon } from "../parts/spoon";
 import { Quenelle } from "./parts/spooned";
 
 const CHOCOLATE = "#5c3320";

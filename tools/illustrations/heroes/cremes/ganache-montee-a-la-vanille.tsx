@@ -6,7 +6,7 @@ import { dim, SHADOW } from "../../kit/colour";
 import { Glow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
+import { EnamelPlate } from "../parts/enamel-plate";
 import { Quenelle, Seeds } from "./parts/spooned";
 
 const GANACHE = "#fff6de";

@@ -16,7 +16,7 @@ import { seeded } from "../../kit/random";
 import { inset, pathOf, round, scatterOn } from "../../kit/surface";
 import { Relief, Texture } from "../../kit/texture";
 import type { HeroProps } from "../hero";
-import { Spoon } from "./parts/spoon";
+import { Spoon } from "../parts/spoon";
 import { Quenelle } from "./parts/spooned";
 
 const MOUSSE = "#6d412a";

@@ -9,7 +9,7 @@ import { Volume } from "../../kit/light";
 import { dot } from "../../kit/paths";
 import { profileOf } from "../../kit/profile";
 import { COLOURS } from "../../vocabulary/colours";
-import { Spoon } from "./parts/spoon";
+import { Spoon } from "../parts/spoon";
 import { Seeds } from "./parts/spooned";
 
 const EARTHENWARE = "#b0623a";

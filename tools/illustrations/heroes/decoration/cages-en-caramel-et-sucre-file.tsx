@@ -5,8 +5,8 @@ import { At } from "../../kit/at";
 import { Shadow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import { COLOURS } from "../../vocabulary/colours";
-import { EnamelPlate } from "../macarons/parts/stoneware";
-import { LooseRaspberry } from "./parts/loose-raspberry";
+import { EnamelPlate } from "../parts/enamel-plate";
+import { LooseRaspberry } from "../parts/loose-fruit";
 
 const CARAMEL = "#e8a53a";
 const MIDNIGHT = "#35465c";

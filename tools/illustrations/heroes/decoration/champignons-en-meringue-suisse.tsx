@@ -10,7 +10,7 @@ import { blob, wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
 import { projectAll } from "../../kit/projection";
 import { COLOURS } from "../../vocabulary/colours";
-import { Holly } from "./parts/holly";
+import { Holly } from "../parts/holly";
 
 const CLUMP: Placement[] = [
   { at: [700, 440], scale: 1.35, turn: 5 },

@@ -8,8 +8,8 @@ import { Plate } from "../../kit/plate";
 import { Mint } from "../../toppings/mint";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
-import { LooseRaspberry } from "./parts/loose-raspberry";
-import { PouredOver } from "./parts/poured-over";
+import { LooseRaspberry } from "../parts/loose-fruit";
+import { PouredOver } from "../parts/poured-over";
 import { SauceJar } from "./parts/sauce-jar";
 
 const COULIS = "#c4183a";

@@ -4,7 +4,7 @@ import { LyingPansy } from "../../forms/decorations/pansy";
 import type { Placement } from "../../kit/at";
 import { lighten } from "../../kit/colour";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
+import { EnamelPlate } from "../parts/enamel-plate";
 
 const FLOWERS: Placement[] = [
   { at: [540, 335], scale: 1.15 },

@@ -10,7 +10,7 @@ import { Stream } from "../../scenes/mixing/falling";
 import { MirrorShine } from "../../toppings/finishes/miroir";
 import { Tipped } from "../../utensils/tipped";
 import type { HeroProps } from "../hero";
-import { PouredOver } from "./parts/poured-over";
+import { PouredOver } from "../parts/poured-over";
 
 const GLAZE = "#32170f";
 const ENTREMETS: CakeSize = { radius: 300, topRadius: 300, height: 150, dome: 0 };

@@ -13,8 +13,8 @@ import { seeded } from "../../kit/random";
 import { rectangular, scatterOn } from "../../kit/surface";
 import { shapeOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
-import { CutLoaf, LyingSlice } from "../gateaux-classiques/parts/loaf-slices";
-import { LooseAlmonds } from "../gateaux-classiques/parts/loose-nuts";
+import { CutLoaf, LoafSlice } from "../parts/loaf-slices";
+import { LooseAlmonds } from "../parts/loose-nuts";
 
 const LIE: Lie = { halfLength: 225, turn: -42 };
 const SHELL = "#85502e";
@@ -74,7 +74,7 @@ export default function GlacageRocher(): VNode {
         <Coat />
       </At>
       <At at={[300, 640]} scale={1.08}>
-        <LyingSlice turn={-8} {...CAKE} />
+        <LoafSlice turn={-8} {...CAKE} />
       </At>
       <LooseAlmonds at={[715, 630]} />
     </g>

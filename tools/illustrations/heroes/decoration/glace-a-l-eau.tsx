@@ -16,7 +16,7 @@ import { CitrusSlice } from "../../toppings/fruit/citrus";
 import { pastryBrush } from "../../utensils/pastry-brush";
 import { Wielding } from "../../utensils/tool";
 import type { HeroProps } from "../hero";
-import { PouredOver } from "./parts/poured-over";
+import { PouredOver } from "../parts/poured-over";
 
 const CAKE: CakeSize = { radius: 305, topRadius: 295, height: 135, dome: 10 };
 const TOP = cakeTop(CAKE);

@@ -10,7 +10,7 @@ import { projectAll } from "../../kit/projection";
 import { Writing } from "../../utensils/paper-cone";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
+import { EnamelPlate } from "../parts/enamel-plate";
 
 const BISCUIT = "#bd7836";
 const THICKNESS = 20;

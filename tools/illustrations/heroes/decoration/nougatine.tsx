@@ -3,8 +3,8 @@ import { NougatineSail, NougatineShard, NougatineSlab } from "../../forms/decora
 import { At, type Placement } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { circle } from "../../kit/outlines";
-import { LooseAlmonds } from "../gateaux-classiques/parts/loose-nuts";
-import { Platter, SLATE } from "../viennoiseries/platter";
+import { LooseAlmonds } from "../parts/loose-nuts";
+import { Platter, SLATE } from "../parts/platter";
 
 const CARAMEL = "#d68c2c";
 const BASE = 250;

@@ -6,7 +6,7 @@ import { Tray } from "../../kit/boards";
 import { round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import { COLOURS } from "../../vocabulary/colours";
-import { LooseAlmonds, LooseHazelnuts } from "./parts/loose-nuts";
+import { LooseAlmonds, LooseHazelnuts } from "../parts/loose-nuts";
 
 const RADIUS = 250;
 

@@ -10,8 +10,8 @@ import { Prism } from "../../kit/prism";
 import { projectAll } from "../../kit/projection";
 import { inset, rectangular } from "../../kit/surface";
 import { COLOURS } from "../../vocabulary/colours";
-import { LooseCrumbs } from "./parts/loose-crumbs";
-import { LooseAlmonds } from "./parts/loose-nuts";
+import { LooseCrumbs } from "../parts/loose-crumbs";
+import { LooseAlmonds } from "../parts/loose-nuts";
 
 const SKIN = "#e8b565";
 const SHEET = rectangular(385, 290, { turn: -9 });

@@ -13,8 +13,8 @@ import { seeded } from "../../kit/random";
 import { rectangular, scatterOn } from "../../kit/surface";
 import { Cherry } from "../../toppings/fruit/cherry";
 import { AlmondFlake } from "../../toppings/nuts/almond";
-import { CutLoaf, LyingSlice } from "./parts/loaf-slices";
-import { LooseCrumbs } from "./parts/loose-crumbs";
+import { CutLoaf, LoafSlice } from "../parts/loaf-slices";
+import { LooseCrumbs } from "../parts/loose-crumbs";
 
 const LIE: Lie = { halfLength: 195, turn: -48 };
 const CAKE = { colour: "#bd7230", crumb: "#f6d78c" };
@@ -70,14 +70,14 @@ export default function CakeAuxFruitsConfits(): VNode {
         ))}
       </At>
       <At at={[290, 560]} scale={1.18}>
-        <LyingSlice turn={-14} {...CAKE}>
+        <LoafSlice turn={-14} {...CAKE}>
           <FruitInCrumb slice={1} />
-        </LyingSlice>
+        </LoafSlice>
       </At>
       <At at={[400, 660]} scale={1.2}>
-        <LyingSlice turn={12} {...CAKE}>
+        <LoafSlice turn={12} {...CAKE}>
           <FruitInCrumb slice={2} />
-        </LyingSlice>
+        </LoafSlice>
       </At>
       <Shadow at={[800, 618]} rx={60} ry={18} />
       <Cherry at={[825, 612]} candied />

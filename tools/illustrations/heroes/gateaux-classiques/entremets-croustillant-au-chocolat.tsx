@@ -9,8 +9,8 @@ import { type Band, heightOf } from "../../kit/prism";
 import type { Wall } from "../../kit/walls";
 import { MirrorShine } from "../../toppings/finishes/miroir";
 import { COLOURS } from "../../vocabulary/colours";
+import { LooseCrumbs } from "../parts/loose-crumbs";
 import { beltOf, LayerCake } from "./parts/layer-cake";
-import { LooseCrumbs } from "./parts/loose-crumbs";
 
 const RADIUS = 345;
 const CARD_RADIUS = 425;

@@ -14,8 +14,8 @@ import type { Wall } from "../../kit/walls";
 import { Cherry } from "../../toppings/fruit/cherry";
 import { ChocolateCurl } from "../../toppings/sweets/chocolate";
 import { COLOURS } from "../../vocabulary/colours";
+import { LooseCrumbs } from "../parts/loose-crumbs";
 import { KEPT, LayerCake } from "./parts/layer-cake";
-import { LooseCrumbs } from "./parts/loose-crumbs";
 
 const RADIUS = 325;
 const SPONGE: Band = { colour: "#57301f", height: 38, texture: "sponge" };

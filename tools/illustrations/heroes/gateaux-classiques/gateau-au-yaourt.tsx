@@ -11,9 +11,9 @@ import { Plate } from "../../kit/plate";
 import { CitrusSlice } from "../../toppings/fruit/citrus";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
+import { LooseCrumbs } from "../parts/loose-crumbs";
 import { CrustCracks } from "./parts/crust-cracks";
 import { CutCake } from "./parts/cut-cake";
-import { LooseCrumbs } from "./parts/loose-crumbs";
 
 const SIZE: CakeSize = { radius: 300, topRadius: 316, height: 125, dome: 44 };
 const CRUMB = "#fdeaa8";

@@ -6,8 +6,8 @@ import { linear } from "../../kit/paint";
 import { Plate } from "../../kit/plate";
 import quadrillage from "../../toppings/finishes/quadrillage";
 import { COLOURS } from "../../vocabulary/colours";
+import { LooseCrumbs } from "../parts/loose-crumbs";
 import { CutCake } from "./parts/cut-cake";
-import { LooseCrumbs } from "./parts/loose-crumbs";
 
 const SIZE: CakeSize = { radius: 352, topRadius: 366, height: 118, dome: 10 };
 const CRUST = "#cd7f2e";

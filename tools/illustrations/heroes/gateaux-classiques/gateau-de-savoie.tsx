@@ -5,9 +5,9 @@ import { At } from "../../kit/at";
 import { CakeStand } from "../../kit/plate";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
+import { LooseCrumbs } from "../parts/loose-crumbs";
 import { CrustCracks } from "./parts/crust-cracks";
 import { CutCake } from "./parts/cut-cake";
-import { LooseCrumbs } from "./parts/loose-crumbs";
 
 const SIZE: CakeSize = { radius: 252, topRadius: 280, height: 185, dome: 40 };
 const CRUST = "#e8b868";

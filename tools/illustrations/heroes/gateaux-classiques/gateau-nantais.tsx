@@ -9,8 +9,8 @@ import { Plate } from "../../kit/plate";
 import { arc, projectAll } from "../../kit/projection";
 import { Relief } from "../../kit/texture";
 import { COLOURS } from "../../vocabulary/colours";
+import { LooseAlmonds } from "../parts/loose-nuts";
 import { CutCake, Wedge } from "./parts/cut-cake";
-import { LooseAlmonds } from "./parts/loose-nuts";
 
 const SIZE: CakeSize = { radius: 335, topRadius: 325, height: 92, dome: 0 };
 const ICING = "#fdfbf5";

@@ -8,8 +8,8 @@ import type { Point } from "../../kit/maths";
 import { linear } from "../../kit/paint";
 import { taper } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
+import { LooseCrumbs } from "../parts/loose-crumbs";
 import { CutCake } from "./parts/cut-cake";
-import { LooseCrumbs } from "./parts/loose-crumbs";
 
 const SIZE: CakeSize = { radius: 225, topRadius: 200, height: 205, dome: -10 };
 const CRUST = "#683c27";

@@ -10,7 +10,7 @@ import { Plate } from "../../kit/plate";
 import { type Band, Prism } from "../../kit/prism";
 import { pathOf, pointOn, raised, rectangular, type Surface } from "../../kit/surface";
 import { COLOURS } from "../../vocabulary/colours";
-import { LooseCrumbs } from "./parts/loose-crumbs";
+import { LooseCrumbs } from "../parts/loose-crumbs";
 
 const PORTION = rectangular(250, 112, { turn: -24 });
 const TIERS = times(5, (index) => colourLayer(index % 2 ? "vanille" : "doré"));

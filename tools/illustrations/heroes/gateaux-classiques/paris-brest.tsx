@@ -15,7 +15,7 @@ import { scatterOn } from "../../kit/surface";
 import { within } from "../../toppings/laying";
 import { AlmondFlake } from "../../toppings/nuts/almond";
 import icingSugar from "../../toppings/sweets/sucre-glace";
-import { LooseHazelnuts } from "./parts/loose-nuts";
+import { LooseHazelnuts } from "../parts/loose-nuts";
 
 const CRUST = "#d68f40";
 const MOUSSELINE = "#dfbb88";

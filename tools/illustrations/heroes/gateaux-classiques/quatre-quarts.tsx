@@ -3,8 +3,8 @@ import type { Lie } from "../../forms/cakes/lengthwise";
 import { At } from "../../kit/at";
 import { Paper } from "../../kit/boards";
 import { COLOURS } from "../../vocabulary/colours";
-import { CutLoaf, LyingSlice } from "./parts/loaf-slices";
-import { LooseCrumbs } from "./parts/loose-crumbs";
+import { CutLoaf, LoafSlice } from "../parts/loaf-slices";
+import { LooseCrumbs } from "../parts/loose-crumbs";
 
 const LIE: Lie = { halfLength: 235, turn: -38 };
 const CAKE = { colour: "#d99440", crumb: "#fde396" };
@@ -17,10 +17,10 @@ export default function QuatreQuarts(): VNode {
         <CutLoaf lie={LIE} {...CAKE} />
       </At>
       <At at={[305, 630]} scale={1.2}>
-        <LyingSlice turn={-24} {...CAKE} />
+        <LoafSlice turn={-24} {...CAKE} />
       </At>
       <At at={[520, 690]} scale={1.15}>
-        <LyingSlice turn={8} {...CAKE} />
+        <LoafSlice turn={8} {...CAKE} />
       </At>
       <LooseCrumbs at={[790, 600]} colour={COLOURS.biscuit} />
     </g>

@@ -4,8 +4,8 @@ import { At } from "../../kit/at";
 import { Board } from "../../kit/boards";
 import { type Band, heightOf } from "../../kit/prism";
 import type { Wall } from "../../kit/walls";
+import { LooseAlmonds, LooseHazelnuts } from "../parts/loose-nuts";
 import { LayerCake } from "./parts/layer-cake";
-import { LooseAlmonds, LooseHazelnuts } from "./parts/loose-nuts";
 
 const RADIUS = 350;
 const MERINGUE: Band = { colour: "#ecce98", height: 42, texture: "sponge" };

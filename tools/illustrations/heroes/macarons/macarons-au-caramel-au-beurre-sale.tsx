@@ -8,8 +8,8 @@ import { At } from "../../kit/at";
 import { BrushStroke } from "../../toppings/finishes/coup-de-pinceau";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
+import { Slate } from "../parts/platter";
 import { FLAVOURS } from "./parts/flavours";
-import { Slate } from "./parts/stoneware";
 
 const MACARON = { flavour: FLAVOURS.caramel, scale: 1.36, tilt: 0.46 };
 

@@ -6,7 +6,7 @@ import { At } from "../../kit/at";
 import { Board } from "../../kit/boards";
 import { Shadow } from "../../kit/light";
 import { COLOURS } from "../../vocabulary/colours";
-import { LooseCrumbs } from "../gateaux-classiques/parts/loose-crumbs";
+import { LooseCrumbs } from "../parts/loose-crumbs";
 import { FLAVOURS } from "./parts/flavours";
 
 const MACARON = { flavour: FLAVOURS.chocolate, scale: 1.34 };

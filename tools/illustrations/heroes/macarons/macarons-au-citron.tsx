@@ -7,8 +7,8 @@ import { round, scatterOn } from "../../kit/surface";
 import { leanOf } from "../../kit/variants";
 import { Zest } from "../../toppings/fruit/citrus";
 import type { HeroProps } from "../hero";
+import { EnamelPlate } from "../parts/enamel-plate";
 import { FLAVOURS } from "./parts/flavours";
-import { EnamelPlate } from "./parts/stoneware";
 
 const MACARON = { flavour: FLAVOURS.lemon, scale: 1.28 };
 /** Each leans on the next, like fallen dominoes. */

@@ -15,8 +15,8 @@ import { seeded } from "../../kit/random";
 import { specks } from "../../kit/shading";
 import { pointOn, round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
-import { LooseAlmonds } from "../gateaux-classiques/parts/loose-nuts";
 import type { HeroProps } from "../hero";
+import { LooseAlmonds } from "../parts/loose-nuts";
 
 const RADIUS = 100;
 const HEIGHT = 78;

@@ -12,7 +12,7 @@ import { Texture } from "../../kit/texture";
 import { OrangePeel } from "../../toppings/fruit/candied-fruit";
 import { CitrusSlice } from "../../toppings/fruit/citrus";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "./parts/stoneware";
+import { EnamelPlate } from "../parts/enamel-plate";
 
 /** To the middle of the cord. */
 const RADIUS = 80;

@@ -5,8 +5,8 @@ import { Disc } from "../../kit/cylinder";
 import { Glow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import { COLOURS } from "../../vocabulary/colours";
-import { LooseCrumbs } from "../gateaux-classiques/parts/loose-crumbs";
-import { LooseAlmonds } from "../gateaux-classiques/parts/loose-nuts";
+import { LooseCrumbs } from "../parts/loose-crumbs";
+import { LooseAlmonds } from "../parts/loose-nuts";
 
 const MACARON = { colour: "#e2a858", scale: 1.36 };
 const ON_THE_PAPER: Point[] = [

@@ -6,7 +6,7 @@ import { leanOf } from "../../kit/variants";
 import icingSugar from "../../toppings/sweets/sucre-glace";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "./parts/stoneware";
+import { EnamelPlate } from "../parts/enamel-plate";
 import { WineGlass } from "./parts/wine-glass";
 
 const DOME = 40;

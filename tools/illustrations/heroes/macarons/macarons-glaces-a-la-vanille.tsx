@@ -2,8 +2,8 @@ import type { VNode } from "preact";
 import { Resting } from "../../forms/macarons/resting";
 import { VanillaFlower, VanillaPod } from "../../ingredients/vanilla";
 import type { HeroProps } from "../hero";
+import { EnamelPlate } from "../parts/enamel-plate";
 import { FLAVOURS } from "./parts/flavours";
-import { EnamelPlate } from "./parts/stoneware";
 
 const MACARON = { flavour: { ...FLAVOURS.vanilla, thickness: 62 }, scale: 1.5 };
 

@@ -12,9 +12,9 @@ import { Prism } from "../../kit/prism";
 import { project } from "../../kit/projection";
 import { seeded } from "../../kit/random";
 import type { Wall } from "../../kit/walls";
-import { LooseCrumbs } from "../gateaux-classiques/parts/loose-crumbs";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
+import { EnamelPlate } from "../parts/enamel-plate";
+import { LooseCrumbs } from "../parts/loose-crumbs";
 
 const HALF_LENGTH = 112;
 const HALF_WIDTH = 36;

@@ -6,7 +6,7 @@ import { At, type Placement } from "../../kit/at";
 import type { Point } from "../../kit/maths";
 import { profileOf } from "../../kit/profile";
 import type { HeroProps } from "../hero";
-import { Platter } from "../viennoiseries/platter";
+import { Platter } from "../parts/platter";
 
 const TUMBLER = profileOf({ 0: 104, 12: 114, 250: 136 });
 const STANDING: Placement[] = [

@@ -10,9 +10,9 @@ import { clip, radial, wallFill } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { Texture } from "../../kit/texture";
-import { LooseCrumbs } from "../gateaux-classiques/parts/loose-crumbs";
-import { LooseAlmonds } from "../gateaux-classiques/parts/loose-nuts";
-import { Platter, SLATE } from "../viennoiseries/platter";
+import { LooseCrumbs } from "../parts/loose-crumbs";
+import { LooseAlmonds } from "../parts/loose-nuts";
+import { Platter, SLATE } from "../parts/platter";
 
 /** A slice of the flat loaf, with its domed crust at the back. */
 const SLICE: Point[] = [

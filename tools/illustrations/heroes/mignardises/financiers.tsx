@@ -1,8 +1,8 @@
 import type { VNode } from "preact";
 import { Financier } from "../../forms/petits-fours/lingots";
-import { LooseAlmonds } from "../gateaux-classiques/parts/loose-nuts";
 import type { HeroProps } from "../hero";
-import { Platter } from "../viennoiseries/platter";
+import { LooseAlmonds } from "../parts/loose-nuts";
+import { Platter } from "../parts/platter";
 
 export default function Financiers({ palette }: HeroProps): VNode {
   return (

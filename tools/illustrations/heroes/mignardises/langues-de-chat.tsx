@@ -3,7 +3,7 @@ import { CatsTongue } from "../../forms/petits-fours/langues";
 import { add, type Point } from "../../kit/maths";
 import { onEllipse } from "../../kit/projection";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
+import { EnamelPlate } from "../parts/enamel-plate";
 
 const FAN_CENTRE: Point = [540, 610];
 

@@ -2,8 +2,8 @@ import type { VNode } from "preact";
 import { Biscuit, type BiscuitProps, type BiscuitShape } from "../../forms/petits-fours/biscuit";
 import { At, type Placement, stamp } from "../../kit/at";
 import { browning } from "../../kit/colour";
-import { LooseCrumbs } from "../gateaux-classiques/parts/loose-crumbs";
 import type { HeroProps } from "../hero";
+import { LooseCrumbs } from "../parts/loose-crumbs";
 import { KeepsakeTin } from "./parts/keepsake-tin";
 import { Strewn } from "./parts/strewn";
 

@@ -5,7 +5,7 @@ import type { Point } from "../../kit/maths";
 import icingSugar from "../../toppings/sweets/sucre-glace";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
+import { EnamelPlate } from "../parts/enamel-plate";
 
 const CHOUX: Point[] = [
   [416, 390],

@@ -12,7 +12,7 @@ import { add, times } from "../../kit/maths";
 import { circle, turned } from "../../kit/outlines";
 import { polygon, xy } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { Slate } from "../macarons/parts/stoneware";
+import { Slate } from "../parts/platter";
 
 const SABLE: BiscuitShape = {
   halfWidth: 72,

@@ -2,9 +2,9 @@ import type { VNode } from "preact";
 import type { BiscuitProps } from "../../forms/petits-fours/biscuit";
 import { AlmondTuile } from "../../forms/petits-fours/tuiles";
 import type { Placement } from "../../kit/at";
-import { LooseAlmonds } from "../gateaux-classiques/parts/loose-nuts";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
+import { EnamelPlate } from "../parts/enamel-plate";
+import { LooseAlmonds } from "../parts/loose-nuts";
 
 const ROOF: (BiscuitProps & Placement)[] = [
   { at: [450, 365], facing: -104 },

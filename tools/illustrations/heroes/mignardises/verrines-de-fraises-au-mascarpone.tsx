@@ -6,7 +6,7 @@ import { Shadow } from "../../kit/light";
 import fraises from "../../toppings/fruit/fraises";
 import { LooseStrawberry, StrawberryHalf } from "../../toppings/fruit/strawberry";
 import type { OverProps } from "../../toppings/topping";
-import { Slate } from "../macarons/parts/stoneware";
+import { Slate } from "../parts/platter";
 
 function HalfStrawberry({ surface }: OverProps): VNode {
   return (

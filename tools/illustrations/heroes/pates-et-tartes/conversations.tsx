@@ -12,9 +12,9 @@ import { pointOn, round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
+import { Opened, type Sliceable } from "../parts/cutaway";
+import { EnamelPlate } from "../parts/enamel-plate";
 import { AlmondSection } from "./parts/almond-section";
-import { Opened, type Sliceable } from "./parts/cutaway";
 
 const { radius, height } = TARTLET;
 const ICING = round(radius - 5, { at: [0, -height], dome: ICING_DOME });

@@ -11,8 +11,8 @@ import { leanOf, shapeOf } from "../../kit/variants";
 import { Filled } from "../../places/filled";
 import plat from "../../places/plat";
 import { Chunk } from "../../toppings/chunk";
-import { Spoon } from "../cremes/parts/spoon";
 import type { HeroProps } from "../hero";
+import { Spoon } from "../parts/spoon";
 
 const BAKED_PEAR = "#f5d585";
 const JUICE = "#b06c22";

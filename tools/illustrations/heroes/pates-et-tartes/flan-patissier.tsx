@@ -6,8 +6,8 @@ import { browning, SHADOW } from "../../kit/colour";
 import { Gloss, Glow } from "../../kit/light";
 import { linear } from "../../kit/paint";
 import { dot } from "../../kit/paths";
-import { LooseCrumbs } from "../gateaux-classiques/parts/loose-crumbs";
-import { Opened } from "./parts/cutaway";
+import { Opened } from "../parts/cutaway";
+import { LooseCrumbs } from "../parts/loose-crumbs";
 import { filledTart, fillingTop, throughFilling } from "./parts/filled-tart";
 import { RoundBoard } from "./parts/round-board";
 

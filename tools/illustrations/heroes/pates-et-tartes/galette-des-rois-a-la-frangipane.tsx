@@ -11,8 +11,8 @@ import { taper } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
 import { pointOn } from "../../kit/surface";
 import type { HeroProps } from "../hero";
+import { Opened, type Sliceable } from "../parts/cutaway";
 import { AlmondSection } from "./parts/almond-section";
-import { Opened, type Sliceable } from "./parts/cutaway";
 import { PaperCrown } from "./parts/paper-crown";
 
 const BAKE = glazed(DEEP_GOLDEN);

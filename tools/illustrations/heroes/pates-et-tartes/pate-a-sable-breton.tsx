@@ -5,10 +5,10 @@ import { At } from "../../kit/at";
 import { browning } from "../../kit/colour";
 import { linear } from "../../kit/paint";
 import { Texture } from "../../kit/texture";
-import { LooseCrumbs } from "../gateaux-classiques/parts/loose-crumbs";
 import type { HeroProps } from "../hero";
-import { Platter } from "../viennoiseries/platter";
-import { Helping, Opened, type Sliceable } from "./parts/cutaway";
+import { Helping, Opened, type Sliceable } from "../parts/cutaway";
+import { LooseCrumbs } from "../parts/loose-crumbs";
+import { Platter } from "../parts/platter";
 import { SableBreton } from "./parts/sable-breton";
 
 const RADIUS = 310;

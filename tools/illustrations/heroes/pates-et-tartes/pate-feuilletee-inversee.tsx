@@ -12,7 +12,7 @@ import { fluted } from "../../kit/outlines";
 import { arc } from "../../kit/projection";
 import { round } from "../../kit/surface";
 import type { HeroProps } from "../hero";
-import { Platter, SLATE } from "../viennoiseries/platter";
+import { Platter, SLATE } from "../parts/platter";
 import { RisenPuff } from "./parts/risen-puff";
 
 const RADIUS = 128;

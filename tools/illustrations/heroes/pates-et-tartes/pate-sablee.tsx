@@ -11,7 +11,7 @@ import { Prism } from "../../kit/prism";
 import { projectAll } from "../../kit/projection";
 import { arrangeOn, round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
-import { LooseCrumbs } from "../gateaux-classiques/parts/loose-crumbs";
+import { LooseCrumbs } from "../parts/loose-crumbs";
 import { BlindBaked } from "./parts/blind-baked";
 
 const SANDY = browning(0.3);

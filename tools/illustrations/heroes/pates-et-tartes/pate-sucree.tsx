@@ -4,8 +4,8 @@ import { Egg } from "../../ingredients/dairy/egg";
 import { At } from "../../kit/at";
 import { browning } from "../../kit/colour";
 import { CakeStand } from "../../kit/plate";
-import { LooseAlmonds } from "../gateaux-classiques/parts/loose-nuts";
 import type { HeroProps } from "../hero";
+import { LooseAlmonds } from "../parts/loose-nuts";
 import { BlindBaked } from "./parts/blind-baked";
 
 const SIZE: ShellSize = { radius: 330, height: 72, thickness: 14 };

@@ -17,8 +17,8 @@ import { line, polygon, wobble } from "../../kit/paths";
 import { Texture } from "../../kit/texture";
 import { inTurn, leanOf } from "../../kit/variants";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
-import { type Cuts, clearOf, Opened, type Sliceable } from "./parts/cutaway";
+import { type Cuts, clearOf, Opened, type Sliceable } from "../parts/cutaway";
+import { EnamelPlate } from "../parts/enamel-plate";
 import { filledTart } from "./parts/filled-tart";
 
 const SIZE: ShellSize = { ...FLUTED_TART, height: 88 };

@@ -7,8 +7,8 @@ import { inset, scatterOn } from "../../kit/surface";
 import { shapeOf } from "../../kit/variants";
 import { MirrorShine } from "../../toppings/finishes/miroir";
 import { PearlSugar } from "../../toppings/sweets/sugar";
-import { LooseCrumbs } from "../gateaux-classiques/parts/loose-crumbs";
-import { type Cuts, clearOf, Opened } from "./parts/cutaway";
+import { type Cuts, clearOf, Opened } from "../parts/cutaway";
+import { LooseCrumbs } from "../parts/loose-crumbs";
 import { filledTart, fillingTop, GOLDEN_CRUST } from "./parts/filled-tart";
 
 const GANACHE = "#3d1f14";

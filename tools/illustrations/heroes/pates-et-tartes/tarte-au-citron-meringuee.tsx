@@ -11,7 +11,7 @@ import { Rosette } from "../../kit/rosette";
 import { arrangeOn, round } from "../../kit/surface";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
-import { type Cuts, clearOf, Opened } from "./parts/cutaway";
+import { type Cuts, clearOf, Opened } from "../parts/cutaway";
 import { filledTart } from "./parts/filled-tart";
 
 const LEMON_CURD = "#f8d83e";

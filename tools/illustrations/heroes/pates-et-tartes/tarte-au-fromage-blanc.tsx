@@ -10,8 +10,8 @@ import { dot } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
 import { Texture } from "../../kit/texture";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
-import { Helping, Opened } from "./parts/cutaway";
+import { Helping, Opened } from "../parts/cutaway";
+import { EnamelPlate } from "../parts/enamel-plate";
 import { filledTart, fillingTop, throughFilling } from "./parts/filled-tart";
 
 const SIZE: ShellSize = { ...DEEP_TART, height: 146 };

@@ -8,7 +8,7 @@ import { linear, radial } from "../../kit/paint";
 import { inset, pathOf, raised, round, scatterOn } from "../../kit/surface";
 import { leanOf, shapeOf } from "../../kit/variants";
 import { Blueberry } from "../../toppings/fruit/blueberry";
-import { type Cuts, clearOf, Opened } from "./parts/cutaway";
+import { type Cuts, clearOf, Opened } from "../parts/cutaway";
 import { filledTart, fillingTop } from "./parts/filled-tart";
 import { RoundBoard } from "./parts/round-board";
 

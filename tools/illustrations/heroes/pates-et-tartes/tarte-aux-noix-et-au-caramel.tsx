@@ -9,8 +9,8 @@ import { Chunk } from "../../toppings/chunk";
 import { spotsAround } from "../../toppings/laying";
 import { Walnut } from "../../toppings/nuts/walnut";
 import type { HeroProps } from "../hero";
-import { EnamelPlate } from "../macarons/parts/stoneware";
-import { type Cuts, clearOf, Opened } from "./parts/cutaway";
+import { type Cuts, clearOf, Opened } from "../parts/cutaway";
+import { EnamelPlate } from "../parts/enamel-plate";
 import { filledTart, fillingTop, throughFilling } from "./parts/filled-tart";
 import { SunkenNuts } from "./parts/sunken-nuts";
 

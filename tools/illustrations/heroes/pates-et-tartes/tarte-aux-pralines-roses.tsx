@@ -9,7 +9,7 @@ import { Plate } from "../../kit/plate";
 import { leanOf } from "../../kit/variants";
 import { Almond } from "../../toppings/nuts/almond";
 import { PinkPraline } from "../../toppings/sweets/sugar";
-import { Helping, Opened } from "./parts/cutaway";
+import { Helping, Opened } from "../parts/cutaway";
 import { filledTart, fillingTop, throughFilling } from "./parts/filled-tart";
 import { SunkenNuts } from "./parts/sunken-nuts";
 

@@ -13,7 +13,7 @@ import { CakeStand } from "../../kit/plate";
 import { projectAll } from "../../kit/projection";
 import { pathOf, round, scatterOn } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
-import { LooseHazelnuts } from "../gateaux-classiques/parts/loose-nuts";
+import { LooseHazelnuts } from "../parts/loose-nuts";
 import { fillingTop, WholeTart } from "./parts/filled-tart";
 
 const HAZELNUT_CRUST = "#b8733a";

@@ -5,7 +5,7 @@ import { LOAF, LoafShadow } from "../../forms/viennoiseries/loaf-tin";
 import { TinLoaf } from "../../forms/viennoiseries/tin-loaf";
 import { At } from "../../kit/at";
 import type { HeroProps } from "../hero";
-import { Platter } from "./platter";
+import { Platter } from "../parts/platter";
 
 export default function BriocheFeuilletee({ palette }: HeroProps): VNode {
   return (

@@ -7,8 +7,8 @@ import { BRIOCHE_SECTION } from "../../forms/viennoiseries/tranches";
 import { At } from "../../kit/at";
 import { turned } from "../../kit/outlines";
 import { PORCELAIN } from "../../kit/plate";
-import { LyingSlice } from "./lying-slice";
-import { Platter } from "./platter";
+import { BreadSlice } from "../parts/bread-slice";
+import { Platter } from "../parts/platter";
 
 export default function BriocheNanterre(): VNode {
   return (
@@ -25,7 +25,7 @@ export default function BriocheNanterre(): VNode {
         <TinLoaf Top={Balls} bake={DEEP_GOLDEN} />
       </At>
       <At at={[690, 552]} scale={0.86}>
-        <LyingSlice section={turned(BRIOCHE_SECTION, -18)} thickness={28} bake={GOLDEN} />
+        <BreadSlice section={turned(BRIOCHE_SECTION, -18)} thickness={28} bake={GOLDEN} />
       </At>
     </g>
   );

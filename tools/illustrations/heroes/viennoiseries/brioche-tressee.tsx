@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
 import { DEEP_GOLDEN } from "../../forms/viennoiseries/bake";
 import { Plait } from "../../forms/viennoiseries/tresse";
-import { Platter, SLATE } from "./platter";
+import { Platter, SLATE } from "../parts/platter";
 
 export default function BriocheTressee(): VNode {
   return (

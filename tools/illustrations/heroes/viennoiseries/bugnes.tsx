@@ -3,7 +3,7 @@ import { GOLDEN } from "../../forms/viennoiseries/bake";
 import { Bugne } from "../../forms/viennoiseries/bugnes";
 import { At } from "../../kit/at";
 import type { HeroProps } from "../hero";
-import { BreadBasket } from "./bread-basket";
+import { BreadBasket } from "./parts/bread-basket";
 
 const BUGNE = { bake: GOLDEN, dusted: true };
 

@@ -14,7 +14,7 @@ import { seeded } from "../../kit/random";
 import { round, scatterOn } from "../../kit/surface";
 import { AlmondFlake } from "../../toppings/nuts/almond";
 import { COLOURS } from "../../vocabulary/colours";
-import { Platter, SLATE } from "./platter";
+import { Platter, SLATE } from "../parts/platter";
 
 const FLAKES = 40;
 

@@ -3,7 +3,7 @@ import { DEEP_GOLDEN } from "../../forms/viennoiseries/bake";
 import { MilkRoll } from "../../forms/viennoiseries/pains-au-lait";
 import { At } from "../../kit/at";
 import { COLOURS } from "../../vocabulary/colours";
-import { BreadBasket } from "./bread-basket";
+import { BreadBasket } from "./parts/bread-basket";
 
 export default function PainsAuLait(): VNode {
   return (

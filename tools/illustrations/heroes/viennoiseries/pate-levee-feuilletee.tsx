@@ -10,7 +10,7 @@ import { times } from "../../kit/maths";
 import { blob, wobble } from "../../kit/paths";
 import { Texture } from "../../kit/texture";
 import { RollingPin } from "../../utensils/rolling-pin";
-import { Platter, SLATE } from "./platter";
+import { Platter, SLATE } from "../parts/platter";
 
 const DOUGH: Bake = { dough: "#f6e6c2", heat: 0, shine: 0 };
 const BUTTER = "#efcb62";

@@ -11,7 +11,7 @@ import { clip, linear, lit, radial, topFill } from "../../../kit/paint";
 import { seeded } from "../../../kit/random";
 import { pathOf, round, type Surface } from "../../../kit/surface";
 import { Texture } from "../../../kit/texture";
-import type { Sliceable } from "./cutaway";
+import type { Sliceable } from "../../parts/cutaway";
 
 type TartRecipe = {
   size: ShellSize;

@@ -1,9 +1,9 @@
 import type { ComponentChildren, VNode } from "preact";
-import { At, type Placement } from "../../../kit/at";
-import { SHADOW } from "../../../kit/colour";
-import { Glow } from "../../../kit/light";
-import type { Point } from "../../../kit/maths";
-import { TABLESPOON } from "../../../utensils/stirrers";
+import { At, type Placement } from "../../kit/at";
+import { SHADOW } from "../../kit/colour";
+import { Glow } from "../../kit/light";
+import type { Point } from "../../kit/maths";
+import { TABLESPOON } from "../../utensils/stirrers";
 
 type Props = Placement & {
   /** Stays upright, whatever the slant of the spoon. */

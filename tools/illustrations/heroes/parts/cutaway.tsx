@@ -1,12 +1,12 @@
 import type { VNode } from "preact";
-import { browning } from "../../../kit/colour";
-import { CastShadow } from "../../../kit/light";
-import { ORIGIN, type Point, pointAt, polar, rotated } from "../../../kit/maths";
-import { sector } from "../../../kit/outlines";
-import { clip } from "../../../kit/paint";
-import { polygon } from "../../../kit/paths";
-import { onEllipse, projectAll } from "../../../kit/projection";
-import type { Spot } from "../../../kit/surface";
+import { browning } from "../../kit/colour";
+import { CastShadow } from "../../kit/light";
+import { ORIGIN, type Point, pointAt, polar, rotated } from "../../kit/maths";
+import { sector } from "../../kit/outlines";
+import { clip } from "../../kit/paint";
+import { polygon } from "../../kit/paths";
+import { onEllipse, projectAll } from "../../kit/projection";
+import type { Spot } from "../../kit/surface";
 
 /** The angles of two cuts, clockwise. */
 export type Cuts = readonly [from: number, to: number];

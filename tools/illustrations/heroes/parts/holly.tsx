@@ -1,9 +1,9 @@
-import { At, stamp } from "../../../kit/at";
-import { dim, LIGHT, lighten, SHADOW } from "../../../kit/colour";
-import { Glow } from "../../../kit/light";
-import type { Point } from "../../../kit/maths";
-import { ballFill, linear } from "../../../kit/paint";
-import { dot } from "../../../kit/paths";
+import { At, stamp } from "../../kit/at";
+import { dim, LIGHT, lighten, SHADOW } from "../../kit/colour";
+import { Glow } from "../../kit/light";
+import type { Point } from "../../kit/maths";
+import { ballFill, linear } from "../../kit/paint";
+import { dot } from "../../kit/paths";
 
 const GREEN = "#3f7248";
 const LEAF =

@@ -1,8 +1,8 @@
-import { At, type Placement, stamp } from "../../../kit/at";
-import { Shadow } from "../../../kit/light";
-import type { Point } from "../../../kit/maths";
-import { Almond } from "../../../toppings/nuts/almond";
-import { Hazelnut, HazelnutHalf } from "../../../toppings/nuts/hazelnut";
+import { At, type Placement, stamp } from "../../kit/at";
+import { Shadow } from "../../kit/light";
+import type { Point } from "../../kit/maths";
+import { Almond } from "../../toppings/nuts/almond";
+import { Hazelnut, HazelnutHalf } from "../../toppings/nuts/hazelnut";
 
 /** Three almonds lying around the origin. */
 export const LooseAlmonds = stamp(() => {

@@ -1,17 +1,17 @@
 import type { ComponentChildren, VNode } from "preact";
-import { CrumbHoles } from "../../../forms/cakes/baked";
-import { type Lie, OnEnd } from "../../../forms/cakes/lengthwise";
-import { LOAF, Loaf, loafSection } from "../../../forms/cakes/loaf";
-import { Flat } from "../../../kit/at";
-import { mix } from "../../../kit/colour";
-import { CastShadow } from "../../../kit/light";
-import { turned } from "../../../kit/outlines";
-import { clip } from "../../../kit/paint";
-import { polygon } from "../../../kit/paths";
-import { Prism } from "../../../kit/prism";
-import { projectAll } from "../../../kit/projection";
-import { pathOf, rectangular } from "../../../kit/surface";
-import { Texture } from "../../../kit/texture";
+import { CrumbHoles } from "../../forms/cakes/baked";
+import { type Lie, OnEnd } from "../../forms/cakes/lengthwise";
+import { LOAF, Loaf, loafSection } from "../../forms/cakes/loaf";
+import { Flat } from "../../kit/at";
+import { mix } from "../../kit/colour";
+import { CastShadow } from "../../kit/light";
+import { turned } from "../../kit/outlines";
+import { clip } from "../../kit/paint";
+import { polygon } from "../../kit/paths";
+import { Prism } from "../../kit/prism";
+import { projectAll } from "../../kit/projection";
+import { pathOf, rectangular } from "../../kit/surface";
+import { Texture } from "../../kit/texture";
 
 type SliceProps = { colour: string; crumb: string; children?: ComponentChildren };
 
@@ -58,7 +58,7 @@ export function CutLoaf({ lie, ...face }: SliceProps & { lie: Lie }): VNode {
 }
 
 /** A slice lying flat, with the middle of its base on the origin. */
-export function LyingSlice({ turn, ...face }: SliceProps & { turn: number }): VNode {
+export function LoafSlice({ turn, ...face }: SliceProps & { turn: number }): VNode {
   const outline = turned(SECTION, turn);
   return (
     <g>

@@ -1,10 +1,10 @@
-import { stamp } from "../../../kit/at";
-import { darken } from "../../../kit/colour";
-import { add, times } from "../../../kit/maths";
-import { circle } from "../../../kit/outlines";
-import { blob, wobble } from "../../../kit/paths";
-import { onEllipse } from "../../../kit/projection";
-import { seeded } from "../../../kit/random";
+import { stamp } from "../../kit/at";
+import { darken } from "../../kit/colour";
+import { add, times } from "../../kit/maths";
+import { circle } from "../../kit/outlines";
+import { blob, wobble } from "../../kit/paths";
+import { onEllipse } from "../../kit/projection";
+import { seeded } from "../../kit/random";
 
 /** What a knife leaves around the origin. */
 export const LooseCrumbs = stamp(({ colour }: { colour: string }) => {

@@ -1,12 +1,12 @@
 import type { VNode } from "preact";
-import type { CakeSize } from "../../../forms/cakes/round-cake";
-import { darken } from "../../../kit/colour";
-import { Disc } from "../../../kit/cylinder";
-import { Gloss } from "../../../kit/light";
-import { lerp, type Point, sample } from "../../../kit/maths";
-import { topFill, wallFill } from "../../../kit/paint";
-import { line, xy } from "../../../kit/paths";
-import { arc, onEllipse } from "../../../kit/projection";
+import type { CakeSize } from "../../forms/cakes/round-cake";
+import { darken } from "../../kit/colour";
+import { Disc } from "../../kit/cylinder";
+import { Gloss } from "../../kit/light";
+import { lerp, type Point, sample } from "../../kit/maths";
+import { topFill, wallFill } from "../../kit/paint";
+import { line, xy } from "../../kit/paths";
+import { arc, onEllipse } from "../../kit/projection";
 
 /** Where a run leaves the edge, as in `onEllipse`, and the share of the wall that it covers. */
 const RUNS = [

@@ -19,7 +19,7 @@ type SliceProps = BakeProps & {
 };
 
 /** A slice that has fallen back from its loaf, with the children set in its crumb. */
-export function LyingSlice({
+export function BreadSlice({
   section,
   thickness,
   bake,
