@@ -4,7 +4,7 @@ import { rectangle } from "../kit/outlines";
 import { polygon } from "../kit/paths";
 import { project, projectAll } from "../kit/projection";
 import { rectangular } from "../kit/surface";
-import { PLASTIC } from "../scenes/waiting/film";
+import { CLEAR_PLASTIC } from "./clear-plastic";
 import { enamelFill } from "./enamel";
 import { GLASS_EDGE, GLASS_FILL } from "./glassware";
 import type { PlaceProps, Vessel } from "./place";
@@ -47,7 +47,13 @@ const Front = stamp(({ palette: { enamel } }: PlaceProps) => (
       stroke={dim(enamel, 0.3)}
       stroke-width={28}
     />
-    <path d={LID} fill={PLASTIC} fill-opacity={0.7} stroke={enamelFill(enamel)} stroke-width={28} />
+    <path
+      d={LID}
+      fill={CLEAR_PLASTIC}
+      fill-opacity={0.7}
+      stroke={enamelFill(enamel)}
+      stroke-width={28}
+    />
     {[-200, 200].map((x) => (
       <Clip at={project([x, SIZE.halfDepth + 14], SIZE.height)} colour={enamel} />
     ))}

@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
-import { dim, lighten } from "../kit/colour";
-import { metalFill, STEEL } from "../kit/paint";
+import { metalFill } from "../kit/paint";
+import { SteelWire } from "./steel-wire";
 
 const BALLOON = [112, 84, 50, 16]
   .map(
@@ -19,23 +19,6 @@ const BEATERS = {
 };
 
 export type BeaterName = keyof typeof BEATERS;
-
-/** Steel wire or rod along a path. */
-export function SteelWire({ d, width }: { d: string; width: number }): VNode {
-  const shift = (share: number): string => `translate(${-width * share} ${-width * share})`;
-  return (
-    <g fill="none">
-      <path d={d} stroke={dim(STEEL, 0.42)} stroke-width={width} />
-      <path d={d} transform={shift(0.08)} stroke={STEEL} stroke-width={width * 0.66} />
-      <path
-        d={d}
-        transform={shift(0.16)}
-        stroke={lighten(STEEL, 0.85)}
-        stroke-width={width * 0.26}
-      />
-    </g>
-  );
-}
 
 /** A stand mixer's attachment, hanging from the origin. */
 export function Beater({ name }: { name: BeaterName }): VNode {

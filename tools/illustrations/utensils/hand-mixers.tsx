@@ -6,7 +6,7 @@ import { Gloss } from "../kit/light";
 import type { Point } from "../kit/maths";
 import { metalFill } from "../kit/paint";
 import { enamelFill } from "../places/enamel";
-import { SteelWire } from "./beaters";
+import { SteelWire } from "./steel-wire";
 
 const BEATER =
   "M0-250V10M0-128C-58-120-52 10 0 10S58-120 0-128M0-128C-22-116-20 10 0 10S22-116 0-128";

@@ -8,7 +8,7 @@ import { curve, dot } from "../kit/paths";
 import { arc } from "../kit/projection";
 import { round, type Surface } from "../kit/surface";
 import type { Vessel } from "../places/place";
-import { SteelWire } from "./beaters";
+import { SteelWire } from "./steel-wire";
 import { WoodenHandle } from "./tool";
 
 const RADIUS = 280;

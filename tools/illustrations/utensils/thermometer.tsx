@@ -8,7 +8,7 @@ import { Numerals } from "../kit/numerals";
 import { linear, metalFill, STEEL } from "../kit/paint";
 import { line } from "../kit/paths";
 import { enamelFill } from "../places/enamel";
-import { SteelWire } from "./beaters";
+import { SteelWire } from "./steel-wire";
 
 const CASE = "#f1eee8";
 const SCREEN = linear(

@@ -8,9 +8,9 @@ import type { Point } from "../kit/maths";
 import { clip, linear, metalFill, STEEL, topFill } from "../kit/paint";
 import { dot } from "../kit/paths";
 import { enamelFill } from "../places/enamel";
-import { SteelWire } from "./beaters";
 import { GlovedHand } from "./gloved-hand";
 import { COPPER, PanHandle } from "./pan-handle";
+import { SteelWire } from "./steel-wire";
 
 // Each is drawn upright around the middle of its opening, then tipped about its left lip.
 

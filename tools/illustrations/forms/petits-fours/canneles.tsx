@@ -11,7 +11,7 @@ import { projectAll } from "../../kit/projection";
 import { seeded } from "../../kit/random";
 import { round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
-import { MetalWall } from "../../utensils/cutter";
+import { MetalWall } from "../../utensils/metal-wall";
 import { COPPER } from "../../utensils/pan-handle";
 import { batchOf } from "../batch";
 import { type DrawnLayer, splitBody } from "../layers";

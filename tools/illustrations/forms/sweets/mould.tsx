@@ -10,7 +10,7 @@ import { polygon } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { evenly } from "../../kit/shading";
 import { pointOn, raised, rectangular } from "../../kit/surface";
-import { TIN_SHAPES } from "../../scenes/handwork/tins/tin-shapes";
+import { TIN_SHAPES } from "../../utensils/tin-shapes";
 import type { DrawnLayer } from "../layers";
 import { outerColour, warmed } from "./sweet";
 import { SHELL_HALF_LENGTH, UpturnedShell } from "./upturned-shell";

@@ -8,7 +8,7 @@ import { STEEL } from "../../kit/paint";
 import { profileOf } from "../../kit/profile";
 import { round } from "../../kit/surface";
 import { LooseStrawberry, StrawberryHalf } from "../../toppings/fruit/strawberry";
-import { SteelWire } from "../../utensils/beaters";
+import { SteelWire } from "../../utensils/steel-wire";
 import { Billow } from "./parts/spooned";
 
 const MOUSSELINE = "#fbe8ae";

@@ -13,25 +13,13 @@ import {
   towards,
 } from "../../kit/maths";
 import { circle, rectangle } from "../../kit/outlines";
-import { clip, linear } from "../../kit/paint";
+import { clip } from "../../kit/paint";
 import { polygon, taper, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { inset, pointOn, raised, type Surface } from "../../kit/surface";
+import { CLEAR_PLASTIC } from "../../places/clear-plastic";
 import { GLASS_EDGE } from "../../places/glassware";
 import type { Staged } from "../stage";
-
-export const PLASTIC = linear(
-  [
-    [0, "#ffffff", 0.34],
-    [0.22, "#eaf4f8", 0.1],
-    [0.34, "#ffffff", 0.36],
-    [0.42, "#eaf4f8", 0.06],
-    [0.7, "#eaf4f8", 0.08],
-    [0.78, "#ffffff", 0.26],
-    [1, "#dcebf0", 0.2],
-  ],
-  25,
-);
 
 /** How far the film is tucked down the side of a vessel. */
 const TUCK = 46;
@@ -111,7 +99,13 @@ export function Film({ over }: { over: Staged }): VNode {
   return (
     <g>
       <path d={shape} fill="none" stroke={GLASS_EDGE} stroke-opacity={0.3} stroke-width={6} />
-      <path d={shape} fill={PLASTIC} stroke="#ffffff" stroke-opacity={0.8} stroke-width={2.5} />
+      <path
+        d={shape}
+        fill={CLEAR_PLASTIC}
+        stroke="#ffffff"
+        stroke-opacity={0.8}
+        stroke-width={2.5}
+      />
       <g clip-path={clip(shape)}>
         <path d={creases} transform="translate(2 2)" fill={GLASS_EDGE} fill-opacity={0.25} />
         <path d={creases} fill="#ffffff" fill-opacity={0.6} />

@@ -6,10 +6,11 @@ import { Glow } from "../../kit/light";
 import { metalFill } from "../../kit/paint";
 import { pointOn } from "../../kit/surface";
 import { Table } from "../../kit/table";
+import { CLEAR_PLASTIC } from "../../places/clear-plastic";
 import { StepTimer } from "../readings";
 import type { Scene, SceneProps } from "../scene";
 import { stage, WORK_BOX } from "../stage";
-import { Film, PLASTIC } from "./film";
+import { Film } from "./film";
 
 const CARDBOARD = "#c39c6c";
 
@@ -19,7 +20,7 @@ function Roll(): VNode {
       <Glow at={[14, 36]} rx={290} ry={34} colour={SHADOW} opacity={0.35} />
       <path
         d="M-220 20H220L200 170Q100 150 0 172T-240 160Z"
-        fill={PLASTIC}
+        fill={CLEAR_PLASTIC}
         stroke="#ffffff"
         stroke-opacity={0.7}
         stroke-width={2}

@@ -3,7 +3,7 @@ import { At } from "../../kit/at";
 import { Gloss } from "../../kit/light";
 import { lerp, sample } from "../../kit/maths";
 import { inset, pathOf, pointOn, rectangular, type Surface } from "../../kit/surface";
-import { PLASTIC } from "../../scenes/waiting/film";
+import { CLEAR_PLASTIC } from "../../places/clear-plastic";
 import { COLOURS } from "../../vocabulary/colours";
 import type { Topping } from "../topping";
 
@@ -18,7 +18,7 @@ export function GuitarSheet({ surface }: { surface: Surface }): VNode {
     <g>
       <path
         d={pathOf(surface)}
-        fill={PLASTIC}
+        fill={CLEAR_PLASTIC}
         stroke="#ffffff"
         stroke-opacity={0.9}
         stroke-width={3}

@@ -5,6 +5,8 @@ import { pathOf, pointOn } from "../../../kit/surface";
 import type { DrawnPlace, Support } from "../../../places/place";
 import plaque from "../../../places/plaque";
 import { LINING } from "../../../places/trough";
+import type { TinShape } from "../../../utensils/tin-shapes";
+import { RING_SHAPES, TIN_SHAPES } from "../../../utensils/tin-shapes";
 import type { SceneProps } from "../../scene";
 import { atTheBench, byUtensil, onBench, showing, uses, WORKTOP } from "../bench";
 import { BothHands } from "../hands";
@@ -12,8 +14,6 @@ import { Acetate } from "./acetate";
 import { drawEmptyTin, Greased } from "./empty-tin";
 import { Greasing } from "./greasing";
 import { LiftedSheet } from "./lifted-sheet";
-import type { TinShape } from "./tin-shapes";
-import { RING_SHAPES, TIN_SHAPES } from "./tin-shapes";
 import { WrappedCone } from "./wrapped-cone";
 
 const BARE_TRAY: Support = {

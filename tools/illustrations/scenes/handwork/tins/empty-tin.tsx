@@ -13,9 +13,9 @@ import { project, projectAll } from "../../../kit/projection";
 import { seeded } from "../../../kit/random";
 import type { Surface } from "../../../kit/surface";
 import { inset, pathOf, pointOn, rectangular, round, scatterOn } from "../../../kit/surface";
-import { MetalWall } from "../../../utensils/cutter";
+import { MetalWall } from "../../../utensils/metal-wall";
+import type { TinShape } from "../../../utensils/tin-shapes";
 import { WITHIN_REACH } from "../bench";
-import type { TinShape } from "./tin-shapes";
 
 /** What a tin is being lined with, by colour. */
 type Coats = { fat?: string; dust?: string; floor?: string; walls?: string };

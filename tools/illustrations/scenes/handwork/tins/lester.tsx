@@ -1,11 +1,9 @@
 import { Hand } from "../../../kit/hand";
 import { add } from "../../../kit/maths";
 import { round, scatterOn } from "../../../kit/surface";
-import { Bean, Frill } from "../../../toppings/finishes/billes-de-cuisson";
+import { Bean } from "../../../toppings/finishes/billes-de-cuisson";
 import { atTheBench, onBench } from "../bench";
 import { falling } from "../shower";
-
-export { Bean, Frill };
 
 export default atTheBench((props) => {
   const { art, top } = onBench(props);

@@ -6,7 +6,7 @@ import { pointAt } from "../../../kit/maths";
 import { circle } from "../../../kit/outlines";
 import { onEllipse } from "../../../kit/projection";
 import { pointOn } from "../../../kit/surface";
-import { MetalWall } from "../../../utensils/cutter";
+import { MetalWall } from "../../../utensils/metal-wall";
 import { GRAPHITE, PENCIL } from "../../../utensils/pencil";
 import type { SceneProps } from "../../scene";
 import { onBench, uses } from "../bench";

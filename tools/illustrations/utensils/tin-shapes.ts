@@ -1,7 +1,7 @@
-import { cos, lerp, type Point, sample, sin, times } from "../../../kit/maths";
-import { circle, fluted, rectangle, turned } from "../../../kit/outlines";
-import { STEEL } from "../../../kit/paint";
-import { COPPER } from "../../../utensils/pan-handle";
+import { cos, lerp, type Point, sample, sin, times } from "../kit/maths";
+import { circle, fluted, rectangle, turned } from "../kit/outlines";
+import { STEEL } from "../kit/paint";
+import { COPPER } from "./pan-handle";
 
 export type TinShape = {
   /** The opening, from above. */
