@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { drawHero } from "./heroes/draw-hero";
+import { drawHero } from "./draw-hero";
 import { LaidOut } from "./ingredients/laid-out";
 import { type Palette, paletteOf } from "./kit/palette";
 import { toSvg } from "./kit/svg";

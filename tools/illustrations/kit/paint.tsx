@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { brightness, darken, dim, lighten } from "./colour";
+import { brightness, darken, dim, lighten, mix, SHADOW } from "./colour";
 import { cos, lerp, type Point, sin } from "./maths";
 import { define } from "./svg";
 
@@ -80,6 +80,21 @@ export function wallFill(colour: string, angle = 0): string {
       [0.5, colour],
       [0.88, darken(colour, 0.26)],
       [1, darken(colour, 0.2)],
+    ],
+    angle,
+  );
+}
+
+/** Across a glazed, painted or paper wall. White keeps a paler shade than `wallFill` gives it. */
+export function glazeFill(colour: string, angle = 0): string {
+  const shaded = (amount: number): string => mix(colour, SHADOW, amount);
+  return linear(
+    [
+      [0, shaded(0.06)],
+      [0.22, lit(colour, 0.36)],
+      [0.52, colour],
+      [0.88, shaded(0.27)],
+      [1, shaded(0.19)],
     ],
     angle,
   );

@@ -1,12 +1,12 @@
 import type { VNode } from "preact";
 import { Crescent } from "../../forms/biscuits/shaped/lunes";
-import { VanillaFlower, VanillaPod } from "../../ingredients/vanilla";
 import { At } from "../../kit/at";
 import { browning, darken } from "../../kit/colour";
 import { TILT } from "../../kit/projection";
 import { inset, pathOf, scatterOn } from "../../kit/surface";
 import { bowlOf } from "../../places/bowl";
 import { Filled } from "../../places/filled";
+import { VanillaFlower, VanillaPod } from "../../toppings/vanilla";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
 import { HOLLY_RED } from "./parts/festive-colours";

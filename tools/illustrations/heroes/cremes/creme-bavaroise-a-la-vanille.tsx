@@ -1,11 +1,11 @@
 import type { VNode } from "preact";
 import { Glass } from "../../forms/dishes/glass";
 import { CreamStratum } from "../../forms/dishes/stratum";
-import { VanillaFlower, VanillaPod } from "../../ingredients/vanilla";
 import { type Placement, stamp } from "../../kit/at";
 import { Gloss } from "../../kit/light";
 import { profileOf } from "../../kit/profile";
 import { arc } from "../../kit/projection";
+import { VanillaFlower, VanillaPod } from "../../toppings/vanilla";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../parts/enamel-plate";
 import { Seeds } from "./parts/spooned";

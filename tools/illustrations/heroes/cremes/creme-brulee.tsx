@@ -1,7 +1,6 @@
 import type { VNode } from "preact";
 import { BurntSugar } from "../../forms/dishes/burnt-sugar";
 import { Crock, Pleats } from "../../forms/dishes/crock";
-import { VanillaFlower, VanillaPod } from "../../ingredients/vanilla";
 import { At, type Placement, stamp } from "../../kit/at";
 import { browning, darken, LIGHT } from "../../kit/colour";
 import type { Point } from "../../kit/maths";
@@ -9,6 +8,7 @@ import { clip, linear, lit } from "../../kit/paint";
 import { polygon } from "../../kit/paths";
 import { PORCELAIN } from "../../kit/plate";
 import { profileOf } from "../../kit/profile";
+import { VanillaFlower, VanillaPod } from "../../toppings/vanilla";
 import type { HeroProps } from "../hero";
 import { Spoon } from "../parts/spoon";
 import { Quenelle, Seeds } from "./parts/spooned";

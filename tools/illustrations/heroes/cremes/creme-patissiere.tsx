@@ -1,7 +1,6 @@
 import type { VNode } from "preact";
 import { colourLayer } from "../../forms/layers";
 import creme from "../../forms/mixtures/creme";
-import { VanillaFlower, VanillaPod } from "../../ingredients/vanilla";
 import { At } from "../../kit/at";
 import { Dollop } from "../../kit/dollop";
 import { dot } from "../../kit/paths";
@@ -9,6 +8,7 @@ import { PORCELAIN } from "../../kit/plate";
 import { scatterOn } from "../../kit/surface";
 import { bowlOf } from "../../places/bowl";
 import { Filled } from "../../places/filled";
+import { VanillaFlower, VanillaPod } from "../../toppings/vanilla";
 import type { HeroProps } from "../hero";
 
 const BOWL = bowlOf({ radius: 345, height: 225, inside: PORCELAIN });

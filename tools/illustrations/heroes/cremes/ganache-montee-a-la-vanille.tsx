@@ -1,10 +1,10 @@
 import type { VNode } from "preact";
 import chocolatBlanc from "../../ingredients/chocolate/chocolat-blanc";
-import { VanillaFlower, VanillaPod } from "../../ingredients/vanilla";
 import { At } from "../../kit/at";
 import { dim, SHADOW } from "../../kit/colour";
 import { Glow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
+import { VanillaFlower, VanillaPod } from "../../toppings/vanilla";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../parts/enamel-plate";
 import { Quenelle, Seeds } from "./parts/spooned";

@@ -1,13 +1,14 @@
 import type { VNode } from "preact";
 import { CreamedRice } from "../../forms/dishes/creamed-rice";
 import { Crock } from "../../forms/dishes/crock";
-import { glazeOf, Stripe } from "../../ingredients/containers/pot";
-import { VanillaPod } from "../../ingredients/vanilla";
+import { Stripe } from "../../ingredients/containers/pot";
 import { stamp } from "../../kit/at";
 import { darken, lighten } from "../../kit/colour";
 import { Volume } from "../../kit/light";
+import { glazeFill } from "../../kit/paint";
 import { dot } from "../../kit/paths";
 import { profileOf } from "../../kit/profile";
+import { VanillaPod } from "../../toppings/vanilla";
 import { COLOURS } from "../../vocabulary/colours";
 import { Spoon } from "../parts/spoon";
 import { Seeds } from "./parts/spooned";
@@ -19,7 +20,7 @@ const EARS = dot([-300, -170], 58, 34) + dot([300, -170], 58, 34);
 const Porringer = stamp(() => (
   <g>
     <path d={EARS} transform="translate(0 12)" fill={darken(EARTHENWARE, 0.3)} />
-    <path d={EARS} fill={glazeOf(lighten(EARTHENWARE, 0.15))} />
+    <path d={EARS} fill={glazeFill(lighten(EARTHENWARE, 0.15))} />
     <Crock
       profile={PORRINGER}
       zoom={2.5}

@@ -1,11 +1,10 @@
 import type { VNode } from "preact";
 import { Eclair } from "../../forms/choux/eclair";
 import { Spread } from "../../forms/spread";
-import { glazeOf } from "../../ingredients/containers/pot";
 import { At } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { Gloss, Glow } from "../../kit/light";
-import { ballFill, STEEL } from "../../kit/paint";
+import { ballFill, glazeFill, STEEL } from "../../kit/paint";
 import { Plate } from "../../kit/plate";
 import { bowlOf } from "../../places/bowl";
 import { Filled } from "../../places/filled";
@@ -30,7 +29,7 @@ function Ribbon(): VNode {
           <ellipse rx={reach} ry={reach * 0.33} fill={ballFill(FONDANT)} />
         </At>
       ))}
-      <path d={RIBBON} fill={glazeOf(FONDANT)} />
+      <path d={RIBBON} fill={glazeFill(FONDANT)} />
       <Gloss
         along={[
           [-46, -320],

@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
 import { Resting } from "../../forms/macarons/resting";
-import { VanillaFlower, VanillaPod } from "../../ingredients/vanilla";
+import { VanillaFlower, VanillaPod } from "../../toppings/vanilla";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../parts/enamel-plate";
 import { FLAVOURS } from "./parts/flavours";

@@ -1,10 +1,10 @@
 import type { VNode } from "preact";
 import { Cigarette } from "../../forms/petits-fours/cigarettes";
 import { Glassware } from "../../ingredients/containers/glassware";
-import { VanillaFlower } from "../../ingredients/vanilla";
 import { At, type Placement } from "../../kit/at";
 import type { Point } from "../../kit/maths";
 import { profileOf } from "../../kit/profile";
+import { VanillaFlower } from "../../toppings/vanilla";
 import type { HeroProps } from "../hero";
 import { Platter } from "../parts/platter";
 

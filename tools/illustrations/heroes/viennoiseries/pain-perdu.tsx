@@ -1,7 +1,6 @@
 import type { VNode } from "preact";
 import { DEEP_GOLDEN, glazed } from "../../forms/viennoiseries/bake";
 import { BriocheSlice } from "../../forms/viennoiseries/tranches";
-import { VanillaPod } from "../../ingredients/vanilla";
 import { At } from "../../kit/at";
 import { Gloss } from "../../kit/light";
 import { circle } from "../../kit/outlines";
@@ -9,6 +8,7 @@ import { topFill } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
 import { arc, projectAll } from "../../kit/projection";
+import { VanillaPod } from "../../toppings/vanilla";
 import { COLOURS } from "../../vocabulary/colours";
 
 const CARAMELISED = glazed(DEEP_GOLDEN);

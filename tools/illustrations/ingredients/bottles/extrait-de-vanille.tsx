@@ -1,5 +1,5 @@
+import { VanillaFlower } from "../../toppings/vanilla";
 import { bottleOf } from "../containers/bottle";
-import { VanillaFlower } from "../vanilla";
 
 export default bottleOf({
   shape: "phial",

@@ -3,7 +3,7 @@ import { brightness, darken, dim, lighten } from "../../kit/colour";
 import { Disc } from "../../kit/cylinder";
 import { Gloss, Glow } from "../../kit/light";
 import { lerp } from "../../kit/maths";
-import { linear, lit, radial, topFill } from "../../kit/paint";
+import { glazeFill, linear, lit, radial, topFill } from "../../kit/paint";
 import {
   meridianOf,
   mouthOf,
@@ -13,7 +13,7 @@ import {
   silhouetteOf,
 } from "../../kit/profile";
 import { arc } from "../../kit/projection";
-import { glazeOf, StandingShadow } from "./pot";
+import { StandingShadow } from "./pot";
 
 const GLASS = "#dcebec";
 const GLASS_EDGE = "#5f7f88";
@@ -49,7 +49,7 @@ function Poured({ profile, colour, level, clear }: Contents & { profile: Profile
   );
   return (
     <g fill-opacity={clear ? lerp(1, 0.74, brightness(colour) ** 3) : 1}>
-      <path d={silhouetteOf(body)} fill={clear ? backlit : glazeOf(colour)} />
+      <path d={silhouetteOf(body)} fill={clear ? backlit : glazeFill(colour)} />
       <Disc
         at={[0, -level]}
         radius={radius}
@@ -89,7 +89,7 @@ export function Glassware({ profile, contents, tint, children }: Props): VNode {
       <path d={outline} fill={GLASS} fill-opacity={0.42} />
       {contents && <Poured profile={profile} {...contents} />}
       {children}
-      {tint && <path d={outline} fill={glazeOf(tint)} fill-opacity={0.82} />}
+      {tint && <path d={outline} fill={glazeFill(tint)} fill-opacity={0.82} />}
       <path
         d={outline}
         fill={REFLECTIONS}

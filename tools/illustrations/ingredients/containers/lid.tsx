@@ -4,13 +4,12 @@ import { darken, dim, lighten } from "../../kit/colour";
 import { Cylinder, Disc, roundWall } from "../../kit/cylinder";
 import { lerp, ORIGIN, sample } from "../../kit/maths";
 import { fluted } from "../../kit/outlines";
-import { clip, linear, metalFill, topFill } from "../../kit/paint";
+import { clip, glazeFill, linear, metalFill, topFill } from "../../kit/paint";
 import { curve, dot, line, polygon, xy } from "../../kit/paths";
 import { mouthOf, type Profile } from "../../kit/profile";
 import { arc, onEllipse, projectAll } from "../../kit/projection";
 import { evenly, specks } from "../../kit/shading";
 import { LINEN } from "../../kit/table";
-import { glazeOf } from "./pot";
 
 type Props = { profile: Profile; colour: string; height?: number };
 
@@ -76,7 +75,7 @@ export function ClothCover({ profile, colour }: Omit<Props, "height">): VNode {
   return (
     <At at={[0, -height]}>
       <g fill="none" stroke={colour} stroke-opacity={0.42} stroke-width={9}>
-        <path d={skirt} fill={glazeOf(LINEN)} stroke="none" />
+        <path d={skirt} fill={glazeFill(LINEN)} stroke="none" />
         <g clip-path={clip(skirt)}>
           <path d={pleats.join("")} />
           <path d={curve(arc(radius + 12, 0, 180, [0, 15]))} />

@@ -3,26 +3,11 @@ import { At } from "../../kit/at";
 import { darken, lighten, mix, SHADOW } from "../../kit/colour";
 import { Disc, roundWall } from "../../kit/cylinder";
 import { Gloss, Glow, Shadow } from "../../kit/light";
-import { clip, linear, lit, metalFill, topFill } from "../../kit/paint";
+import { clip, glazeFill, linear, metalFill, topFill } from "../../kit/paint";
 import { curve, polygon } from "../../kit/paths";
 import { meridianOf, mouthOf, type Profile, radiusAt, silhouetteOf } from "../../kit/profile";
 import { arc } from "../../kit/projection";
 import { PORTION_SIZE } from "../ingredient";
-
-/** Across a glazed, painted or paper wall. White keeps a paler shade than `wallFill` gives it. */
-export function glazeOf(colour: string, angle = 0): string {
-  const shaded = (amount: number): string => mix(colour, SHADOW, amount);
-  return linear(
-    [
-      [0, shaded(0.06)],
-      [0.22, lit(colour, 0.36)],
-      [0.52, colour],
-      [0.88, shaded(0.27)],
-      [1, shaded(0.19)],
-    ],
-    angle,
-  );
-}
 
 type ShadowProps = { radius: number; height: number; opacity?: number };
 
@@ -73,7 +58,7 @@ export function Pot({
   return (
     <g>
       <StandingShadow radius={radiusAt(profile, height * 0.25)} height={height} />
-      <path d={outline} fill={finish === "metal" ? metalFill(colour) : glazeOf(colour)} />
+      <path d={outline} fill={finish === "metal" ? metalFill(colour) : glazeFill(colour)} />
       {pattern}
       <path
         d={outline}
@@ -94,7 +79,7 @@ export function Pot({
       )}
       <At at={[0, -height]}>
         <Disc at={[0, 2.5]} radius={radius} stroke={mix(inside, SHADOW, 0.3)} stroke-width={5} />
-        <Disc radius={radius} {...lip} fill={glazeOf(mix(inside, SHADOW, 0.1), 180)} />
+        <Disc radius={radius} {...lip} fill={glazeFill(mix(inside, SHADOW, 0.1), 180)} />
         {children && <g clip-path={clip(aboveNearWall)}>{children}</g>}
         <path d={curve(arc(radius, 0, 180))} {...lip} />
       </At>
@@ -110,7 +95,7 @@ export function Stripe({ profile, from, to, colour }: StripeProps): VNode {
     <At at={[0, -from]}>
       <path
         d={roundWall(radiusAt(profile, from), to - from, radiusAt(profile, to))}
-        fill={glazeOf(colour)}
+        fill={glazeFill(colour)}
       />
     </At>
   );

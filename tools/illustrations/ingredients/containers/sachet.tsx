@@ -3,10 +3,10 @@ import { At } from "../../kit/at";
 import { SHADOW } from "../../kit/colour";
 import { CastShadow } from "../../kit/light";
 import { rectangle } from "../../kit/outlines";
+import { glazeFill } from "../../kit/paint";
 import { polygon } from "../../kit/paths";
 import { Spill } from "../heap";
 import { LABEL_PAPER } from "./label";
-import { glazeOf } from "./pot";
 
 const HALF_WIDTH = 62;
 const HALF_LENGTH = 84;
@@ -39,7 +39,7 @@ function Envelope({ paper, ink, children }: Omit<Props, "powder">): VNode {
       />
       <path
         d={polygon(rectangle(HALF_WIDTH - SEAL, HALF_LENGTH - SEAL, 8))}
-        fill={glazeOf(paper, 12)}
+        fill={glazeFill(paper, 12)}
       />
       <circle cy={-18} r={38} fill={LABEL_PAPER} stroke={ink} stroke-width={3} />
       <At at={[0, -18]}>{children}</At>

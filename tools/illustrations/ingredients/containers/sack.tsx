@@ -3,12 +3,12 @@ import { At } from "../../kit/at";
 import { darken, LIGHT, SHADOW } from "../../kit/colour";
 import { Disc } from "../../kit/cylinder";
 import { add, type Point } from "../../kit/maths";
-import { lit } from "../../kit/paint";
+import { glazeFill, lit } from "../../kit/paint";
 import { patch, taper, wobble } from "../../kit/paths";
 import { arc } from "../../kit/projection";
 import { Texture } from "../../kit/texture";
 import { Heap, Spill } from "../heap";
-import { glazeOf, StandingShadow } from "./pot";
+import { StandingShadow } from "./pot";
 
 const BODY =
   "M-64-126C-74-90-84-44-79-8-81 2-88 12-78 17-40 38 40 38 76 17 88 12 81 2 79-8 84-44 74-92 64-126Z";
@@ -59,7 +59,7 @@ export function Sack({ cloth, flour, children }: Props): VNode {
     <g>
       <StandingShadow radius={84} height={150} />
       <Texture of="dough">
-        <path d={BODY} fill={glazeOf(cloth)} />
+        <path d={BODY} fill={glazeFill(cloth)} />
       </Texture>
       <path d={creases} fill={SHADOW} fill-opacity={0.15} />
       <path d={creases} transform="translate(-4 -2)" fill={LIGHT} fill-opacity={0.2} />
@@ -75,8 +75,8 @@ export function Sack({ cloth, flour, children }: Props): VNode {
       <Heap at={add(MOUTH, [0, 7])} colour={flour} radius={64} height={66} />
       <path
         d={patch(cuffEdge(70, 0), cuffEdge(77, 22).toReversed())}
-        fill={glazeOf(lit(cloth, 0.2))}
-        stroke={glazeOf(lit(cloth, 0.2))}
+        fill={glazeFill(lit(cloth, 0.2))}
+        stroke={glazeFill(lit(cloth, 0.2))}
         stroke-width={6}
       />
       <path d={taper(cuffEdge(70, 1), 5)} fill={lit(cloth, 0.6)} />

@@ -1,11 +1,10 @@
 import { At } from "../../kit/at";
 import { dim, lighten, SHADOW } from "../../kit/colour";
 import { Glow } from "../../kit/light";
-import { metalFill, STEEL } from "../../kit/paint";
+import { glazeFill, metalFill, STEEL } from "../../kit/paint";
 import { type Grain, Heap, Spill } from "../heap";
 import { type Ingredient, ingredient } from "../ingredient";
 import { OLIVE_WOOD } from "./dishes";
-import { glazeOf } from "./pot";
 
 const HOLLOW = "M-104 14C-84-22-10-62 36-74 62-70 72-30 56-8 10 18-70 44-104 14Z";
 const NEAR_WALL = "M-104 14C-60 26 6-6 50-44 60-38 64-20 56-8 10 22-72 48-104 14Z";
@@ -23,17 +22,20 @@ export function scoopOf(colour: string, grain: Grain, material: "steel" | "wood"
         <At at={[50, -42]} turn={-22}>
           <path
             d="M0-8C24-6 44-15 64-14 80-12 80 12 64 14 44 15 24 6 0 8Z"
-            fill={glazeOf(OLIVE_WOOD, 90)}
+            fill={glazeFill(OLIVE_WOOD, 90)}
           />
         </At>
         <path
           d={HOLLOW}
-          fill={glazeOf(dim(body, 0.14), 200)}
+          fill={glazeFill(dim(body, 0.14), 200)}
           stroke={lighten(body, 0.4)}
           stroke-width={3}
         />
         <Heap at={[-24, -8]} turn={-20} colour={colour} grain={grain} radius={72} height={58} />
-        <path d={NEAR_WALL} fill={material === "steel" ? metalFill(body, 60) : glazeOf(body, 50)} />
+        <path
+          d={NEAR_WALL}
+          fill={material === "steel" ? metalFill(body, 60) : glazeFill(body, 50)}
+        />
         <path
           d="M-104 14C-60 26 6-6 50-44"
           fill="none"

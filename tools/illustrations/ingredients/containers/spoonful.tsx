@@ -1,10 +1,9 @@
 import { stamp } from "../../kit/at";
 import { lighten, mix, SHADOW } from "../../kit/colour";
 import { CastShadow } from "../../kit/light";
-import { metalFill, STEEL, topFill } from "../../kit/paint";
+import { glazeFill, metalFill, STEEL, topFill } from "../../kit/paint";
 import { specks } from "../../kit/shading";
 import { type Grain, Heap } from "../heap";
-import { glazeOf } from "./pot";
 
 const SPOON =
   "M-52 0C-52-30-24-42 4-38 30-34 42-12 60-9L160-12C176-12 176 12 160 12L60 9C42 12 30 34 4 38-24 42-52 30-52 0Z";
@@ -21,7 +20,7 @@ export const Spoonful = stamp(({ colour, grain, steel = false }: Props) => {
       <g transform={LYING}>
         <CastShadow d={SPOON} height={7} />
       </g>
-      <ellipse cy={-4} rx={46} ry={27} fill={glazeOf(mix(material, SHADOW, 0.25))} />
+      <ellipse cy={-4} rx={46} ry={27} fill={glazeFill(mix(material, SHADOW, 0.25))} />
       <path d={SPOON} transform={`translate(0 -8)${LYING}`} fill={mix(material, SHADOW, 0.42)} />
       <path
         d={SPOON}

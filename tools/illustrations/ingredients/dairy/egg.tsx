@@ -2,12 +2,11 @@ import { At, stamp } from "../../kit/at";
 import { LIGHT } from "../../kit/colour";
 import { Glow, Shadow } from "../../kit/light";
 import { type Point, pointAt, times } from "../../kit/maths";
-import { clip } from "../../kit/paint";
+import { clip, glazeFill } from "../../kit/paint";
 import { line, polygon, xy } from "../../kit/paths";
 import { onEllipse } from "../../kit/projection";
 import { seeded } from "../../kit/random";
 import { plump, Shine, specks, type Tones } from "../../kit/shading";
-import { glazeOf } from "../containers/pot";
 
 const EGG = "M0-54C24-54 41-18 41 8 41 34 23 50 0 50-23 50-41 34-41 8-41-18-24-54 0-54Z";
 const BROWN: Tones = ["#f9dfc2", "#e6b58a", "#bf8556", "#c8946a"];
@@ -48,7 +47,7 @@ export const EggShell = stamp(({ yolk = false }: { yolk?: boolean }) => {
   return (
     <g>
       <Shadow at={[4, 0]} rx={32} ry={13} />
-      <path d={polygon(BREAK)} fill={glazeOf("#fbf1e0", 180)} />
+      <path d={polygon(BREAK)} fill={glazeFill("#fbf1e0", 180)} />
       {yolk && <Yolk at={[0, -24]} scale={0.88} />}
       <path d={`${nearEdge}C-40-14-22 8 0 8S40-14 ${xy(pointAt(BREAK, 0))}Z`} fill={plump(BROWN)} />
       <path d={nearEdge} fill="none" stroke={LIGHT} stroke-width={1.8} />

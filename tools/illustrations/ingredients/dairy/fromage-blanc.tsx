@@ -1,8 +1,9 @@
 import { WOOD } from "../../kit/boards";
 import { Dollop } from "../../kit/dollop";
+import { glazeFill } from "../../kit/paint";
 import { COLOURS } from "../../vocabulary/colours";
 import { SmallBowl } from "../containers/dishes";
-import { glazeOf, Pool } from "../containers/pot";
+import { Pool } from "../containers/pot";
 import { ingredient } from "../ingredient";
 
 export default ingredient({
@@ -11,7 +12,7 @@ export default ingredient({
   Portion: ({ palette }) => (
     <SmallBowl palette={palette}>
       <Pool radius={98} colour={COLOURS.blanc} />
-      <path d="M36 8 88-70" stroke={glazeOf(WOOD)} stroke-width={13} />
+      <path d="M36 8 88-70" stroke={glazeFill(WOOD)} stroke-width={13} />
       <Dollop at={[-4, 16]} colour={COLOURS.blanc} scale={0.68} />
     </SmallBowl>
   ),

@@ -4,14 +4,13 @@ import { WOOD } from "../../kit/boards";
 import { darken, SHADOW } from "../../kit/colour";
 import { Gloss, Glow } from "../../kit/light";
 import { circle } from "../../kit/outlines";
-import { ballFill, linear, lit } from "../../kit/paint";
+import { ballFill, glazeFill, linear, lit } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { profileOf } from "../../kit/profile";
 import { arc, projectAll } from "../../kit/projection";
 import { evenly } from "../../kit/shading";
 import { COLOURS } from "../../vocabulary/colours";
 import { Glassware } from "../containers/glassware";
-import { glazeOf } from "../containers/pot";
 import { ingredient } from "../ingredient";
 
 const POT = profileOf({ 0: 44, 6: 58, 50: 76, 96: 62, 106: 50, 122: 55 });
@@ -21,7 +20,7 @@ const DIPPER_RINGS = [13, 19, 22, 19, 13];
 function Dipper(): VNode {
   return (
     <g>
-      <rect x={0} y={-5} width={140} height={10} rx={5} fill={glazeOf(WOOD, 90)} />
+      <rect x={0} y={-5} width={140} height={10} rx={5} fill={glazeFill(WOOD, 90)} />
       <ellipse rx={26} ry={16} fill={darken(HONEY, 0.3)} />
       {DIPPER_RINGS.map((radius, index) => (
         <ellipse

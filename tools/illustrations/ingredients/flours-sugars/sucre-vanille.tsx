@@ -1,7 +1,7 @@
+import { VanillaFlower } from "../../toppings/vanilla";
 import { COLOURS } from "../../vocabulary/colours";
 import { Sachets } from "../containers/sachet";
 import { ingredient } from "../ingredient";
-import { VanillaFlower } from "../vanilla";
 
 export default ingredient({
   colour: COLOURS.ivoire,

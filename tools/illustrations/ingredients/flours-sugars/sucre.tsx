@@ -1,7 +1,7 @@
 import { WOOD } from "../../kit/boards";
+import { glazeFill } from "../../kit/paint";
 import { COLOURS } from "../../vocabulary/colours";
 import { SmallBowl } from "../containers/dishes";
-import { glazeOf } from "../containers/pot";
 import { Heap } from "../heap";
 import { ingredient } from "../ingredient";
 import { SugarLumps } from "./sugar-lumps";
@@ -12,7 +12,7 @@ export default ingredient({
   Portion: ({ palette }) => (
     <g>
       <SmallBowl palette={palette}>
-        <path d="M30-4 84-74" stroke={glazeOf(WOOD)} stroke-width={13} />
+        <path d="M30-4 84-74" stroke={glazeFill(WOOD)} stroke-width={13} />
         <Heap at={[0, 12]} colour={COLOURS.blanc} grain="crystals" radius={90} height={76} />
       </SmallBowl>
       <SugarLumps at={[78, 38]} colour={COLOURS.blanc} />

@@ -3,11 +3,11 @@ import { darken } from "../../kit/colour";
 import { Disc } from "../../kit/cylinder";
 import { lerp, sample } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
-import { ballFill, lit, topFill } from "../../kit/paint";
+import { ballFill, glazeFill, lit, topFill } from "../../kit/paint";
 import { blob, taper, wobble } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { COLOURS } from "../../vocabulary/colours";
-import { glazeOf, StandingShadow } from "../containers/pot";
+import { StandingShadow } from "../containers/pot";
 import { Heap, Spill } from "../heap";
 import { ingredient } from "../ingredient";
 
@@ -43,7 +43,7 @@ export default ingredient({
           stroke={darken(HUSK, 0.4)}
           stroke-width={3}
         />
-        <Disc radius={63} fill={glazeOf(darken(COLOURS.blanc, 0.16), 180)} />
+        <Disc radius={63} fill={glazeFill(darken(COLOURS.blanc, 0.16), 180)} />
         <Heap at={[0, 5]} colour={COLOURS.blanc} grain="coarse" radius={54} height={52} />
       </At>
       <Spill at={[70, 30]} colour={COLOURS.blanc} grain="coarse" radius={34} />

@@ -1,9 +1,10 @@
 import { At } from "../../kit/at";
 import { Disc } from "../../kit/cylinder";
+import { glazeFill } from "../../kit/paint";
 import { Plate, PORCELAIN } from "../../kit/plate";
 import { profileOf } from "../../kit/profile";
 import { COLOURS } from "../../vocabulary/colours";
-import { glazeOf, Pool, Pot } from "../containers/pot";
+import { Pool, Pot } from "../containers/pot";
 import { ingredient } from "../ingredient";
 import { CoffeeBeans } from "./coffee-bean";
 
@@ -18,7 +19,7 @@ export default ingredient({
       <path
         d="M54-56C94-66 92-18 46-16"
         fill="none"
-        stroke={glazeOf(PORCELAIN, 60)}
+        stroke={glazeFill(PORCELAIN, 60)}
         stroke-width={10}
       />
       <Pot profile={CUP} colour={PORCELAIN}>

@@ -1,5 +1,5 @@
+import { VanillaFlower, VanillaPod } from "../../toppings/vanilla";
 import { ingredient } from "../ingredient";
-import { VanillaFlower, VanillaPod } from "../vanilla";
 
 export default ingredient({
   colour: "#36200f",

@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { drawHero } from "../../heroes/draw-hero";
+import { drawHero } from "../../draw-hero";
 import { At } from "../../kit/at";
 import { Table } from "../../kit/table";
 import { CoffeeCup } from "../../utensils/coffee-cup";

@@ -1,7 +1,7 @@
-import { VanillaPod } from "../../ingredients/vanilla";
 import { pointOn } from "../../kit/surface";
 import { fittingScale } from "../laying";
 import type { Topping } from "../topping";
+import { VanillaPod } from "../vanilla";
 
 /** The radius of the smallest pan in which a whole pod floats freely. */
 const ROOM = 270;

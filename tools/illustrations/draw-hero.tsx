@@ -1,8 +1,8 @@
 import type { VNode } from "preact";
-import type { Palette } from "../kit/palette";
-import { loadHero, loadPlace, loadSubject } from "../load";
-import type { HeroPicture } from "../picture";
-import { stage } from "../scenes/stage";
+import type { Palette } from "./kit/palette";
+import { loadHero, loadPlace, loadSubject } from "./load";
+import type { HeroPicture } from "./picture";
+import { stage } from "./scenes/stage";
 
 /** A recipe's own drawing or, failing that, its subject served. */
 export async function drawHero(
