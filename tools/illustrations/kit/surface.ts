@@ -114,7 +114,8 @@ export function clipAbove(opening: Surface): string {
 /** A place for one thing. `local` is what `pointOn` takes; `order`, from 0 to 1, says when a cook fills it. */
 export type Spot = { at: Point; local: Point; order: number };
 
-function spotsAt(surface: Surface, locals: Point[]): Spot[] {
+/** From points in the order of laying, as `pointOn` takes them, to spots from back to front. */
+export function spotsAt(surface: Surface, locals: Point[]): Spot[] {
   return backToFront(
     locals.map((local, index) => ({
       at: pointOn(surface, local),

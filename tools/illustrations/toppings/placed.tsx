@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
 import { Shadow } from "../kit/light";
-import { backToFront, type Point, polar, times } from "../kit/maths";
-import { pointOn } from "../kit/surface";
+import { type Point, polar, times } from "../kit/maths";
+import { spotsAt } from "../kit/surface";
 import { type OverProps, type PieceProps, Pieces, type Topping } from "./topping";
 
 type Garnish = Required<Pick<Topping, "colour" | "height" | "Piece">>;
@@ -20,19 +20,8 @@ export function placed({ colour, height, Piece }: Garnish, points: Point[]): Top
     </g>
   );
   function Over({ surface, progress }: OverProps): VNode {
-    const spots = points.map((local, index) => ({
-      at: pointOn(surface, local),
-      local,
-      order: index / points.length,
-    }));
-    return (
-      <Pieces
-        spots={backToFront(spots)}
-        progress={progress}
-        scale={surface.scale}
-        Piece={Resting}
-      />
-    );
+    const spots = spotsAt(surface, points);
+    return <Pieces spots={spots} progress={progress} scale={surface.scale} Piece={Resting} />;
   }
   return { colour, height, Over, Piece };
 }

@@ -1,4 +1,5 @@
 import type { VNode } from "preact";
+import { Jug } from "../../ingredients/containers/jug";
 import { At } from "../../kit/at";
 import { SHADOW } from "../../kit/colour";
 import { Glow } from "../../kit/light";
@@ -9,7 +10,6 @@ import { Raspberry } from "../../toppings/fruit/raspberry";
 import { Mint } from "../../toppings/mint";
 import { AlmondFlake } from "../../toppings/nuts/almond";
 import type { HeroProps } from "../hero";
-import { Jug } from "./parts/jug";
 import { Sauce, SetCream } from "./parts/turned-out";
 
 const COULIS = "#c21f3e";

@@ -1,4 +1,5 @@
 import type { VNode } from "preact";
+import { Jug } from "../../ingredients/containers/jug";
 import { At } from "../../kit/at";
 import { darken, SHADOW } from "../../kit/colour";
 import { Gloss, Glow, Volume } from "../../kit/light";
@@ -6,7 +7,6 @@ import { lit } from "../../kit/paint";
 import { WOODEN_SPATULA } from "../../utensils/stirrers";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../parts/enamel-plate";
-import { Jug } from "./parts/jug";
 import { Seeds } from "./parts/spooned";
 import { Sauce } from "./parts/turned-out";
 

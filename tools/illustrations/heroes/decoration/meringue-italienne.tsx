@@ -3,17 +3,15 @@ import { colourLayer } from "../../forms/layers";
 import { Spread } from "../../forms/spread";
 import { drawTart, type ShellSize } from "../../forms/tarts/tart-shell";
 import { At } from "../../kit/at";
-import { browning } from "../../kit/colour";
 import { Dollop } from "../../kit/dollop";
 import { Hand } from "../../kit/hand";
-import { Glow } from "../../kit/light";
 import { backToFront, type Point } from "../../kit/maths";
 import { STEEL } from "../../kit/paint";
 import { Plate } from "../../kit/plate";
-import { Rosette } from "../../kit/rosette";
 import { bowlOf } from "../../places/bowl";
 import { Filled } from "../../places/filled";
 import { spotsAround } from "../../toppings/laying";
+import { TorchedRosette } from "../../toppings/torched-rosette";
 import { Blowtorch } from "../../utensils/blowtorch";
 import type { HeroProps } from "../hero";
 
@@ -24,8 +22,7 @@ const TARTLET: ShellSize = { radius: 185, height: 58, thickness: 16 };
 function TorchedPeak({ at }: { at: Point }): VNode {
   return (
     <At at={at} scale={1.45}>
-      <Rosette colour={MERINGUE} tipColour={browning(0.62)} />
-      <Glow at={[0, -40]} rx={22} ry={20} colour={browning(0.7)} opacity={0.6} />
+      <TorchedRosette colour={MERINGUE} heat={0.65} />
     </At>
   );
 }

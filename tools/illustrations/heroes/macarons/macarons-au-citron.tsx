@@ -5,7 +5,7 @@ import { CitrusHalf, WholeCitrus } from "../../ingredients/fruit/whole-citrus";
 import type { Point } from "../../kit/maths";
 import { round, scatterOn } from "../../kit/surface";
 import { leanOf } from "../../kit/variants";
-import { Zest } from "../../toppings/fruit/citrus";
+import { Zest } from "../../toppings/fruit/zest";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../parts/enamel-plate";
 import { FLAVOURS } from "./parts/flavours";

@@ -3,14 +3,14 @@ import { type Attitude, seen } from "../../forms/petits-fours/attitude";
 import { Shadowed } from "../../forms/petits-fours/piece";
 import { mottle, Sculpted, type Skin, through } from "../../forms/petits-fours/sculpted";
 import eauDeFleur from "../../ingredients/bottles/eau-de-fleur-d-oranger";
+import { FruitLeaf } from "../../ingredients/fruit/leaf";
+import { OrangeBlossom } from "../../ingredients/fruit/orange-blossom";
 import { stamp } from "../../kit/at";
 import { browning } from "../../kit/colour";
-import { lerp, type Point, sample, sin, times } from "../../kit/maths";
-import { circle } from "../../kit/outlines";
-import { ballFill, linear, topFill } from "../../kit/paint";
-import { dot, patch, wobble } from "../../kit/paths";
+import { lerp, type Point, sample, sin } from "../../kit/maths";
+import { linear } from "../../kit/paint";
+import { patch, wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
-import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
 
 const HALF_LENGTH = 130;
@@ -65,26 +65,6 @@ const Navette = stamp((attitude: Attitude) => (
   </Shadowed>
 ));
 
-const Blossom = stamp(() => (
-  <Shadowed>
-    <path d="M0 0C30-50 90-46 120-26 96 10 40 26 0 0Z" fill={ballFill("#5d8546")} />
-    {times(5, (index) => (
-      <path
-        d="M0 0C14-19 46-17 58 0 46 17 14 19 0 0Z"
-        transform={`scale(1 0.8)rotate(${index * 72 + 10})`}
-        fill={topFill(COLOURS.blanc)}
-      />
-    ))}
-    <path
-      d={circle(13, 11)
-        .map((at) => dot(at, 3))
-        .join("")}
-      fill={COLOURS["jaune d'œuf"]}
-    />
-    <circle r={6} fill={COLOURS.pistache} />
-  </Shadowed>
-));
-
 export default function NavettesALaFleurDOranger({ palette }: HeroProps): VNode {
   return (
     <g>
@@ -95,7 +75,8 @@ export default function NavettesALaFleurDOranger({ palette }: HeroProps): VNode 
       <Navette at={[790, 450]} facing={38} tip={16} scale={1.8} />
       <Navette at={[650, 625]} facing={-14} tip={16} scale={1.9} />
       <Navette at={[550, 500]} facing={-24} tip={28} rise={6} scale={2} />
-      <Blossom at={[160, 660]} />
+      <FruitLeaf at={[160, 660]} turn={-14} scale={1.55} />
+      <OrangeBlossom at={[160, 660]} scale={0.9} />
     </g>
   );
 }

@@ -2,13 +2,13 @@ import type { VNode } from "preact";
 import { TART } from "../../forms/tarts/tarte";
 import { CitrusHalf, WholeCitrus } from "../../ingredients/fruit/whole-citrus";
 import { At } from "../../kit/at";
-import { browning, darken } from "../../kit/colour";
+import { darken } from "../../kit/colour";
 import { Gloss, Glow } from "../../kit/light";
 import { xy } from "../../kit/paths";
 import { CakeStand } from "../../kit/plate";
 import { arc } from "../../kit/projection";
-import { Rosette } from "../../kit/rosette";
 import { arrangeOn, round } from "../../kit/surface";
+import { TorchedRosette } from "../../toppings/torched-rosette";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
 import { type Cuts, clearOf, Opened } from "../parts/cutaway";
@@ -39,16 +39,12 @@ export function LemonTart(): VNode {
   return (
     <g>
       <Opened pastry={LEMON_TART} cuts={GAP} />
-      {spots.map(({ at }, index) => {
-        const scorch = browning(0.46 + (index % 3) * 0.07);
-        return (
-          <g transform={`translate(${xy(at)})scale(1.1 1.36)`}>
-            <Glow at={[5, 4]} rx={46} ry={18} colour={darken(LEMON_CURD, 0.4)} />
-            <Rosette colour={COLOURS.blanc} tipColour={scorch} />
-            <Glow at={[0, -36]} rx={24} ry={21} colour={scorch} opacity={0.5} />
-          </g>
-        );
-      })}
+      {spots.map(({ at }, index) => (
+        <g transform={`translate(${xy(at)})scale(1.1 1.36)`}>
+          <Glow at={[5, 4]} rx={46} ry={18} colour={darken(LEMON_CURD, 0.4)} />
+          <TorchedRosette colour={COLOURS.blanc} heat={0.46 + (index % 3) * 0.07} />
+        </g>
+      ))}
     </g>
   );
 }

@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
-import { backToFront } from "../../kit/maths";
-import { pointOn, type Spot } from "../../kit/surface";
+import type { Point } from "../../kit/maths";
+import { spotsAt } from "../../kit/surface";
 import { leanOf, shapeOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
 import { arranged } from "../laying";
@@ -10,15 +10,16 @@ import { ApricotDome, ApricotHalf } from "./stone-fruit";
 const RADIUS = 52;
 /** Under this half width, a surface is a pastry for one. */
 const SMALL = 170;
+const SIDE_BY_SIDE: Point[] = [
+  [-0.5, 0],
+  [0.5, 0],
+];
 
 function Pair({ surface, progress, baked }: OverProps & { baked: boolean }): VNode {
-  const spots = [-0.5, 0.5].map(
-    (u, index): Spot => ({ at: pointOn(surface, [u, 0]), local: [u, 0], order: index / 2 }),
-  );
   const scale = Math.min(surface.scale, surface.halfWidth / (2 * RADIUS));
   return (
     <Pieces
-      spots={backToFront(spots)}
+      spots={spotsAt(surface, SIDE_BY_SIDE)}
       progress={progress}
       scale={scale}
       Piece={({ variant }) => <ApricotDome shape={variant} roasted={baked} />}

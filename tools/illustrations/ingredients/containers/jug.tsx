@@ -1,12 +1,12 @@
-import { Pot, Stripe } from "../../../ingredients/containers/pot";
-import { At, stamp } from "../../../kit/at";
-import { darken, dim, lighten } from "../../../kit/colour";
-import { Gloss, Glow } from "../../../kit/light";
-import { ballFill } from "../../../kit/paint";
-import { PORCELAIN } from "../../../kit/plate";
-import { mouthOf, profileOf } from "../../../kit/profile";
-import { arc } from "../../../kit/projection";
-import { pathOf, round } from "../../../kit/surface";
+import { At, stamp } from "../../kit/at";
+import { darken, dim, lighten } from "../../kit/colour";
+import { Gloss, Glow } from "../../kit/light";
+import { ballFill } from "../../kit/paint";
+import { PORCELAIN } from "../../kit/plate";
+import { mouthOf, profileOf } from "../../kit/profile";
+import { arc } from "../../kit/projection";
+import { pathOf, round } from "../../kit/surface";
+import { Pot, Stripe } from "./pot";
 
 const JUG = profileOf({ 0: 52, 8: 64, 52: 82, 100: 64, 124: 58, 142: 65 });
 const HANDLE = "M56-122C112-146 128-70 70-42";
