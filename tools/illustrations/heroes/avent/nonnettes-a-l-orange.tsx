@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
 import { CrumbHoles } from "../../forms/cakes/baked";
 import { type CakeSize, RoundCake } from "../../forms/cakes/round-cake";
-import { At, Flat, stamp } from "../../kit/at";
+import { At, stamp } from "../../kit/at";
 import { Gloss, Glow, Shadow } from "../../kit/light";
 import { circle } from "../../kit/outlines";
 import { ballFill, clip, radial } from "../../kit/paint";
@@ -10,10 +10,10 @@ import { arc, projectAll } from "../../kit/projection";
 import { round, scatterOn } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import { leanOf } from "../../kit/variants";
-import { CitrusSlice } from "../../toppings/fruit/citrus";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../parts/enamel-plate";
+import { LooseCitrusSlice } from "../parts/loose-fruit";
 import { PouredOver } from "../parts/poured-over";
 
 const SIZE: CakeSize = { radius: 136, topRadius: 150, height: 118, dome: 14 };
@@ -99,10 +99,7 @@ export default function Nonnettes({ palette }: HeroProps): VNode {
       <Nonnette at={[290, 505]} scale={1.05} />
       <Nonnette at={[770, 490]} scale={1.05} />
       <OpenNonnette at={[545, 672]} scale={1.18} />
-      <Shadow at={[140, 690]} rx={80} opacity={0.3} />
-      <Flat at={[140, 684]}>
-        <CitrusSlice fruit="orange" scale={1.3} />
-      </Flat>
+      <LooseCitrusSlice at={[140, 690]} fruit="orange" scale={1.3} />
     </g>
   );
 }

@@ -1,6 +1,5 @@
 import type { VNode } from "preact";
 import { alongCake, Flank, type Lie } from "../../forms/cakes/lengthwise";
-import { loafSection, riseAt } from "../../forms/cakes/loaf";
 import miel from "../../ingredients/flours-sugars/miel";
 import { CinnamonStick } from "../../ingredients/spices/cinnamon";
 import { At } from "../../kit/at";
@@ -15,7 +14,7 @@ import { arc, projectAll } from "../../kit/projection";
 import { Texture } from "../../kit/texture";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
-import { CutLoaf, LoafSlice } from "../parts/loaf-slices";
+import { CutLoaf, LoafSlice, onCrust, sectionAt } from "../parts/loaf-slices";
 
 const LIE: Lie = { halfLength: 205, turn: -44 };
 const BREAD = { colour: "#7a3a14", crumb: "#b9752f" };
@@ -27,10 +26,6 @@ const BUTTER = blob(
     4,
   ),
 );
-
-function sectionAt(station: number): Point[] {
-  return loafSection(riseAt(station, true));
-}
 
 function Bread({ lie, isSlice = false }: { lie: Lie; isSlice?: boolean }): VNode {
   return (
@@ -51,10 +46,7 @@ function Bread({ lie, isSlice = false }: { lie: Lie; isSlice?: boolean }): VNode
 function StickyShine(): VNode {
   const streak = (share: number, from: number, to: number): Point[] =>
     wobble(
-      sample(7, (step) => {
-        const station = lerp(from, to, step);
-        return alongCake(LIE, station, along(sectionAt(station), share));
-      }),
+      sample(7, (step) => onCrust(LIE, lerp(from, to, step), share)),
       1.5,
     );
   return (

@@ -2,14 +2,13 @@ import type { VNode } from "preact";
 import { CutBiscuit } from "../../forms/biscuits/cut/cut-biscuit";
 import type { ShapeName } from "../../forms/biscuits/cut/cutter-shapes";
 import { CinnamonStick } from "../../ingredients/spices/cinnamon";
-import { At, Flat } from "../../kit/at";
+import { At } from "../../kit/at";
 import { Board, Paper } from "../../kit/boards";
 import { browning, mix } from "../../kit/colour";
-import { Shadow } from "../../kit/light";
 import { round } from "../../kit/surface";
-import { CitrusSlice } from "../../toppings/fruit/citrus";
 import choppedAlmonds from "../../toppings/nuts/amandes-hachees";
 import { COLOURS } from "../../vocabulary/colours";
+import { LooseCitrusSlice } from "../parts/loose-fruit";
 import { PLATEFUL } from "./parts/plateful";
 
 const CUTTERS: ShapeName[] = [
@@ -43,10 +42,7 @@ export default function Schwowebredele(): VNode {
           />
         </At>
       ))}
-      <Shadow at={[110, 640]} rx={66} opacity={0.3} />
-      <Flat at={[110, 638]}>
-        <CitrusSlice fruit="orange" candied />
-      </Flat>
+      <LooseCitrusSlice at={[110, 644]} fruit="orange" candied />
       <CinnamonStick at={[180, 695]} turn={12} />
     </g>
   );

@@ -1,12 +1,10 @@
 import type { VNode } from "preact";
 import { JamSandwich } from "../../forms/biscuits/cut/lunettes";
-import { At } from "../../kit/at";
-import { Shadow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import { times } from "../../kit/maths";
-import { Raspberry } from "../../toppings/fruit/raspberry";
 import { COLOURS } from "../../vocabulary/colours";
 import { EnamelPlate } from "../parts/enamel-plate";
+import { LooseRaspberry } from "../parts/loose-fruit";
 import { FIR_GREEN } from "./parts/festive-colours";
 
 export const SPITZBUB = { colour: COLOURS.blond, jam: COLOURS.framboise, dusted: true };
@@ -31,10 +29,7 @@ export default function Spitzbuben(): VNode {
       <JamSandwich {...SPITZBUB} at={[315, 575]} scale={SCALE} />
       <JamSandwich {...SPITZBUB} at={[625, 545]} scale={SCALE * 1.06} tilt={0.8} turn={10} />
       {BERRY_SPOTS.map((at, shape) => (
-        <At at={at} scale={1.25}>
-          <Shadow rx={24} />
-          <Raspberry shape={shape} />
-        </At>
+        <LooseRaspberry at={at} shape={shape} scale={1.25} />
       ))}
     </g>
   );

@@ -1,9 +1,8 @@
 import type { VNode } from "preact";
 import { Block } from "../../forms/sweets/block";
-import { Shadow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import { Plate } from "../../kit/plate";
-import { Raspberry } from "../../toppings/fruit/raspberry";
+import { LooseRaspberry } from "../parts/loose-fruit";
 
 const RUBY = "#b4183a";
 const PIECES: { at: Point; facing: number }[] = [
@@ -22,10 +21,8 @@ export default function PatesDeFruits(): VNode {
       {PIECES.map((piece) => (
         <Block {...piece} colour={RUBY} finish="sugared" height={72} scale={1.35} />
       ))}
-      <Shadow at={[135, 670]} rx={44} ry={16} />
-      <Raspberry at={[135, 675]} shape={0} scale={1.6} />
-      <Shadow at={[240, 702]} rx={44} ry={16} />
-      <Raspberry at={[240, 707]} shape={1} scale={1.6} open />
+      <LooseRaspberry at={[135, 675]} shape={0} scale={1.6} />
+      <LooseRaspberry at={[240, 707]} shape={1} scale={1.6} open />
     </g>
   );
 }

@@ -7,8 +7,8 @@ import { CakeStand } from "../../kit/plate";
 import { arrangeOn, inset } from "../../kit/surface";
 import { leanOf } from "../../kit/variants";
 import { Blueberry } from "../../toppings/fruit/blueberry";
-import { Raspberry } from "../../toppings/fruit/raspberry";
 import type { HeroProps } from "../hero";
+import { LooseRaspberry } from "../parts/loose-fruit";
 import { Kiss } from "./parts/piped";
 import { Seeds } from "./parts/spooned";
 
@@ -29,8 +29,7 @@ export default function CremeDiplomate({ palette }: HeroProps): VNode {
           </At>
         ))}
       </At>
-      <Shadow at={[170, 668]} rx={34} />
-      <Raspberry at={[170, 672]} shape={0} scale={1.3} />
+      <LooseRaspberry at={[170, 672]} shape={0} scale={1.3} />
       <Shadow at={[255, 694]} rx={26} />
       <Blueberry at={[255, 698]} shape={1} scale={1.4} />
     </g>

@@ -4,13 +4,14 @@ import { Pores } from "../../forms/dishes/pores";
 import { CreamStratum } from "../../forms/dishes/stratum";
 import { At, stamp } from "../../kit/at";
 import { darken } from "../../kit/colour";
-import { Glow, Shadow } from "../../kit/light";
+import { Glow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import { lit } from "../../kit/paint";
 import { profileOf } from "../../kit/profile";
 import { leanOf } from "../../kit/variants";
 import { Raspberry } from "../../toppings/fruit/raspberry";
 import { Mint } from "../../toppings/mint";
+import { LooseRaspberry } from "../parts/loose-fruit";
 
 const MOUSSE = "#e47c92";
 const BALLOON = profileOf({ 0: 40, 6: 52, 44: 82, 92: 78, 128: 66 });
@@ -47,10 +48,13 @@ export default function MousseALaFramboise(): VNode {
       <RaspberryMousse at={[815, 480]} scale={1.9} />
       <RaspberryMousse at={[535, 640]} scale={2.55} />
       {LOOSE_BERRIES.map((at, index) => (
-        <At at={at} scale={1.35}>
-          <Shadow at={[0, -4]} rx={26} />
-          <Raspberry shape={index} turn={leanOf(index)} open={index === 1} />
-        </At>
+        <LooseRaspberry
+          at={at}
+          shape={index}
+          lean={leanOf(index)}
+          open={index === 1}
+          scale={1.35}
+        />
       ))}
     </g>
   );

@@ -1,10 +1,9 @@
 import type { VNode } from "preact";
-import { alongCake, Flank, type Lie } from "../../forms/cakes/lengthwise";
-import { loafSection, riseAt } from "../../forms/cakes/loaf";
+import { Flank, type Lie } from "../../forms/cakes/lengthwise";
 import { At, stamp } from "../../kit/at";
 import { darken, LIGHT, mix } from "../../kit/colour";
 import { Gloss, Glow } from "../../kit/light";
-import { along, lerp, type Point, sample } from "../../kit/maths";
+import { lerp, sample } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { ballFill } from "../../kit/paint";
 import { blob, dot, wobble } from "../../kit/paths";
@@ -13,7 +12,7 @@ import { seeded } from "../../kit/random";
 import { rectangular, scatterOn } from "../../kit/surface";
 import { shapeOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
-import { CutLoaf, LoafSlice } from "../parts/loaf-slices";
+import { CutLoaf, LoafSlice, onCrust, sectionAt } from "../parts/loaf-slices";
 import { LooseAlmonds } from "../parts/loose-nuts";
 
 const LIE: Lie = { halfLength: 225, turn: -42 };
@@ -38,9 +37,6 @@ const Bump = stamp(({ shape }: { shape: number }) => {
 });
 
 function Coat(): VNode {
-  const sectionAt = (station: number): Point[] => loafSection(riseAt(station, true));
-  const onCoat = (station: number, share: number): Point =>
-    alongCake(LIE, station, along(sectionAt(station), share));
   const random = seeded("almonds");
   return (
     <g>
@@ -50,13 +46,13 @@ function Coat(): VNode {
         colourAt={() => SHELL}
       />
       <Gloss
-        along={sample(7, (share) => onCoat(lerp(-0.95, 0.9, share), 0.58))}
+        along={sample(7, (share) => onCrust(LIE, lerp(-0.95, 0.9, share), 0.58))}
         width={16}
         opacity={0.22}
       />
       {scatterOn(rectangular(1, 1), 250).map(({ local: [u, v] }, index) => (
         <Bump
-          at={onCoat(u, v < 0.1 ? 0.68 + v * 0.27 : lerp(0.77, 1, v))}
+          at={onCrust(LIE, u, v < 0.1 ? 0.68 + v * 0.27 : lerp(0.77, 1, v))}
           shape={shapeOf(index)}
           scale={random.between(0.55, 1.15)}
         />

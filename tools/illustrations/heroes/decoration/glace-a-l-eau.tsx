@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
 import { type CakeSize, cakeTop, RoundCake } from "../../forms/cakes/round-cake";
 import { Spread } from "../../forms/spread";
-import { At, Flat } from "../../kit/at";
+import { At } from "../../kit/at";
 import { Rack } from "../../kit/boards";
 import { browning } from "../../kit/colour";
 import { Shadow } from "../../kit/light";
@@ -12,10 +12,10 @@ import { arc } from "../../kit/projection";
 import { seeded } from "../../kit/random";
 import { bowlOf } from "../../places/bowl";
 import { Filled } from "../../places/filled";
-import { CitrusSlice } from "../../toppings/fruit/citrus";
 import { pastryBrush } from "../../utensils/pastry-brush";
 import { Wielding } from "../../utensils/tool";
 import type { HeroProps } from "../hero";
+import { LooseCitrusSlice } from "../parts/loose-fruit";
 import { PouredOver } from "../parts/poured-over";
 
 const CAKE: CakeSize = { radius: 305, topRadius: 295, height: 135, dome: 10 };
@@ -51,10 +51,7 @@ export default function GlaceALEau({ palette }: HeroProps): VNode {
           <Spread colour={ICING} surface={bowl.surfaceAt(0.75)} />
         </Filled>
       </At>
-      <Shadow at={[900, 672]} rx={78} opacity={0.3} />
-      <Flat at={[900, 666]}>
-        <CitrusSlice fruit="lemon" scale={1.25} />
-      </Flat>
+      <LooseCitrusSlice at={[900, 672]} fruit="lemon" scale={1.25} />
     </g>
   );
 }

@@ -1,14 +1,12 @@
 import type { VNode } from "preact";
 import { SavarinRing } from "../../forms/cakes/savarin-ring";
-import { At, Flat } from "../../kit/at";
-import { Cylinder } from "../../kit/cylinder";
+import { At } from "../../kit/at";
 import { Gloss, Shadow } from "../../kit/light";
 import { circle } from "../../kit/outlines";
 import { blob, wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
 import { arc, projectAll } from "../../kit/projection";
-import { CitrusSlice } from "../../toppings/fruit/citrus";
-import { COLOURS } from "../../vocabulary/colours";
+import { LooseCitrusSlice } from "../parts/loose-fruit";
 
 const SYRUP = "#e6a93f";
 const CRUST = "#cf7f2a";
@@ -26,13 +24,7 @@ export default function BabaAuRhum(): VNode {
           <SavarinRing colour={CRUST} texture="crust" isGlazed cream={1} />
         </At>
       </At>
-      <At at={[130, 672]}>
-        <Shadow rx={78} />
-        <Cylinder radius={82} height={12} colour={COLOURS.orange} />
-        <Flat at={[0, -12]} scale={1.18}>
-          <CitrusSlice fruit="orange" />
-        </Flat>
-      </At>
+      <LooseCitrusSlice at={[130, 672]} fruit="orange" scale={1.18} />
     </g>
   );
 }

@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
 import { type CakeSize, cakeTop } from "../../forms/cakes/round-cake";
-import { At, Flat } from "../../kit/at";
+import { At } from "../../kit/at";
 import { dim, LIGHT, lighten, mix } from "../../kit/colour";
 import { Cylinder, Disc } from "../../kit/cylinder";
 import { Gloss, Shadow } from "../../kit/light";
@@ -8,10 +8,10 @@ import { add, type Point } from "../../kit/maths";
 import { metalFill, STEEL } from "../../kit/paint";
 import { dot } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
-import { CitrusSlice } from "../../toppings/fruit/citrus";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
 import { LooseCrumbs } from "../parts/loose-crumbs";
+import { LooseCitrusSlice } from "../parts/loose-fruit";
 import { CrustCracks } from "./parts/crust-cracks";
 import { CutCake } from "./parts/cut-cake";
 
@@ -81,13 +81,7 @@ export default function GateauAuYaourt({ palette }: HeroProps): VNode {
       <At at={[140, 630]}>
         <YoghurtPot colour={palette.enamel} />
       </At>
-      <At at={[275, 682]}>
-        <Shadow rx={66} />
-        <Cylinder radius={70} height={10} colour={COLOURS.citron} />
-        <Flat at={[0, -10]}>
-          <CitrusSlice fruit="lemon" />
-        </Flat>
-      </At>
+      <LooseCitrusSlice at={[275, 682]} fruit="lemon" />
     </g>
   );
 }

@@ -22,6 +22,7 @@ import { Rosette } from "../../kit/rosette";
 import { arrangeOn, round } from "../../kit/surface";
 import { Raspberry } from "../../toppings/fruit/raspberry";
 import { COLOURS } from "../../vocabulary/colours";
+import { LooseRaspberry } from "../parts/loose-fruit";
 import { KEPT, LayerCake } from "./parts/layer-cake";
 
 const RADIUS = 320;
@@ -88,8 +89,7 @@ export default function VacherinGlace(): VNode {
           )}
         </At>
       ))}
-      <Shadow at={[90, 140]} rx={28} />
-      <Raspberry at={[90, 146]} shape={2} open />
+      <LooseRaspberry at={[90, 146]} shape={2} open />
     </At>
   );
 }

@@ -1,12 +1,11 @@
 import type { VNode } from "preact";
 import { Resting } from "../../forms/macarons/resting";
 import { At } from "../../kit/at";
-import { Shadow } from "../../kit/light";
 import { lerp, type Point, polar, sample } from "../../kit/maths";
 import { project } from "../../kit/projection";
 import { leanOf } from "../../kit/variants";
-import { Raspberry } from "../../toppings/fruit/raspberry";
 import type { HeroProps } from "../hero";
+import { LooseRaspberry } from "../parts/loose-fruit";
 import { FLAVOURS } from "./parts/flavours";
 import { BOX_FACING, GiftBox } from "./parts/gift-box";
 
@@ -37,10 +36,13 @@ export default function MacaronsALaFramboise({ palette }: HeroProps): VNode {
       <Resting at={[750, 618]} flavour={raspberry} scale={1.36} />
       <Resting at={[470, 678]} flavour={raspberry} scale={1.36} cut={12} />
       {BERRIES.map((at, index) => (
-        <At at={at} scale={1.45}>
-          <Shadow at={[0, -4]} rx={27} />
-          <Raspberry shape={index} open={index === 1} turn={leanOf(index) / 2} />
-        </At>
+        <LooseRaspberry
+          at={at}
+          shape={index}
+          lean={leanOf(index) / 2}
+          open={index === 1}
+          scale={1.45}
+        />
       ))}
     </g>
   );

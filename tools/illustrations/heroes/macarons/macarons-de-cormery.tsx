@@ -1,8 +1,8 @@
 import type { VNode } from "preact";
-import { Flat, stamp } from "../../kit/at";
+import { stamp } from "../../kit/at";
 import { browning, SHADOW } from "../../kit/colour";
 import { Disc } from "../../kit/cylinder";
-import { Shadow, Soft, Volume } from "../../kit/light";
+import { Soft, Volume } from "../../kit/light";
 import { type Point, sin, times } from "../../kit/maths";
 import { clip } from "../../kit/paint";
 import { blob, dot, taper, wobble } from "../../kit/paths";
@@ -10,9 +10,9 @@ import { arc, onEllipse } from "../../kit/projection";
 import { seeded } from "../../kit/random";
 import { Texture } from "../../kit/texture";
 import { OrangePeel } from "../../toppings/fruit/candied-fruit";
-import { CitrusSlice } from "../../toppings/fruit/citrus";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../parts/enamel-plate";
+import { LooseCitrusSlice } from "../parts/loose-fruit";
 
 /** To the middle of the cord. */
 const RADIUS = 80;
@@ -80,10 +80,7 @@ export default function MacaronsDeCormery({ palette }: HeroProps): VNode {
       {RINGS.map((at, shape) => (
         <Ring at={at} shape={shape} scale={1.42} />
       ))}
-      <Shadow at={[170, 668]} rx={88} opacity={0.3} />
-      <Flat at={[170, 662]}>
-        <CitrusSlice fruit="orange" candied scale={1.4} />
-      </Flat>
+      <LooseCitrusSlice at={[170, 670]} fruit="orange" candied scale={1.4} />
       <OrangePeel at={[290, 600]} facing={30} />
       <OrangePeel at={[270, 570]} facing={-15} />
     </g>

@@ -1,10 +1,12 @@
 import type { ComponentChildren, VNode } from "preact";
 import { CrumbHoles } from "../../forms/cakes/baked";
-import { type Lie, OnEnd } from "../../forms/cakes/lengthwise";
-import { LOAF, Loaf, loafSection } from "../../forms/cakes/loaf";
+import { alongCake, type Lie, OnEnd } from "../../forms/cakes/lengthwise";
+import { LOAF, Loaf, loafSection, riseAt } from "../../forms/cakes/loaf";
 import { Flat } from "../../kit/at";
 import { mix } from "../../kit/colour";
 import { CastShadow } from "../../kit/light";
+import type { Point } from "../../kit/maths";
+import { along } from "../../kit/maths";
 import { turned } from "../../kit/outlines";
 import { clip } from "../../kit/paint";
 import { polygon } from "../../kit/paths";
@@ -55,6 +57,16 @@ export function CutLoaf({ lie, ...face }: SliceProps & { lie: Lie }): VNode {
       </Texture>
     </g>
   );
+}
+
+/** The section of a `CutLoaf`, at a station from -1 to 1. */
+export function sectionAt(station: number): Point[] {
+  return loafSection(riseAt(station, true));
+}
+
+/** On the crust of a `CutLoaf`, a share of the way around its section. */
+export function onCrust(lie: Lie, station: number, share: number): Point {
+  return alongCake(lie, station, along(sectionAt(station), share));
 }
 
 /** A slice lying flat, with the middle of its base on the origin. */

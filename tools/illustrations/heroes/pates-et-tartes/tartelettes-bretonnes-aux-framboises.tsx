@@ -4,8 +4,8 @@ import { RaspberryDome, TARTLET } from "../../forms/tarts/tartlet-tops";
 import { stamp } from "../../kit/at";
 import { Shadow } from "../../kit/light";
 import { Plate } from "../../kit/plate";
-import { Raspberry } from "../../toppings/fruit/raspberry";
 import { COLOURS } from "../../vocabulary/colours";
+import { LooseRaspberry } from "../parts/loose-fruit";
 import { SableBreton } from "./parts/sable-breton";
 
 const PALET_HEIGHT = 40;
@@ -26,8 +26,7 @@ export default function TartelettesBretonnes(): VNode {
       <RaspberryTartlet at={[272, 440]} scale={1.42} />
       <RaspberryTartlet at={[770, 410]} scale={1.42} />
       <RaspberryTartlet at={[548, 604]} scale={1.75} />
-      <Shadow at={[222, 606]} rx={36} />
-      <Raspberry at={[220, 614]} shape={1} scale={1.3} open />
+      <LooseRaspberry at={[220, 614]} shape={1} scale={1.3} open />
     </g>
   );
 }

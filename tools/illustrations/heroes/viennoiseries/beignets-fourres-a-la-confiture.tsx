@@ -15,7 +15,7 @@ import { circle } from "../../kit/outlines";
 import { blob, dot, wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
 import { round, scatterOn } from "../../kit/surface";
-import { Raspberry } from "../../toppings/fruit/raspberry";
+import { LooseRaspberry } from "../parts/loose-fruit";
 
 const JAM = "#b81f38";
 
@@ -95,9 +95,8 @@ export default function Beignets(): VNode {
       <At at={[700, 640]} scale={1.12}>
         <Half />
       </At>
-      <Shadow at={[150, 694]} rx={62} ry={16} />
-      <Raspberry at={[120, 690]} shape={0} />
-      <Raspberry at={[182, 706]} shape={1} open />
+      <LooseRaspberry at={[120, 690]} shape={0} />
+      <LooseRaspberry at={[182, 706]} shape={1} open />
     </g>
   );
 }
