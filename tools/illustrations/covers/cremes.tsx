@@ -6,7 +6,7 @@ import { RaspberryMousse } from "../heroes/cremes/mousse-a-la-framboise";
 import type { HeroProps } from "../heroes/hero";
 import { At } from "../kit/at";
 
-export default function Cremes({ palette }: HeroProps): VNode {
+export default function CremesCover({ palette }: HeroProps): VNode {
   return (
     <g>
       <At at={[400, 350]} scale={0.72}>

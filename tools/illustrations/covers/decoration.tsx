@@ -17,7 +17,7 @@ const CHOCOLATE = "#43231a";
 const CARAMEL = "#dc9634";
 const PINK = "#f0a6ae";
 
-export default function Decoration(): VNode {
+export default function DecorationCover(): VNode {
   return (
     <At at={[540, 540]}>
       <Plate radius={440} />

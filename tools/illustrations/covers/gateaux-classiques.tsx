@@ -6,7 +6,7 @@ import type { HeroProps } from "../heroes/hero";
 import { At } from "../kit/at";
 import { CakeStand, Plate } from "../kit/plate";
 
-export default function GateauxClassiques({ palette }: HeroProps): VNode {
+export default function GateauxClassiquesCover({ palette }: HeroProps): VNode {
   return (
     <g>
       <At at={[540, 340]} scale={0.58}>

@@ -6,7 +6,7 @@ import { StrawberryTart } from "../heroes/pates-et-tartes/tarte-aux-fraises";
 import { At } from "../kit/at";
 import { CakeStand, Plate } from "../kit/plate";
 
-export default function PatesEtTartes({ palette }: HeroProps): VNode {
+export default function PatesEtTartesCover({ palette }: HeroProps): VNode {
   return (
     <g>
       <At at={[540, 300]} scale={0.72}>

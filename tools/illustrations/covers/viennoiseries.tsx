@@ -5,7 +5,7 @@ import { Croissant } from "../forms/viennoiseries/croissant";
 import { PainAuChocolat } from "../forms/viennoiseries/pains-au-chocolat";
 import { Plate } from "../kit/plate";
 
-export default function Viennoiseries(): VNode {
+export default function ViennoiseriesCover(): VNode {
   return (
     <g>
       <Plate at={[540, 485]} radius={495} />

@@ -4,9 +4,9 @@ import { type Ingredient, PORTION_SIZE } from "./ingredient";
 
 type Item = Pick<Ingredient, "stature">;
 
-export type Spot<T> = { at: Point; item: T };
+export type PlacedItem<T> = { at: Point; item: T };
 
-type Arrangement<T> = { scale: number; rows: Spot<T>[][] };
+type Arrangement<T> = { scale: number; rows: PlacedItem<T>[][] };
 
 /** All that a 16:9 card shows of the picture, less a margin at the sides. */
 const AREA = { width: 990, height: 608 };

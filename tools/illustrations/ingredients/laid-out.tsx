@@ -2,7 +2,7 @@ import type { VNode } from "preact";
 import { Board } from "../kit/boards";
 import { add, distance, pointAt, towards } from "../kit/maths";
 import type { Palette } from "../kit/palette";
-import { arrange, type Spot } from "./arrangement";
+import { arrange, type PlacedItem } from "./arrangement";
 import { type Ingredient, PORTION_SIZE } from "./ingredient";
 
 const BOARD_MARGIN = 22;
@@ -10,7 +10,7 @@ const BOARD_HALF_DEPTH = 128;
 /** A portion reaches farther in front of its origin than behind it. */
 const BOARD_ADVANCE = 8;
 
-function BoardUnder({ row, scale }: { row: Spot<Ingredient>[]; scale: number }): VNode {
+function BoardUnder({ row, scale }: { row: PlacedItem<Ingredient>[]; scale: number }): VNode {
   const points = row.map(({ at }) => at);
   const [first, last] = [pointAt(points, 0), pointAt(points, points.length)];
   return (

@@ -1,6 +1,6 @@
 import { DISHES } from "./containers/dishes";
-import { type Grain, Heap, Spill } from "./heap";
 import { type Ingredient, ingredient } from "./ingredient";
+import { type Grain, PowderHeap, Spill } from "./powder-heap";
 
 /** An ingredient that is heaped in a dish. */
 export function powderOf(
@@ -15,7 +15,13 @@ export function powderOf(
     Portion: ({ palette }) => (
       <g>
         <Dish palette={palette}>
-          <Heap at={[0, 10]} colour={colour} grain={grain} radius={radius + 12} height={radius} />
+          <PowderHeap
+            at={[0, 10]}
+            colour={colour}
+            grain={grain}
+            radius={radius + 12}
+            height={radius}
+          />
         </Dish>
         <Spill at={[84, 36]} colour={colour} grain={grain} radius={22} />
       </g>

@@ -10,7 +10,7 @@ import { onEllipse } from "../../kit/projection";
 import { seeded } from "../../kit/random";
 import { round, scatterOn } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
-import aniseed from "../../toppings/grains/graines-d-anis";
+import grainesDAnis from "../../toppings/grains/graines-d-anis";
 import { COLOURS } from "../../vocabulary/colours";
 import { EnamelPlate } from "../parts/enamel-plate";
 import { HOLLY_RED } from "./parts/festive-colours";
@@ -68,7 +68,7 @@ const AniseDome = stamp(({ variant }: { variant: number }) => {
         fill-opacity={0.35}
       />
       <path d={CAP} fill={CAP_FILL} />
-      <path d={seeds.join("")} fill={aniseed.colour} fill-opacity={0.55} />
+      <path d={seeds.join("")} fill={grainesDAnis.colour} fill-opacity={0.55} />
     </g>
   );
 });
@@ -77,7 +77,11 @@ export default function Anisbredele(): VNode {
   return (
     <g>
       <EnamelPlate at={[535, 475]} radius={470} colour={HOLLY_RED} />
-      <aniseed.Over surface={round(380, { at: [535, 490], scale: 1.3 })} progress={1} variant={0} />
+      <grainesDAnis.Over
+        surface={round(380, { at: [535, 490], scale: 1.3 })}
+        progress={1}
+        variant={0}
+      />
       {SPOTS.map((at, index) => (
         <AniseDome at={at} scale={1.15} variant={index} />
       ))}

@@ -2,7 +2,7 @@ import type { VNode } from "preact";
 import { CutBiscuit } from "../../forms/biscuits/cut/cut-biscuit";
 import { At } from "../../kit/at";
 import { COLOURS } from "../../vocabulary/colours";
-import { BiscuitTin } from "./parts/biscuit-tin";
+import { ChristmasTin } from "./parts/christmas-tin";
 import { HOLLY_RED } from "./parts/festive-colours";
 import { FirSprig } from "./parts/fir-sprig";
 
@@ -22,11 +22,11 @@ export default function Butterbredele(): VNode {
     <g>
       <FirSprig at={[150, 470]} turn={-125} />
       <At at={[570, 330]}>
-        <BiscuitTin colour={HOLLY_RED}>
+        <ChristmasTin colour={HOLLY_RED}>
           {IN_TIN.map((pose) => (
             <CutBiscuit {...BUTTER} {...pose} tilt={0.72} scale={1.15} />
           ))}
-        </BiscuitTin>
+        </ChristmasTin>
       </At>
       <CutBiscuit {...BUTTER} at={[170, 620]} shape="star" facing={-14} tilt={0.58} scale={1.15} />
       <CutBiscuit {...BUTTER} at={[410, 632]} shape="heart" turn={-10} tilt={0.78} scale={1.15} />

@@ -16,7 +16,7 @@ const BOWL = bowlOf({ radius: 135, height: 108, inside: PORCELAIN });
 export default function ManneleDeLaSaintNicolas({ palette }: HeroProps): VNode {
   return (
     <g>
-      <Plate at={[555, 460]} radius={475} />{" "}
+      <Plate at={[555, 460]} radius={475} />
       <At at={[170, 255]} scale={0.85}>
         <Filled vessel={BOWL} palette={palette}>
           <path

@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
 import { GOLDEN } from "../../forms/viennoiseries/bake";
 import { FlatLoaf } from "../../forms/viennoiseries/pompe";
-import oranges from "../../ingredients/fruit/orange";
+import orange from "../../ingredients/fruit/orange";
 import { At } from "../../kit/at";
 import { Plate } from "../../kit/plate";
 import type { HeroProps } from "../hero";
@@ -13,7 +13,7 @@ export default function PompeALHuile({ palette }: HeroProps): VNode {
       <At at={[545, 440]} scale={1.08}>
         <FlatLoaf bake={GOLDEN} slit />
       </At>
-      <oranges.Portion at={[150, 680]} scale={1.05} palette={palette} />
+      <orange.Portion at={[150, 680]} scale={1.05} palette={palette} />
     </g>
   );
 }

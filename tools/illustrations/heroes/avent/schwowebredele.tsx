@@ -6,7 +6,7 @@ import { At } from "../../kit/at";
 import { Board, Paper } from "../../kit/boards";
 import { browning, mix } from "../../kit/colour";
 import { round } from "../../kit/surface";
-import choppedAlmonds from "../../toppings/nuts/amandes-hachees";
+import amandesHachees from "../../toppings/nuts/amandes-hachees";
 import { COLOURS } from "../../vocabulary/colours";
 import { LooseCitrusSlice } from "../parts/loose-fruit";
 import { PLATEFUL } from "./parts/plateful";
@@ -35,7 +35,7 @@ export default function Schwowebredele(): VNode {
             facing={facing}
             tilt={tilt}
           />
-          <choppedAlmonds.Over
+          <amandesHachees.Over
             surface={round(68, { at: [0, -15], scale: 0.72 })}
             progress={1}
             variant={index}

@@ -8,7 +8,7 @@ import { At } from "../../kit/at";
 import { Board, WOOD } from "../../kit/boards";
 import { darken } from "../../kit/colour";
 import { round } from "../../kit/surface";
-import aniseed from "../../toppings/grains/graines-d-anis";
+import grainesDAnis from "../../toppings/grains/graines-d-anis";
 import { COLOURS } from "../../vocabulary/colours";
 import { EnamelPlate } from "../parts/enamel-plate";
 import { NIGHT_BLUE } from "./parts/festive-colours";
@@ -32,7 +32,7 @@ export default function SpringerleHero(): VNode {
         </At>
       </At>
       <EnamelPlate at={[560, 500]} radius={460} colour={NIGHT_BLUE} />
-      <aniseed.Over surface={round(350, { at: [560, 490] })} progress={1} variant={0} />
+      <grainesDAnis.Over surface={round(350, { at: [560, 490] })} progress={1} variant={0} />
       <Springerle {...BISCUIT} at={[545, 400]} motif="heart" facing={8} />
       <Springerle {...BISCUIT} at={[815, 490]} motif="fir" facing={16} />
       <Springerle {...BISCUIT} at={[320, 545]} motif="fir" facing={-14} />

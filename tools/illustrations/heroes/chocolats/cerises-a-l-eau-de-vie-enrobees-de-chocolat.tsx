@@ -22,7 +22,7 @@ const CHERRIES: Point[] = [
 ];
 
 /** The fondant has turned to liqueur, which runs from the broken shell. */
-function Opened(): VNode {
+function BittenCherry(): VNode {
   const breach = blob(wobble(circle(25, 14), 1.8, "breach").map((point) => add(point, [0, -24])));
   return (
     <g>
@@ -63,7 +63,7 @@ export default function CerisesEnrobees(): VNode {
         <DippedCherry at={at} colour={CHOCOLATE} turn={leanOf(index) / 10} scale={2.65} />
       ))}
       <At at={[520, 635]} scale={3.1}>
-        <Opened />
+        <BittenCherry />
       </At>
     </g>
   );

@@ -20,7 +20,7 @@ const CUT_SHELL = "M-82 0C-82-62-46-94 0-94S82-58 82 8Z";
 const CARAMEL =
   "M-71-9C-68-56-40-84 0-84S69-52 71-2L56-3C44 0 46 12 40 22 32 40-6 50-46 46S-92 28-72 18C-54 10-48 0-58-8Z";
 
-function Opened(): VNode {
+function CutDome(): VNode {
   return (
     <g>
       <Shadow at={[6, -4]} rx={86} ry={26} />
@@ -71,7 +71,7 @@ export default function ChocolatsMoulesAuCaramel(): VNode {
         <MouldedDome at={at} colour={CHOCOLATE} scale={1.38} />
       ))}
       <At at={[525, 585]} scale={1.7}>
-        <Opened />
+        <CutDome />
       </At>
     </g>
   );

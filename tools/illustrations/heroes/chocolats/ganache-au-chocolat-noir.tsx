@@ -34,7 +34,7 @@ export default function GanacheAuChocolatNoir({ palette }: HeroProps): VNode {
           <FallingRibbon colour={GANACHE} height={205} width={84} />
         </At>
       </At>
-      <Hand pose="grip" at={[205, 146]} turn={10} scale={1} mirror>
+      <Hand pose="grip" at={[205, 146]} turn={10} mirror>
         {maryse(palette.thread).art}
         <path d={COATING} fill={coatFill(GANACHE)} />
         <Gloss

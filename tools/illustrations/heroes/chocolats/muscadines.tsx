@@ -21,7 +21,7 @@ const LOGS: Placement[] = [
   { at: [735, 585], turn: -18 },
 ];
 
-function Opened(): VNode {
+function CutLog(): VNode {
   const filling = COLOURS["chocolat au lait"];
   return (
     <g>
@@ -43,7 +43,7 @@ export default function Muscadines({ palette }: HeroProps): VNode {
         <SmallLog {...log} colour={CHOCOLATE} shape={shape} finish="bark" scale={1.6} />
       ))}
       <At at={[430, 630]} turn={-14} scale={1.85}>
-        <Opened />
+        <CutLog />
       </At>
       <CitrusHalf at={[140, 700]} fruit="orange" scale={1.4} />
     </g>

@@ -21,7 +21,7 @@ const SPOTS: Point[] = [
 ];
 
 /** Half a palet, with its thin shell around the ganache. */
-function Opened(): VNode {
+function CutPalet(): VNode {
   const [half, facing] = [46, 72];
   const cut = turned(
     [
@@ -53,7 +53,7 @@ export default function PaletsDeGanache(): VNode {
         <Block {...PALET} at={at} facing={30} scale={1.35} />
       ))}
       <At at={[510, 600]} scale={1.8}>
-        <Opened />
+        <CutPalet />
       </At>
     </g>
   );

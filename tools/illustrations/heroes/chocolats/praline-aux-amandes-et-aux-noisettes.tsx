@@ -41,7 +41,7 @@ export default function Praline(): VNode {
           <FallingRibbon colour={PRALINE} height={185} width={46} />
         </At>
       </At>
-      <Hand pose="grip" at={[245, 125]} turn={6} scale={1} mirror>
+      <Hand pose="grip" at={[245, 125]} turn={6} mirror>
         {TABLESPOON.art}
         <path
           d="M-378-4C-376-44-280-48-262-6-262 22-296 28-308 44H-358C-366 28-380 18-378-4Z"

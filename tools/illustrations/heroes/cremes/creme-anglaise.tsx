@@ -7,8 +7,8 @@ import { lit } from "../../kit/paint";
 import { WOODEN_SPATULA } from "../../utensils/stirrers";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../parts/enamel-plate";
-import { Seeds } from "./parts/spooned";
 import { Sauce } from "./parts/turned-out";
+import { VanillaSeeds } from "./parts/vanilla-seeds";
 
 const CUSTARD = "#f9e2a0";
 /** On the blade of the spatula: the coat on each side of the track that a finger has drawn. */
@@ -40,8 +40,8 @@ function CoatedSpatula(): VNode {
         ]}
         width={2}
       />
-      <Seeds at={[-340, -28]} rx={90} ry={24} scale={0.7} />
-      <Seeds at={[-345, 30]} rx={95} ry={24} scale={0.7} />
+      <VanillaSeeds at={[-340, -28]} rx={90} ry={24} scale={0.7} />
+      <VanillaSeeds at={[-345, 30]} rx={95} ry={24} scale={0.7} />
     </At>
   );
 }
@@ -50,11 +50,11 @@ export default function CremeAnglaise({ palette }: HeroProps): VNode {
   return (
     <g>
       <Jug at={[660, 525]} colour={palette.enamel} sauce={CUSTARD} scale={2.35} />
-      <Seeds at={[660, 206]} rx={125} ry={52} />
+      <VanillaSeeds at={[660, 206]} rx={125} ry={52} />
       <At at={[320, 575]}>
         <EnamelPlate radius={250} colour={palette.thread} />
         <Sauce colour={CUSTARD} radius={165} />
-        <Seeds rx={150} ry={72} />
+        <VanillaSeeds rx={150} ry={72} />
         <Glow at={[390, 100]} rx={290} ry={20} turn={10} colour={SHADOW} opacity={0.35} />
         <At at={[0, -26]} turn={10} scale={1.45}>
           <CoatedSpatula />

@@ -11,7 +11,7 @@ import { arc } from "../../kit/projection";
 import { GlassRod } from "../../places/glassware";
 import { CitrusSlice } from "../../toppings/fruit/citrus";
 import { COLOURS } from "../../vocabulary/colours";
-import { Spoon } from "../parts/spoon";
+import { LoadedSpoon } from "../parts/loaded-spoon";
 import { Billow, Quenelle } from "./parts/spooned";
 
 const CURD = "#f8d648";
@@ -55,9 +55,9 @@ export default function CremeAuCitron(): VNode {
         <LemonCurdJar />
       </At>
       <CitrusHalf at={[260, 670]} fruit="lemon" scale={1.9} />
-      <Spoon at={[815, 660]} turn={-48} scale={0.9}>
+      <LoadedSpoon at={[815, 660]} turn={-48} scale={0.9}>
         <Quenelle at={[-2, 22]} colour={SPOONED_CURD} facing={-52} shine={0.8} scale={0.5} />
-      </Spoon>
+      </LoadedSpoon>
     </g>
   );
 }

@@ -8,7 +8,7 @@ import { arc } from "../../kit/projection";
 import { VanillaFlower, VanillaPod } from "../../toppings/vanilla";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../parts/enamel-plate";
-import { Seeds } from "./parts/spooned";
+import { VanillaSeeds } from "./parts/vanilla-seeds";
 
 const BAVAROISE = "#f9e9bc";
 const GOBLET = profileOf({ 0: 50, 4: 47, 9: 9, 30: 6, 52: 8, 60: 44, 92: 68, 130: 70, 158: 66 });
@@ -22,7 +22,7 @@ const GOBLETS: Placement[] = [
 const Goblet = stamp(() => (
   <Glass profile={GOBLET}>
     <CreamStratum profile={GOBLET} from={60} to={LEVEL} colour={BAVAROISE} />
-    <Seeds at={[0, -108]} rx={130} ry={125} scale={0.48} />
+    <VanillaSeeds at={[0, -108]} rx={130} ry={125} scale={0.48} />
     <Gloss along={arc(52, 190, 260, [0, -LEVEL])} width={2} />
   </Glass>
 ));

@@ -10,8 +10,9 @@ import { PORCELAIN } from "../../kit/plate";
 import { profileOf } from "../../kit/profile";
 import { VanillaFlower, VanillaPod } from "../../toppings/vanilla";
 import type { HeroProps } from "../hero";
-import { Spoon } from "../parts/spoon";
-import { Quenelle, Seeds } from "./parts/spooned";
+import { LoadedSpoon } from "../parts/loaded-spoon";
+import { Quenelle } from "./parts/spooned";
+import { VanillaSeeds } from "./parts/vanilla-seeds";
 
 const CUSTARD = "#fbe3a0";
 const LOW_DISH = profileOf({ 0: 134, 6: 142, 22: 147, 42: 150 });
@@ -61,7 +62,7 @@ const Shard = stamp(() => (
   </g>
 ));
 
-function Broken(): VNode {
+function BrokenCaramel(): VNode {
   const hole = polygon(BREAK);
   return (
     <g>
@@ -81,15 +82,15 @@ function Broken(): VNode {
             75,
           )}
         />
-        <Seeds at={[70, 54]} rx={140} ry={64} />
+        <VanillaSeeds at={[70, 54]} rx={140} ry={64} />
       </g>
       {SHARDS.map((placement) => (
         <Shard {...placement} />
       ))}
-      <Spoon at={[140, 30]} turn={-50}>
+      <LoadedSpoon at={[140, 30]} turn={-50}>
         <Quenelle at={[-4, 22]} colour={CUSTARD} facing={-44} shine={0.7} scale={0.52} />
         <Shard at={[2, -20]} turn={-14} scale={0.9} />
-      </Spoon>
+      </LoadedSpoon>
     </g>
   );
 }
@@ -104,7 +105,7 @@ export function CremeBruleeDish({ colour }: { colour: string }): VNode {
       pattern={<Pleats profile={LOW_DISH} count={30} />}
     >
       <BurntSugar at={[0, 16]} radius={SUGAR_RADIUS} />
-      <Broken />
+      <BrokenCaramel />
     </Crock>
   );
 }

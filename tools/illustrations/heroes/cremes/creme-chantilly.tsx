@@ -13,7 +13,7 @@ import { LooseStrawberry } from "../../toppings/fruit/strawberry";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../parts/enamel-plate";
-import { Whirl } from "./parts/piped";
+import { PipedWhirl } from "./parts/piped";
 
 const SILVER_CUP = profileOf({ 0: 14, 6: 62, 26: 92, 48: 100 });
 const STEM = profileOf({ 0: 44, 14: 22, 60: 17, 130: 34 });
@@ -37,7 +37,7 @@ export function ChantillyCup(): VNode {
       <At at={[0, -STEM_HEIGHT]}>
         <Crock profile={SILVER_CUP} zoom={2.2} colour={lighten(STEEL, 0.2)} finish="metal">
           <Level colour={darken(COLOURS.lait, 0.1)} surface={round(212, { at: [0, 10] })} />
-          <Whirl at={[0, 32]} colour="#fffcf3" scale={1.03} />
+          <PipedWhirl at={[0, 32]} colour="#fffcf3" scale={1.03} />
         </Crock>
       </At>
     </g>

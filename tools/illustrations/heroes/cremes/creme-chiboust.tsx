@@ -11,7 +11,7 @@ import { type Band, heightOf, Prism } from "../../kit/prism";
 import { projectAll } from "../../kit/projection";
 import { Texture } from "../../kit/texture";
 import { Slate } from "../parts/platter";
-import { Wave } from "./parts/piped";
+import { PipedWave } from "./parts/piped";
 
 const CHIBOUST = "#fcefc9";
 const FACING = -20;
@@ -31,7 +31,7 @@ function CreamBand(): VNode {
       <Texture of="crust">
         <Prism outline={outline} bands={LEAVES} waver={2} />
       </Texture>
-      <Wave
+      <PipedWave
         at={[0, -heightOf(LEAVES)]}
         colour={CHIBOUST}
         halfLength={310}

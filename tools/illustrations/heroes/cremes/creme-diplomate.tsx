@@ -9,8 +9,8 @@ import { leanOf } from "../../kit/variants";
 import { Blueberry } from "../../toppings/fruit/blueberry";
 import type { HeroProps } from "../hero";
 import { LooseRaspberry } from "../parts/loose-fruit";
-import { Kiss } from "./parts/piped";
-import { Seeds } from "./parts/spooned";
+import { PipedDrop } from "./parts/piped";
+import { VanillaSeeds } from "./parts/vanilla-seeds";
 
 const DIPLOMATE = "#fcebb8";
 const SHELL = { radius: 330, height: 62, thickness: 18 };
@@ -24,8 +24,8 @@ export default function CremeDiplomate({ palette }: HeroProps): VNode {
         {tart.art}
         {arrangeOn(inset(tart.top, 62), 126).map(({ at }, index) => (
           <At at={at} scale={1.1} turn={leanOf(index) / 9}>
-            <Kiss colour={DIPLOMATE} />
-            <Seeds at={[0, -26]} rx={52} ry={44} turn={index * 50} scale={0.75} />
+            <PipedDrop colour={DIPLOMATE} />
+            <VanillaSeeds at={[0, -26]} rx={52} ry={44} turn={index * 50} scale={0.75} />
           </At>
         ))}
       </At>

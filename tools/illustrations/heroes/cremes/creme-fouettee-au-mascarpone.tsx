@@ -10,7 +10,8 @@ import { round } from "../../kit/surface";
 import { RedcurrantSprig } from "../../toppings/fruit/redcurrant";
 import { Whisk } from "../../utensils/whisk";
 import type { HeroProps } from "../hero";
-import { Billow, Quenelle, Seeds } from "./parts/spooned";
+import { Billow, Quenelle } from "./parts/spooned";
+import { VanillaSeeds } from "./parts/vanilla-seeds";
 
 const CREAM = "#fff8e4";
 const BOWL = profileOf({ 0: 52, 6: 58, 14: 74, 44: 106, 80: 112 });
@@ -32,7 +33,7 @@ function LoadedWhisk(): VNode {
         folds={7}
         scale={0.5}
       />
-      <Seeds at={[-385, 0]} rx={70} ry={50} />
+      <VanillaSeeds at={[-385, 0]} rx={70} ry={50} />
     </g>
   );
 }
@@ -49,7 +50,7 @@ export default function CremeFouetteeAuMascarpone({ palette }: HeroProps): VNode
         >
           <Level colour={darken(CREAM, 0.08)} surface={round(272, { at: [0, 24] })} />
           <Billow at={[0, 36]} colour={CREAM} radius={274} height={170} folds={11} />
-          <Seeds at={[0, 10]} rx={220} ry={105} />
+          <VanillaSeeds at={[0, 10]} rx={220} ry={105} />
         </Crock>
       </At>
       <Hand pose="grip" at={WHISK_AT} turn={-2} scale={1.05}>

@@ -10,7 +10,7 @@ import { Texture } from "../../kit/texture";
 import { Piping } from "../../utensils/piping-bag";
 import type { HeroProps } from "../hero";
 import { LooseAlmonds } from "../parts/loose-nuts";
-import { Spiral } from "./parts/piped";
+import { PipedSpiral } from "./parts/piped";
 
 const FRANGIPANE = "#f6d88c";
 const PASTRY = { radius: 355, height: 12, colour: "#f5e6c4" };
@@ -28,7 +28,7 @@ export default function CremeFrangipane({ palette }: HeroProps): VNode {
             <Cylinder {...PASTRY} />
           </Texture>
           <Shadow at={[-8, -20]} rx={SPIRAL_RADIUS * 0.92} opacity={0.3} />
-          <Spiral at={[0, -6]} colour={FRANGIPANE} radius={SPIRAL_RADIUS} turns={4} />
+          <PipedSpiral at={[0, -6]} colour={FRANGIPANE} radius={SPIRAL_RADIUS} turns={4} />
           <path
             d={specks({ at: [0, -40], rx: 250, ry: 120 }, 420, 1.1)}
             fill={browning(0.55)}

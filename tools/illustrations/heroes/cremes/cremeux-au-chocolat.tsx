@@ -12,7 +12,7 @@ import { profileOf } from "../../kit/profile";
 import { pointOn, round, scatterOn } from "../../kit/surface";
 import { Relief } from "../../kit/texture";
 import type { HeroProps } from "../hero";
-import { Spoon } from "../parts/spoon";
+import { LoadedSpoon } from "../parts/loaded-spoon";
 import { Quenelle } from "./parts/spooned";
 
 const CHOCOLATE = "#5c3320";
@@ -57,10 +57,10 @@ export default function CremeuxAuChocolat({ palette }: HeroProps): VNode {
       <LittlePot at={[330, 375]} scale={0.88} />
       <LittlePot at={[690, 490]} scale={1.08} />
       <petitBeurre.Portion at={[190, 560]} palette={palette} scale={1.25} />
-      <Spoon at={[440, 660]} turn={2} scale={1.2}>
+      <LoadedSpoon at={[440, 660]} turn={2} scale={1.2}>
         <Quenelle at={[0, 20]} colour={CHOCOLATE} facing={-8} shine={0.42} scale={0.52} />
         <SaltFlakes at={[0, -30]} scale={0.5} />
-      </Spoon>
+      </LoadedSpoon>
     </g>
   );
 }

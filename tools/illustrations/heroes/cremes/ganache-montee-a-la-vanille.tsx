@@ -7,7 +7,8 @@ import type { Point } from "../../kit/maths";
 import { VanillaFlower, VanillaPod } from "../../toppings/vanilla";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../parts/enamel-plate";
-import { Quenelle, Seeds } from "./parts/spooned";
+import { Quenelle } from "./parts/spooned";
+import { VanillaSeeds } from "./parts/vanilla-seeds";
 
 const GANACHE = "#fff6de";
 const QUENELLES: Point[] = [
@@ -25,7 +26,7 @@ export default function GanacheMonteeALaVanille({ palette }: HeroProps): VNode {
           <At at={at} scale={1.04}>
             <Glow at={[18, 2]} rx={185} ry={62} turn={-10} colour={SHADOW} opacity={0.7} />
             <Quenelle colour={GANACHE} facing={-24} shine={0.35} />
-            <Seeds at={[0, -58]} rx={125} ry={62} turn={-12} />
+            <VanillaSeeds at={[0, -58]} rx={125} ry={62} turn={-12} />
           </At>
         ))}
         <VanillaPod at={[215, 105]} turn={-24} scale={0.7} />

@@ -16,7 +16,7 @@ import { seeded } from "../../kit/random";
 import { inset, pathOf, round, scatterOn } from "../../kit/surface";
 import { Relief, Texture } from "../../kit/texture";
 import type { HeroProps } from "../hero";
-import { Spoon } from "../parts/spoon";
+import { LoadedSpoon } from "../parts/loaded-spoon";
 import { Quenelle } from "./parts/spooned";
 
 const MOUSSE = "#6d412a";
@@ -86,12 +86,12 @@ function ChocolateMousseBowl(): VNode {
           <Scooped />
         </At>
       </Crock>
-      <Spoon at={[-110, -250]} mirror turn={28} scale={1.25}>
+      <LoadedSpoon at={[-110, -250]} mirror turn={28} scale={1.25}>
         <Texture of="sponge">
           <Quenelle at={[4, 24]} colour={INSIDE} facing={44} shine={0} scale={0.56} />
         </Texture>
         <Pores at={[-4, -14]} turn={22} colour={INSIDE} rx={60} ry={36} count={120} size={2.8} />
-      </Spoon>
+      </LoadedSpoon>
     </g>
   );
 }

@@ -11,7 +11,8 @@ import { seeded } from "../../kit/random";
 import { pointOn } from "../../kit/surface";
 import { Threads } from "../../toppings/finishes/lines";
 import { COLOURS } from "../../vocabulary/colours";
-import { Quenelle, Seeds } from "./parts/spooned";
+import { Quenelle } from "./parts/spooned";
+import { VanillaSeeds } from "./parts/vanilla-seeds";
 
 const CUSTARD = "#f8dc8e";
 const CARAMEL = "#c9741c";
@@ -49,7 +50,7 @@ export default function OeufsALaNeige(): VNode {
     <At at={[540, 615]} scale={1.06}>
       <ServingBowl colour={CUSTARD}>
         <Sheen colour={CUSTARD} surface={COUPE_TOP} />
-        <Seeds at={COUPE_TOP.at} rx={340} ry={165} />
+        <VanillaSeeds at={COUPE_TOP.at} rx={340} ry={165} />
         {ISLANDS.map((spot, index) => (
           <Island shape={index} at={pointOn(COUPE_TOP, spot)} />
         ))}

@@ -10,8 +10,8 @@ import { dot } from "../../kit/paths";
 import { profileOf } from "../../kit/profile";
 import { VanillaPod } from "../../toppings/vanilla";
 import { COLOURS } from "../../vocabulary/colours";
-import { Spoon } from "../parts/spoon";
-import { Seeds } from "./parts/spooned";
+import { LoadedSpoon } from "../parts/loaded-spoon";
+import { VanillaSeeds } from "./parts/vanilla-seeds";
 
 const EARTHENWARE = "#b0623a";
 const PORRINGER = profileOf({ 0: 84, 6: 96, 40: 116, 74: 114 });
@@ -28,7 +28,7 @@ const Porringer = stamp(() => (
       pattern={<Stripe profile={PORRINGER} from={52} to={56} colour={COLOURS.ivoire} />}
     >
       <CreamedRice at={[0, 14]} radius={222} scale={1.25} />
-      <Seeds rx={250} ry={115} />
+      <VanillaSeeds rx={250} ry={115} />
     </Crock>
   </g>
 ));
@@ -39,11 +39,11 @@ export default function RizAuLait(): VNode {
       <Porringer at={[260, 290]} scale={0.56} />
       <Porringer at={[580, 575]} scale={1.08} />
       <VanillaPod at={[510, 330]} turn={-14} scale={0.7} />
-      <Spoon at={[670, 400]} turn={-46} scale={1.1}>
+      <LoadedSpoon at={[670, 400]} turn={-46} scale={1.1}>
         <Volume depth={9} shadeOpacity={0.3}>
           <CreamedRice at={[-2, -6]} turn={-32} radius={66} scale={1.1} />
         </Volume>
-      </Spoon>
+      </LoadedSpoon>
     </g>
   );
 }

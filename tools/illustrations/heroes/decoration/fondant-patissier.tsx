@@ -20,7 +20,7 @@ const RIBBON =
 const ECLAIR = { colour: "#d99543", icing: FONDANT, facing: -24, scale: 1.12 };
 
 /** It falls in a wide ribbon, which folds on itself before it sinks. */
-function Ribbon(): VNode {
+function FallingFondant(): VNode {
   return (
     <g>
       {[112, 88, 64].map((reach, fold) => (
@@ -51,7 +51,7 @@ export default function FondantPatissier({ palette }: HeroProps): VNode {
           <Spread colour={FONDANT} surface={LEVEL} />
         </Filled>
         <Wielding tool={WOODEN_SPATULA} on={[-66, -338]} slant={-8} scale={1} />
-        <Ribbon />
+        <FallingFondant />
       </At>
 
       <Eclair {...ECLAIR} at={[725, 525]} />

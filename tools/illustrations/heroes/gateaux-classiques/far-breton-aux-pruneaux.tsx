@@ -14,7 +14,7 @@ import { inset, pathOf, raised, rectangular, type Surface, scatterOn } from "../
 import { Texture } from "../../kit/texture";
 import type { Wall } from "../../kit/walls";
 import { Filled } from "../../places/filled";
-import dish from "../../places/plat";
+import plat from "../../places/plat";
 import type { HeroProps } from "../hero";
 
 const SKIN = "#e2a03e";
@@ -27,7 +27,7 @@ const BANDS: Band[] = [
 const SQUARE = rectangular(135, 135, { turn: 36 });
 
 /** The skin, blistered and spotted by the butter. */
-function Skin({ surface, spots }: { surface: Surface; spots: number }): VNode {
+function SpottedSkin({ surface, spots }: { surface: Surface; spots: number }): VNode {
   const random = seeded(spots);
   return (
     <Texture of="crust">
@@ -95,12 +95,12 @@ function prunesAlong(wall: Wall): VNode[] {
 }
 
 export default function FarBreton({ palette }: HeroProps): VNode {
-  const surface = dish.surfaceAt(0.8);
+  const surface = plat.surfaceAt(0.8);
   return (
     <g>
       <At at={[615, 370]} scale={0.92}>
-        <Filled vessel={dish} palette={palette}>
-          <Skin surface={surface} spots={54} />
+        <Filled vessel={plat} palette={palette}>
+          <SpottedSkin surface={surface} spots={54} />
           {scatterOn(inset(surface, 70), 11, "prunes").map(({ at }) => (
             <Glow at={at} rx={46} colour={browning(1)} opacity={0.7} />
           ))}
@@ -110,7 +110,7 @@ export default function FarBreton({ palette }: HeroProps): VNode {
         <Plate radius={250} />
         <CastShadow d={pathOf(SQUARE)} height={14} />
         <Prism outline={outlineOfSlab(SQUARE)} bands={BANDS} waver={2} decorate={prunesAlong} />
-        <Skin surface={raised(SQUARE, heightOf(BANDS))} spots={14} />
+        <SpottedSkin surface={raised(SQUARE, heightOf(BANDS))} spots={14} />
       </At>
     </g>
   );

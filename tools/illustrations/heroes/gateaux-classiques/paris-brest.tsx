@@ -14,7 +14,7 @@ import { Plate } from "../../kit/plate";
 import { scatterOn } from "../../kit/surface";
 import { within } from "../../toppings/laying";
 import { AlmondFlake } from "../../toppings/nuts/almond";
-import icingSugar from "../../toppings/sweets/sucre-glace";
+import sucreGlace from "../../toppings/sweets/sucre-glace";
 import { LooseHazelnuts } from "../parts/loose-nuts";
 
 const CRUST = "#d68f40";
@@ -38,7 +38,7 @@ export default function ParisBrest(): VNode {
         {scatterOn(within(BACK, 12), 64, "almonds", 0.25).map(({ at }, index) => (
           <AlmondFlake at={at} shape={index % 11} toasted scale={0.76} />
         ))}
-        <icingSugar.Over surface={BACK} progress={0.8} variant={0} />
+        <sucreGlace.Over surface={BACK} progress={0.8} variant={0} />
       </At>
       <LooseHazelnuts at={[130, 690]} scale={1.1} />
     </g>

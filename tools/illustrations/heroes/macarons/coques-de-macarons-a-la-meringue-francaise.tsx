@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
 import { RisenShell, UpturnedShell } from "../../forms/macarons/coques";
 import { Shell } from "../../forms/macarons/shell";
-import { EggShell } from "../../ingredients/dairy/egg";
+import { CrackedShell } from "../../ingredients/dairy/egg";
 import { At } from "../../kit/at";
 import { Tray } from "../../kit/boards";
 import { Shadow } from "../../kit/light";
@@ -31,8 +31,8 @@ export default function CoquesALaMeringueFrancaise(): VNode {
       </At>
       <Shadow at={[560, 622]} rx={120} ry={46} />
       <Shell at={[556, 590]} scale={SCALE} colour={shell} pose={{ tilt: 0.3, lean: -22 }} />
-      <EggShell at={[96, 690]} scale={1.4} yolk />
-      <EggShell at={[206, 730]} scale={1.3} />
+      <CrackedShell at={[96, 690]} scale={1.4} yolk />
+      <CrackedShell at={[206, 730]} scale={1.3} />
     </g>
   );
 }

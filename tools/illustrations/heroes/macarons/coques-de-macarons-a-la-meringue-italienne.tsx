@@ -1,13 +1,13 @@
 import type { VNode } from "preact";
 import { colourLayer } from "../../forms/layers";
 import { RisenShell, UpturnedShell } from "../../forms/macarons/coques";
-import syrup from "../../forms/mixtures/sirop";
+import sirop from "../../forms/mixtures/sirop";
 import { At } from "../../kit/at";
 import { Rack } from "../../kit/boards";
 import { Gloss } from "../../kit/light";
 import { type Point, times } from "../../kit/maths";
 import { arc } from "../../kit/projection";
-import saucepan from "../../places/casserole";
+import casserole from "../../places/casserole";
 import { Filled } from "../../places/filled";
 import type { HeroProps } from "../hero";
 import { FLAVOURS } from "./parts/flavours";
@@ -21,12 +21,12 @@ const LOOSE: Point[] = [
 ];
 
 export default function CoquesALaMeringueItalienne({ palette }: HeroProps): VNode {
-  const level = saucepan.surfaceAt(0.6);
+  const level = casserole.surfaceAt(0.6);
   return (
     <g>
       <At at={[340, 290]} scale={0.48}>
-        <Filled vessel={saucepan} palette={palette}>
-          <syrup.Fill layers={[colourLayer("blanc cru")]} surface={level} />
+        <Filled vessel={casserole} palette={palette}>
+          <sirop.Fill layers={[colourLayer("blanc cru")]} surface={level} />
         </Filled>
       </At>
       <Rack at={[520, 548]} halfWidth={410} halfDepth={310} />

@@ -5,11 +5,11 @@ import { At } from "../../kit/at";
 import { Shadow } from "../../kit/light";
 import { Plate } from "../../kit/plate";
 import { pointOn } from "../../kit/surface";
-import strawberries from "../../toppings/fruit/fraises";
+import fraises from "../../toppings/fruit/fraises";
 import { LooseStrawberry, Strawberry, StrawberryHalf } from "../../toppings/fruit/strawberry";
 
 const SHELL = { ...colourLayer("rose"), colour: "#ec9fab" };
-const LAYERS = [SHELL, toppingLayer("fraises", strawberries), colourLayer("ivoire"), SHELL];
+const LAYERS = [SHELL, toppingLayer("fraises", fraises), colourLayer("ivoire"), SHELL];
 
 export default function GrandMacaronAuxFraises(): VNode {
   return (

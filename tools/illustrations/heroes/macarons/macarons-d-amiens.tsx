@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
 import { crackle } from "../../forms/crackle";
-import honey from "../../ingredients/flours-sugars/miel";
+import miel from "../../ingredients/flours-sugars/miel";
 import { stamp } from "../../kit/at";
 import { browning, darken, lighten } from "../../kit/colour";
 import { Glow, Shadow, Soft, Volume } from "../../kit/light";
@@ -99,7 +99,7 @@ const PUCKS: Point[] = [
 export default function MacaronsDAmiens({ palette }: HeroProps): VNode {
   return (
     <g>
-      <honey.Portion at={[190, 340]} scale={1.25} palette={palette} />
+      <miel.Portion at={[190, 340]} scale={1.25} palette={palette} />
       <Plate at={[570, 520]} radius={400} />
       <Foil at={[390, 610]} />
       {PUCKS.map((at, shape) => (

@@ -3,7 +3,7 @@ import { CRACKED_SHAPES, CrackedMacaron, crackedTop } from "../../forms/macarons
 import { At } from "../../kit/at";
 import type { Point } from "../../kit/maths";
 import { leanOf } from "../../kit/variants";
-import icingSugar from "../../toppings/sweets/sucre-glace";
+import sucreGlace from "../../toppings/sweets/sucre-glace";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../parts/enamel-plate";
@@ -37,7 +37,7 @@ export default function MacaronsDeSaintEmilion({ palette }: HeroProps): VNode {
             dome={DOME}
             islets={44}
           />
-          <icingSugar.Over surface={crackedTop(DOME)} progress={0.5} variant={variant} />
+          <sucreGlace.Over surface={crackedTop(DOME)} progress={0.5} variant={variant} />
         </At>
       ))}
     </g>

@@ -10,7 +10,7 @@ import { inTurn, shapeOf } from "../../kit/variants";
 import { CandiedFruit, OrangePeel } from "../../toppings/fruit/candied-fruit";
 import { Cherry } from "../../toppings/fruit/cherry";
 import { COLOURS } from "../../vocabulary/colours";
-import { Strewn } from "./parts/strewn";
+import { BakedIn } from "./parts/baked-in";
 
 const SOLE: BiscuitShape = {
   halfWidth: 92,
@@ -35,14 +35,14 @@ const FruitSide = stamp(({ variant, ...attitude }: BiscuitProps) => (
     <Biscuit {...attitude} shape={SOLE} colour={COLOURS["chocolat noir"]} texture="dough" />
     <At at={seen(UPPER, attitude)}>
       <Biscuit {...attitude} variant={variant} shape={CARAMEL} shine={0.5}>
-        <Strewn
+        <BakedIn
           count={42}
           radius={86}
           size={0.8}
           variant={variant}
           piece={(index) => <BakedFlake heat={0.14 + (index % 4) * 0.08} />}
         />
-        <Strewn
+        <BakedIn
           count={15}
           radius={86}
           size={0.4}
@@ -51,7 +51,7 @@ const FruitSide = stamp(({ variant, ...attitude }: BiscuitProps) => (
             <CandiedFruit at={[0, 14]} fruit={inTurn(FRUITS, index)} shape={shapeOf(index)} />
           )}
         />
-        <Strewn
+        <BakedIn
           count={22}
           radius={84}
           variant={variant}

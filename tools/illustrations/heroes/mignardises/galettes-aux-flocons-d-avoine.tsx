@@ -11,7 +11,7 @@ import { Texture } from "../../kit/texture";
 import { leanOf } from "../../kit/variants";
 import flocons from "../../toppings/grains/flocons";
 import { COLOURS } from "../../vocabulary/colours";
-import { Strewn } from "./parts/strewn";
+import { BakedIn } from "./parts/baked-in";
 
 const GALETTE: BiscuitShape = {
   halfWidth: 104,
@@ -36,7 +36,7 @@ function BakedOat({ heat }: { heat: number }): VNode {
 const Galette = stamp((props: BiscuitProps) => (
   <Biscuit {...props} shape={GALETTE} texture="sponge">
     <Texture of="crust">
-      <Strewn
+      <BakedIn
         count={84}
         radius={98}
         variant={props.variant}

@@ -2,7 +2,7 @@ import type { VNode } from "preact";
 import { type Attitude, seen } from "../../forms/petits-fours/attitude";
 import { Shadowed } from "../../forms/petits-fours/piece";
 import { mottle, Sculpted, type Skin, through } from "../../forms/petits-fours/sculpted";
-import eauDeFleur from "../../ingredients/bottles/eau-de-fleur-d-oranger";
+import eauDeFleurDOranger from "../../ingredients/bottles/eau-de-fleur-d-oranger";
 import { FruitLeaf } from "../../ingredients/fruit/leaf";
 import { OrangeBlossom } from "../../ingredients/fruit/orange-blossom";
 import { stamp } from "../../kit/at";
@@ -68,7 +68,7 @@ const Navette = stamp((attitude: Attitude) => (
 export default function NavettesALaFleurDOranger({ palette }: HeroProps): VNode {
   return (
     <g>
-      <eauDeFleur.Portion palette={palette} at={[150, 360]} scale={1.15} />
+      <eauDeFleurDOranger.Portion palette={palette} at={[150, 360]} scale={1.15} />
       <Plate at={[570, 485]} radius={440} />
       <Navette at={[520, 345]} facing={-14} tip={16} scale={1.8} />
       <Navette at={[355, 470]} facing={-36} tip={16} scale={1.8} />

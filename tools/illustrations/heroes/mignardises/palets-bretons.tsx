@@ -4,8 +4,8 @@ import { At, type Placement, stamp } from "../../kit/at";
 import { browning } from "../../kit/colour";
 import type { HeroProps } from "../hero";
 import { LooseCrumbs } from "../parts/loose-crumbs";
+import { BakedIn } from "./parts/baked-in";
 import { KeepsakeTin } from "./parts/keepsake-tin";
-import { Strewn } from "./parts/strewn";
 
 const PALET: BiscuitShape = {
   halfWidth: 84,
@@ -28,13 +28,13 @@ const IN_THE_TIN: (BiscuitProps & Placement)[] = [
 const Palet = stamp((props: BiscuitProps) => (
   <Biscuit {...props} shape={PALET}>
     <At at={[0, props.cut ? -34 : 0]}>
-      <Strewn
+      <BakedIn
         count={26}
         radius={props.cut ? 32 : 66}
         variant={props.variant}
         piece={() => <ellipse rx={2} ry={1} fill={browning(0.55)} fill-opacity={0.6} />}
       />
-      <Strewn
+      <BakedIn
         count={7}
         radius={36}
         variant={props.variant}

@@ -7,7 +7,7 @@ import type { Point } from "../../kit/maths";
 import { CakeStand } from "../../kit/plate";
 import { Raisin } from "../../toppings/fruit/dried-fruit";
 import type { HeroProps } from "../hero";
-import { Strewn } from "./parts/strewn";
+import { BakedIn } from "./parts/baked-in";
 
 const PALET: BiscuitShape = {
   halfWidth: 88,
@@ -29,7 +29,7 @@ const ON_THE_STAND: Point[] = [
 
 const Palet = stamp((props: BiscuitProps) => (
   <Biscuit {...props} shape={PALET} texture="powder">
-    <Strewn
+    <BakedIn
       count={5}
       radius={56}
       variant={props.variant}

@@ -2,7 +2,7 @@ import type { VNode } from "preact";
 import { CROWN, HalfPuff, Puff } from "../../forms/choux/puff";
 import { At } from "../../kit/at";
 import type { Point } from "../../kit/maths";
-import icingSugar from "../../toppings/sweets/sucre-glace";
+import sucreGlace from "../../toppings/sweets/sucre-glace";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../parts/enamel-plate";
@@ -22,7 +22,7 @@ export default function PetitsChouxAuCraquelin({ palette }: HeroProps): VNode {
       {CHOUX.map((at, variant) => (
         <At at={at} scale={1.32}>
           <Puff variant={variant} craquelin />
-          <icingSugar.Over surface={{ ...CROWN, scale: 0.7 }} progress={0.8} variant={variant} />
+          <sucreGlace.Over surface={{ ...CROWN, scale: 0.7 }} progress={0.8} variant={variant} />
         </At>
       ))}
       <HalfPuff at={[540, 640]} variant={0} scale={1.45} craquelin cream={DIPLOMATE} />

@@ -12,7 +12,7 @@ import { Filled } from "../../places/filled";
 import plat from "../../places/plat";
 import { Chunk } from "../../toppings/chunk";
 import type { HeroProps } from "../hero";
-import { Spoon } from "../parts/spoon";
+import { LoadedSpoon } from "../parts/loaded-spoon";
 
 const BAKED_PEAR = "#f5d585";
 const JUICE = "#b06c22";
@@ -55,11 +55,11 @@ export default function CrumbleAuxPoires({ palette }: HeroProps): VNode {
             covers={({ local }) => distance(local, SERVED) > SERVED_REACH}
           />
         </Filled>
-        <Spoon at={add(pointOn(CRUST, SERVED), [56, -14])} turn={-52} scale={1.05}>
+        <LoadedSpoon at={add(pointOn(CRUST, SERVED), [56, -14])} turn={-52} scale={1.05}>
           <Chunk at={[-12, 30]} colour={BAKED_PEAR} shape={1} scale={1.8} wet />
           <Nugget at={[20, -24]} shape={4} baked scale={2} />
           <Nugget at={[-14, -12]} shape={2} baked scale={1.6} />
-        </Spoon>
+        </LoadedSpoon>
       </At>
       <poire.Portion at={[175, 670]} palette={palette} scale={1.35} />
     </g>

@@ -18,7 +18,7 @@ export default function PateBrisee({ palette }: HeroProps): VNode {
         <RollingPin />
       </At>
       <At at={[560, 500]} scale={1.16}>
-        <BlindBaked size={SIZE} crust={"#e8b45e"} />
+        <BlindBaked size={SIZE} crust="#e8b45e" />
         <Tin {...SIZE} height={SIZE.height - 14} />
       </At>
       <beurre.Portion at={[150, 684]} palette={palette} />

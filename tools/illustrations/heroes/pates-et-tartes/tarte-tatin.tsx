@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
 import { DoughSlab } from "../../forms/doughs/dough-slab";
 import { UpturnedApples } from "../../forms/tarts/upturned-apples";
-import cremeFraiche from "../../ingredients/dairy/creme-fraiche-epaisse";
+import cremeFraicheEpaisse from "../../ingredients/dairy/creme-fraiche-epaisse";
 import { At } from "../../kit/at";
 import { browning, darken } from "../../kit/colour";
 import { Gloss } from "../../kit/light";
@@ -20,7 +20,7 @@ export default function TarteTatin({ palette }: HeroProps): VNode {
   const pool = blob(projectAll(wobble(circle(348, 22), 13, "caramel"), -6));
   return (
     <g>
-      <cremeFraiche.Portion at={[170, 270]} palette={palette} scale={1.1} />
+      <cremeFraicheEpaisse.Portion at={[170, 270]} palette={palette} scale={1.1} />
       <At at={[555, 490]} scale={1.1}>
         <Plate radius={425} />
         <path

@@ -36,7 +36,7 @@ const QUARTER: Point[] = [
   [-134, -4],
 ];
 
-function Puddle({ at, size, seed }: { at: Point; size: number; seed: number }): VNode {
+function MeltedPraline({ at, size, seed }: { at: Point; size: number; seed: number }): VNode {
   const edge = wobble(circle(size, 9), size * 0.42, seed).map(([x, y]): Point => [x, y * 0.66]);
   return (
     <At at={at}>
@@ -56,7 +56,7 @@ function Loaf(): VNode {
         <Bun at={[0, -40]} radius={315} height={225} bake={DEEP_GOLDEN} />
       </Texture>
       {spots.map(({ at }, seed) => (
-        <Puddle at={at} size={random.between(18, 36)} seed={seed} />
+        <MeltedPraline at={at} size={random.between(18, 36)} seed={seed} />
       ))}
       {spots.map(
         ({ at }, shape) =>
@@ -85,7 +85,7 @@ function Quarter(): VNode {
       <PinkPraline at={[96, -150]} shape={2} turn={40} scale={0.75} />
       <Crumb outline={QUARTER} bake={GOLDEN}>
         {strewnOver(QUARTER, 5600).map((at, seed) => (
-          <Puddle at={at} size={14 + (seed % 3) * 7} seed={seed} />
+          <MeltedPraline at={at} size={14 + (seed % 3) * 7} seed={seed} />
         ))}
         <Mosaic
           outline={QUARTER}

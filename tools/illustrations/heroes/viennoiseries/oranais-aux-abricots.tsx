@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
 import { DEEP_GOLDEN, glazed } from "../../forms/viennoiseries/bake";
 import { Oranais } from "../../forms/viennoiseries/oranais";
-import apricots from "../../ingredients/fruit/abricot";
+import abricot from "../../ingredients/fruit/abricot";
 import { Plate } from "../../kit/plate";
 import type { HeroProps } from "../hero";
 
@@ -10,7 +10,7 @@ export default function OranaisAuxAbricots({ palette }: HeroProps): VNode {
     <g>
       <Plate at={[545, 470]} radius={460} />
       <Oranais at={[545, 470]} scale={1.3} bake={glazed(DEEP_GOLDEN)} />
-      <apricots.Portion at={[150, 672]} scale={1.1} palette={palette} />
+      <abricot.Portion at={[150, 672]} scale={1.1} palette={palette} />
     </g>
   );
 }

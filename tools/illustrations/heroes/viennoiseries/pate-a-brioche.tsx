@@ -3,7 +3,7 @@ import { FlourDust } from "../../forms/doughs/flour-dust";
 import type { Bake } from "../../forms/viennoiseries/bake";
 import { shadeOf } from "../../forms/viennoiseries/bake";
 import { Bun } from "../../forms/viennoiseries/bun";
-import eggs from "../../ingredients/dairy/oeuf";
+import oeuf from "../../ingredients/dairy/oeuf";
 import { At } from "../../kit/at";
 import { LIGHT } from "../../kit/colour";
 import { Soft, Volume } from "../../kit/light";
@@ -45,7 +45,7 @@ export default function PateABrioche({ palette }: HeroProps): VNode {
           <FlourDust at={[-20, -370]} radius={160} opacity={0.55} />
         </Filled>
       </At>
-      <eggs.Portion at={[195, 660]} scale={1.15} palette={palette} />
+      <oeuf.Portion at={[195, 660]} scale={1.15} palette={palette} />
     </g>
   );
 }

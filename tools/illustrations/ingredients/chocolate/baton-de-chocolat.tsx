@@ -1,19 +1,19 @@
 import { At } from "../../kit/at";
 import { sample, towards } from "../../kit/maths";
 import { leanOf } from "../../kit/variants";
-import batons from "../../toppings/sweets/batons-de-chocolat";
+import batonsDeChocolat from "../../toppings/sweets/batons-de-chocolat";
 import { Wrapper } from "../containers/wrapper";
 import { ingredient } from "../ingredient";
 
 const ROW = sample(5, (share) => towards([22, -32], [-22, 34], share));
 
 export default ingredient({
-  colour: batons.colour,
+  colour: batonsDeChocolat.colour,
   stature: "low",
   falls: "pieces",
   Piece: () => (
     <At scale={0.55}>
-      <batons.Piece />
+      <batonsDeChocolat.Piece />
     </At>
   ),
   Portion: () => (
@@ -21,7 +21,7 @@ export default ingredient({
       <Wrapper halfWidth={102} halfDepth={92} facing={20} />
       {ROW.map((at, index) => (
         <At at={at} scale={0.76} turn={leanOf(index) / 12}>
-          <batons.Piece />
+          <batonsDeChocolat.Piece />
         </At>
       ))}
     </g>

@@ -102,7 +102,7 @@ export function Stripe({ profile, from, to, colour }: StripeProps): VNode {
 }
 
 /** The level of a liquid, a little below the mouth of a pot of this radius. */
-export function Pool({ radius, colour }: { radius: number; colour: string }): VNode {
+export function LiquidLevel({ radius, colour }: { radius: number; colour: string }): VNode {
   return (
     <At at={[0, radius * 0.16]}>
       <Disc

@@ -2,8 +2,8 @@ import { At } from "../../kit/at";
 import { dim, lighten, SHADOW } from "../../kit/colour";
 import { Glow } from "../../kit/light";
 import { glazeFill, metalFill, STEEL } from "../../kit/paint";
-import { type Grain, Heap, Spill } from "../heap";
 import { type Ingredient, ingredient } from "../ingredient";
+import { type Grain, PowderHeap, Spill } from "../powder-heap";
 import { OLIVE_WOOD } from "./dishes";
 
 const HOLLOW = "M-104 14C-84-22-10-62 36-74 62-70 72-30 56-8 10 18-70 44-104 14Z";
@@ -31,7 +31,14 @@ export function scoopOf(colour: string, grain: Grain, material: "steel" | "wood"
           stroke={lighten(body, 0.4)}
           stroke-width={3}
         />
-        <Heap at={[-24, -8]} turn={-20} colour={colour} grain={grain} radius={72} height={58} />
+        <PowderHeap
+          at={[-24, -8]}
+          turn={-20}
+          colour={colour}
+          grain={grain}
+          radius={72}
+          height={58}
+        />
         <path
           d={NEAR_WALL}
           fill={material === "steel" ? metalFill(body, 60) : glazeFill(body, 50)}

@@ -6,7 +6,7 @@ import { specks } from "../../kit/shading";
 import { COLOURS } from "../../vocabulary/colours";
 import { Glassware } from "../containers/glassware";
 import { ingredient } from "../ingredient";
-import { EggShell } from "./egg";
+import { CrackedShell } from "./egg";
 
 const GLASS_BOWL = profileOf({ 0: 44, 8: 62, 40: 88, 84: 94 });
 const BUBBLES = specks({ at: [22, -48], rx: 48, ry: 18 }, 14, 3);
@@ -28,8 +28,8 @@ export default ingredient({
           <Gloss along={arc(58, 170, 260, [0, -52])} width={4} />
         </Glassware>
       </At>
-      <EggShell at={[84, 26]} turn={14} scale={0.8} />
-      <EggShell at={[34, 48]} turn={-12} scale={0.8} />
+      <CrackedShell at={[84, 26]} turn={14} scale={0.8} />
+      <CrackedShell at={[34, 48]} turn={-12} scale={0.8} />
     </g>
   ),
 });

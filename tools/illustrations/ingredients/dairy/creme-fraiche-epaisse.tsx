@@ -2,7 +2,7 @@ import { Dollop } from "../../kit/dollop";
 import { profileOf } from "../../kit/profile";
 import { COLOURS } from "../../vocabulary/colours";
 import { STONEWARE } from "../containers/dishes";
-import { Pool, Pot, Stripe } from "../containers/pot";
+import { LiquidLevel, Pot, Stripe } from "../containers/pot";
 import { ingredient } from "../ingredient";
 
 const CROCK = profileOf({ 0: 54, 8: 64, 46: 76, 80: 66, 92: 70 });
@@ -17,7 +17,7 @@ export default ingredient({
       inside="#96603a"
       pattern={<Stripe profile={CROCK} from={58} to={90} colour="#96603a" />}
     >
-      <Pool radius={70} colour={COLOURS.lait} />
+      <LiquidLevel radius={70} colour={COLOURS.lait} />
       <Dollop at={[0, 10]} colour={COLOURS.lait} scale={0.62} />
     </Pot>
   ),

@@ -42,7 +42,7 @@ const BREAK = times(
 );
 
 /** Half a shell standing on the origin with its shadow, 78 wide. */
-export const EggShell = stamp(({ yolk = false }: { yolk?: boolean }) => {
+export const CrackedShell = stamp(({ yolk = false }: { yolk?: boolean }) => {
   const nearEdge = line(BREAK.slice(0, 10));
   return (
     <g>

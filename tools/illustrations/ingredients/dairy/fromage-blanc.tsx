@@ -3,7 +3,7 @@ import { Dollop } from "../../kit/dollop";
 import { glazeFill } from "../../kit/paint";
 import { COLOURS } from "../../vocabulary/colours";
 import { SmallBowl } from "../containers/dishes";
-import { Pool } from "../containers/pot";
+import { LiquidLevel } from "../containers/pot";
 import { ingredient } from "../ingredient";
 
 export default ingredient({
@@ -11,7 +11,7 @@ export default ingredient({
   falls: "liquid",
   Portion: ({ palette }) => (
     <SmallBowl palette={palette}>
-      <Pool radius={98} colour={COLOURS.blanc} />
+      <LiquidLevel radius={98} colour={COLOURS.blanc} />
       <path d="M36 8 88-70" stroke={glazeFill(WOOD)} stroke-width={13} />
       <Dollop at={[-4, 16]} colour={COLOURS.blanc} scale={0.68} />
     </SmallBowl>

@@ -1,9 +1,9 @@
 import { At } from "../../kit/at";
 import { COLOURS } from "../../vocabulary/colours";
 import { Ramekin } from "../containers/dishes";
-import { Pool } from "../containers/pot";
+import { LiquidLevel } from "../containers/pot";
 import { ingredient } from "../ingredient";
-import { EggShell, Yolk } from "./egg";
+import { CrackedShell, Yolk } from "./egg";
 
 export default ingredient({
   colour: COLOURS["jaune d'œuf"],
@@ -13,13 +13,13 @@ export default ingredient({
     <g>
       <At at={[-22, -8]} scale={1.1}>
         <Ramekin>
-          <Pool radius={75} colour={COLOURS["œuf battu"]} />
+          <LiquidLevel radius={75} colour={COLOURS["œuf battu"]} />
           <Yolk at={[2, 2]} scale={0.88} />
           <Yolk at={[-31, 24]} scale={0.88} />
           <Yolk at={[29, 28]} scale={0.88} />
         </Ramekin>
       </At>
-      <EggShell at={[76, 40]} yolk />
+      <CrackedShell at={[76, 40]} yolk />
     </g>
   ),
 });

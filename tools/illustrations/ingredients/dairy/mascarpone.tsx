@@ -3,7 +3,7 @@ import { PORCELAIN } from "../../kit/plate";
 import { profileOf } from "../../kit/profile";
 import { COLOURS } from "../../vocabulary/colours";
 import { Label } from "../containers/label";
-import { Pool, Pot } from "../containers/pot";
+import { LiquidLevel, Pot } from "../containers/pot";
 import { ingredient } from "../ingredient";
 
 const TUB = profileOf({ 0: 68, 30: 74, 66: 82 });
@@ -23,7 +23,7 @@ export default ingredient({
         </Label>
       }
     >
-      <Pool radius={82} colour={COLOURS.ivoire} />
+      <LiquidLevel radius={82} colour={COLOURS.ivoire} />
       <Dollop at={[0, 12]} colour={COLOURS.ivoire} scale={0.66} />
     </Pot>
   ),

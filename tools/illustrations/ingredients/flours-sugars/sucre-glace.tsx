@@ -4,8 +4,8 @@ import { STEEL } from "../../kit/paint";
 import { profileOf } from "../../kit/profile";
 import { COLOURS } from "../../vocabulary/colours";
 import { Pot, Stripe } from "../containers/pot";
-import { Heap, Spill } from "../heap";
 import { ingredient } from "../ingredient";
+import { PowderHeap, Spill } from "../powder-heap";
 
 const SIFTER = profileOf({ 0: 58, 60: 60, 122: 62 });
 const HANDLE = "M58-104H92Q104-104 104-90L100-40Q99-26 86-26H56";
@@ -34,7 +34,7 @@ export default ingredient({
           <Stripe profile={SIFTER} from={height} to={height + 3} colour={dim(STEEL, 0.25)} />
         ))}
       >
-        <Heap at={[0, 10]} colour={WHITE} radius={58} height={54} />
+        <PowderHeap at={[0, 10]} colour={WHITE} radius={58} height={54} />
       </Pot>
       <Spill at={[-58, 30]} colour={WHITE} radius={44} />
     </g>

@@ -2,8 +2,8 @@ import { WOOD } from "../../kit/boards";
 import { glazeFill } from "../../kit/paint";
 import { COLOURS } from "../../vocabulary/colours";
 import { SmallBowl } from "../containers/dishes";
-import { Heap } from "../heap";
 import { ingredient } from "../ingredient";
+import { PowderHeap } from "../powder-heap";
 import { SugarLumps } from "./sugar-lumps";
 
 export default ingredient({
@@ -13,7 +13,7 @@ export default ingredient({
     <g>
       <SmallBowl palette={palette}>
         <path d="M30-4 84-74" stroke={glazeFill(WOOD)} stroke-width={13} />
-        <Heap at={[0, 12]} colour={COLOURS.blanc} grain="crystals" radius={90} height={76} />
+        <PowderHeap at={[0, 12]} colour={COLOURS.blanc} grain="crystals" radius={90} height={76} />
       </SmallBowl>
       <SugarLumps at={[78, 38]} colour={COLOURS.blanc} />
     </g>

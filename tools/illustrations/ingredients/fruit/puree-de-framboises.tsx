@@ -2,7 +2,7 @@ import { At } from "../../kit/at";
 import { Raspberry } from "../../toppings/fruit/raspberry";
 import { COLOURS } from "../../vocabulary/colours";
 import { Ramekin } from "../containers/dishes";
-import { Pool } from "../containers/pot";
+import { LiquidLevel } from "../containers/pot";
 import { ingredient } from "../ingredient";
 import { Pile } from "../pile";
 
@@ -13,7 +13,7 @@ export default ingredient({
     <g>
       <At at={[-14, -6]} scale={1.1}>
         <Ramekin>
-          <Pool radius={76} colour={COLOURS.framboise} />
+          <LiquidLevel radius={76} colour={COLOURS.framboise} />
         </Ramekin>
       </At>
       <At at={[66, 42]}>

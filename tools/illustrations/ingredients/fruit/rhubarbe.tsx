@@ -3,7 +3,7 @@ import { LIGHT, SHADOW } from "../../kit/colour";
 import { Gloss, Glow } from "../../kit/light";
 import { linear, topFill } from "../../kit/paint";
 import { evenly } from "../../kit/shading";
-import troncons from "../../toppings/fruit/troncons-de-rhubarbe";
+import tronconsDeRhubarbe from "../../toppings/fruit/troncons-de-rhubarbe";
 import { ingredient } from "../ingredient";
 import { Pile } from "../pile";
 import { FruitLeaf } from "./leaf";
@@ -50,17 +50,17 @@ const RhubarbStalk = stamp(() => (
 ));
 
 export default ingredient({
-  colour: troncons.colour,
+  colour: tronconsDeRhubarbe.colour,
   stature: "low",
   falls: "pieces",
-  Piece: troncons.Piece,
+  Piece: tronconsDeRhubarbe.Piece,
   Portion: () => (
     <g>
       <RhubarbStalk at={[-14, -24]} turn={-24} />
       <RhubarbStalk at={[-8, -2]} turn={-17} />
       <RhubarbStalk at={[-2, 22]} turn={-10} />
       <At at={[66, 44]}>
-        <Pile Piece={troncons.Piece} count={2} radius={32} size={0.7} lean={0} />
+        <Pile Piece={tronconsDeRhubarbe.Piece} count={2} radius={32} size={0.7} lean={0} />
       </At>
     </g>
   ),

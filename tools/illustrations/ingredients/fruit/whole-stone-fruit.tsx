@@ -7,7 +7,8 @@ import { ovalArc, plump, type Tones } from "../../kit/shading";
 type Props = {
   rx: number;
   ry: number;
-  skin: Tones /** An apricot's red cheek, or a plum's bloom. */;
+  skin: Tones;
+  /** An apricot's red cheek, or a plum's bloom. */
   blush: string;
 };
 

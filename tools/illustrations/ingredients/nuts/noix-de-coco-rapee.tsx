@@ -8,8 +8,8 @@ import { blob, taper, wobble } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { COLOURS } from "../../vocabulary/colours";
 import { StandingShadow } from "../containers/pot";
-import { Heap, Spill } from "../heap";
 import { ingredient } from "../ingredient";
+import { PowderHeap, Spill } from "../powder-heap";
 
 const HUSK = "#7c5030";
 const FIBRES = sample(26, (share) => {
@@ -44,7 +44,7 @@ export default ingredient({
           stroke-width={3}
         />
         <Disc radius={63} fill={glazeFill(darken(COLOURS.blanc, 0.16), 180)} />
-        <Heap at={[0, 5]} colour={COLOURS.blanc} grain="coarse" radius={54} height={52} />
+        <PowderHeap at={[0, 5]} colour={COLOURS.blanc} grain="coarse" radius={54} height={52} />
       </At>
       <Spill at={[70, 30]} colour={COLOURS.blanc} grain="coarse" radius={34} />
     </g>

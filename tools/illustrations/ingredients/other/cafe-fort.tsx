@@ -4,7 +4,7 @@ import { glazeFill } from "../../kit/paint";
 import { Plate, PORCELAIN } from "../../kit/plate";
 import { profileOf } from "../../kit/profile";
 import { COLOURS } from "../../vocabulary/colours";
-import { Pool, Pot } from "../containers/pot";
+import { LiquidLevel, Pot } from "../containers/pot";
 import { ingredient } from "../ingredient";
 import { CoffeeBeans } from "./coffee-bean";
 
@@ -24,7 +24,7 @@ export default ingredient({
       />
       <Pot profile={CUP} colour={PORCELAIN}>
         <Disc at={[0, 7]} radius={55} fill={COLOURS.café} />
-        <Pool radius={52} colour={COLOURS["café noir"]} />
+        <LiquidLevel radius={52} colour={COLOURS["café noir"]} />
       </Pot>
       <At at={[-70, 42]}>
         <CoffeeBeans />

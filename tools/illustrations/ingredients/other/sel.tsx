@@ -8,8 +8,8 @@ import { meridianOf, profileOf } from "../../kit/profile";
 import { arc, projectAll } from "../../kit/projection";
 import { COLOURS } from "../../vocabulary/colours";
 import { Glassware } from "../containers/glassware";
-import { Spill } from "../heap";
 import { ingredient } from "../ingredient";
+import { Spill } from "../powder-heap";
 
 const CELLAR = profileOf({ 0: 36, 6: 46, 40: 44, 84: 30, 100: 29 });
 const HOLES = [ORIGIN, ...projectAll(circle(15, 7))]

@@ -5,8 +5,8 @@ import { times } from "../../kit/maths";
 import { ballFill, wallFill } from "../../kit/paint";
 import { COLOURS } from "../../vocabulary/colours";
 import { Ramekin } from "../containers/dishes";
-import { Heap } from "../heap";
 import { ingredient } from "../ingredient";
+import { PowderHeap } from "../powder-heap";
 import { CinnamonStick } from "./cinnamon";
 
 const HUSK = "#7c3f1e";
@@ -31,7 +31,7 @@ export default ingredient({
     <g>
       <At at={[0, -12]}>
         <Ramekin>
-          <Heap at={[0, 10]} colour={COLOURS.épices} radius={68} height={56} />
+          <PowderHeap at={[0, 10]} colour={COLOURS.épices} radius={68} height={56} />
         </Ramekin>
       </At>
       <CinnamonStick at={[52, 40]} turn={-18} scale={0.66} />

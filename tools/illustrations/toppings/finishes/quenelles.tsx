@@ -14,7 +14,7 @@ const WHITES: Tones = ["#ffffff", "#fbf6ea", "#eadfc8", "#d8c8a8"];
 const ROOM = 185;
 
 /** An oval with the ridge that the spoon leaves, 170 long. */
-const Quenelle = stamp(() => (
+const PoachedWhite = stamp(() => (
   <g>
     <Shadow at={[0, 4]} rx={74} ry={26} opacity={0.26} />
     <path
@@ -36,7 +36,7 @@ const Quenelle = stamp(() => (
 ));
 
 function Piece({ variant }: PieceProps): VNode {
-  return <Quenelle turn={leanOf(variant) / 3} />;
+  return <PoachedWhite turn={leanOf(variant) / 3} />;
 }
 
 function Over({ surface, progress }: OverProps): VNode {

@@ -8,14 +8,14 @@ import { shapeOf } from "../../kit/variants";
 import { narrowerHalf, strewn } from "../laying";
 import type { OverProps, Topping } from "../topping";
 
-/** Small surfaces take small puffs, so that the powder reaches their edge. */
-const PUFF_RADIUS = { small: 26, large: 54 };
+/** Small surfaces take small drifts, so that the powder reaches their edge. */
+const DRIFT_RADIUS = { small: 26, large: 54 };
 const LARGE_SURFACE = 140;
 const AREA_PER_SPECK = 20;
 
 type Dust = {
   colour: string;
-  /** How much one puff hides what is under it, from 0 to 1. */
+  /** How much one drift hides what is under it, from 0 to 1. */
   veil: number;
   /** The radius of a speck. */
   grain: number;
@@ -23,7 +23,7 @@ type Dust = {
   shade?: string;
 };
 
-const Puff = stamp(
+const Drift = stamp(
   ({ colour, veil, grain, shade, shape, radius }: Dust & { shape: number; radius: number }) => {
     const count = Math.round(radius ** 2 / (AREA_PER_SPECK * grain));
     const grains = specks({ rx: radius, ry: radius * TILT }, count, grain, shape);
@@ -42,16 +42,16 @@ export function dusted(dust: Dust): Topping {
   function Over(props: OverProps): VNode {
     const isLarge =
       narrowerHalf(props.surface) * (1 - props.surface.hole) > LARGE_SURFACE * props.surface.scale;
-    const radius = isLarge ? PUFF_RADIUS.large : PUFF_RADIUS.small;
-    const puffs = strewn({
+    const radius = isLarge ? DRIFT_RADIUS.large : DRIFT_RADIUS.small;
+    const drifts = strewn({
       colour: dust.colour,
       height: 0,
       radius,
       spacing: radius,
       stain: null,
-      Piece: ({ variant }) => <Puff {...dust} shape={shapeOf(variant)} radius={radius} />,
+      Piece: ({ variant }) => <Drift {...dust} shape={shapeOf(variant)} radius={radius} />,
     });
-    return <puffs.Over {...props} />;
+    return <drifts.Over {...props} />;
   }
   return { colour: dust.colour, height: 0, Over };
 }

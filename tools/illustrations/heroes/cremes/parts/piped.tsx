@@ -23,7 +23,7 @@ function starHollowness(angle: number): number {
 }
 
 /** A tall whirl from a star nozzle, 440 wide and 340 high. */
-export const Whirl = stamp(({ colour }: Props) => {
+export const PipedWhirl = stamp(({ colour }: Props) => {
   const twist = (share: number): number => share * 420;
   const spine = (share: number): Vector => [
     ...polar(lerp(165, 22, share), 250 + share * 1040),
@@ -72,7 +72,7 @@ export const PipedShell = stamp(({ colour, facing }: Props & { facing: number })
 });
 
 /** A plump drop from a plain nozzle, 110 wide and 105 high. */
-export const Kiss = stamp(({ colour }: Props) => {
+export const PipedDrop = stamp(({ colour }: Props) => {
   const side = profileOf({ 0: 40, 16: 59, 48: 54, 68: 22, 84: 8, 104: 1 });
   const skin: Skin = (angle, share) => {
     const [radius, height] = along(side, share);
@@ -89,7 +89,7 @@ export const Kiss = stamp(({ colour }: Props) => {
 type WaveProps = Props & { halfLength: number; halfWidth: number; swings: number; facing: number };
 
 /** A crested ribbon from a saint-honoré nozzle, swung to and fro. */
-export const Wave = stamp(({ colour, halfLength, halfWidth, swings, facing }: WaveProps) => {
+export const PipedWave = stamp(({ colour, halfLength, halfWidth, swings, facing }: WaveProps) => {
   const spine = (share: number): Vector => {
     const phase = share * swings * 360;
     return [
@@ -119,7 +119,7 @@ export const Wave = stamp(({ colour, halfLength, halfWidth, swings, facing }: Wa
 });
 
 /** A flat spiral from a plain nozzle, which ends on the right, `radius` from its middle. */
-export const Spiral = stamp(
+export const PipedSpiral = stamp(
   ({ colour, radius, turns }: Props & { radius: number; turns: number }) => {
     const girth = (radius / turns) * 0.5;
     const spine = (share: number): Vector => {

@@ -1,8 +1,6 @@
 import { stamp } from "../../../kit/at";
 import { along, cos, lerp, polar, scaled, sin } from "../../../kit/maths";
 import { profileOf } from "../../../kit/profile";
-import { specks } from "../../../kit/shading";
-import { COLOURS } from "../../../vocabulary/colours";
 import { Sculpted, type Skin, tubeAlong, underside } from "./sculpted";
 import type { Vector } from "./space";
 
@@ -57,12 +55,3 @@ export const Billow = stamp(({ colour, radius, height, folds }: BillowProps) => 
     />
   );
 });
-
-/** Vanilla seeds over an oval centred on the origin. */
-export const Seeds = stamp(({ rx, ry }: { rx: number; ry: number }) => (
-  <path
-    d={specks({ rx, ry }, (rx * ry) / 140, 1, "seeds")}
-    fill={COLOURS["café noir"]}
-    fill-opacity={0.6}
-  />
-));

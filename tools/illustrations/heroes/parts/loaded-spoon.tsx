@@ -13,7 +13,7 @@ type Props = Placement & {
 const TO_HOLLOW: Point = [316, 0];
 
 /** A spoon placed by the middle of its hollow, with what it carries. Its handle leaves to the right. */
-export function Spoon({ at, turn, scale, mirror, children }: Props): VNode {
+export function LoadedSpoon({ at, turn, scale, mirror, children }: Props): VNode {
   return (
     <At at={at} scale={scale}>
       <Glow at={[10, 22]} rx={92} ry={44} colour={SHADOW} opacity={0.45} />

@@ -13,7 +13,7 @@ type Props = {
 };
 
 /** Bits baked into a round biscuit, seen from above, each lying its own way. */
-export function Strewn({ count, radius, variant = 0, size = 1, piece }: Props): VNode {
+export function BakedIn({ count, radius, variant = 0, size = 1, piece }: Props): VNode {
   const random = seeded(variant + count);
   return (
     <g>

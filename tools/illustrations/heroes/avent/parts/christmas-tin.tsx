@@ -23,7 +23,7 @@ const LOWER_LAYER = scatterOn(round(RADIUS - 85, { at: [0, 66] }), 13, "tin", 0)
 type Props = { colour: string; children: ComponentChildren };
 
 /** An open Christmas tin, 720 wide. The origin is the middle of its rim, where its children lie. */
-export function BiscuitTin({ colour, children }: Props): VNode {
+export function ChristmasTin({ colour, children }: Props): VNode {
   return (
     <g>
       <At at={[0, HEIGHT]}>
