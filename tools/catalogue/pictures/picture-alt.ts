@@ -2,7 +2,9 @@ import type { Layer, Picture, StepPicture, Subject } from "../../illustrations/p
 import { MIXTURE_FORMS } from "../../illustrations/vocabulary/forms";
 import type { Tables } from "../reading/tables";
 import { typesetSentence } from "../reading/typography";
-import { CHOCOLATE_PHRASES, nounPhraseOf, PLACE_WORDS, SCENE_WORDS } from "./picture-words";
+import { CHOCOLATE_PHRASES } from "./colour-words";
+import { nounPhraseOf } from "./noun-phrases";
+import { PLACE_WORDS, SCENE_WORDS } from "./scene-words";
 import { OVEN_SCENES } from "./staging";
 
 const MOST_INGREDIENTS_NAMED = 6;

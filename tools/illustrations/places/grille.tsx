@@ -1,12 +1,4 @@
 import { Rack } from "../kit/boards";
-import { inset, rectangular } from "../kit/surface";
-import type { Support } from "./place";
+import { boardOf } from "./flat-support";
 
-const footprint = rectangular(440, 420);
-
-export default {
-  kind: "support",
-  footprint,
-  room: inset(footprint, 36),
-  Under: () => <Rack halfWidth={footprint.halfWidth} halfDepth={footprint.halfDepth} />,
-} satisfies Support;
+export default boardOf(Rack);

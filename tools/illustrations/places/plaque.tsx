@@ -1,12 +1,4 @@
 import { Tray } from "../kit/boards";
-import { inset, rectangular } from "../kit/surface";
-import type { Support } from "./place";
+import { trayOf } from "./flat-support";
 
-const footprint = rectangular(470, 470);
-
-export default {
-  kind: "support",
-  footprint,
-  room: inset(footprint, 52),
-  Under: () => <Tray halfWidth={footprint.halfWidth} halfDepth={footprint.halfDepth} />,
-} satisfies Support;
+export default trayOf(Tray);

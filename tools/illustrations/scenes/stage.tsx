@@ -5,6 +5,7 @@ import { movedSurface, pointOn, type Surface } from "../kit/surface";
 import { Filled } from "../places/filled";
 import type { Support, Vessel } from "../places/place";
 import worktop from "../places/plan-de-travail";
+import { MIXER_BOWL } from "../utensils/stand-mixer";
 import type { Setting } from "./scene";
 
 /** The subject in its place. `rim` is the opening of its vessel, if it is in one. */
@@ -95,4 +96,10 @@ export function applying(setting: Setting, progress: number): Setting {
     ...setting,
     subject: progress === 0 && layers.length === 0 ? null : { ...subject, layers },
   };
+}
+
+/** The same setting, with the stand mixer's bowl taken off its machine. */
+export function offItsStand(setting: Setting): Setting {
+  if (setting.place.name !== "robot") return setting;
+  return { ...setting, place: { name: "robot", ...MIXER_BOWL } };
 }

@@ -25,7 +25,7 @@ function Smear({ colour }: { colour: string }): VNode {
   );
 }
 
-function paletteOf(blade: string, drop: number, coating?: string): Tool {
+function spreaderOf(blade: string, drop: number, coating?: string): Tool {
   const art = (
     <g>
       <path d={blade} fill={BLADE} stroke={BLADE_EDGE} stroke-width={1.6} />
@@ -43,7 +43,7 @@ function paletteOf(blade: string, drop: number, coating?: string): Tool {
 
 /** Cranked, so that its blade lies flat under the hand. `coating` is what it spreads. */
 export function offsetSpatula(coating?: string): Tool {
-  return paletteOf(
+  return spreaderOf(
     "M-130-11H-158L-196 22-436 18A24 24 0 0 0-436 66L-196 58-158 12H-130Z",
     42,
     coating,
@@ -51,7 +51,7 @@ export function offsetSpatula(coating?: string): Tool {
 }
 
 export function paletteKnife(coating?: string): Tool {
-  return paletteOf(
+  return spreaderOf(
     "M-130-11C-160-11-160-22-190-22L-436-24A24 24 0 0 0-436 24L-190 22C-160 22-160 11-130 11Z",
     0,
     coating,

@@ -1,4 +1,7 @@
-/** What holds or carries the subject. "moule" is the tin that suits the subject's form. */
+/**
+ * What holds or carries the subject. "moule" is the tin that suits the subject's form. "plaque" is
+ * lined with paper, and "plaque nue" is bare or buttered.
+ */
 export const PLACES = [
   "cul-de-poule",
   "bol",
@@ -14,6 +17,8 @@ export const PLACES = [
   "planche",
   "marbre",
   "plaque",
+  "plaque nue",
+  "tapis sur plaque",
   "grille",
   "grille sur papier",
   "assiette",
@@ -25,3 +30,5 @@ export const PLACES = [
 ] as const;
 
 export type Place = (typeof PLACES)[number];
+
+export const TRAYS: readonly Place[] = ["plaque", "plaque nue", "tapis sur plaque"];

@@ -4,7 +4,6 @@ export const SCENES = {
   hacher: "A knife over finely chopped pieces",
   éplucher: "A peeler and a ribbon of peel",
   zester: "A citrus fruit on a fine grater",
-  presser: "A citrus half on a squeezer",
 
   ajouter: "The step's ingredients going into the subject",
   verser: "The last layer poured in a stream onto the others, or into the empty place",

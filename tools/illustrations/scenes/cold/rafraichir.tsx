@@ -1,7 +1,8 @@
 import type { Scene } from "../scene";
-import bainFroid, { WaterBath } from "./bain-froid";
+import bainFroid from "./bain-froid";
+import { ColdBath } from "./cold-bath";
 
 export default {
   ...bainFroid,
-  draw: (props) => <WaterBath {...props} isIced={false} />,
+  draw: (props) => <ColdBath {...props} isIced={false} />,
 } satisfies Scene;

@@ -5,7 +5,8 @@ import { clamp, scaled } from "../../kit/maths";
 import { project } from "../../kit/projection";
 import { raised, rectangular } from "../../kit/surface";
 import type { SceneProps } from "../scene";
-import { isForm, pieceOf, showing } from "./bench";
+import { isForm, pieceOf } from "../step-facts";
+import { showing } from "./bench";
 
 const WAITING: Point[] = [
   [-290, -270],

@@ -8,7 +8,7 @@ import { seeded } from "../../kit/random";
 type Fall = { from: Point; to: Point; spread: number; count: number; mouth?: number };
 
 /** Where things are as they fall from an opening `mouth` wide, fanning out on the way. */
-export function falling({ from, to, spread, count, mouth = 10 }: Fall): Point[] {
+export function fallingSpots({ from, to, spread, count, mouth = 10 }: Fall): Point[] {
   const random = seeded(count);
   return sample(count, (share) =>
     add(towards(from, to, share), [random.around(lerp(mouth, spread, share)), random.around(6)]),
@@ -22,7 +22,7 @@ export function Shower({
   ...fall
 }: Fall & { colour: string; grain: number }): VNode {
   const random = seeded("grains");
-  const grains = falling(fall)
+  const grains = fallingSpots(fall)
     .map((at) => dot(at, grain * random.between(0.5, 1.2), grain * random.between(0.5, 1.2)))
     .join("");
   return (

@@ -5,12 +5,12 @@ import { add } from "../../kit/maths";
 import { clipAbove, inset } from "../../kit/surface";
 import { Table } from "../../kit/table";
 import { COLOURS } from "../../vocabulary/colours";
+import { panOf } from "../plain-mixtures";
 import { StepTimer, WAITING_BOX } from "../readings";
 import type { Scene, SceneProps } from "../scene";
 import { setOut, stage } from "../stage";
 import { Burner } from "./burner";
 import { Cooking } from "./cooking";
-import { panOf } from "./pan-of";
 import { Steam } from "./steam";
 import { WaterBath } from "./water-bath";
 

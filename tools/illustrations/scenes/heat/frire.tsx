@@ -8,12 +8,12 @@ import { Table } from "../../kit/table";
 import { SKIMMER } from "../../utensils/stirrers";
 import { Wielding } from "../../utensils/tool";
 import { COLOURS } from "../../vocabulary/colours";
+import { panOf } from "../plain-mixtures";
 import { StepProbe, StepTimer } from "../readings";
 import type { Scene, SceneProps, Setting } from "../scene";
 import { stage } from "../stage";
 import { Burner } from "./burner";
 import { HOB_BOX } from "./cooking";
-import { panOf } from "./pan-of";
 
 const FLOATING: Point[] = [
   [-0.06, -0.66],

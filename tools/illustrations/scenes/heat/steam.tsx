@@ -15,7 +15,12 @@ const VAPOUR = linear(
   90,
 );
 
-type Props = { over: Surface; opacity?: number /** From 0 to 1, for a video. */; time?: number };
+type Props = {
+  over: Surface;
+  opacity?: number;
+  /** From 0 to 1, for a video. */
+  time?: number;
+};
 
 export function Steam({ over, opacity = 0.7, time = 0 }: Props): VNode {
   const wisps = sample(4, (across) => {

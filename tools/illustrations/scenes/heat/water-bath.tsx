@@ -3,14 +3,14 @@ import type { Box } from "../../figure";
 import { add } from "../../kit/maths";
 import { clipAbove, inset } from "../../kit/surface";
 import plat from "../../places/plat";
+import { WATER } from "../plain-mixtures";
 import type { Setting } from "../scene";
 import { stage } from "../stage";
-import { panOf } from "./pan-of";
 import { Steam } from "./steam";
 
-/** A tin standing in a dish of hot water. */
+/** A tin or a pan standing in a dish of steaming water. */
 export function WaterBath({ box, ...setting }: Setting & { box: Box }): VNode {
-  const dish = stage({ ...panOf("eau", setting.palette), place: { name: "plat", ...plat } }, box);
+  const dish = stage({ ...setting, subject: WATER, place: { name: "plat", ...plat } }, box);
   const tin = stage(setting, { centre: add(dish.top.at, [0, -36]), width: 540, height: 350 });
   return (
     <g>

@@ -13,7 +13,8 @@ import { HandMixer } from "../../utensils/hand-mixers";
 import { StepTimer } from "../readings";
 import type { Scene, SceneProps } from "../scene";
 import { stage } from "../stage";
-import { Churning } from "./churning";
+import { uses } from "../step-facts";
+import { beaterFor, Churning } from "./churning";
 import { LOW_BOX, Sunk } from "./stirring";
 
 function ByHand(props: SceneProps): VNode {
@@ -52,8 +53,8 @@ function ByMachine(props: SceneProps): VNode {
   return (
     <g>
       <StepTimer {...props} at={[962, 340]} />
-      <Churning {...props} beater={props.subject?.name === "masse" ? "paddle" : "whisk"} />
-      {props.step.utensilIds.includes("chalumeau") && <Warming enamel={props.palette.enamel} />}
+      <Churning {...props} beater={beaterFor(props)} />
+      {uses(props, "chalumeau") && <Warming enamel={props.palette.enamel} />}
       <Aside isLeftTaken ingredients={props.ingredients} palette={props.palette} />
     </g>
   );

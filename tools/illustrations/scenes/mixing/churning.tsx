@@ -4,20 +4,20 @@ import { At } from "../../kit/at";
 import { add, cos, type Point } from "../../kit/maths";
 import { arc } from "../../kit/projection";
 import { Beater, type BeaterName } from "../../utensils/beaters";
-import { MIXER_BOWL, MIXER_SHAFT, MixerHead, MixerStand } from "../../utensils/stand-mixer";
+import { MIXER_SHAFT, MixerHead, MixerStand } from "../../utensils/stand-mixer";
 import { Dipped } from "../dipped";
 import type { Setting } from "../scene";
-import { setOut } from "../stage";
+import { offItsStand, setOut } from "../stage";
+import { isForm } from "../step-facts";
 
 const FOOT: Point = [560, 655];
 /** Where the beater meets the mixture. */
 export const CHURN: Point = add(FOOT, [0, -212]);
 const ORBIT = 26;
 
-/** The same setting, with the stand mixer's bowl taken off its machine. */
-export function offItsStand(setting: Setting): Setting {
-  if (setting.place.name !== "robot") return setting;
-  return { ...setting, place: { name: "robot", ...MIXER_BOWL } };
+/** A thick paste would clog the whisk. */
+export function beaterFor(setting: Setting): BeaterName {
+  return isForm(setting, "masse") ? "paddle" : "whisk";
 }
 
 /** The stand mixer at work. `angle` is how far round the bowl its beater has got. */

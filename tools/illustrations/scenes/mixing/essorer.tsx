@@ -8,9 +8,9 @@ import { ballFill, clip, wallFill } from "../../kit/paint";
 import { taper } from "../../kit/paths";
 import { arc } from "../../kit/projection";
 import { LINEN, Table } from "../../kit/table";
-import { bodyColour } from "../handwork/bench";
 import type { Scene, SceneProps } from "../scene";
 import { stage } from "../stage";
+import { bodyColour } from "../step-facts";
 import { Stream } from "./falling";
 import { UNDER_THE_STRAINER } from "./straining";
 

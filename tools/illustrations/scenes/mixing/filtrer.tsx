@@ -9,6 +9,7 @@ import { Table } from "../../kit/table";
 import { COLOURS } from "../../vocabulary/colours";
 import type { Scene, SceneProps } from "../scene";
 import { stage } from "../stage";
+import { layersOf } from "../step-facts";
 import { Dust, Stream } from "./falling";
 import { InStrainer, UNDER_THE_STRAINER } from "./straining";
 
@@ -24,7 +25,7 @@ const DRIPS: Point[] = [
 /** The mixture runs through, and its toppings stay behind. */
 function RunningThrough(props: SceneProps): VNode {
   const { subject } = props;
-  const layers = coloursOf(subject?.layers ?? []);
+  const layers = coloursOf(layersOf(props));
   const { art, top } = stage(
     { ...props, subject: subject && { ...subject, layers } },
     UNDER_THE_STRAINER,

@@ -10,12 +10,13 @@ import { Wielding } from "../../utensils/tool";
 import { StepTimer } from "../readings";
 import type { Scene, SceneProps } from "../scene";
 import { stage, WORK_BOX } from "../stage";
+import { uses } from "../step-facts";
 import { HAND_WHISK, Sunk } from "./stirring";
 
 function draw(props: SceneProps): VNode {
   const { art, top } = stage(props, WORK_BOX);
   const tip = pointOn(top, [0.24, -0.05]);
-  const isForked = props.step.utensilIds.includes("fourchette");
+  const isForked = uses(props, "fourchette");
   return (
     <g>
       <Table palette={props.palette} />

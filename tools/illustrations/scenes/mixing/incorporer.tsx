@@ -11,8 +11,8 @@ import { Table } from "../../kit/table";
 import { maryse } from "../../utensils/stirrers";
 import { Wielding } from "../../utensils/tool";
 import type { Scene, SceneProps } from "../scene";
-import { applying, stage, WORK_BOX } from "../stage";
-import { offItsStand } from "./churning";
+import { applying, offItsStand, stage, WORK_BOX } from "../stage";
+import { layersOf } from "../step-facts";
 import { Sunk } from "./stirring";
 
 const WAVE = "M-150 44C-120 20-96-14-56-30-20-44 10-20 36 0 60 18 84 20 110 44 60 76-90 78-150 44Z";
@@ -54,7 +54,7 @@ function draw(props: SceneProps): VNode {
   const { palette, subject } = props;
   const { art, top } = stage(applying(offItsStand(props), 0.75), WORK_BOX);
   const tip = pointOn(top, [0.4, 0.02]);
-  const [body, ...added] = subject?.layers ?? [];
+  const [body, ...added] = layersOf(props);
   const underAndOver = sample(12, (share) => {
     const angle = lerp(75, 320, share);
     return add(top.at, [-110 + 115 * cos(angle), -62 + 112 * sin(angle)]);

@@ -1,13 +1,12 @@
 import type { VNode } from "preact";
 import { colourLayer } from "../../forms/layers";
-import poudre from "../../forms/mixtures/poudre";
 import { Aside } from "../../ingredients/aside";
 import { Arrow } from "../../kit/arrow";
 import { add, type Point } from "../../kit/maths";
 import { Table } from "../../kit/table";
+import { plainMixture } from "../plain-mixtures";
 import type { Scene, SceneProps } from "../scene";
-import { stage } from "../stage";
-import { offItsStand } from "./churning";
+import { offItsStand, stage } from "../stage";
 import { Dust } from "./falling";
 import { InStrainer, UNDER_THE_STRAINER } from "./straining";
 
@@ -16,8 +15,7 @@ const BASKET: Point = [470, 318];
 function draw(props: SceneProps): VNode {
   const { palette, subject, ingredients } = props;
   const { art, top } = stage(offItsStand(props), UNDER_THE_STRAINER);
-  const flour = colourLayer("farine");
-  const { colour } = subject?.layers.at(-1) ?? flour;
+  const { colour } = subject?.layers.at(-1) ?? colourLayer("farine");
   return (
     <g>
       <Table palette={palette} linen={false} />
@@ -29,12 +27,7 @@ function draw(props: SceneProps): VNode {
         width={250}
         spread={310}
       />
-      <InStrainer
-        {...props}
-        subject={{ name: "poudre", form: poudre, layers: [{ ...flour, colour }] }}
-        at={BASKET}
-        scale={0.62}
-      />
+      <InStrainer {...props} subject={plainMixture("poudre", colour)} at={BASKET} scale={0.62} />
       <Arrow
         along={[
           [120, 250],

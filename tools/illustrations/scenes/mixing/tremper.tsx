@@ -1,13 +1,13 @@
 import type { VNode } from "preact";
 import type { DrawnSubject } from "../../forms/form";
 import { colourLayer, toppingsOf } from "../../forms/layers";
-import liquide from "../../forms/mixtures/liquide";
 import { Aside } from "../../ingredients/aside";
 import { Hand } from "../../kit/hand";
 import { add } from "../../kit/maths";
 import { clipAbove, pointOn, type Surface } from "../../kit/surface";
 import { Table } from "../../kit/table";
 import { GelatineLeaf } from "../../toppings/finishes/gelatine";
+import { mixtureOf } from "../plain-mixtures";
 import { StepTimer } from "../readings";
 import type { Scene, SceneProps } from "../scene";
 import { stage, WORK_BOX } from "../stage";
@@ -32,11 +32,7 @@ function bathOf({ subject, ingredients }: SceneProps): DrawnSubject {
   if (subject?.form.kind === "mixture") return subject;
   const water = colourLayer("eau");
   const { colour } = ingredients.find(({ falls }) => falls === "liquid") ?? water;
-  return {
-    name: "liquide",
-    form: liquide,
-    layers: [{ ...water, colour }, ...toppingsOf(subject?.layers ?? [])],
-  };
+  return mixtureOf("liquide", { ...water, colour }, ...toppingsOf(subject?.layers ?? []));
 }
 
 function draw(props: SceneProps): VNode {

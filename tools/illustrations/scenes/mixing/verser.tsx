@@ -9,7 +9,8 @@ import { type PourerName, Tipped } from "../../utensils/tipped";
 import { COLOURS } from "../../vocabulary/colours";
 import type { Scene, SceneProps, Setting } from "../scene";
 import { applying, stage } from "../stage";
-import { CHURN, Churning } from "./churning";
+import { isForm, layersOf, uses } from "../step-facts";
+import { beaterFor, CHURN, Churning } from "./churning";
 import { Stream } from "./falling";
 import { LOW_BOX } from "./stirring";
 
@@ -30,32 +31,29 @@ const HIGHEST_LIP = 230;
 const MIXER_SHIFT: Point = [-20, 90];
 const MIXER_SCALE = 0.86;
 
-function pourerOf({ step, place, subject }: SceneProps, colour: string): PourerName {
-  if (step.utensilIds.includes("louche")) return "ladle";
+function pourerOf(props: SceneProps, colour: string): PourerName {
+  const { step, place } = props;
+  if (uses(props, "louche")) return "ladle";
   if (step.ingredientIds.some((id) => DAIRY.includes(id))) return "bowl";
   const isHot =
-    step.utensilIds.includes("casserole") ||
-    HEATED.includes(colour) ||
-    subject?.name === "sirop" ||
-    subject?.name === "tasses";
+    uses(props, "casserole") || HEATED.includes(colour) || isForm(props, "sirop", "tasses");
   return isHot && place.name !== "casserole" ? "saucepan" : "bowl";
 }
 
 /** Syrup goes down the side of the bowl while the stand mixer runs. */
 function receiving(setting: Setting): Pick<Figure, "art" | "workPoint"> {
   if (setting.place.name !== "robot") return stage(setting, { ...LOW_BOX, centre: [450, 510] });
-  const beater = setting.subject?.name === "masse" ? "paddle" : "whisk";
   const art = (
     <At at={MIXER_SHIFT} scale={MIXER_SCALE}>
-      <Churning {...setting} beater={beater} angle={180} />
+      <Churning {...setting} beater={beaterFor(setting)} angle={180} />
     </At>
   );
   return { art, workPoint: add(MIXER_SHIFT, scaled(add(CHURN, [150, 0]), MIXER_SCALE)) };
 }
 
 function draw(props: SceneProps): VNode {
-  const { palette, subject, ingredients, place, step } = props;
-  const layers = subject?.layers ?? [];
+  const { palette, ingredients, place } = props;
+  const layers = layersOf(props);
   const { art, workPoint } = receiving(layers.length > 1 ? applying(props, 0.65) : props);
   const poured = coloursOf(layers).at(-1) ?? layers.at(-1) ?? ingredients[0];
   const colour = poured?.colour ?? COLOURS.eau;
@@ -68,7 +66,7 @@ function draw(props: SceneProps): VNode {
       <Tipped
         pourer={pourerOf(props, colour)}
         lip={lip}
-        isGloved={step.utensilIds.includes("gants-epais")}
+        isGloved={uses(props, "gants-epais")}
         enamel={palette.enamel}
         colour={colour}
       />

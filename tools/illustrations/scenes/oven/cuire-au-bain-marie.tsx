@@ -1,6 +1,6 @@
 import { WaterBath } from "../heat/water-bath";
 import type { Scene } from "../scene";
-import { InTheOven, ON_THE_RACK } from "./enfourner";
+import { InTheOven, ON_THE_RACK } from "./loaded-oven";
 
 export default {
   draw: (props) => (

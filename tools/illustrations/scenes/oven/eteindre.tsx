@@ -1,5 +1,5 @@
 import type { Scene } from "../scene";
-import { LoadedOven } from "./enfourner";
+import { LoadedOven } from "./loaded-oven";
 
 export default {
   draw: (props) => (

@@ -3,10 +3,10 @@ import { Arrow } from "../../kit/arrow";
 import { add } from "../../kit/maths";
 import { pointOn } from "../../kit/surface";
 import { Table } from "../../kit/table";
-import { offItsStand } from "../mixing/churning";
 import { RoomTemperature, StepTimer } from "../readings";
 import type { Scene, SceneProps } from "../scene";
-import { stage } from "../stage";
+import { offItsStand, stage } from "../stage";
+import { uses } from "../step-facts";
 import { Cloth } from "./cloth";
 import { Film } from "./film";
 
@@ -20,7 +20,7 @@ function draw(props: SceneProps): VNode {
     <g>
       <Table palette={props.palette} linen={false} />
       {staged.art}
-      {props.step.utensilIds.includes("film-alimentaire") ? (
+      {uses(props, "film-alimentaire") ? (
         <Film over={staged} />
       ) : (
         <Cloth over={staged} thread={props.palette.thread} />

@@ -11,10 +11,11 @@ import { CHEF_KNIFE, PARING_KNIFE } from "../../../utensils/knives";
 import { Wielding } from "../../../utensils/tool";
 import type { Scene, SceneProps } from "../../scene";
 import type { Staged } from "../../stage";
-import { Bench, bodyColour, isForm, onBench, uses } from "../bench";
+import { bodyColour, isForm, uses } from "../../step-facts";
+import { Bench, onBench } from "../bench";
 import { closeUp } from "../close-up";
 import { Motion, Touching, Working } from "../hands";
-import { falling } from "../shower";
+import { fallingSpots } from "../shower";
 import { Overhang } from "../tins/overhang";
 import { Cut, Dividing } from "./cut";
 
@@ -28,7 +29,7 @@ const SEEDS = "#1d1008";
 function SplittingVanilla(): VNode {
   const opened = POD.slice(2, 10);
   const point = pointAt(POD, 6);
-  const seeds = falling({
+  const seeds = fallingSpots({
     from: point,
     to: add(point, [60, 60]),
     spread: 70,
@@ -66,7 +67,7 @@ function Whole({ ingredients: [ingredient], palette }: SceneProps): VNode {
   );
 }
 
-function Gesture({ props, staged }: { props: SceneProps; staged: Staged }): VNode {
+function Handwork({ props, staged }: { props: SceneProps; staged: Staged }): VNode {
   const { workPoint, footprint, height } = staged;
   if (props.ingredients[0]?.id === "gousse-de-vanille") return <SplittingVanilla />;
   if (!props.subject) return <Whole {...props} />;
@@ -106,7 +107,7 @@ export default {
     return (
       <Bench {...aside}>
         {staged.art}
-        <Gesture props={props} staged={staged} />
+        <Handwork props={props} staged={staged} />
       </Bench>
     );
   },

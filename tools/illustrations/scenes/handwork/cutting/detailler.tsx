@@ -12,8 +12,9 @@ import { PASTRY_WHEEL } from "../../../utensils/pastry-wheel";
 import { SCISSORS } from "../../../utensils/scissors";
 import { TRIANGLE } from "../../../utensils/scrapers";
 import type { FormName } from "../../../vocabulary/forms";
-import type { Scene, SceneProps } from "../../scene";
-import { Bench, byUtensil, isForm, onBench, showing, uses } from "../bench";
+import type { SceneProps } from "../../scene";
+import { byUtensil, isForm, uses } from "../../step-facts";
+import { atTheBench, onBench, showing } from "../bench";
 import { closeUp } from "../close-up";
 import { Motion, Working } from "../hands";
 import { Cut, Dividing } from "./cut";
@@ -101,23 +102,21 @@ function Hollowing({ on }: { on: Point }): VNode {
   );
 }
 
-export default {
-  draw: (props) => {
-    const cutter = cutterOf(props);
-    const stock = cutter ? "sheet" : props.subject && STOCKS[props.subject.name];
-    const { art, top, workPoint } = onBench(
-      stock ? showing(props, cutFrom(stock, props, cutter)) : closeUp(props),
-    );
-    const edge = props.subject && TRIMMED_AT[props.subject.name];
-    return (
-      <Bench {...props}>
-        {art}
-        {cutter ? (
-          <Stamping on={workPoint} />
-        ) : (
-          <Blade props={props} on={edge ? pointOn(top, edge) : workPoint} />
-        )}
-      </Bench>
-    );
-  },
-} satisfies Scene;
+export default atTheBench((props) => {
+  const cutter = cutterOf(props);
+  const stock = cutter ? "sheet" : props.subject && STOCKS[props.subject.name];
+  const { art, top, workPoint } = onBench(
+    stock ? showing(props, cutFrom(stock, props, cutter)) : closeUp(props),
+  );
+  const edge = props.subject && TRIMMED_AT[props.subject.name];
+  return (
+    <>
+      {art}
+      {cutter ? (
+        <Stamping on={workPoint} />
+      ) : (
+        <Blade props={props} on={edge ? pointOn(top, edge) : workPoint} />
+      )}
+    </>
+  );
+});

@@ -10,7 +10,8 @@ import { PEELER } from "../../../utensils/peeler";
 import { Wielding } from "../../../utensils/tool";
 import type { SceneProps } from "../../scene";
 import { stage } from "../../stage";
-import { atTheBench, uses } from "../bench";
+import { uses } from "../../step-facts";
+import { atTheBench } from "../bench";
 import { HalfPeeled, PEEL_ROOT, PEELABLE } from "./peeled-fruit";
 
 const FRUIT: Point = [450, 380];

@@ -4,9 +4,10 @@ import type { Point } from "../../../kit/maths";
 import { add } from "../../../kit/maths";
 import { CHEF_KNIFE, SERRATED_KNIFE } from "../../../utensils/knives";
 import type { Tool } from "../../../utensils/tool";
-import type { Scene } from "../../scene";
-import { Bench, onBench, uses } from "../bench";
-import { RollingOut } from "../dough/abaisser";
+import type { SceneProps } from "../../scene";
+import { uses } from "../../step-facts";
+import { atTheBench, onBench } from "../bench";
+import { RollingOut } from "../dough/rolling-out";
 import { Motion, Working } from "../hands";
 
 function Chopping({ on, tool }: { on: Point; tool: Tool }): VNode {
@@ -19,17 +20,16 @@ function Chopping({ on, tool }: { on: Point; tool: Tool }): VNode {
   );
 }
 
-export default {
-  usualPlaces: { none: "planche", mixture: "planche", solid: "planche" },
-  draw: (props) => {
-    const { art, top } = onBench(props);
-    const isCrushed = uses(props, "rouleau-a-patisserie", "casserole");
-    const knife = uses(props, "couteau-scie") ? SERRATED_KNIFE : CHEF_KNIFE;
-    return (
-      <Bench {...props}>
-        {art}
-        {isCrushed ? <RollingOut on={top.at} /> : <Chopping on={top.at} tool={knife} />}
-      </Bench>
-    );
-  },
-} satisfies Scene;
+function Handwork(props: SceneProps): VNode {
+  const { art, top } = onBench(props);
+  const isCrushed = uses(props, "rouleau-a-patisserie", "casserole");
+  const knife = uses(props, "couteau-scie") ? SERRATED_KNIFE : CHEF_KNIFE;
+  return (
+    <>
+      {art}
+      {isCrushed ? <RollingOut on={top.at} /> : <Chopping on={top.at} tool={knife} />}
+    </>
+  );
+}
+
+export default atTheBench(Handwork, { none: "planche", mixture: "planche", solid: "planche" });

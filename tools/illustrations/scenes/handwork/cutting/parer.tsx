@@ -5,7 +5,8 @@ import { taper } from "../../../kit/paths";
 import { pointOn } from "../../../kit/surface";
 import { CHEF_KNIFE } from "../../../utensils/knives";
 import type { SceneProps } from "../../scene";
-import { atTheBench, bodyColour, onBench } from "../bench";
+import { bodyColour } from "../../step-facts";
+import { atTheBench, onBench } from "../bench";
 import { Touching } from "../hands";
 import { Cut } from "./cut";
 

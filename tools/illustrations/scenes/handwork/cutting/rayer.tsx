@@ -7,8 +7,8 @@ import { taper } from "../../../kit/paths";
 import { PARING_KNIFE, SERRATED_KNIFE } from "../../../utensils/knives";
 import { SCISSORS } from "../../../utensils/scissors";
 import { TABLE_FORK } from "../../../utensils/stirrers";
-import type { Scene } from "../../scene";
-import { Bench, bodyColour, byUtensil, isForm, lastLayer, onBench, uses } from "../bench";
+import { bodyColour, byUtensil, isForm, lastLayer, uses } from "../../step-facts";
+import { atTheBench, onBench } from "../bench";
 import { closeUp } from "../close-up";
 import { Motion, Working } from "../hands";
 import { Dividing } from "./cut";
@@ -32,25 +32,23 @@ function Incisions({ at, reach, colour }: { at: Point; reach: number; colour: st
   );
 }
 
-export default {
-  draw: (props) => {
-    const isMarked = lastLayer(props).kind === "topping";
-    const { art, top, workPoint } = onBench(closeUp(props), isMarked ? 0.7 : 1);
-    const knife = lastLayer(props).name === "vagues" ? SERRATED_KNIFE : PARING_KNIFE;
-    const tool = byUtensil(props, { fourchette: TABLE_FORK, ciseaux: SCISSORS }) ?? knife;
-    return (
-      <Bench {...props}>
-        {art}
-        {isForm(props, "boule") && (
-          <Incisions at={workPoint} reach={top.halfWidth * 0.7} colour={bodyColour(props)} />
-        )}
-        {uses(props, "corne") ? (
-          <Dividing on={workPoint} palette={props.palette} />
-        ) : (
-          <Working tool={tool} on={workPoint} slant={-40} />
-        )}
-        <Motion from={add(workPoint, [30, 60])} by={[170, 20]} bow={-22} />
-      </Bench>
-    );
-  },
-} satisfies Scene;
+export default atTheBench((props) => {
+  const isMarked = lastLayer(props).kind === "topping";
+  const { art, top, workPoint } = onBench(closeUp(props), isMarked ? 0.7 : 1);
+  const knife = lastLayer(props).name === "vagues" ? SERRATED_KNIFE : PARING_KNIFE;
+  const tool = byUtensil(props, { fourchette: TABLE_FORK, ciseaux: SCISSORS }) ?? knife;
+  return (
+    <>
+      {art}
+      {isForm(props, "boule") && (
+        <Incisions at={workPoint} reach={top.halfWidth * 0.7} colour={bodyColour(props)} />
+      )}
+      {uses(props, "corne") ? (
+        <Dividing on={workPoint} palette={props.palette} />
+      ) : (
+        <Working tool={tool} on={workPoint} slant={-40} />
+      )}
+      <Motion from={add(workPoint, [30, 60])} by={[170, 20]} bow={-22} />
+    </>
+  );
+});

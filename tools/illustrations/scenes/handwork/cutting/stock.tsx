@@ -17,7 +17,7 @@ import type { Surface } from "../../../kit/surface";
 import { pointOn, rectangular } from "../../../kit/surface";
 import { Cutter } from "../../../utensils/cutter";
 import type { SceneProps } from "../../scene";
-import { isForm, pieceOf } from "../bench";
+import { isForm, layersOf, pieceOf } from "../../step-facts";
 import { sizedAt } from "../close-up";
 
 // What is left to cut lies on the right of the bench, and the pieces already cut on the left.
@@ -41,7 +41,7 @@ const HOLES: Point[] = [
 ];
 
 function stockOf(stock: Stock, props: SceneProps): Figure {
-  const layers = props.subject?.layers ?? [];
+  const layers = layersOf(props);
   const whole = { layers, place: props.place.name, room: BENCH, palette: props.palette };
   if (stock === "ball") return movedFigure(boule.draw(whole), [205, 40], 0.88);
   if (isForm(props, "damiers"))

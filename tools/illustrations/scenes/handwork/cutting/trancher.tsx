@@ -12,8 +12,9 @@ import type { Surface } from "../../../kit/surface";
 import { HEIGHT, WIDTH } from "../../../kit/svg";
 import { SERRATED_KNIFE } from "../../../utensils/knives";
 import { Wielding } from "../../../utensils/tool";
-import type { Scene, SceneProps } from "../../scene";
-import { aloneOf, Bench, isForm, onBench, pieceOf, showing } from "../bench";
+import type { SceneProps } from "../../scene";
+import { isForm, layersOf, pieceOf } from "../../step-facts";
+import { aloneOf, atTheBench, onBench, showing } from "../bench";
 import { closeUp } from "../close-up";
 import { Motion } from "../hands";
 import { Cut } from "./cut";
@@ -52,7 +53,7 @@ function Sawing({ on }: { on: Point }): VNode {
 /** A log is turned so that the blade crosses it. */
 function crosswise(props: SceneProps): SceneProps {
   if (isForm(props, "boudin"))
-    return showing(props, movedFigure(drawLog(props.subject?.layers ?? [], END_ON), [-30, 56]));
+    return showing(props, movedFigure(drawLog(layersOf(props), END_ON), [-30, 56]));
   if (!isForm(props, "roulé", "pain")) return closeUp(props);
   const roll = aloneOf(props);
   return showing(props, {
@@ -62,18 +63,16 @@ function crosswise(props: SceneProps): SceneProps {
   });
 }
 
-export default {
-  draw: (props) => {
-    const { art, top, workPoint } = onBench(crosswise(props));
-    return (
-      <Bench {...props}>
-        {art}
-        {isForm(props, "gâteau", "couronne de choux") ? (
-          <Splitting top={top} drop={isForm(props, "gâteau") ? 46 : 8} />
-        ) : (
-          <Sawing on={pieceOf(props) ? top.at : workPoint} />
-        )}
-      </Bench>
-    );
-  },
-} satisfies Scene;
+export default atTheBench((props) => {
+  const { art, top, workPoint } = onBench(crosswise(props));
+  return (
+    <>
+      {art}
+      {isForm(props, "gâteau", "couronne de choux") ? (
+        <Splitting top={top} drop={isForm(props, "gâteau") ? 46 : 8} />
+      ) : (
+        <Sawing on={pieceOf(props) ? top.at : workPoint} />
+      )}
+    </>
+  );
+});

@@ -3,8 +3,9 @@ import type { Point } from "../../../kit/maths";
 import { add } from "../../../kit/maths";
 import { PARING_KNIFE } from "../../../utensils/knives";
 import { Probe } from "../../../utensils/thermometer";
-import type { Scene, SceneProps } from "../../scene";
-import { Bench, isForm, onBench, uses } from "../bench";
+import type { SceneProps } from "../../scene";
+import { isForm, uses } from "../../step-facts";
+import { atTheBench, onBench } from "../bench";
 import { closeUp } from "../close-up";
 import { Touching } from "../hands";
 import { Cut } from "./cut";
@@ -17,15 +18,13 @@ function Test({ props, on }: { props: SceneProps; on: Point }): VNode {
   return <Cut tool={PARING_KNIFE} on={on} slant={-42} reach={30} />;
 }
 
-export default {
-  draw: (props) => {
-    const { art, workPoint } = onBench(closeUp(props));
+export default atTheBench((props) => {
+  const { art, workPoint } = onBench(closeUp(props));
 
-    return (
-      <Bench {...props}>
-        {art}
-        <Test props={props} on={add(workPoint, [0, 16])} />
-      </Bench>
-    );
-  },
-} satisfies Scene;
+  return (
+    <>
+      {art}
+      <Test props={props} on={add(workPoint, [0, 16])} />
+    </>
+  );
+});

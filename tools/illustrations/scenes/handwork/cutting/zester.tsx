@@ -8,14 +8,15 @@ import { add, ORIGIN } from "../../../kit/maths";
 import casserole from "../../../places/casserole";
 import type { DrawnPlace } from "../../../places/place";
 import type { CitrusName } from "../../../toppings/fruit/citrus";
-import { Zest } from "../../../toppings/fruit/citrus";
+import { Zest } from "../../../toppings/fruit/zest";
 import { GRATER } from "../../../utensils/grater";
 import { Wielding } from "../../../utensils/tool";
 import type { SceneProps } from "../../scene";
 import { stage } from "../../stage";
-import { atTheBench, uses } from "../bench";
+import { uses } from "../../step-facts";
+import { atTheBench } from "../bench";
 import { Motion } from "../hands";
-import { falling } from "../shower";
+import { fallingSpots } from "../shower";
 
 const FRUITS: Record<string, CitrusName> = {
   citron: "lemon",
@@ -31,7 +32,7 @@ function Zesting(props: SceneProps): VNode {
     ? { name: "casserole", ...casserole }
     : props.place;
   const { art, top } = stage({ ...props, place }, BOWL_BOX);
-  const threads = falling({
+  const threads = fallingSpots({
     from: add(CONTACT, [-10, 40]),
     to: add(top.at, [0, -6]),
     mouth: 50,

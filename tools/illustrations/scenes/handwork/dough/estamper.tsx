@@ -12,7 +12,8 @@ import { Prism } from "../../../kit/prism";
 import { projectAll } from "../../../kit/projection";
 import { pointOn } from "../../../kit/surface";
 import type { SceneProps } from "../../scene";
-import { atTheBench, bodyColour, onBench } from "../bench";
+import { bodyColour } from "../../step-facts";
+import { atTheBench, onBench } from "../bench";
 import { Motion, Touching } from "../hands";
 
 const PRINTS: Point[] = [

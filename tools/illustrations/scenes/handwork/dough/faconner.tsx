@@ -6,9 +6,10 @@ import { pointOn } from "../../../kit/surface";
 import { offsetSpatula, paletteKnife } from "../../../utensils/palette-knife";
 import { TABLESPOON } from "../../../utensils/stirrers";
 import { Wielding } from "../../../utensils/tool";
-import type { Scene, SceneProps } from "../../scene";
+import type { SceneProps } from "../../scene";
 import type { Staged } from "../../stage";
-import { Bench, byUtensil, isForm, onBench, pieceOf } from "../bench";
+import { byUtensil, isForm, pieceOf } from "../../step-facts";
+import { atTheBench, onBench } from "../bench";
 import { closeUp } from "../close-up";
 import { BothHands, Touching } from "../hands";
 import { Draping } from "./draping";
@@ -60,25 +61,19 @@ function Shaping({ props, staged }: { props: SceneProps; staged: Staged }): VNod
   );
 }
 
-export default {
-  draw: (props) => {
-    if (isForm(props, "tuiles")) {
-      return (
-        <Bench {...props}>
-          <Draping {...props} />
-        </Bench>
-      );
-    }
-    const staged = onBench(closeUp(props));
-    const { at, halfWidth } = staged.top;
-    return (
-      <Bench {...props}>
-        {staged.art}
-        <Shaping props={props} staged={staged} />
-        {isForm(props, "boule", "boules", "billes", "couronne") && (
-          <Arrow along={arc(halfWidth * 1.2, 150, 30, add(at, [0, 60]))} />
-        )}
-      </Bench>
-    );
-  },
-} satisfies Scene;
+export default atTheBench((props) => {
+  if (isForm(props, "tuiles")) {
+    return <Draping {...props} />;
+  }
+  const staged = onBench(closeUp(props));
+  const { at, halfWidth } = staged.top;
+  return (
+    <>
+      {staged.art}
+      <Shaping props={props} staged={staged} />
+      {isForm(props, "boule", "boules", "billes", "couronne") && (
+        <Arrow along={arc(halfWidth * 1.2, 150, 30, add(at, [0, 60]))} />
+      )}
+    </>
+  );
+});

@@ -6,7 +6,8 @@ import { pointOn } from "../../../kit/surface";
 import { Dipped } from "../../dipped";
 import { Churning } from "../../mixing/churning";
 import type { SceneProps } from "../../scene";
-import { atTheBench, bodyColour, isForm, onBench } from "../bench";
+import { bodyColour, isForm, layersOf } from "../../step-facts";
+import { atTheBench, onBench } from "../bench";
 import { BothHands, Motion, Touching } from "../hands";
 import { PressedDough } from "./pressed-dough";
 
@@ -48,7 +49,7 @@ function Kneading(props: SceneProps): VNode {
   if (isForm(props, "voile")) return <Stretched {...props} />;
   return (
     <At at={[520, 460]} scale={1.1}>
-      <PressedDough state="kneaded" layers={props.subject?.layers ?? []} />
+      <PressedDough state="kneaded" layers={layersOf(props)} />
       <Touching pose="hold" at={[-226, -66]} turn={8} scale={0.88} mirror />
     </At>
   );

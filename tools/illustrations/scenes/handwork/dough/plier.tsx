@@ -5,8 +5,9 @@ import { At } from "../../../kit/at";
 import { add } from "../../../kit/maths";
 import { pointOn } from "../../../kit/surface";
 import type { FormName } from "../../../vocabulary/forms";
-import type { Scene, SceneProps } from "../../scene";
-import { Bench, isForm, onBench } from "../bench";
+import type { SceneProps } from "../../scene";
+import { isForm, layersOf } from "../../step-facts";
+import { atTheBench, onBench } from "../bench";
 import { closeUp } from "../close-up";
 import { Motion, Touching } from "../hands";
 import { PulledDough } from "./pressed-dough";
@@ -45,7 +46,7 @@ function Pulling(props: SceneProps): VNode {
   return (
     <At at={[490, 550]} scale={1.05}>
       <FlourDust radius={400} opacity={0.55} />
-      <PulledDough layers={props.subject?.layers ?? []} />
+      <PulledDough layers={layersOf(props)} />
     </At>
   );
 }
@@ -63,16 +64,10 @@ function FoldingOver(props: SceneProps): VNode {
   );
 }
 
-function Gesture(props: SceneProps): VNode {
+function Handwork(props: SceneProps): VNode {
   if (isForm(props, ...FOLDS)) return <Turning {...props} />;
   const isLooseBall = isForm(props, "boule") && props.place.kind === "support";
   return isLooseBall ? <Pulling {...props} /> : <FoldingOver {...props} />;
 }
 
-export default {
-  draw: (props) => (
-    <Bench {...props}>
-      <Gesture {...asFold(props)} />
-    </Bench>
-  ),
-} satisfies Scene;
+export default atTheBench((props) => <Handwork {...asFold(props)} />);

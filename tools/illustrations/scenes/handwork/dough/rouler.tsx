@@ -8,8 +8,9 @@ import { add, polar, scaled } from "../../../kit/maths";
 import { project } from "../../../kit/projection";
 import { rectangular } from "../../../kit/surface";
 import type { FormName } from "../../../vocabulary/forms";
-import type { Scene, SceneProps } from "../../scene";
-import { aloneOf, Bench, bodyColour, isForm, onBench, pieceOf, showing } from "../bench";
+import type { SceneProps } from "../../scene";
+import { bodyColour, isForm, layersOf, pieceOf } from "../../step-facts";
+import { aloneOf, atTheBench, onBench, showing } from "../bench";
 import { closeUp } from "../close-up";
 import { Motion, Palms, Touching } from "../hands";
 import { Curling } from "./curling";
@@ -19,7 +20,7 @@ const TWO_HANDS = 190;
 
 /** A filled sheet, half of which is already in the roll. */
 function halfRolled(props: SceneProps): SceneProps {
-  const layers = props.subject?.layers ?? [];
+  const layers = layersOf(props);
   if (!isForm(props, "boudin") || coloursOf(layers).length < 2) return props;
   const roll = movedFigure(aloneOf(props), [-30, -50], 0.8);
   const sheet = drawRolledOut(layers, rectangular(290, 190, { turn: roll.footprint.turn }), 12);
@@ -47,40 +48,34 @@ const TAILS: Partial<Record<FormName, Point[]>> = {
   ],
 };
 
-export default {
-  draw: (props) => {
-    if (isForm(props, "cigarettes")) {
-      return (
-        <Bench {...props}>
-          <Curling {...props} />
-        </Bench>
-      );
-    }
-    const rolling = halfRolled(props);
-    const { art, top, workPoint } = onBench(closeUp(rolling));
-    const across = project(polar(150, top.turn));
-    const palm = add(workPoint, [0, -100]);
-    const tail = props.subject && TAILS[props.subject.name];
-    const isOneWay = rolling !== props || isForm(props, "roulé", "croissants", "pains au chocolat");
-    return (
-      <Bench {...props}>
-        {tail && (
-          <At at={add(top.at, [0, 40])}>
-            <DoughSlab outline={handMade(tail, 2)} thickness={12} colour={bodyColour(props)} />
-          </At>
-        )}
-        {art}
-        {top.halfWidth > TWO_HANDS ? (
-          <Palms left={add(palm, scaled(across, -1))} right={add(palm, across)} />
-        ) : (
-          <Touching pose="flat" at={add(palm, [50, 0])} turn={118} scale={0.86} mirror />
-        )}
-        <Motion
-          from={pieceOf(props) ? [220, 560] : [640, 590]}
-          by={isForm(props, "pains au chocolat") ? [110, 50] : [20, 100]}
-          bothWays={!isOneWay}
-        />
-      </Bench>
-    );
-  },
-} satisfies Scene;
+export default atTheBench((props) => {
+  if (isForm(props, "cigarettes")) {
+    return <Curling {...props} />;
+  }
+  const rolling = halfRolled(props);
+  const { art, top, workPoint } = onBench(closeUp(rolling));
+  const across = project(polar(150, top.turn));
+  const palm = add(workPoint, [0, -100]);
+  const tail = props.subject && TAILS[props.subject.name];
+  const isOneWay = rolling !== props || isForm(props, "roulé", "croissants", "pains au chocolat");
+  return (
+    <>
+      {tail && (
+        <At at={add(top.at, [0, 40])}>
+          <DoughSlab outline={handMade(tail, 2)} thickness={12} colour={bodyColour(props)} />
+        </At>
+      )}
+      {art}
+      {top.halfWidth > TWO_HANDS ? (
+        <Palms left={add(palm, scaled(across, -1))} right={add(palm, across)} />
+      ) : (
+        <Touching pose="flat" at={add(palm, [50, 0])} turn={118} scale={0.86} mirror />
+      )}
+      <Motion
+        from={pieceOf(props) ? [220, 560] : [640, 590]}
+        by={isForm(props, "pains au chocolat") ? [110, 50] : [20, 100]}
+        bothWays={!isOneWay}
+      />
+    </>
+  );
+});

@@ -5,18 +5,9 @@ import { taper } from "../../../kit/paths";
 import { heapedSpoon } from "../../../utensils/heaped-spoon";
 import { TABLE_FORK } from "../../../utensils/stirrers";
 import { Wielding } from "../../../utensils/tool";
-import type { Scene, SceneProps } from "../../scene";
-import {
-  Bench,
-  bodyColour,
-  isForm,
-  lastLayer,
-  onBench,
-  partlyLaid,
-  partWay,
-  pieceOf,
-  uses,
-} from "../bench";
+import type { SceneProps } from "../../scene";
+import { bodyColour, isForm, lastLayer, pieceOf, uses } from "../../step-facts";
+import { atTheBench, onBench, partlyLaid, partWay } from "../bench";
 import { FillingBag } from "./filling-bag";
 
 function Spooning(props: SceneProps): VNode {
@@ -48,14 +39,10 @@ function Spooning(props: SceneProps): VNode {
   );
 }
 
-export default {
-  draw: (props) => (
-    <Bench {...props}>
-      {uses(props, "poche-a-douille", "cornet-en-papier") ? (
-        <FillingBag {...props} />
-      ) : (
-        <Spooning {...props} />
-      )}
-    </Bench>
+export default atTheBench((props) =>
+  uses(props, "poche-a-douille", "cornet-en-papier") ? (
+    <FillingBag {...props} />
+  ) : (
+    <Spooning {...props} />
   ),
-} satisfies Scene;
+);

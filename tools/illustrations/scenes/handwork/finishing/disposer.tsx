@@ -16,18 +16,8 @@ import { SKIMMER } from "../../../utensils/stirrers";
 import type { FormName } from "../../../vocabulary/forms";
 import type { SceneProps } from "../../scene";
 import { applying, stage } from "../../stage";
-import {
-  atTheBench,
-  byUtensil,
-  isForm,
-  lastLayer,
-  onBench,
-  partlyLaid,
-  partWay,
-  pieceOf,
-  uses,
-  wearsGloves,
-} from "../bench";
+import { byUtensil, isForm, lastLayer, pieceOf, uses, wearsGloves } from "../../step-facts";
+import { atTheBench, onBench, partlyLaid, partWay } from "../bench";
 import { BothHands, Motion, Touching, Working } from "../hands";
 
 const NEARLY_FULL = 0.82;
@@ -174,7 +164,7 @@ function SettingDown(props: SceneProps): VNode {
   );
 }
 
-function Gesture(props: SceneProps): VNode {
+function Handwork(props: SceneProps): VNode {
   const layer = lastLayer(props);
   const isMoved =
     uses(
@@ -193,4 +183,4 @@ function Gesture(props: SceneProps): VNode {
   return isSheet && isForm(props, ...STACKS) ? <Stacking {...props} /> : <SettingDown {...props} />;
 }
 
-export default atTheBench(Gesture);
+export default atTheBench(Handwork);

@@ -1,11 +1,7 @@
 import type { VNode } from "preact";
 import type { Box, Figure } from "../../../figure";
 import { movedFigure } from "../../../figure";
-import type { MixtureForm } from "../../../forms/form";
-import { colourLayer } from "../../../forms/layers";
-import appareil from "../../../forms/mixtures/appareil";
 import { Bed } from "../../../forms/mixtures/bed";
-import liquide from "../../../forms/mixtures/liquide";
 import { At } from "../../../kit/at";
 import { Hand } from "../../../kit/hand";
 import type { Point } from "../../../kit/maths";
@@ -17,9 +13,11 @@ import { DIPPING_FORK } from "../../../utensils/dipping-fork";
 import { GlovedHand } from "../../../utensils/gloved-hand";
 import { TABLE_FORK } from "../../../utensils/stirrers";
 import { Wielding } from "../../../utensils/tool";
-import type { Scene, SceneProps } from "../../scene";
+import { plainMixture } from "../../plain-mixtures";
+import type { SceneProps } from "../../scene";
 import { stage } from "../../stage";
-import { aloneOf, Bench, isForm, lastLayer, onBench, uses, wearsGloves } from "../bench";
+import { isForm, lastLayer, uses, wearsGloves } from "../../step-facts";
+import { aloneOf, atTheBench, onBench } from "../bench";
 import { sizedAt } from "../close-up";
 import { Touching, Working } from "../hands";
 
@@ -28,12 +26,6 @@ const FINISHED: Point[] = [
   [930, 1030],
   [840, 1270],
 ];
-
-/** The coating alone, as a mixture of this form. */
-function bathOf(props: SceneProps, form: MixtureForm): SceneProps {
-  const layer = { ...colourLayer("blanc"), colour: lastLayer(props).colour };
-  return { ...props, subject: { name: "appareil", form, layers: [layer] } };
-}
 
 /** Leaves out the shadow that a piece casts on the table. */
 const OPAQUE_PARTS = (
@@ -56,7 +48,7 @@ function upsideDown(piece: Figure): Figure {
 /** One piece just out of the bowl and still dripping, with others set to dry. */
 function Dipping({ props, piece }: { props: SceneProps; piece: Figure }): VNode {
   const { colour } = lastLayer(props);
-  const { art, top } = stage(bathOf(props, appareil), BATH_BOX);
+  const { art, top } = stage({ ...props, subject: plainMixture("appareil", colour) }, BATH_BOX);
   const isLong = isForm(props, "éclairs", "bâtonnets");
   const foot = add(top.at, [30, -178]);
   const dipped = isForm(props, "choux", "éclairs") ? upsideDown(piece) : piece;
@@ -89,9 +81,10 @@ function Dipping({ props, piece }: { props: SceneProps; piece: Figure }): VNode 
 /** Pieces turned over in a dish of sugar, cocoa or custard. */
 function Rolling({ props, piece }: { props: SceneProps; piece: Figure }): VNode {
   const { kind, colour } = lastLayer(props);
-  const { art, top } = onBench(
-    kind === "colour" ? bathOf(props, liquide) : { ...props, subject: null },
-  );
+  const { art, top } = onBench({
+    ...props,
+    subject: kind === "colour" ? plainMixture("liquide", colour) : null,
+  });
   const at = (spot: Point): Figure =>
     movedFigure(sizedAt(piece, ORIGIN, Math.min(80, top.halfWidth * 0.26)), pointOn(top, spot));
   const turned = at([0.3, 0.15]);
@@ -109,19 +102,14 @@ function Rolling({ props, piece }: { props: SceneProps; piece: Figure }): VNode 
   );
 }
 
-export default {
-  usualPlaces: { solid: "bol" },
-  draw: (props) => {
-    const piece = aloneOf(props);
-    const isRolled = lastLayer(props).kind === "topping" || props.place.name === "plat";
-    return (
-      <Bench {...props}>
-        {isRolled ? (
-          <Rolling props={props} piece={piece} />
-        ) : (
-          <Dipping props={props} piece={piece} />
-        )}
-      </Bench>
-    );
-  },
-} satisfies Scene;
+function Handwork(props: SceneProps): VNode {
+  const piece = aloneOf(props);
+  const isRolled = lastLayer(props).kind === "topping" || props.place.name === "plat";
+  return isRolled ? (
+    <Rolling props={props} piece={piece} />
+  ) : (
+    <Dipping props={props} piece={piece} />
+  );
+}
+
+export default atTheBench(Handwork, { solid: "bol" });

@@ -8,7 +8,7 @@ import { atTheBench, onBench } from "../bench";
 import { closeUp } from "../close-up";
 import { Motion, Working } from "../hands";
 
-function Dusting(props: SceneProps): VNode {
+function BrushingOff(props: SceneProps): VNode {
   const { art, top } = onBench(closeUp(props));
   return (
     <g>
@@ -26,4 +26,4 @@ function Dusting(props: SceneProps): VNode {
   );
 }
 
-export default atTheBench(Dusting);
+export default atTheBench(BrushingOff);

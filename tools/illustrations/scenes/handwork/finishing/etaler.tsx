@@ -10,8 +10,9 @@ import { TRIANGLE } from "../../../utensils/scrapers";
 import { SKEWER } from "../../../utensils/skewer";
 import { TABLE_FORK, TABLESPOON } from "../../../utensils/stirrers";
 import type { Tool } from "../../../utensils/tool";
-import type { Scene, SceneProps } from "../../scene";
-import { Bench, byUtensil, isForm, lastLayer, onBench, partWay } from "../bench";
+import type { SceneProps } from "../../scene";
+import { byUtensil, isForm, lastLayer, layersOf } from "../../step-facts";
+import { atTheBench, onBench, partWay } from "../bench";
 import { Motion, Working } from "../hands";
 
 /** Wider than this, a surface has room for the tracks of the blade. */
@@ -39,30 +40,28 @@ function Tracks({ at, reach, colour }: { at: Point; reach: number; colour: strin
   );
 }
 
-export default {
-  draw: (props) => {
-    const spread = coloursOf(props.subject?.layers ?? []).at(-1);
-    const { colour, kind } = lastLayer(props);
-    const tool = toolOf(props, spread?.colour ?? colour);
-    const isScraped = tool === TRIANGLE;
-    const { art, top, ...staged } = onBench(
-      props,
-      kind === "colour" && !isScraped ? partWay(props, 0.62) : 1,
-    );
-    const workPoint = isScraped ? top.at : staged.workPoint;
-    return (
-      <Bench {...props}>
-        {art}
-        {spread && !isScraped && top.halfDepth > BROAD && (
-          <Tracks
-            at={workPoint}
-            reach={Math.min(top.halfWidth, top.halfDepth)}
-            colour={spread.colour}
-          />
-        )}
-        <Working tool={tool} on={workPoint} slant={-17} />
-        <Motion from={add(workPoint, [-150, -64])} by={[220, -34]} bow={22} bothWays />
-      </Bench>
-    );
-  },
-} satisfies Scene;
+export default atTheBench((props) => {
+  const spread = coloursOf(layersOf(props)).at(-1);
+  const { colour, kind } = lastLayer(props);
+  const tool = toolOf(props, spread?.colour ?? colour);
+  const isScraped = tool === TRIANGLE;
+  const { art, top, ...staged } = onBench(
+    props,
+    kind === "colour" && !isScraped ? partWay(props, 0.62) : 1,
+  );
+  const workPoint = isScraped ? top.at : staged.workPoint;
+  return (
+    <>
+      {art}
+      {spread && !isScraped && top.halfDepth > BROAD && (
+        <Tracks
+          at={workPoint}
+          reach={Math.min(top.halfWidth, top.halfDepth)}
+          colour={spread.colour}
+        />
+      )}
+      <Working tool={tool} on={workPoint} slant={-17} />
+      <Motion from={add(workPoint, [-150, -64])} by={[220, -34]} bow={22} bothWays />
+    </>
+  );
+});

@@ -13,10 +13,9 @@ import { heapedSpoon } from "../../../utensils/heaped-spoon";
 import type { Nozzle } from "../../../utensils/piping-bag";
 import { PipingBag } from "../../../utensils/piping-bag";
 import { Wielding } from "../../../utensils/tool";
-import { offItsStand } from "../../mixing/churning";
 import type { SceneProps } from "../../scene";
-import { stage } from "../../stage";
-import { bodyColour, byUtensil, isForm, lastLayer } from "../bench";
+import { offItsStand, stage } from "../../stage";
+import { bodyColour, byUtensil, isForm, lastLayer } from "../../step-facts";
 
 const BOWL_BOX: Box = { centre: [740, 545], width: 540, height: 350 };
 const NOZZLE_AT: Point = [310, 690];

@@ -3,9 +3,10 @@ import { At } from "../../../kit/at";
 import { Hand } from "../../../kit/hand";
 import type { Point } from "../../../kit/maths";
 import { add, clamp } from "../../../kit/maths";
-import type { Scene, SceneProps } from "../../scene";
-import { Bench, lastLayer, onBench, partWay } from "../bench";
-import { falling, Shower } from "../shower";
+import type { SceneProps } from "../../scene";
+import { lastLayer } from "../../step-facts";
+import { atTheBench, onBench, partWay } from "../bench";
+import { fallingSpots, Shower } from "../shower";
 
 /** Things lower than this fall by the dozen. */
 const FINE = 18;
@@ -31,7 +32,7 @@ function Sprinkle({
     return <Shower from={from} to={to} spread={80} colour={layer.colour} grain={2.8} count={130} />;
   return (
     <g>
-      {falling({ from, to, spread: 90, mouth: 20, count: height < FINE ? 26 : 9 }).map(
+      {fallingSpots({ from, to, spread: 90, mouth: 20, count: height < FINE ? 26 : 9 }).map(
         (at, index) => (
           <At at={add(at, [0, 14])} turn={((index * 47) % 70) - 35} scale={clamp(scale, 0.6, 0.9)}>
             <Piece variant={index} />
@@ -42,16 +43,14 @@ function Sprinkle({
   );
 }
 
-export default {
-  draw: (props) => {
-    const { art, top, workPoint } = onBench(props, partWay(props, 0.8));
-    const fingers: Point = [workPoint[0] + 10, Math.max(CEILING, workPoint[1] - DROP)];
-    return (
-      <Bench {...props}>
-        {art}
-        <Sprinkle props={props} from={fingers} to={workPoint} scale={top.scale} />
-        <Hand pose="pinch" at={fingers} turn={12} scale={0.88} />
-      </Bench>
-    );
-  },
-} satisfies Scene;
+export default atTheBench((props) => {
+  const { art, top, workPoint } = onBench(props, partWay(props, 0.8));
+  const fingers: Point = [workPoint[0] + 10, Math.max(CEILING, workPoint[1] - DROP)];
+  return (
+    <>
+      {art}
+      <Sprinkle props={props} from={fingers} to={workPoint} scale={top.scale} />
+      <Hand pose="pinch" at={fingers} turn={12} scale={0.88} />
+    </>
+  );
+});

@@ -4,7 +4,8 @@ import { Hand } from "../../../kit/hand";
 import { add, polar, times } from "../../../kit/maths";
 import { pointOn, round } from "../../../kit/surface";
 import type { SceneProps } from "../../scene";
-import { atTheBench, lastLayer, onBench } from "../bench";
+import { lastLayer } from "../../step-facts";
+import { atTheBench, onBench } from "../bench";
 import { Motion } from "../hands";
 
 const PALM = round(84, { at: [-36, 6], scale: 0.8 });

@@ -12,7 +12,8 @@ import { Piping } from "../../../utensils/piping-bag";
 import type { FormName } from "../../../vocabulary/forms";
 import type { SceneProps } from "../../scene";
 import type { Staged } from "../../stage";
-import { atTheBench, isForm, lastLayer, onBench, partWay } from "../bench";
+import { isForm, lastLayer } from "../../step-facts";
+import { atTheBench, onBench, partWay } from "../bench";
 import { FillingBag, nozzleOf } from "./filling-bag";
 
 /** Piped in a line, with the bag held low. */
@@ -81,7 +82,7 @@ function leanOver([, y]: Point): number {
   return clamp((500 - y) * 0.3, 14, 58);
 }
 
-function Gesture(props: SceneProps): VNode {
+function Handwork(props: SceneProps): VNode {
   if (props.subject?.form.kind === "mixture") return <FillingBag {...props} />;
   const isSpiral =
     isForm(props, "tarte", "tarte fine", "entremets") &&
@@ -90,4 +91,4 @@ function Gesture(props: SceneProps): VNode {
   return isSpiral ? <Spiral {...props} /> : <Dressing {...props} />;
 }
 
-export default atTheBench(Gesture);
+export default atTheBench(Handwork);

@@ -1,14 +1,14 @@
 import type { VNode } from "preact";
 import type { Box } from "../../../figure";
-import { colourLayer } from "../../../forms/layers";
-import poudre from "../../../forms/mixtures/poudre";
 import type { Point } from "../../../kit/maths";
 import { add } from "../../../kit/maths";
 import { Dust } from "../../mixing/falling";
 import { InStrainer } from "../../mixing/straining";
+import { plainMixture } from "../../plain-mixtures";
 import type { SceneProps } from "../../scene";
 import { applying, stage } from "../../stage";
-import { atTheBench, lastLayer, partWay } from "../bench";
+import { lastLayer } from "../../step-facts";
+import { atTheBench, partWay } from "../bench";
 import { Motion } from "../hands";
 
 const UNDER_THE_SIEVE: Box = { centre: [470, 510], width: 820, height: 420 };
@@ -19,7 +19,6 @@ function Dusting(props: SceneProps): VNode {
   const { colour } = lastLayer(props);
   const { art, workPoint } = stage(applying(props, partWay(props, 0.85)), UNDER_THE_SIEVE);
   const basket: Point = [workPoint[0], Math.max(HIGHEST, workPoint[1] - DROP)];
-  const layers = [{ ...colourLayer("blanc"), colour }];
   return (
     <g>
       {art}
@@ -30,12 +29,7 @@ function Dusting(props: SceneProps): VNode {
         width={120}
         spread={230}
       />
-      <InStrainer
-        {...props}
-        subject={{ name: "poudre", form: poudre, layers }}
-        at={basket}
-        scale={0.62}
-      />
+      <InStrainer {...props} subject={plainMixture("poudre", colour)} at={basket} scale={0.62} />
       <Motion from={add(basket, [-320, -100])} by={[100, 0]} bow={-8} bothWays />
     </g>
   );

@@ -1,8 +1,5 @@
 import type { VNode } from "preact";
 import type { Box } from "../../../figure";
-import type { DrawnSubject } from "../../../forms/form";
-import { colourLayer } from "../../../forms/layers";
-import liquide from "../../../forms/mixtures/liquide";
 import { BALL_CENTRE, RolledBall } from "../../../forms/sweets/rolled-ball";
 import { At } from "../../../kit/at";
 import { Hand } from "../../../kit/hand";
@@ -10,11 +7,12 @@ import { type Point, scaled } from "../../../kit/maths";
 import { pointOn } from "../../../kit/surface";
 import { heapedSpoon } from "../../../utensils/heaped-spoon";
 import { Wielding } from "../../../utensils/tool";
+import { WATER } from "../../plain-mixtures";
 import type { SceneProps } from "../../scene";
 import { stage } from "../../stage";
-import { atTheBench, bodyColour } from "../bench";
+import { bodyColour } from "../../step-facts";
+import { atTheBench } from "../bench";
 
-const WATER: DrawnSubject = { name: "liquide", form: liquide, layers: [colourLayer("eau")] };
 const BOWL: Box = { centre: [500, 500], width: 700, height: 470 };
 const FINGERTIPS: Point = [640, 330];
 

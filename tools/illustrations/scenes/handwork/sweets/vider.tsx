@@ -10,7 +10,8 @@ import { Wielding } from "../../../utensils/tool";
 import { Stream } from "../../mixing/falling";
 import type { SceneProps } from "../../scene";
 import { stage } from "../../stage";
-import { atTheBench, bodyColour } from "../bench";
+import { bodyColour } from "../../step-facts";
+import { atTheBench } from "../bench";
 import { Motion } from "../hands";
 
 const BELOW: Box = { centre: [500, 590], width: 760, height: 380 };
@@ -23,7 +24,7 @@ const LANDINGS: Point[] = [
   [-0.04, 0.3],
 ];
 
-function Draining(props: SceneProps): VNode {
+function Upturning(props: SceneProps): VNode {
   const { subject } = props;
   const mould = subject?.form.kind === "solid" && subject.form.drawUpturned?.(subject.layers);
   if (!mould) throw new Error('"vider" needs a form that sets in a mould, such as "bonbons"');
@@ -44,4 +45,4 @@ function Draining(props: SceneProps): VNode {
   );
 }
 
-export default atTheBench(Draining, { solid: "cul-de-poule" });
+export default atTheBench(Upturning, { solid: "cul-de-poule" });

@@ -1,14 +1,17 @@
 import type { VNode } from "preact";
-import { Tray } from "../../../kit/boards";
 import { clip } from "../../../kit/paint";
 import { pathOf, pointOn } from "../../../kit/surface";
-import type { DrawnPlace, Support } from "../../../places/place";
+import type { DrawnPlace } from "../../../places/place";
 import plaque from "../../../places/plaque";
+import plaqueNue from "../../../places/plaque-nue";
+import { SILICONE } from "../../../places/silicone-mat";
 import { LINING } from "../../../places/trough";
 import type { TinShape } from "../../../utensils/tin-shapes";
 import { RING_SHAPES, TIN_SHAPES } from "../../../utensils/tin-shapes";
+import { TRAYS } from "../../../vocabulary/places";
 import type { SceneProps } from "../../scene";
-import { atTheBench, byUtensil, onBench, showing, uses, WORKTOP } from "../bench";
+import { byUtensil, uses } from "../../step-facts";
+import { atTheBench, onBench, showing, WORKTOP } from "../bench";
 import { BothHands } from "../hands";
 import { Acetate } from "./acetate";
 import { drawEmptyTin, Greased } from "./empty-tin";
@@ -16,22 +19,12 @@ import { Greasing } from "./greasing";
 import { LiftedSheet } from "./lifted-sheet";
 import { WrappedCone } from "./wrapped-cone";
 
-const BARE_TRAY: Support = {
-  ...plaque,
-  Under: () => (
-    <Tray
-      halfWidth={plaque.footprint.halfWidth}
-      halfDepth={plaque.footprint.halfDepth}
-      lined={false}
-    />
-  ),
-};
 const PAPER = { colour: LINING, opacity: 1 };
 const PLASTIC = { colour: "#eef4f6", opacity: 0.5 };
 const SHEETS = {
   "feuille-guitare": PLASTIC,
   "film-alimentaire": PLASTIC,
-  "tapis-de-cuisson": { colour: "#d9a878", opacity: 1 },
+  "tapis-de-cuisson": { colour: SILICONE, opacity: 1 },
 };
 
 function LiningTin({ props, shape }: { props: SceneProps; shape: TinShape }): VNode {
@@ -72,7 +65,9 @@ function LiningTin({ props, shape }: { props: SceneProps; shape: TinShape }): VN
 function LiningFlat(props: SceneProps): VNode {
   const [fat, dust] = props.ingredients;
   const { art, top, rim, workPoint } = onBench(
-    props.place.name === "plaque" ? { ...props, place: { name: "plaque", ...BARE_TRAY } } : props,
+    TRAYS.includes(props.place.name)
+      ? { ...props, place: { name: "plaque nue", ...plaqueNue } }
+      : props,
   );
   if (!fat)
     return (
@@ -92,7 +87,7 @@ function LiningFlat(props: SceneProps): VNode {
   );
 }
 
-function Gesture(props: SceneProps): VNode {
+function Handwork(props: SceneProps): VNode {
   const { name } = props.place;
   if (uses(props, "cone-de-presentation")) return <WrappedCone />;
   if (name === "moule")
@@ -115,4 +110,4 @@ function Gesture(props: SceneProps): VNode {
   return <LiningFlat {...props} />;
 }
 
-export default atTheBench(Gesture, { none: "moule" });
+export default atTheBench(Handwork, { none: "moule" });

@@ -6,7 +6,8 @@ import { taper } from "../../../kit/paths";
 import { arc, onEllipse } from "../../../kit/projection";
 import { PARING_KNIFE } from "../../../utensils/knives";
 import type { SceneProps } from "../../scene";
-import { atTheBench, bodyColour, onBench } from "../bench";
+import { bodyColour } from "../../step-facts";
+import { atTheBench, onBench } from "../bench";
 import { Cut } from "../cutting/cut";
 
 /** Round the tin, in degrees. */

@@ -21,9 +21,11 @@ import type { TinShape } from "../../../utensils/tin-shapes";
 import { TIN_SHAPES } from "../../../utensils/tin-shapes";
 import type { ColourName } from "../../../vocabulary/colours";
 import type { FormName } from "../../../vocabulary/forms";
+import { TRAYS } from "../../../vocabulary/places";
 import type { SceneProps } from "../../scene";
 import { stage } from "../../stage";
-import { aloneOf, atTheBench, isForm, onBench, partlyLaid, pieceOf, showing, uses } from "../bench";
+import { isForm, pieceOf, uses } from "../../step-facts";
+import { aloneOf, atTheBench, onBench, partlyLaid, showing } from "../bench";
 import { sizedAt } from "../close-up";
 import { BothHands, Motion, Touching } from "../hands";
 import { drawEmptyTin } from "./empty-tin";
@@ -138,7 +140,7 @@ function Emptying(props: SceneProps): VNode {
   );
 }
 
-function Peeling(props: SceneProps): VNode {
+function PeelingThePaper(props: SceneProps): VNode {
   const { art, top } = onBench(props);
   return (
     <g>
@@ -149,10 +151,10 @@ function Peeling(props: SceneProps): VNode {
   );
 }
 
-function Gesture(props: SceneProps): VNode {
+function Handwork(props: SceneProps): VNode {
   const landed = { ...props, place: landingOf(props) };
-  const isRing = ["cercle", "cadre", "plaque"].includes(props.place.name);
-  if (isForm(props, "feuille")) return <Peeling {...props} />;
+  const isRing = ["cercle", "cadre", ...TRAYS].includes(props.place.name);
+  if (isForm(props, "feuille")) return <PeelingThePaper {...props} />;
   if (isForm(props, "kouglof")) return <LiftedMould {...landed} />;
   const staysUpright = pieceOf(props) !== undefined || isForm(props, ...DOMED_LOAVES);
   return staysUpright && props.place.name === "moule" ? (
@@ -162,4 +164,4 @@ function Gesture(props: SceneProps): VNode {
   );
 }
 
-export default atTheBench(Gesture);
+export default atTheBench(Handwork);

@@ -51,7 +51,7 @@ export function Greased({ surface, fat, dust }: Coats & { surface: Surface }): V
   );
 }
 
-function reachOf({ outline }: TinShape): number {
+function halfWidthOf({ outline }: TinShape): number {
   return Math.max(...outline.map(([x]) => x));
 }
 
@@ -77,11 +77,13 @@ function PaperWalls({ outline, depth, floor, colour }: TinShape): VNode {
 const Hollow = stamp(({ shape, coats }: { shape: TinShape; coats: Coats }) => {
   const { outline, depth, floor, colour, chimney, isPlate, ribs } = shape;
   const opening = clip(polygon(projectAll(outline, depth)));
-  const grease = <Greased surface={round(reachOf(shape), { at: [0, -depth * 0.7] })} {...coats} />;
+  const grease = (
+    <Greased surface={round(halfWidthOf(shape), { at: [0, -depth * 0.7] })} {...coats} />
+  );
   const bottom = polygon(projectAll(outline.map((point) => scaled(point, floor))));
   return (
     <g clip-path={isPlate ? opening : undefined}>
-      {!isPlate && <CastShadow d={bottom} height={reachOf(shape) * 0.05} opacity={0.5} />}
+      {!isPlate && <CastShadow d={bottom} height={halfWidthOf(shape) * 0.05} opacity={0.5} />}
       <MetalWall outline={outline} height={depth} foot={floor} colour={colour}>
         <g clip-path={opening}>
           {coats.floor && grease}
@@ -128,7 +130,7 @@ export function drawEmptyTin(shape: TinShape, coats: Coats): Figure {
   const height = isPlate ? PLATE_THICKNESS : depth;
   const gaps = spots.map((spot) => distance(spot, WITHIN_REACH));
   const inHand = gaps.indexOf(Math.min(...gaps));
-  const top = round(reachOf(shape), { at: project(pointAt(spots, inHand), height) });
+  const top = round(halfWidthOf(shape), { at: project(pointAt(spots, inHand), height) });
   const art = (
     <g>
       {isPlate && <CastShadow d={polygon(projectAll(PLATE))} height={14} />}

@@ -2,9 +2,10 @@ import type { VNode } from "preact";
 import type { Box } from "../../../figure";
 import { add, polar } from "../../../kit/maths";
 import { pointOn, raised } from "../../../kit/surface";
-import type { Scene, SceneProps } from "../../scene";
+import type { SceneProps } from "../../scene";
 import { stage } from "../../stage";
-import { Bench, bodyColour, isForm, onBench } from "../bench";
+import { bodyColour, isForm } from "../../step-facts";
+import { atTheBench, onBench } from "../bench";
 import { BothHands, Motion, Touching } from "../hands";
 import { Overhang } from "./overhang";
 
@@ -34,10 +35,6 @@ function LiningSmallRings(props: SceneProps): VNode {
   );
 }
 
-export default {
-  draw: (props) => (
-    <Bench {...props}>
-      {isForm(props, "tartelettes") ? <LiningSmallRings {...props} /> : <Lining {...props} />}
-    </Bench>
-  ),
-} satisfies Scene;
+export default atTheBench((props) =>
+  isForm(props, "tartelettes") ? <LiningSmallRings {...props} /> : <Lining {...props} />,
+);

@@ -11,7 +11,7 @@ import { blob, wobble } from "../../../kit/paths";
 import { arc } from "../../../kit/projection";
 import { pastryBrush } from "../../../utensils/pastry-brush";
 import type { SceneProps } from "../../scene";
-import { uses } from "../bench";
+import { uses } from "../../step-facts";
 import { Working } from "../hands";
 
 /** A brush, or else fingers with a knob of the fat or a cloth. */

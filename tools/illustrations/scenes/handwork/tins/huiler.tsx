@@ -7,7 +7,8 @@ import { pastryBrush } from "../../../utensils/pastry-brush";
 import { PIN_HALF_LENGTH, PIN_RADIUS, RollingPin } from "../../../utensils/rolling-pin";
 import { UpturnedLadle } from "../../../utensils/upturned-ladle";
 import { COLOURS } from "../../../vocabulary/colours";
-import { atTheBench, byUtensil } from "../bench";
+import { byUtensil } from "../../step-facts";
+import { atTheBench } from "../bench";
 import { Motion, Working } from "../hands";
 
 type Oiled = { art: VNode; workPoint: Point };

@@ -12,7 +12,8 @@ import { pointOn } from "../../../kit/surface";
 type Props = {
   over: Surface;
   colour: string;
-  opacity: number /** How much of it lies flat, from 0 to 1. */;
+  opacity: number;
+  /** How much of it lies flat, from 0 to 1. */
   laid: number;
 };
 

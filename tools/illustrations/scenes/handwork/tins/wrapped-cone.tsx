@@ -9,7 +9,7 @@ import { arc } from "../../../kit/projection";
 import { LINING } from "../../../places/trough";
 
 const RADIUS = 170;
-const HEIGHT = 470;
+const CONE_HEIGHT = 470;
 
 /** The cone of a pyramid, with paper being pulled tight around it. */
 export function WrappedCone(): VNode {
@@ -17,10 +17,10 @@ export function WrappedCone(): VNode {
     <At at={[440, 610]}>
       <Shadow rx={RADIUS} />
       <path
-        d={`M20 ${-HEIGHT}Q170-420 290-380L360-70Q260-30 ${RADIUS} 0Z`}
+        d={`M20 ${-CONE_HEIGHT}Q170-420 290-380L360-70Q260-30 ${RADIUS} 0Z`}
         fill={wallFill(LINING, 180)}
       />
-      <Cylinder radius={RADIUS} topRadius={22} height={HEIGHT} colour={LINING} />
+      <Cylinder radius={RADIUS} topRadius={22} height={CONE_HEIGHT} colour={LINING} />
       <Hand pose="pinch" at={[312, -220]} turn={22} scale={0.9} />
       <Hand pose="fist" at={[-84, -200]} scale={0.9} mirror />
       <Arrow along={arc(RADIUS + 50, 20, 130)} />
