@@ -3,12 +3,13 @@ import { Glow } from "../../kit/light";
 import { ORIGIN } from "../../kit/maths";
 import { pointOn, round, type Surface } from "../../kit/surface";
 import type { Place } from "../../vocabulary/places";
+import { TRAYS } from "../../vocabulary/places";
 import type { FormProps, SolidForm } from "../form";
 import { toppingHeight } from "../layers";
 import { LoosePieces } from "./loose-pieces";
 
 /** Where things lie in one layer. Anywhere else, they are heaped. */
-const SPREAD_ON: readonly Place[] = ["plaque", "papier", "plat", "poêle", "moule", "grille"];
+const SPREAD_ON: readonly Place[] = [...TRAYS, "papier", "plat", "poêle", "moule", "grille"];
 /** Where no wall holds the heap in. */
 const HEAPED_ON: readonly Place[] = ["planche", "plan de travail", "marbre", "assiette"];
 const HEAP_RADIUS = 290;

@@ -3,6 +3,7 @@ import type { Figure } from "../../figure";
 import { Shadow } from "../../kit/light";
 import { ORIGIN } from "../../kit/maths";
 import { pointOn, round, type Surface } from "../../kit/surface";
+import { TRAYS } from "../../vocabulary/places";
 import { batchOf } from "../batch";
 import type { FormProps, SolidForm } from "../form";
 import { coloursOf, type DrawnLayer, splitBody, Toppings } from "../layers";
@@ -80,7 +81,7 @@ function drawAs(usual: SolidForm, props: FormProps): Figure {
 
 /** No colour tells batter from baked shells, but only batter waits on a tray. */
 function stageOf({ place }: FormProps): SolidForm {
-  return place === "plaque" ? PIPED : RISEN;
+  return TRAYS.includes(place) ? PIPED : RISEN;
 }
 
 export default {

@@ -2,6 +2,7 @@ import type { VNode } from "preact";
 import type { Figure } from "../../figure";
 import { Shadow } from "../../kit/light";
 import { round } from "../../kit/surface";
+import { TRAYS } from "../../vocabulary/places";
 import { batchOf } from "../batch";
 import type { SolidForm } from "../form";
 import { type DrawnLayer, splitBody } from "../layers";
@@ -35,6 +36,6 @@ const RISEN = pairOf(({ colour }) => <Shell colour={colour} pose={LEVEL} radius=
 
 export default {
   ...RISEN,
-  draw: (props) => (props.place === "plaque" ? PIPED : RISEN).draw(props),
+  draw: (props) => (TRAYS.includes(props.place) ? PIPED : RISEN).draw(props),
   inOven: RISEN,
 } satisfies SolidForm;
