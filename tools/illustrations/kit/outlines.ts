@@ -1,4 +1,4 @@
-import { add, cos, lerp, ORIGIN, type Point, polar, rotated, sample, times } from "./maths";
+import { add, cos, lerp, ORIGIN, type Point, polar, rotated, sample, scaled, times } from "./maths";
 
 // Flat shapes seen from above, clockwise around the origin. `Prism` or `projectAll` draws them.
 
@@ -6,6 +6,10 @@ const CURVE_STEP = 5;
 
 export function circle(radius: number, count = 360 / CURVE_STEP): Point[] {
   return times(count, (index) => polar(radius, (index * 360) / count));
+}
+
+export function ellipse(rx: number, ry: number, count: number): Point[] {
+  return circle(1, count).map(([u, v]) => [u * rx, v * ry]);
 }
 
 export function rectangle(halfWidth: number, halfDepth: number, corner = 0): Point[] {
@@ -38,4 +42,12 @@ export function fluted(radius: number, flutes: number, depth: number): Point[] {
 
 export function turned(outline: readonly Point[], degrees: number): Point[] {
   return outline.map((point) => rotated(point, degrees));
+}
+
+export function shifted(outline: readonly Point[], by: Point): Point[] {
+  return outline.map((point) => add(point, by));
+}
+
+export function resized(outline: readonly Point[], factor: number): Point[] {
+  return outline.map((point) => scaled(point, factor));
 }

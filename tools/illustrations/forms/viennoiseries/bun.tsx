@@ -1,10 +1,9 @@
 import type { ComponentChildren, VNode } from "preact";
 import { ORIGIN, type Point } from "../../kit/maths";
-import { circle } from "../../kit/outlines";
+import { circle, shifted } from "../../kit/outlines";
 import { blob, wobble } from "../../kit/paths";
 import type { BakeProps } from "./bake";
 import { Crust } from "./crust";
-import { shifted } from "./silhouettes";
 
 type Dome = { at?: Point; radius: number; height: number };
 

@@ -3,13 +3,14 @@ import { darken } from "../../kit/colour";
 import { Disc } from "../../kit/cylinder";
 import { Soft } from "../../kit/light";
 import { lerp, type Point, polar, sample, times } from "../../kit/maths";
+import { shifted } from "../../kit/outlines";
 import { radial } from "../../kit/paint";
 import { polygon } from "../../kit/paths";
 import { project, TILT } from "../../kit/projection";
 import { type Bake, isRaw, shadeOf, toneOf } from "./bake";
 import { Crust } from "./crust";
 import { slivers } from "./lamination";
-import { oval, shifted, swept } from "./silhouettes";
+import { oval, swept } from "./silhouettes";
 
 /** A slice of a rolled dough, spiral up. Its middle stands `rise` above its rim. */
 export type Spiral = { radius: number; height: number; rise: number; turns: number };

@@ -3,6 +3,7 @@ import type { Figure } from "../../figure";
 import { darken } from "../../kit/colour";
 import { CastShadow, Glow, Volume } from "../../kit/light";
 import { lerp, type Point, sample, sin } from "../../kit/maths";
+import { shifted } from "../../kit/outlines";
 import { blob, dot, edgesOf, wobble } from "../../kit/paths";
 import { round } from "../../kit/surface";
 import { COLOURS } from "../../vocabulary/colours";
@@ -12,7 +13,7 @@ import { bakeOf, has } from "./bake";
 import { Croissant } from "./croissant";
 import { Crumb } from "./crumb";
 import { Crust } from "./crust";
-import { bezier, shifted, swept } from "./silhouettes";
+import { bezier, swept } from "./silhouettes";
 
 /** Along the cut face of the lower half, from horn to horn, as a Bézier curve. */
 const SPINE: Point[] = [

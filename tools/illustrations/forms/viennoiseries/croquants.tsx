@@ -1,6 +1,7 @@
 import type { Figure } from "../../figure";
 import { stamp } from "../../kit/at";
 import { CastShadow } from "../../kit/light";
+import { shifted } from "../../kit/outlines";
 import { blob } from "../../kit/paths";
 import { raised, round } from "../../kit/surface";
 import { COLOURS } from "../../vocabulary/colours";
@@ -11,7 +12,7 @@ import { Crumb } from "./crumb";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
 import { CUT_ALMOND, Mosaic } from "./mosaic";
-import { oval, shifted, swept } from "./silhouettes";
+import { oval, swept } from "./silhouettes";
 
 const THICKNESS = 30;
 const FOOTPRINT = round(200, { halfDepth: 110 });

@@ -1,12 +1,11 @@
 import { stamp } from "../../kit/at";
 import { browning, SHADOW } from "../../kit/colour";
-import { circle } from "../../kit/outlines";
+import { circle, shifted } from "../../kit/outlines";
 import { topFill } from "../../kit/paint";
 import { polygon, wobble } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { seeded } from "../../kit/random";
 import { round, scatterOn } from "../../kit/surface";
-import { shifted } from "./silhouettes";
 
 /** Shards of crust, fallen around the origin. */
 export const Flakes = stamp(({ radius }: { radius: number }) => {

@@ -3,6 +3,7 @@ import { stamp } from "../../kit/at";
 import { Disc } from "../../kit/cylinder";
 import { Shadow, Volume } from "../../kit/light";
 import { add, backToFront, heading, lerp, type Point, polar, sin, times } from "../../kit/maths";
+import { shifted } from "../../kit/outlines";
 import { clip } from "../../kit/paint";
 import { project } from "../../kit/projection";
 import { round } from "../../kit/surface";
@@ -14,7 +15,7 @@ import { Crust } from "./crust";
 import { garnished } from "./garnished";
 import { IcingSugar } from "./icing-sugar";
 import { drawKouglofMould } from "./kouglof-mould";
-import { bezier, oval, shifted, strand, swept } from "./silhouettes";
+import { bezier, oval, strand, swept } from "./silhouettes";
 
 const RADIUS = 290;
 const HEIGHT = 330;

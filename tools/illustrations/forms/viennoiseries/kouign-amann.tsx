@@ -12,7 +12,7 @@ import {
   sin,
   times,
 } from "../../kit/maths";
-import { circle, rectangle } from "../../kit/outlines";
+import { circle, rectangle, shifted } from "../../kit/outlines";
 import { STEEL } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
@@ -25,7 +25,7 @@ import { type BakeProps, bakeOf, shadeOf, toneOf } from "./bake";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
 import { Lamination, slivers } from "./lamination";
-import { rounded, shifted, swept } from "./silhouettes";
+import { rounded, swept } from "./silhouettes";
 
 export const KOUIGN_RADIUS = 330;
 export const KOUIGN_HEIGHT = 62;

@@ -1,11 +1,10 @@
 import type { VNode } from "preact";
 import type { Point } from "../../kit/maths";
-import { circle, turned } from "../../kit/outlines";
+import { circle, shifted, turned } from "../../kit/outlines";
 import { topFill } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { strewnOver } from "./crumb";
-import { shifted } from "./silhouettes";
 
 export type CutFruit = { flesh: string; skin: string };
 

@@ -4,6 +4,7 @@ import { stamp } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { CastShadow, Shadow, Volume } from "../../kit/light";
 import type { Point } from "../../kit/maths";
+import { shifted } from "../../kit/outlines";
 import { blob, wobble } from "../../kit/paths";
 import { round } from "../../kit/surface";
 import { ApricotDome } from "../../toppings/fruit/stone-fruit";
@@ -13,7 +14,7 @@ import { type BakeProps, bakeOf, CUSTARD, isRaw } from "./bake";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
 import { Lamination } from "./lamination";
-import { oval, rounded, shifted } from "./silhouettes";
+import { oval, rounded } from "./silhouettes";
 
 const SQUARE = rounded([
   [-340, 16],

@@ -2,6 +2,7 @@ import type { Figure } from "../../figure";
 import { At, stamp } from "../../kit/at";
 import { CastShadow, Gloss } from "../../kit/light";
 import { type Point, sample, scaled } from "../../kit/maths";
+import { resized, shifted } from "../../kit/outlines";
 import { ballFill } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { round } from "../../kit/surface";
@@ -12,7 +13,7 @@ import { type BakeProps, bakeOf } from "./bake";
 import { Crust, SHELTERED } from "./crust";
 import { garnished } from "./garnished";
 import { Lamination, slivers } from "./lamination";
-import { type Oval, oval, resized, shifted, swept } from "./silhouettes";
+import { type Oval, oval, swept } from "./silhouettes";
 
 const END: Oval = { at: [0, -84], rx: 168, ry: 88, roundness: 0.8, pinch: -0.1, turn: 12 };
 const LENGTH: Point = [205, -135];

@@ -11,6 +11,7 @@ import {
   times,
   towards,
 } from "../../kit/maths";
+import { resized, shifted } from "../../kit/outlines";
 import { dot, polygon } from "../../kit/paths";
 
 export type Oval = {
@@ -34,14 +35,6 @@ export function oval({ at = ORIGIN, rx, ry, turn = 0, roundness = 1, pinch = 0 }
     const down = bent(sin(angle));
     return add(at, rotated([rx * bent(cos(angle)) * (1 - pinch * down), ry * down], turn));
   });
-}
-
-export function shifted(outline: readonly Point[], by: Point): Point[] {
-  return outline.map((point) => add(point, by));
-}
-
-export function resized(outline: readonly Point[], factor: number): Point[] {
-  return outline.map((point) => scaled(point, factor));
 }
 
 export function blended(from: readonly Point[], to: readonly Point[], share: number): Point[] {

@@ -2,6 +2,7 @@ import type { VNode } from "preact";
 import type { Figure } from "../../figure";
 import { CastShadow } from "../../kit/light";
 import { lerp, type Point, sin } from "../../kit/maths";
+import { shifted } from "../../kit/outlines";
 import { round } from "../../kit/surface";
 import { batchOf } from "../batch";
 import type { SolidForm } from "../form";
@@ -9,7 +10,7 @@ import type { DrawnLayer } from "../layers";
 import { type BakeProps, bakeOf, has } from "./bake";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
-import { shifted, strand } from "./silhouettes";
+import { strand } from "./silhouettes";
 
 const SPINE: Point[] = [
   [-220, -4],

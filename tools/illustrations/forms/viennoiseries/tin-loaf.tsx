@@ -2,6 +2,7 @@ import type { VNode } from "preact";
 import type { Figure } from "../../figure";
 import { Soft } from "../../kit/light";
 import { lerp, type Point, times } from "../../kit/maths";
+import { shifted } from "../../kit/outlines";
 import { clip } from "../../kit/paint";
 import { polygon, taper } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
@@ -12,7 +13,7 @@ import { type BakeProps, bakeOf, isRaw, shadeOf } from "./bake";
 import { Crust, SHELTERED } from "./crust";
 import { garnished } from "./garnished";
 import { LOAF, LoafShadow, LoafTin, loafOutline, onLoaf, TIN_HEIGHT } from "./loaf-tin";
-import { shifted, swept } from "./silhouettes";
+import { swept } from "./silhouettes";
 
 export const PAIRS = 4;
 export const SPACING = 168;

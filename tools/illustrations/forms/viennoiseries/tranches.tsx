@@ -3,7 +3,7 @@ import type { Figure } from "../../figure";
 import { stamp } from "../../kit/at";
 import { CastShadow, filter, Gloss } from "../../kit/light";
 import { add, lerp, type Point, polar, sample } from "../../kit/maths";
-import { turned } from "../../kit/outlines";
+import { shifted, turned } from "../../kit/outlines";
 import { blob } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { round } from "../../kit/surface";
@@ -14,7 +14,7 @@ import { type BakeProps, bakeOf, CUSTARD, GOLDEN } from "./bake";
 import { Crumb } from "./crumb";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
-import { blended, shifted, swept } from "./silhouettes";
+import { blended, swept } from "./silhouettes";
 
 const HALF_SECTION: Point[] = [
   ...sample(10, (share) => add([76, -84], polar(98, lerp(-138, 42, share)))),

@@ -11,11 +11,12 @@ import {
   CUT_RAISIN,
   Mosaic,
 } from "../../forms/viennoiseries/mosaic";
-import { oval, shifted, swept } from "../../forms/viennoiseries/silhouettes";
+import { oval, swept } from "../../forms/viennoiseries/silhouettes";
 import { At } from "../../kit/at";
 import { CastShadow, Shadow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import { scaled, sin } from "../../kit/maths";
+import { shifted } from "../../kit/outlines";
 import { clip } from "../../kit/paint";
 import { wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";

@@ -3,8 +3,8 @@ import { DippedCherry } from "../../forms/sweets/dipped-fruit";
 import { warmed } from "../../forms/sweets/sweet";
 import { At } from "../../kit/at";
 import { Gloss } from "../../kit/light";
-import { add, type Point } from "../../kit/maths";
-import { circle } from "../../kit/outlines";
+import type { Point } from "../../kit/maths";
+import { circle, shifted } from "../../kit/outlines";
 import { linear, radial } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
@@ -23,7 +23,7 @@ const CHERRIES: Point[] = [
 
 /** The fondant has turned to liqueur, which runs from the broken shell. */
 function BittenCherry(): VNode {
-  const breach = blob(wobble(circle(25, 14), 1.8, "breach").map((point) => add(point, [0, -24])));
+  const breach = blob(shifted(wobble(circle(25, 14), 1.8, "breach"), [0, -24]));
   return (
     <g>
       <DippedCherry colour={CHOCOLATE} />

@@ -5,7 +5,8 @@ import { CitrusHalf, WholeCitrus } from "../../ingredients/fruit/whole-citrus";
 import { At, type Placement, stamp } from "../../kit/at";
 import { darken, SHADOW } from "../../kit/colour";
 import { Gloss, Soft } from "../../kit/light";
-import { add, lerp, type Point, sample, sin } from "../../kit/maths";
+import { lerp, type Point, sample, sin } from "../../kit/maths";
+import { shifted } from "../../kit/outlines";
 import { linear } from "../../kit/paint";
 import { curve, wobble } from "../../kit/paths";
 import { evenly, specks } from "../../kit/shading";
@@ -30,7 +31,7 @@ const HEAP: (Placement & { bitten: boolean })[] = [
 /** A strip of candied peel in its chocolate. A bitten one shows the peel at its left end. */
 const Orangette = stamp(({ bitten }: { bitten: boolean }) => {
   const coated = bitten ? SPINE.slice(3) : SPINE;
-  const ridge = wobble(coated, 1.2).map((point) => add(point, [0, -2]));
+  const ridge = shifted(wobble(coated, 1.2), [0, -2]);
   return (
     <g fill="none">
       <Soft blur={7} margin={1.6}>

@@ -4,6 +4,7 @@ import { Sheen } from "../../forms/mixtures/wet";
 import { At } from "../../kit/at";
 import { Gloss, Soft } from "../../kit/light";
 import { add, along, lerp, sample } from "../../kit/maths";
+import { shifted } from "../../kit/outlines";
 import { radial } from "../../kit/paint";
 import { dot, edgesOf, patch, taper } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
@@ -73,11 +74,7 @@ function Trickles(): VNode {
           <g fill={CARAMEL}>
             <path d={patch(left, right.toReversed())} />
             <path d={dot(along(spine, 1), endWidth / 2 + 0.5, 10)} />
-            <Gloss
-              along={spine.slice(2).map((point) => add(point, [-2, 0]))}
-              width={2.4}
-              opacity={0.7}
-            />
+            <Gloss along={shifted(spine.slice(2), [-2, 0])} width={2.4} opacity={0.7} />
           </g>
         );
       })}

@@ -2,8 +2,8 @@ import type { VNode } from "preact";
 import { At, Flat } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { CastShadow } from "../../kit/light";
-import { ORIGIN, type Point, polar, scaled, times } from "../../kit/maths";
-import { circle, fluted, turned } from "../../kit/outlines";
+import { ORIGIN, type Point, polar, times } from "../../kit/maths";
+import { circle, fluted, resized, turned } from "../../kit/outlines";
 import { dot, line, polygon } from "../../kit/paths";
 import { Prism } from "../../kit/prism";
 import { projectAll } from "../../kit/projection";
@@ -33,11 +33,7 @@ function snowflakeOf(radius: number, arms: number): string {
   ]);
   const arm: Point[][] = [[ORIGIN, [1, 0]], ...barbs];
   return times(arms, (index) =>
-    arm
-      .map((stroke) =>
-        line(turned(stroke, (index * 360) / arms - 90).map((point) => scaled(point, radius))),
-      )
-      .join(""),
+    arm.map((stroke) => line(resized(turned(stroke, (index * 360) / arms - 90), radius))).join(""),
   ).join("");
 }
 

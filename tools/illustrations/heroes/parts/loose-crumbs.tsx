@@ -1,7 +1,7 @@
 import { stamp } from "../../kit/at";
 import { darken } from "../../kit/colour";
-import { add, times } from "../../kit/maths";
-import { circle } from "../../kit/outlines";
+import { times } from "../../kit/maths";
+import { circle, shifted } from "../../kit/outlines";
 import { blob, wobble } from "../../kit/paths";
 import { onEllipse } from "../../kit/projection";
 import { seeded } from "../../kit/random";
@@ -12,7 +12,7 @@ export const LooseCrumbs = stamp(({ colour }: { colour: string }) => {
   const crumbs = times(13, (index) => {
     const size = 2 + random.between(0, 2.3) ** 2;
     const at = onEllipse(random.between(8, 95), random.between(0, 360));
-    return blob(wobble(circle(size, 6), size * 0.35, index).map((point) => add(at, point)));
+    return blob(shifted(wobble(circle(size, 6), size * 0.35, index), at));
   }).join("");
   return (
     <g>

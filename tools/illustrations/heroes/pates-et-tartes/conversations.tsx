@@ -5,8 +5,8 @@ import { GOLDEN } from "../../forms/viennoiseries/bake";
 import { Flakes } from "../../forms/viennoiseries/flakes";
 import { At } from "../../kit/at";
 import { Shadow } from "../../kit/light";
-import { type Point, sample, scaled } from "../../kit/maths";
-import { circle } from "../../kit/outlines";
+import { type Point, sample } from "../../kit/maths";
+import { circle, resized } from "../../kit/outlines";
 import { line } from "../../kit/paths";
 import { pointOn, round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
@@ -38,7 +38,7 @@ const CONVERSATION: Sliceable = {
   section: (
     <g>
       <At scale={0.5}>
-        <AlmondSection profile={PROFILE.map((point) => scaled(point, 2))} pastry={30} />
+        <AlmondSection profile={resized(PROFILE, 2)} pastry={30} />
       </At>
       <path d={line(CRUST_LINE)} fill="none" stroke={COLOURS.lait} stroke-width={9} />
     </g>

@@ -11,7 +11,8 @@ import rhubarbe from "../../ingredients/fruit/rhubarbe";
 import { At } from "../../kit/at";
 import { browning, LIGHT } from "../../kit/colour";
 import { Glow } from "../../kit/light";
-import { add, type Point, sample, times } from "../../kit/maths";
+import { type Point, sample, times } from "../../kit/maths";
+import { shifted } from "../../kit/outlines";
 import { topFill } from "../../kit/paint";
 import { line, polygon, wobble } from "../../kit/paths";
 import { Texture } from "../../kit/texture";
@@ -55,9 +56,7 @@ const BASE = filledTart({
   ),
 });
 
-const MERINGUE_EDGE = meringueProfile(MERINGUE_RADIUS).map((point) =>
-  add(point, [0, -SIZE.height]),
-);
+const MERINGUE_EDGE = shifted(meringueProfile(MERINGUE_RADIUS), [0, -SIZE.height]);
 const UNDERSIDE = wobble(
   sample(12, (share): Point => [MERINGUE_RADIUS * (1 - share * 1.02), 4 - SIZE.height]),
   2.5,

@@ -9,9 +9,8 @@ import { At, stamp } from "../../kit/at";
 import { LIGHT } from "../../kit/colour";
 import { Disc } from "../../kit/cylinder";
 import { Gloss, Shadow, Volume } from "../../kit/light";
-import type { Point } from "../../kit/maths";
 import { sin } from "../../kit/maths";
-import { circle } from "../../kit/outlines";
+import { ellipse, shifted } from "../../kit/outlines";
 import { blob, dot, wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
 import { round, scatterOn } from "../../kit/surface";
@@ -36,10 +35,7 @@ const Sugared = stamp(() => {
 
 function Half(): VNode {
   const face = oval({ at: [0, -96], rx: 166, ry: 104, roundness: 0.88, turn: 5 });
-  const heart = wobble(
-    circle(1, 11).map(([x, y]): Point => [x * 92, y * 48 - 96]),
-    9,
-  );
+  const heart = wobble(shifted(ellipse(92, 48, 11), [0, -96]), 9);
   return (
     <g>
       <Shadow at={[16, -20]} rx={165} ry={46} />

@@ -1,13 +1,12 @@
 import type { VNode } from "preact";
 import { GOLDEN } from "../../forms/viennoiseries/bake";
 import { Crust, SHELTERED } from "../../forms/viennoiseries/crust";
-import { shifted } from "../../forms/viennoiseries/silhouettes";
 import { At } from "../../kit/at";
 import { browning, SHADOW } from "../../kit/colour";
 import { Disc } from "../../kit/cylinder";
 import { Shadow, Soft } from "../../kit/light";
 import { add, sin, times } from "../../kit/maths";
-import { circle, fluted } from "../../kit/outlines";
+import { circle, fluted, shifted } from "../../kit/outlines";
 import { blob, dot, wobble } from "../../kit/paths";
 import { PORCELAIN } from "../../kit/plate";
 import { Prism } from "../../kit/prism";

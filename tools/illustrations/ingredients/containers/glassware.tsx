@@ -28,7 +28,7 @@ const REFLECTIONS = linear([
   [1, GLASS_EDGE, 0.4],
 ]);
 
-export type Contents = {
+type Contents = {
   colour: string;
   level: number;
   /** The light goes through it, as through oil or rum. */

@@ -2,7 +2,7 @@ import { stamp } from "../../kit/at";
 import { SHADOW } from "../../kit/colour";
 import { CastShadow } from "../../kit/light";
 import { pointAt, scaled, towards } from "../../kit/maths";
-import { rectangle, turned } from "../../kit/outlines";
+import { rectangle, resized, turned } from "../../kit/outlines";
 import { topFill } from "../../kit/paint";
 import { polygon } from "../../kit/paths";
 import { project, projectAll } from "../../kit/projection";
@@ -43,7 +43,7 @@ export const Wrapper = stamp(
         <path d={polygon(edge)} fill={topFill(colour)} />
         {border && (
           <path
-            d={polygon(edge.map((point) => scaled(point, 0.92)))}
+            d={polygon(resized(edge, 0.92))}
             fill="none"
             stroke={border}
             stroke-width={3}

@@ -1,7 +1,6 @@
 import { stamp } from "../../kit/at";
 import { darken, mix } from "../../kit/colour";
-import type { Point } from "../../kit/maths";
-import { circle } from "../../kit/outlines";
+import { ellipse, shifted } from "../../kit/outlines";
 import { linear, lit } from "../../kit/paint";
 import { polygon, wobble } from "../../kit/paths";
 import { evenly, specks } from "../../kit/shading";
@@ -11,13 +10,7 @@ import { dishOf } from "../pile";
 
 const Cornflake = stamp(({ shape }: { shape: number }) => {
   const colour = mix("#f2c050", COLOURS.doré, shape / 6);
-  const outline = polygon(
-    wobble(
-      circle(1, 11).map(([u, v]): Point => [u * 22, v * 15 - 12]),
-      4,
-      shape,
-    ),
-  );
+  const outline = polygon(wobble(shifted(ellipse(22, 15, 11), [0, -12]), 4, shape));
   return (
     <g>
       <path d={outline} transform="translate(1 2)" fill={darken(colour, 0.35)} />

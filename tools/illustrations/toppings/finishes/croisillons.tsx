@@ -1,6 +1,7 @@
 import type { VNode } from "preact";
 import { darken, SHADOW } from "../../kit/colour";
-import { add, type Point, polar } from "../../kit/maths";
+import { type Point, polar } from "../../kit/maths";
+import { shifted } from "../../kit/outlines";
 import { topFill } from "../../kit/paint";
 import { polygon, xy } from "../../kit/paths";
 import { Texture } from "../../kit/texture";
@@ -21,10 +22,7 @@ function Lattice({ surface, progress, dough }: OverProps & { dough: string }): V
   const strips = DIRECTIONS.flatMap((angle) =>
     parallels(surface, count, angle).map((stroke) => {
       const edge = (side: number): Point[] =>
-        traced(
-          surface,
-          stroke.map((point) => add(point, polar(halfWidth, angle + side))),
-        );
+        traced(surface, shifted(stroke, polar(halfWidth, angle + side)));
       return polygon([...edge(90), ...edge(-90).toReversed()]);
     }),
   );

@@ -1,6 +1,7 @@
 import type { VNode } from "preact";
 import { browning } from "../../kit/colour";
-import { lerp, polar, sample, scaled, times } from "../../kit/maths";
+import { lerp, polar, sample, times } from "../../kit/maths";
+import { resized } from "../../kit/outlines";
 import { taper, xy } from "../../kit/paths";
 import type { Surface } from "../../kit/surface";
 import { COLOURS } from "../../vocabulary/colours";
@@ -23,7 +24,7 @@ function cutsOn(surface: Surface): Stroke[] {
   const count = Math.max(4, Math.round((2 * surface.halfWidth) / (SPACING * surface.scale)));
   const isDisc = surface.shape === "round" && surface.halfWidth < surface.halfDepth * OBLONG;
   if (isDisc) return sunburst(count * 2);
-  return parallels(surface, count, 300).map((cut) => cut.map((point) => scaled(point, 0.9)));
+  return parallels(surface, count, 300).map((cut) => resized(cut, 0.9));
 }
 
 /** A cut is only light and shade, so that it suits raw dough, baked crust and cream alike. */

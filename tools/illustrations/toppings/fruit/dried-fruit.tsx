@@ -2,7 +2,7 @@ import type { VNode } from "preact";
 import { At, stamp } from "../../kit/at";
 import { Gloss } from "../../kit/light";
 import { lerp, type Point, sample } from "../../kit/maths";
-import { circle } from "../../kit/outlines";
+import { ellipse } from "../../kit/outlines";
 import { blob, taper, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { plump, type Tones } from "../../kit/shading";
@@ -17,13 +17,7 @@ type WrinkledProps = { shape: number; rx: number; ry: number; tones: Tones; fold
 /** A shrivelled oval. Each fold is a dark furrow under a sticky ridge. */
 function Wrinkled({ shape, rx, ry, tones, folds }: WrinkledProps): VNode {
   const random = seeded(shape);
-  const outline = blob(
-    wobble(
-      circle(1, 13).map(([u, v]): Point => [u * rx, v * ry]),
-      1 + ry * 0.05,
-      shape,
-    ),
-  );
+  const outline = blob(wobble(ellipse(rx, ry, 13), 1 + ry * 0.05, shape));
   const furrows = sample(folds, (row) => {
     const [from, to] = [random.between(-0.92, -0.4), random.between(0.35, 0.92)];
     return sample(6, (share): Point => {

@@ -1,7 +1,6 @@
 import { stamp } from "../../kit/at";
 import { darken } from "../../kit/colour";
-import type { Point } from "../../kit/maths";
-import { circle } from "../../kit/outlines";
+import { ellipse } from "../../kit/outlines";
 import { topFill } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { leanOf, shapeOf } from "../../kit/variants";
@@ -10,13 +9,7 @@ import { strewn } from "../laying";
 const OAT = "#ecd7a8";
 
 const RolledOat = stamp(({ shape }: { shape: number }) => {
-  const outline = blob(
-    wobble(
-      circle(1, 9).map(([u, v]): Point => [u * 15, v * 8]),
-      1.3,
-      shape,
-    ),
-  );
+  const outline = blob(wobble(ellipse(15, 8, 9), 1.3, shape));
   return (
     <g>
       <path d={outline} transform="translate(1 2.4)" fill={darken(OAT, 0.5)} fill-opacity={0.6} />

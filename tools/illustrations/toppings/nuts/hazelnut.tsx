@@ -1,7 +1,7 @@
 import { stamp } from "../../kit/at";
 import { Glow } from "../../kit/light";
-import { add, lerp, type Point, sample, sin, times } from "../../kit/maths";
-import { circle } from "../../kit/outlines";
+import { lerp, type Point, sample, sin, times } from "../../kit/maths";
+import { ellipse, shifted } from "../../kit/outlines";
 import { clip, linear, radial } from "../../kit/paint";
 import { polygon, taper, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
@@ -30,13 +30,7 @@ export const Hazelnut = stamp(
     );
     const patches = times(2, (index) => {
       const at: Point = [random.around(15), random.between(-26, -4)];
-      return polygon(
-        wobble(
-          circle(1, 9).map(([u, v]) => add(at, [u * 3.4, v * 6.5])),
-          1.8,
-          shape + index,
-        ),
-      );
+      return polygon(wobble(shifted(ellipse(3.4, 6.5, 9), at), 1.8, shape + index));
     });
     return (
       <g>

@@ -1,7 +1,7 @@
 import { stamp } from "../../kit/at";
 import { Glow } from "../../kit/light";
-import { add, type Point } from "../../kit/maths";
-import { circle } from "../../kit/outlines";
+import type { Point } from "../../kit/maths";
+import { circle, shifted } from "../../kit/outlines";
 import { ballFill, clip } from "../../kit/paint";
 import { polygon, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
@@ -16,11 +16,7 @@ const OUTLINE = "M-23 0C-23-9-13-13-2-13 10-13 21-7 24 0 21 8 10 13-2 13-14 13-2
 export const Pistachio = stamp(({ shape }: { shape: number }) => {
   const random = seeded(shape);
   const centre: Point = [random.pick([-17, -12, 16]), random.between(2, 9)];
-  const skin = wobble(
-    circle(14, 14).map((point) => add(centre, point)),
-    3,
-    shape,
-  );
+  const skin = wobble(shifted(circle(14, 14), centre), 3, shape);
   return (
     <g>
       <path d={OUTLINE} fill={plump(KERNEL)} />

@@ -1,7 +1,7 @@
 import { stamp } from "../../kit/at";
 import { mix } from "../../kit/colour";
-import { add, clamp, ORIGIN, type Point, towards } from "../../kit/maths";
-import { circle } from "../../kit/outlines";
+import { clamp, ORIGIN, type Point, towards } from "../../kit/maths";
+import { circle, shifted } from "../../kit/outlines";
 import { linear } from "../../kit/paint";
 import { blob, dot, polygon, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
@@ -39,9 +39,7 @@ export const PinkPraline = stamp(({ shape }: { shape: number }) => {
         ];
         return (
           <path
-            d={blob(
-              wobble(circle(random.between(3, 7), 6), 1.8, index).map((point) => add(at, point)),
-            )}
+            d={blob(shifted(wobble(circle(random.between(3, 7), 6), 1.8, index), at))}
             fill={linear(evenly(crest, mix(crest, foot, 0.6), foot), 55)}
           />
         );

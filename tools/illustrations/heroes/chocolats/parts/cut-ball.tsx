@@ -3,8 +3,8 @@ import { warmed } from "../../../forms/sweets/sweet";
 import { At } from "../../../kit/at";
 import { darken } from "../../../kit/colour";
 import { Glow } from "../../../kit/light";
-import { lerp, type Point, sample } from "../../../kit/maths";
-import { circle } from "../../../kit/outlines";
+import { lerp, sample } from "../../../kit/maths";
+import { ellipse } from "../../../kit/outlines";
 import { clip, linear } from "../../../kit/paint";
 import { blob, taper, wobble } from "../../../kit/paths";
 import { evenly, specks } from "../../../kit/shading";
@@ -24,13 +24,7 @@ const FACE = { rx: 70, ry: 62 };
 /** Half a round sweet, leaning back on the origin with its cut face to the viewer. */
 export function CutBall({ shell, thickness, filling, grains, children }: Props): VNode {
   const face = (margin: number): string =>
-    blob(
-      wobble(
-        circle(1, 15).map(([u, v]): Point => [u * (FACE.rx - margin), v * (FACE.ry - margin)]),
-        2.2,
-        margin,
-      ),
-    );
+    blob(wobble(ellipse(FACE.rx - margin, FACE.ry - margin, 15), 2.2, margin));
   const knifeMarks = sample(7, (share) =>
     taper(
       [

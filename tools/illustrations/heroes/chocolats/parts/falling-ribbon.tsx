@@ -4,6 +4,7 @@ import { darken } from "../../../kit/colour";
 import { Disc } from "../../../kit/cylinder";
 import { Gloss, Shadow } from "../../../kit/light";
 import { add, lerp, type Point, sample, sin } from "../../../kit/maths";
+import { shifted } from "../../../kit/outlines";
 import { linear } from "../../../kit/paint";
 import { edgesOf, patch } from "../../../kit/paths";
 import { arc } from "../../../kit/projection";
@@ -41,11 +42,7 @@ export function FallingRibbon({ colour, height, width }: Props): VNode {
         d={patch(right, [[0, -14], ...left.toReversed()])}
         fill={linear(evenly(colour, warmed(colour, 0.22), colour, darken(colour, 0.3)))}
       />
-      <Gloss
-        along={left.slice(1, -1).map((point) => add(point, [7, 0]))}
-        width={2.8}
-        opacity={0.65}
-      />
+      <Gloss along={shifted(left.slice(1, -1), [7, 0])} width={2.8} opacity={0.65} />
     </g>
   );
 }

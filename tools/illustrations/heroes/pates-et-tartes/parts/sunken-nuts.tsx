@@ -2,8 +2,8 @@ import type { VNode } from "preact";
 import { darken } from "../../../kit/colour";
 import { Disc } from "../../../kit/cylinder";
 import { Gloss, Glow, Soft } from "../../../kit/light";
-import { add, type Point } from "../../../kit/maths";
-import { circle, turned } from "../../../kit/outlines";
+import type { Point } from "../../../kit/maths";
+import { circle, shifted, turned } from "../../../kit/outlines";
 import { radial } from "../../../kit/paint";
 import { blob, wobble } from "../../../kit/paths";
 import { arc } from "../../../kit/projection";
@@ -22,7 +22,7 @@ export function SunkenNuts({ radius, colour, nut, count }: Props): VNode {
       const piece = wobble(circle(size, 6), size * 0.35, index).map(
         ([x, y]): Point => [x * 1.35, y * 0.7],
       );
-      return blob(turned(piece, random.around(30)).map((point) => add(at, point)));
+      return blob(shifted(turned(piece, random.around(30)), at));
     })
     .join("");
   return (

@@ -1,11 +1,11 @@
 import type { ComponentChildren, VNode } from "preact";
-import { shifted } from "../../../forms/viennoiseries/silhouettes";
 import { stamp } from "../../../kit/at";
 import { darken, dim, lighten } from "../../../kit/colour";
 import { Disc, roundWall } from "../../../kit/cylinder";
 import { Shadow } from "../../../kit/light";
 import type { Point } from "../../../kit/maths";
 import { cos, lerp, sample, sin, times } from "../../../kit/maths";
+import { shifted } from "../../../kit/outlines";
 import { linear } from "../../../kit/paint";
 import { taper } from "../../../kit/paths";
 import { arc, onEllipse } from "../../../kit/projection";
