@@ -1,12 +1,12 @@
 import type { VNode } from "preact";
 import { type CakeSize, cakeTop, RoundCake } from "../../forms/cakes/round-cake";
 import { Puddle } from "../../forms/decorations/puddle";
+import { Stream } from "../../forms/mixtures/falling";
 import { At } from "../../kit/at";
 import { Rack } from "../../kit/boards";
 import type { Point } from "../../kit/maths";
 import { clip } from "../../kit/paint";
 import { pathOf } from "../../kit/surface";
-import { Stream } from "../../scenes/mixing/falling";
 import { MirrorShine } from "../../toppings/finishes/miroir";
 import { Tipped } from "../../utensils/tipped";
 import type { HeroProps } from "../hero";

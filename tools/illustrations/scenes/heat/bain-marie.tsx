@@ -2,6 +2,7 @@ import type { VNode } from "preact";
 import { movedFigure } from "../../figure";
 import { Bubbles } from "../../forms/mixtures/bubbles";
 import { add } from "../../kit/maths";
+import { Steam } from "../../kit/steam";
 import { clipAbove, inset } from "../../kit/surface";
 import { Table } from "../../kit/table";
 import { COLOURS } from "../../vocabulary/colours";
@@ -11,7 +12,6 @@ import type { Scene, SceneProps } from "../scene";
 import { setOut, stage } from "../stage";
 import { Burner } from "./burner";
 import { Cooking } from "./cooking";
-import { Steam } from "./steam";
 import { WaterBath } from "./water-bath";
 
 /** How far the bowl's rim stands above the pan's. */

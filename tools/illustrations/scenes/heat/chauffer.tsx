@@ -1,5 +1,6 @@
 import type { VNode } from "preact";
 import { Bubbles } from "../../forms/mixtures/bubbles";
+import { Steam } from "../../kit/steam";
 import { clipAbove, inset, type Surface } from "../../kit/surface";
 import { Table } from "../../kit/table";
 import type { FormName } from "../../vocabulary/forms";
@@ -7,7 +8,6 @@ import type { Scene, SceneProps } from "../scene";
 import { stage } from "../stage";
 import { Burner } from "./burner";
 import { Cooking, HOB_BOX } from "./cooking";
-import { Steam } from "./steam";
 
 /** A syrup boils all over, milk simmers at the edge, and anything thick lets out a few slow bubbles. */
 const BOILS: Partial<Record<FormName, { count: number; largest: number; hole: number }>> = {

@@ -1,12 +1,12 @@
 import type { VNode } from "preact";
 import type { Box } from "../../figure";
 import { add } from "../../kit/maths";
+import { Steam } from "../../kit/steam";
 import { clipAbove, inset } from "../../kit/surface";
 import plat from "../../places/plat";
 import { WATER } from "../plain-mixtures";
 import type { Setting } from "../scene";
 import { stage } from "../stage";
-import { Steam } from "./steam";
 
 /** A tin or a pan standing in a dish of steaming water. */
 export function WaterBath({ box, ...setting }: Setting & { box: Box }): VNode {

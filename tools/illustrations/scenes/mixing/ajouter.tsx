@@ -1,4 +1,5 @@
 import type { VNode } from "preact";
+import { Dust, fallOf, Stream } from "../../forms/mixtures/falling";
 import { Heap } from "../../forms/mixtures/heap";
 import { Aside } from "../../ingredients/aside";
 import type { Ingredient } from "../../ingredients/ingredient";
@@ -14,7 +15,6 @@ import { Tipped } from "../../utensils/tipped";
 import { Wielding } from "../../utensils/tool";
 import type { Scene, SceneProps } from "../scene";
 import { stage } from "../stage";
-import { Dust, fallOf, Stream } from "./falling";
 import { LOW_BOX } from "./stirring";
 
 type Addition = { id?: string; colour: string } & (

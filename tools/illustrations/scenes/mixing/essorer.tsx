@@ -1,4 +1,5 @@
 import type { VNode } from "preact";
+import { Stream } from "../../forms/mixtures/falling";
 import { Arrow } from "../../kit/arrow";
 import { At } from "../../kit/at";
 import { darken } from "../../kit/colour";
@@ -11,7 +12,6 @@ import { LINEN, Table } from "../../kit/table";
 import type { Scene, SceneProps } from "../scene";
 import { stage } from "../stage";
 import { bodyColour } from "../step-facts";
-import { Stream } from "./falling";
 import { UNDER_THE_STRAINER } from "./straining";
 
 const NECK: Point = [470, 180];

@@ -1,5 +1,6 @@
 import type { VNode } from "preact";
 import { coloursOf } from "../../forms/layers";
+import { Dust, Stream } from "../../forms/mixtures/falling";
 import { Aside } from "../../ingredients/aside";
 import { At } from "../../kit/at";
 import { mix } from "../../kit/colour";
@@ -10,7 +11,6 @@ import { COLOURS } from "../../vocabulary/colours";
 import type { Scene, SceneProps } from "../scene";
 import { stage } from "../stage";
 import { layersOf } from "../step-facts";
-import { Dust, Stream } from "./falling";
 import { InStrainer, UNDER_THE_STRAINER } from "./straining";
 
 const DRIP = "M0-20C4-8 10-2 10 5A10 10 0 0 1-10 5C-10-2-4-8 0-20Z";

@@ -1,5 +1,6 @@
 import type { VNode } from "preact";
 import { colourLayer } from "../../forms/layers";
+import { Dust } from "../../forms/mixtures/falling";
 import { Aside } from "../../ingredients/aside";
 import { Arrow } from "../../kit/arrow";
 import { add, type Point } from "../../kit/maths";
@@ -7,7 +8,6 @@ import { Table } from "../../kit/table";
 import { plainMixture } from "../plain-mixtures";
 import type { Scene, SceneProps } from "../scene";
 import { offItsStand, stage } from "../stage";
-import { Dust } from "./falling";
 import { InStrainer, UNDER_THE_STRAINER } from "./straining";
 
 const BASKET: Point = [470, 318];

@@ -1,6 +1,7 @@
 import type { VNode } from "preact";
 import type { Figure } from "../../figure";
 import { coloursOf } from "../../forms/layers";
+import { Stream } from "../../forms/mixtures/falling";
 import { Aside } from "../../ingredients/aside";
 import { At } from "../../kit/at";
 import { add, clamp, type Point, scaled } from "../../kit/maths";
@@ -11,7 +12,6 @@ import type { Scene, SceneProps, Setting } from "../scene";
 import { applying, stage } from "../stage";
 import { isForm, layersOf, uses } from "../step-facts";
 import { beaterFor, CHURN, Churning } from "./churning";
-import { Stream } from "./falling";
 import { LOW_BOX } from "./stirring";
 
 /** Milk, syrups and caramels come straight off the hob. */

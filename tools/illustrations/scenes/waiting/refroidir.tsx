@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
+import { Steam } from "../../kit/steam";
 import { raised } from "../../kit/surface";
 import { Table } from "../../kit/table";
-import { Steam } from "../heat/steam";
 import { StepProbe, StepTimer, WAITING_BOX } from "../readings";
 import type { Scene, SceneProps } from "../scene";
 import { stage } from "../stage";

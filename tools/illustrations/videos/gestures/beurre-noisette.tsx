@@ -1,4 +1,5 @@
 import type { VNode } from "preact";
+import { Stream } from "../../forms/mixtures/falling";
 import { ButterCube } from "../../ingredients/dairy/butter";
 import { At } from "../../kit/at";
 import { mix } from "../../kit/colour";
@@ -8,7 +9,6 @@ import { clip, lit } from "../../kit/paint";
 import { blob, dot, wobble } from "../../kit/paths";
 import { onEllipse } from "../../kit/projection";
 import { inset, pathOf, round, type Surface } from "../../kit/surface";
-import { Stream } from "../../scenes/mixing/falling";
 import { WOODEN_SPATULA } from "../../utensils/stirrers";
 import { Tipped } from "../../utensils/tipped";
 import type { FrameProps, Gesture } from "../gesture";

@@ -1,4 +1,5 @@
 import type { VNode } from "preact";
+import { fallOf } from "../../forms/mixtures/falling";
 import { Clear } from "../../forms/mixtures/wet";
 import { At } from "../../kit/at";
 import { Paper } from "../../kit/boards";
@@ -13,7 +14,6 @@ import culDePoule from "../../places/cul-de-poule";
 import { Snowflake } from "../../scenes/cold/snowflake";
 import { Dipped } from "../../scenes/dipped";
 import { Burner } from "../../scenes/heat/burner";
-import { fallOf } from "../../scenes/mixing/falling";
 import { Chunk } from "../../toppings/chunk";
 import { GlovedHand } from "../../utensils/gloved-hand";
 import { Probe } from "../../utensils/thermometer";

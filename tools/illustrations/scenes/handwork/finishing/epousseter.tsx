@@ -1,8 +1,8 @@
 import type { VNode } from "preact";
+import { Dust } from "../../../forms/mixtures/falling";
 import { add } from "../../../kit/maths";
 import { pastryBrush } from "../../../utensils/pastry-brush";
 import { COLOURS } from "../../../vocabulary/colours";
-import { Dust } from "../../mixing/falling";
 import type { SceneProps } from "../../scene";
 import { atTheBench, onBench } from "../bench";
 import { closeUp } from "../close-up";

@@ -1,8 +1,8 @@
 import type { VNode } from "preact";
 import type { Box } from "../../../figure";
+import { Dust } from "../../../forms/mixtures/falling";
 import type { Point } from "../../../kit/maths";
 import { add } from "../../../kit/maths";
-import { Dust } from "../../mixing/falling";
 import { InStrainer } from "../../mixing/straining";
 import { plainMixture } from "../../plain-mixtures";
 import type { SceneProps } from "../../scene";

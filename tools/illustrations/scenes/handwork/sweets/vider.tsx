@@ -1,13 +1,13 @@
 import type { VNode } from "preact";
 import type { Box } from "../../../figure";
 import appareil from "../../../forms/mixtures/appareil";
+import { Stream } from "../../../forms/mixtures/falling";
 import { At } from "../../../kit/at";
 import { Hand } from "../../../kit/hand";
 import type { Point } from "../../../kit/maths";
 import { pointOn } from "../../../kit/surface";
 import { TRIANGLE } from "../../../utensils/scrapers";
 import { Wielding } from "../../../utensils/tool";
-import { Stream } from "../../mixing/falling";
 import type { SceneProps } from "../../scene";
 import { stage } from "../../stage";
 import { bodyColour } from "../../step-facts";

@@ -1,7 +1,7 @@
 import type { ComponentProps, VNode } from "preact";
+import { Dust, Stream } from "../../../forms/mixtures/falling";
 import { At } from "../../../kit/at";
 import { add, lerp, ORIGIN, type Point, scaled } from "../../../kit/maths";
-import { Dust, Stream } from "../../../scenes/mixing/falling";
 import { Tipped } from "../../../utensils/tipped";
 import { phase } from "../motion/timing";
 

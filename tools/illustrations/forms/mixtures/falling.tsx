@@ -1,5 +1,4 @@
 import type { VNode } from "preact";
-import { depthOf } from "../../forms/mixtures/wet";
 import { darken } from "../../kit/colour";
 import { Gloss, Glow } from "../../kit/light";
 import { add, along, lerp, type Point, sample, times } from "../../kit/maths";
@@ -7,6 +6,7 @@ import { linear, lit } from "../../kit/paint";
 import { dot, edgesOf, patch, taper } from "../../kit/paths";
 import { arc } from "../../kit/projection";
 import { seeded } from "../../kit/random";
+import { depthOf } from "./wet";
 
 type Props = { from: Point; to: Point; colour: string; width?: number };
 

@@ -1,9 +1,9 @@
 import type { VNode } from "preact";
-import { Soft } from "../../kit/light";
-import { add, lerp, sample, sin } from "../../kit/maths";
-import { linear } from "../../kit/paint";
-import { taper } from "../../kit/paths";
-import { pointOn, type Surface } from "../../kit/surface";
+import { Soft } from "./light";
+import { add, lerp, sample, sin } from "./maths";
+import { linear } from "./paint";
+import { taper } from "./paths";
+import { pointOn, type Surface } from "./surface";
 
 const VAPOUR = linear(
   [
