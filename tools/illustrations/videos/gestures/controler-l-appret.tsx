@@ -6,7 +6,6 @@ import { darken } from "../../kit/colour";
 import { Hand } from "../../kit/hand";
 import { Glow, Shadow } from "../../kit/light";
 import { add, lerp, type Point, polar, sin } from "../../kit/maths";
-import { Numerals } from "../../kit/numerals";
 import { blob } from "../../kit/paths";
 import type { FrameProps, Gesture } from "../gesture";
 import { DOUGH, FLOUR } from "../shared/colours";
@@ -16,6 +15,7 @@ import { inShots } from "../shared/motion/shots";
 import { phase } from "../shared/motion/timing";
 import { Worktop } from "../shared/sets/worktop";
 import { Cue } from "../shared/signs/arrows";
+import { Tag } from "../shared/signs/badges";
 import { dome, Lump } from "../shared/solids/lump";
 
 const [SHAPED, RISEN] = [150, 215];
@@ -71,7 +71,7 @@ function Rising({ time, palette }: FrameProps): VNode {
           <Cue time={time} from={0} to={1.1} path={route(polar(160, angle), polar(250, angle))} />
         ))}
       </At>
-      <Numerals text="24-27 °C" at={[0, -345]} height={50} />
+      <Tag text="24-27 °C" at={[0, -330]} />
     </Worktop>
   );
 }
@@ -112,7 +112,7 @@ function Poking({ time, palette }: FrameProps): VNode {
     0.14: [22, -18],
     0.24: [-4, 12],
     0.32: [-4, 12],
-    0.46: [200, -90],
+    0.5: [460, -260],
   });
   return (
     <Worktop palette={palette} at={[430, 430]} scale={1.45}>

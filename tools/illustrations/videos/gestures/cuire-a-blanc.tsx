@@ -13,8 +13,8 @@ import { topFill } from "../../kit/paint";
 import { dot } from "../../kit/paths";
 import { inset, round, scatterOn } from "../../kit/surface";
 import type { Cavity } from "../../scenes/cavity";
-import { Bean, Frill } from "../../scenes/handwork/tins/lester";
 import { OvenInside } from "../../scenes/oven/oven-inside";
+import { Bean, Frill } from "../../toppings/finishes/billes-de-cuisson";
 import { GlovedHand } from "../../utensils/gloved-hand";
 import { TABLE_FORK } from "../../utensils/stirrers";
 import { Wielding } from "../../utensils/tool";
@@ -36,6 +36,8 @@ const OVEN: Cavity = {
   back: { halfWidth: 450, top: 70, bottom: 400 },
 };
 const PRICKS = points("-160 -30, -40 -90, 130 -70, 110 10, -30 10");
+/** The last few stand for the rest. */
+const PRICKS_SHOWN = 2;
 const BEANS = scatterOn(inset(RIM, 38), 300);
 const [BLOND, GOLDEN] = [browning(0.24), browning(0.39)];
 
@@ -68,11 +70,12 @@ function Weights({ filled = 1 }: { filled?: number }): VNode {
 }
 
 function Pricking({ time, palette }: FrameProps): VNode {
-  const { done, beat } = repeating(time, PRICKS.length);
-  const over = towards(pointAt(PRICKS, done - 1), pointAt(PRICKS, done), phase(beat, 0, 0.7));
+  const { done, beat } = repeating(time, PRICKS_SHOWN);
+  const prick = PRICKS.length - PRICKS_SHOWN + done;
+  const over = towards(pointAt(PRICKS, prick - 1), pointAt(PRICKS, prick), phase(beat, 0, 0.7));
   return (
     <Worktop palette={palette} at={CENTRE}>
-      <Shell pricks={Math.floor(done + beat)} edge={DOUGH} centre={DOUGH} />
+      <Shell pricks={Math.floor(prick + beat)} edge={DOUGH} centre={DOUGH} />
       <Wielding tool={TABLE_FORK} on={add(over, [0, -50 * sin(beat * 180)])} slant={-52} />
       <Arrow along={route([-270, -350], [-270, -250])} bothWays />
     </Worktop>
@@ -154,10 +157,10 @@ function SecondBake({ time }: FrameProps): VNode {
 
 const Frame = inShots({
   0: Pricking,
-  0.2: Weighting,
-  0.5: FirstBake,
-  0.63: Unweighting,
-  0.8: SecondBake,
+  0.16: Weighting,
+  0.45: FirstBake,
+  0.64: Unweighting,
+  0.82: SecondBake,
 });
 
-export default { seconds: 6, posterTime: 0.42, Frame } satisfies Gesture;
+export default { seconds: 6, posterTime: 0.372, Frame } satisfies Gesture;

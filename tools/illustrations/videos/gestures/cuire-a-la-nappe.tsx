@@ -40,7 +40,7 @@ const eight = figureOfEight(190, MIDDLE);
 
 function Stirring({ time, palette }: FrameProps): VNode {
   const angle = time * 2 * 360;
-  const cooked = phase(time, 0.1, 0.8);
+  const cooked = phase(time, 0.1, 0.7);
   const stirred = {
     surface: surfaceIn(PAN, 0.7),
     colour: mix(THIN, COOKED, cooked),
@@ -61,8 +61,8 @@ function Stirring({ time, palette }: FrameProps): VNode {
     </Pool>
   );
   return (
-    <AtTheHob palette={palette} contents={contents}>
-      <Probe celsius={lerp(65, 83, steady(time, 0, 0.82))} tip={[-235, 10]} length={205} />
+    <AtTheHob palette={palette} contents={contents} offTheHeat={phase(time, 0.72, 0.88)}>
+      <Probe celsius={lerp(65, 83, steady(time, 0, 0.72))} tip={[-235, 10]} length={205} />
       <Working tool={WOODEN_SPATULA} at={eight(angle)} colour={stirred.colour} />
       <Orbit path={eight} angle={angle + 105} />
     </AtTheHob>

@@ -6,8 +6,8 @@ import { add, cos, lerp, type Point, sin } from "../../kit/maths";
 import { ballFill, lit } from "../../kit/paint";
 import { dot } from "../../kit/paths";
 import { arc } from "../../kit/projection";
+import { Steam } from "../../kit/steam";
 import { round } from "../../kit/surface";
-import { Steam } from "../../scenes/heat/steam";
 import type { FrameProps, Gesture } from "../gesture";
 import { loadedWhisk, WHISK } from "../shared/hands/loaded-tools";
 import { raised, Working } from "../shared/hands/working";
@@ -68,13 +68,13 @@ function Frame({ time, palette }: FrameProps): VNode {
     >
       <Froth {...stirred} amount={1 - thick} size={11} />
       {BUBBLES.map((at, index) => {
-        const age = (time - 0.4 - index * 0.025) / 0.14;
+        const age = (time - 0.37 - index * 0.02) / 0.125;
         return age > 0 && age < 2 && <Plop at={at} life={age % 1} />;
       })}
     </Pool>
   );
   return (
-    <AtTheHob palette={palette} contents={contents}>
+    <AtTheHob palette={palette} contents={contents} offTheHeat={phase(time, 0.68, 0.77)}>
       <Ribbon from={raised(tip, lift)} to={tip} width={80} colour={colour} time={time} />
       <Folds at={tip} colour={colour} count={2 * steady(time, 0.8, 0.95)} />
       <Working
@@ -84,7 +84,7 @@ function Frame({ time, palette }: FrameProps): VNode {
         lift={lift}
       />
       <Orbit path={circuit(295, [0, 10])} angle={angle} opacity={1 - phase(time, 0.7, 0.76)} />
-      <Tag text="1-2 min" at={[-300, -215]} shown={during(time, 0.43, 0.8)} />
+      <Tag text="1-2 min" at={[-300, -215]} shown={during(time, 0.4, 0.72)} />
       <Steam
         over={round(300, { at: [20, -40] })}
         time={time * 3}

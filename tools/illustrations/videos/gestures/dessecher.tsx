@@ -4,9 +4,9 @@ import { Soft } from "../../kit/light";
 import { add, cos, lerp, type Point, sin, towards } from "../../kit/maths";
 import { taper } from "../../kit/paths";
 import { onEllipse } from "../../kit/projection";
+import { Steam } from "../../kit/steam";
 import { inset, pathOf, round } from "../../kit/surface";
 import { Relief } from "../../kit/texture";
-import { Steam } from "../../scenes/heat/steam";
 import { WOODEN_SPATULA } from "../../utensils/stirrers";
 import { Wielding } from "../../utensils/tool";
 import type { FrameProps, Gesture } from "../gesture";
@@ -36,18 +36,18 @@ const FURROW: [Point, Point] = [
 ];
 
 function Drying({ time, palette }: FrameProps): VNode {
-  const dried = phase(time, 0.05, 0.7);
+  const dried = phase(time, 0.15, 0.8);
   const angle = time * 2.5 * 360;
   const ball = onEllipse(lerp(20, 85, dried), angle, [-25, 62]);
   const radius = lerp(265, 150, dried);
   const colour = mix(WET, DRIED, dried);
   const floor = inset(surfaceIn(PAN, 0.08), 10);
-  const film = phase(time, 0.5, 0.85);
+  const film = phase(time, 0.6, 0.9);
   const flour = {
     surface: round(radius, { at: ball }),
     colour: FLOUR,
     swirl: angle / 3,
-    amount: 1 - phase(time, 0.05, 0.4),
+    amount: 1 - phase(time, 0.05, 0.32),
   };
   const contents = (
     <g>
@@ -67,7 +67,7 @@ function Drying({ time, palette }: FrameProps): VNode {
     </g>
   );
   return (
-    <AtTheHob palette={palette} contents={contents}>
+    <AtTheHob palette={palette} contents={contents} offTheHeat={1 - phase(time, 0.3, 0.48)}>
       <Wielding
         tool={WOODEN_SPATULA}
         on={add(ball, [95 + 30 * cos(angle), -28 + 30 * sin(angle)])}
@@ -75,7 +75,7 @@ function Drying({ time, palette }: FrameProps): VNode {
       />
       <Steam over={round(260, { at: [-30, -30] })} time={time * 3} opacity={0.7 * dried} />
       <Orbit path={circuit(280, [0, 15])} angle={angle} />
-      <Tag text="1-2 min" at={[-300, -215]} shown={phase(time, 0.3, 0.38)} />
+      <Tag text="1-2 min" at={[-300, -215]} shown={phase(time, 0.46, 0.52)} />
     </AtTheHob>
   );
 }
@@ -148,7 +148,7 @@ function FurrowTest({ time, palette }: FrameProps): VNode {
 
 export default {
   seconds: 6,
-  posterTime: 0.37,
+  posterTime: 0.415,
   isBusy: true,
-  Frame: inShots({ 0: Drying, 0.44: WithEggs, 0.69: FurrowTest }),
+  Frame: inShots({ 0: Drying, 0.49: WithEggs, 0.72: FurrowTest }),
 } satisfies Gesture;

@@ -30,7 +30,9 @@ import { closingIn } from "../shared/signs/endings";
 const CUSTARD = "#f2c85e";
 const MIXED = "#f6d988";
 const MOUSSELINE = "#fbefc6";
-const SPOONFULS = 3;
+const SPOONFULS = 2;
+/** Within each spoonful. The whisk only turns once the spoon is clear of it. */
+const SPOON_CLEAR = 0.52;
 
 function SameTemperature({ time, palette }: FrameProps): VNode {
   const settled = phase(time, 0, 0.55);
@@ -60,33 +62,36 @@ function SameTemperature({ time, palette }: FrameProps): VNode {
 
 function AddingButter({ time, palette }: FrameProps): VNode {
   const { done, beat } = repeating(time, SPOONFULS);
+  const beaten = steady(beat, SPOON_CLEAR, 1);
+  const mixed = (done + beaten) / SPOONFULS;
   const stirred = {
-    surface: surfaceIn(MIXER_BOWL, lerp(0.7, 0.78, time)),
-    colour: mix(CUSTARD, MIXED, time),
-    swirl: time * 540,
+    surface: surfaceIn(MIXER_BOWL, lerp(0.7, 0.78, mixed)),
+    colour: mix(CUSTARD, MIXED, mixed),
+    swirl: mixed * 360,
   };
-  const spoon = placeAt(beat, { 0: [430, -90], 0.3: [250, -70], 0.6: [250, -70], 1: [430, -90] });
-  const fallen = steady(beat, 0.32, 0.62);
+  const spoon = placeAt(beat, {
+    0: [430, -90],
+    0.18: [250, -70],
+    0.34: [250, -70],
+    [SPOON_CLEAR]: [430, -90],
+  });
+  const fallen = steady(beat, 0.2, 0.38);
   return (
     <Station palette={palette}>
-      <RunningMixer palette={palette} stirred={stirred}>
-        <Streaks
-          {...stirred}
-          colour={lit(BUTTER, 0.6)}
-          amount={time * SPOONFULS < 0.6 ? 0 : 1 - ((beat + 0.4) % 1)}
-        />
+      <RunningMixer palette={palette} stirred={stirred} isStopped={beaten === 0}>
+        <Streaks {...stirred} colour={lit(BUTTER, 0.6)} amount={during(beaten, 0, 1, 0.4)} />
       </RunningMixer>
-      {fallen > 0 && fallen < 1 && (
+      {fallen > 0 && beaten < 0.4 && (
         <Dollop
           colour={lit(BUTTER, 0.3)}
-          at={towards([250, -70], [215, 100], fallen ** 2)}
-          scale={0.55}
+          at={towards([250, -70], [215, 80], fallen ** 2)}
+          scale={0.55 * (1 - phase(beaten, 0, 0.5))}
         />
       )}
       <Wielding
         tool={fallen > 0 ? { ...TABLESPOON, tip: heapedSpoon(BUTTER).tip } : heapedSpoon(BUTTER)}
         on={spoon}
-        slant={-12 - 26 * during(beat, 0.2, 0.8, 0.2)}
+        slant={-12 - 26 * during(beat, 0.1, SPOON_CLEAR, 0.14)}
         scale={0.8}
       />
       <Tag text={String(done + 1)} at={[450, 120]} />
@@ -116,10 +121,10 @@ function Aerating({ time, palette }: FrameProps): VNode {
 
 export default {
   seconds: 6,
-  posterTime: 0.33,
+  posterTime: 0.5,
   isBusy: true,
   Frame: closingIn(
-    inShots({ 0: SameTemperature, 0.19: AddingButter, 0.55: Aerating }),
+    inShots({ 0: SameTemperature, 0.17: AddingButter, 0.55: Aerating }),
     0.79,
     [760, 400],
   ),

@@ -7,32 +7,22 @@ import { At } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { Cylinder } from "../../kit/cylinder";
 import { Hand } from "../../kit/hand";
-import { add, along, lerp, ORIGIN, pointAt, sample, sin, towards } from "../../kit/maths";
+import { add, along, lerp, sample, sin, towards } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { clip, topFill } from "../../kit/paint";
 import { curve } from "../../kit/paths";
 import { arc, onEllipse } from "../../kit/projection";
 import { inset, pathOf } from "../../kit/surface";
 import { wallsOf } from "../../kit/walls";
-import { STRAWBERRY_SHAPES, Strawberry } from "../../toppings/fruit/strawberry";
+import { Snowflake } from "../../scenes/cold/snowflake";
 import { paletteKnife } from "../../utensils/palette-knife";
 import { Piping } from "../../utensils/piping-bag";
 import { type Tool, Wielding } from "../../utensils/tool";
 import type { FrameProps, Gesture } from "../gesture";
-import { InRing, RING } from "../props/cake-ring";
-import {
-  BASE,
-  Bank,
-  BERRIES,
-  BORDER,
-  BRIM,
-  CREAM,
-  FLOOR,
-  Fruit,
-  Layer,
-} from "../props/ring-layers";
-import { BothSides } from "../shared/hands/both-sides";
-import { placeAt, valueAt } from "../shared/motion/keyframes";
+import { InRing, OnPlate, RING } from "../props/cake-ring";
+import { BASE, Bank, BORDER, BRIM, CREAM, FLOOR, Fruit, Layer } from "../props/ring-layers";
+import { COLD } from "../shared/colours";
+import { valueAt } from "../shared/motion/keyframes";
 import { drawnPart, route } from "../shared/motion/lines";
 import { inShots } from "../shared/motion/shots";
 import { phase, repeating } from "../shared/motion/timing";
@@ -40,28 +30,8 @@ import { Cue } from "../shared/signs/arrows";
 import { endingWell } from "../shared/signs/endings";
 import { SpongeDisc } from "../shared/solids/sponge-disc";
 
-const LAST_BERRIES = 2;
-
-function Lining({ time, palette }: FrameProps): VNode {
-  const { done, beat } = repeating(time, LAST_BERRIES);
-  const index = BERRIES.length - LAST_BERRIES + done;
-  const spot = pointAt(BERRIES, index);
-  const held = add(spot, placeAt(beat, { 0: [-20, 70], 0.6: ORIGIN, 0.7: ORIGIN, 1: [50, 60] }));
-  const isPlaced = beat > 0.66;
-  return (
-    <InRing palette={palette} contents={<Fruit count={isPlaced ? index + 1 : index} />}>
-      <Hand pose="hold" at={add(held, [0, -50])} scale={0.9}>
-        {!isPlaced && <Strawberry at={[0, 55]} shape={index % STRAWBERRY_SHAPES} />}
-      </Hand>
-      <Cue
-        time={beat}
-        from={-0.1}
-        to={0.8}
-        path={route(add(spot, [-110, 130]), add(spot, [-80, 40]))}
-      />
-    </InRing>
-  );
-}
+const FROST = "#dcecf5";
+const SMOOTH_TOP = pathOf(inset(BRIM, -4));
 
 function Bordering({ time, palette }: FrameProps): VNode {
   const piped = lerp(0.25, 0.9, time);
@@ -126,11 +96,7 @@ function Levelling({ time, palette }: FrameProps): VNode {
     <g>
       <Level surface={BRIM} colour={darken(CREAM, 0.1)} />
       <Cord d={curve(coils)} width={44} colour={CREAM} />
-      <path
-        d={pathOf(inset(BRIM, -4))}
-        fill={topFill(CREAM)}
-        clip-path={clip(`M-400-400H400V${edge}H-400Z`)}
-      />
+      <path d={SMOOTH_TOP} fill={topFill(CREAM)} clip-path={clip(`M-400-400H400V${edge}H-400Z`)} />
     </g>
   );
   const { art } = paletteKnife(CREAM);
@@ -143,10 +109,20 @@ function Levelling({ time, palette }: FrameProps): VNode {
   );
 }
 
-function Unmoulding({ time, palette }: FrameProps): VNode {
-  const lift = 820 * phase(time, 0, 0.8) ** 1.5;
-  const cake = (
-    <g>
+function Chilling({ time, palette }: FrameProps): VNode {
+  return (
+    <InRing
+      palette={{ ...palette, table: FROST, enamel: COLD }}
+      contents={<path d={SMOOTH_TOP} fill={topFill(CREAM)} />}
+    >
+      <Snowflake at={[0, -375]} colour={COLD} turn={60 * time} scale={1.5} />
+    </InRing>
+  );
+}
+
+function Unmoulded({ palette }: FrameProps): VNode {
+  return (
+    <OnPlate palette={palette}>
       <SpongeDisc radius={RING.radius} height={BASE} />
       <At at={FLOOR}>
         <Cylinder radius={RING.radius} height={RING.height - BASE} colour={CREAM} />
@@ -154,30 +130,22 @@ function Unmoulding({ time, palette }: FrameProps): VNode {
       {wallsOf(circle(RING.radius)).map((wall) => (
         <StrawberryRow wall={wall} height={BASE} />
       ))}
-    </g>
-  );
-  return (
-    <InRing palette={palette} lift={lift} contents={cake}>
-      <BothSides>
-        <Hand pose="fist" at={[RING.radius + 6, -40 - lift]} scale={0.85} />
-      </BothSides>
-      <Cue time={time} from={-0.1} to={0.6} path={route([0, -240], [0, -400])} />
-    </InRing>
+    </OnPlate>
   );
 }
 
 export default {
   seconds: 6,
   isBusy: true,
-  posterTime: 0.22,
+  posterTime: 0.085,
   Frame: endingWell(
     inShots({
-      0: Lining,
-      0.16: Bordering,
-      0.33: Banking,
-      0.51: Pressing,
-      0.63: Levelling,
-      0.8: Unmoulding,
+      0: Bordering,
+      0.19: Banking,
+      0.41: Pressing,
+      0.56: Levelling,
+      0.75: Chilling,
+      0.91: Unmoulded,
     }),
   ),
 } satisfies Gesture;

@@ -1,5 +1,6 @@
 import type { VNode } from "preact";
 import { Cord } from "../../forms/cakes/cord";
+import { Stream } from "../../forms/mixtures/falling";
 import { Block } from "../../forms/sweets/block";
 import { Arrow } from "../../kit/arrow";
 import { At } from "../../kit/at";
@@ -10,7 +11,6 @@ import { line } from "../../kit/paths";
 import bol from "../../places/bol";
 import culDePoule from "../../places/cul-de-poule";
 import { Dipped } from "../../scenes/dipped";
-import { Stream } from "../../scenes/mixing/falling";
 import { DIPPING_FORK } from "../../utensils/dipping-fork";
 import { TRIANGLE } from "../../utensils/scrapers";
 import { Wielding } from "../../utensils/tool";
@@ -44,7 +44,7 @@ function Rain({ share }: { share: number }): VNode {
 
 function Moulding({ time, palette }: FrameProps): VNode {
   const ladle = lerp(-240, 220, steady(time, 0, 0.22));
-  const tap = -22 * Math.abs(sin(540 * steady(time, 0.25, 0.39)));
+  const tap = -22 * Math.abs(sin(360 * steady(time, 0.24, 0.39)));
   const facing = cos(valueAt(time, { 0.39: 0, 0.49: 180, 0.65: 180, 0.74: 0 }));
   const scraper = lerp(-300, 300, phase(time, 0.76, 0.94));
   const upright =
@@ -116,7 +116,7 @@ function Bonbon({ at, isCoated = true }: { at: Point; isCoated?: boolean }): VNo
 }
 
 function Dipping({ time, palette }: FrameProps): VNode {
-  const bounce = 110 * Math.abs(sin(540 * steady(time, 0.3, 0.56)));
+  const bounce = 110 * Math.abs(sin(360 * steady(time, 0.3, 0.56)));
   const carried = placeAt(time, {
     0: [300, 340],
     0.14: [300, 590],
@@ -177,6 +177,6 @@ function Dipping({ time, palette }: FrameProps): VNode {
 
 export default {
   seconds: 6,
-  posterTime: 0.635,
-  Frame: endingWell(inShots({ 0: Moulding, 0.52: Dipping })),
+  posterTime: 0.661,
+  Frame: endingWell(inShots({ 0: Moulding, 0.56: Dipping })),
 } satisfies Gesture;

@@ -1,5 +1,4 @@
 import type { ComponentChildren, VNode } from "preact";
-import { At } from "../../kit/at";
 import { dim, lighten } from "../../kit/colour";
 import { roundWall } from "../../kit/cylinder";
 import { Shadow } from "../../kit/light";
@@ -13,24 +12,28 @@ import { Worktop } from "../shared/sets/worktop";
 export const RING = { radius: 330, height: 140 };
 const ACETATE_HEIGHT = RING.height + 10;
 
-type Props = {
-  palette: Palette;
-  /** How far the ring has been slid up off the cake. */
-  lift?: number;
-  contents: ComponentChildren;
-  /** The hands and arrows, above it all. */
-  children: ComponentChildren;
-};
+type PlateProps = { palette: Palette; children?: ComponentChildren };
 
-/** A ring lined with acetate, on a plate. Everything is placed from the middle of its floor. */
-export function InRing({ palette, lift = 0, contents, children }: Props): VNode {
-  const { radius, height } = RING;
-  const farWall = (top: number): string =>
-    patch(arc(radius, 180, 360, [0, -lift]), arc(radius, 360, 180, [0, -lift - top]));
+/** Everything is placed from the middle of the plate. */
+export function OnPlate({ palette, children }: PlateProps): VNode {
   return (
     <Worktop palette={palette} at={[520, 550]}>
       <Plate radius={430} />
-      <Shadow rx={radius - 20} />
+      <Shadow rx={RING.radius - 20} />
+      {children}
+    </Worktop>
+  );
+}
+
+type RingProps = PlateProps & { contents: ComponentChildren };
+
+/** A ring lined with acetate. The children are the hands and arrows above it. */
+export function InRing({ palette, contents, children }: RingProps): VNode {
+  const { radius, height } = RING;
+  const farWall = (top: number): string =>
+    patch(arc(radius, 180, 360), arc(radius, 360, 180, [0, -top]));
+  return (
+    <OnPlate palette={palette}>
       <path d={farWall(height)} fill={metalFill(dim(STEEL, 0.1), 180)} />
       <path
         d={farWall(ACETATE_HEIGHT)}
@@ -40,16 +43,14 @@ export function InRing({ palette, lift = 0, contents, children }: Props): VNode 
         stroke-width={3}
       />
       {contents}
-      <At at={[0, -lift]}>
-        <path d={roundWall(radius + 2, height)} fill={metalFill()} />
-        <path
-          d={curve(arc(radius + 1, 0, 180, [0, -height]))}
-          fill="none"
-          stroke={lighten(STEEL, 0.8)}
-          stroke-width={6}
-        />
-      </At>
+      <path d={roundWall(radius + 2, height)} fill={metalFill()} />
+      <path
+        d={curve(arc(radius + 1, 0, 180, [0, -height]))}
+        fill="none"
+        stroke={lighten(STEEL, 0.8)}
+        stroke-width={6}
+      />
       {children}
-    </Worktop>
+    </OnPlate>
   );
 }

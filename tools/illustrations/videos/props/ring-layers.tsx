@@ -16,12 +16,12 @@ export const CREAM = "#fbf2dc";
 export const BASE = 36;
 export const FLOOR: Point = [0, -BASE];
 export const BRIM = round(RING.radius, { at: [0, -RING.height] });
-export const BERRIES = times(20, (index) => onEllipse(RING.radius - 36, index * 18 - 36, FLOOR));
+const BERRIES = times(20, (index) => onEllipse(RING.radius - 36, index * 18 - 36, FLOOR));
 
 export const BORDER = arc(RING.radius - 76, 130, 385, [0, -BASE - 20]);
 
-export function Fruit({ count = BERRIES.length }: { count?: number }): VNode {
-  const berries = BERRIES.slice(0, count).map((at, index) => ({
+export function Fruit(): VNode {
+  const berries = BERRIES.map((at, index) => ({
     at,
     shape: index % STRAWBERRY_SHAPES,
   }));

@@ -22,10 +22,17 @@ type MixerProps = Pick<FrameProps, "palette"> & {
   stirred: Required<Stirred>;
   /** The head is down at 0, and tilted back at 1. */
   tilt?: number;
+  isStopped?: boolean;
   children: ComponentChildren;
 };
 
-export function RunningMixer({ palette, stirred, tilt = 0, children }: MixerProps): VNode {
+export function RunningMixer({
+  palette,
+  stirred,
+  tilt = 0,
+  isStopped = false,
+  children,
+}: MixerProps): VNode {
   const { colour, swirl, surface } = stirred;
   const sway: Point = [40 * sin(swirl * 2), 0];
   const churn = add(sway, [0, Math.min(surface.at[1], 36)]);
@@ -67,9 +74,13 @@ export function RunningMixer({ palette, stirred, tilt = 0, children }: MixerProp
           {whisk}
         </Plunged>
       )}
-      {tilt === 0 && <Whirl at={churn} swirl={swirl} radius={112} />}
+      {tilt === 0 && !isStopped && <Whirl at={churn} swirl={swirl} radius={112} />}
       {head(<MixerHead enamel={palette.enamel} isRaised={false} />)}
-      <Orbit path={circuit(215, [0, 18])} angle={swirl * 2} opacity={1 - phase(tilt, 0, 0.2)} />
+      <Orbit
+        path={circuit(215, [0, 18])}
+        angle={swirl * 2}
+        opacity={isStopped ? 0 : 1 - phase(tilt, 0, 0.2)}
+      />
     </At>
   );
 }

@@ -4,11 +4,10 @@ import { LIGHT } from "../../kit/colour";
 import { along, type Point } from "../../kit/maths";
 import { Numerals } from "../../kit/numerals";
 import { dot, line } from "../../kit/paths";
-import { MELTED_CHOCOLATE } from "../shared/colours";
+import { COLD, MELTED_CHOCOLATE } from "../shared/colours";
 import { drawnPart } from "../shared/motion/lines";
 
 const HOT = ARROW_RED;
-const COLD = "#4a7fb0";
 const READY = "#4f8a55";
 
 /** The three temperatures of dark chocolate, and where each is on the curve. */

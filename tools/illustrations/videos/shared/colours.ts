@@ -11,3 +11,5 @@ export const FLOUR = "#fbf6ea";
 
 /** Lighter than set chocolate, so that its swirls show. */
 export const MELTED_CHOCOLATE = "#55301f";
+
+export const COLD = "#4a7fb0";

@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
 import { At } from "../../../kit/at";
 import { Hand } from "../../../kit/hand";
-import { add, type Point, polar } from "../../../kit/maths";
+import { add, type Point, polar, scaled } from "../../../kit/maths";
 import { round } from "../../../kit/surface";
 import { potOf } from "../../../places/pot";
 import { Burner } from "../../../scenes/heat/burner";
@@ -22,12 +22,22 @@ export const PAN = potOf({
 /** Raised, so that the flames stay in a 16:9 card. */
 const HOB_RISE: Point = [0, -95];
 
+/** The camera follows the pan, so it is the burner that slides aside. */
+const BURNER_AWAY: Point = [880, -60];
+
+type Props = StationProps & {
+  isHeld?: boolean;
+  /** From on the flame at 0 to beside it at 1. */
+  offTheHeat?: number;
+};
+
 export function AtTheHob({
   palette,
   contents,
   children,
   isHeld = true,
-}: StationProps & { isHeld?: boolean }): VNode {
+  offTheHeat = 0,
+}: Props): VNode {
   const root: Point = [-318, -16];
   const handle = <PanHandle at={[-190, 0]} />;
   const grip = {
@@ -39,7 +49,7 @@ export function AtTheHob({
   return (
     <Station palette={palette}>
       <At at={HOB_RISE}>
-        <Burner under={round(320, { at: footOf(PAN) })} />
+        <Burner under={round(320, { at: add(footOf(PAN), scaled(BURNER_AWAY, offTheHeat)) })} />
         {isHeld ? (
           <Hand pose="grip" {...grip}>
             {handle}
