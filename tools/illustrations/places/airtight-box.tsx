@@ -1,10 +1,10 @@
 import { stamp } from "../kit/at";
+import { CLEAR_PLASTIC } from "../kit/clear-plastic";
 import { dim, lighten } from "../kit/colour";
 import { rectangle } from "../kit/outlines";
 import { polygon } from "../kit/paths";
 import { project, projectAll } from "../kit/projection";
 import { rectangular } from "../kit/surface";
-import { CLEAR_PLASTIC } from "./clear-plastic";
 import { enamelFill } from "./enamel";
 import { GLASS_EDGE, GLASS_FILL } from "./glassware";
 import type { PlaceProps, Vessel } from "./place";

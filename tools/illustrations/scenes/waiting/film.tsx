@@ -1,4 +1,5 @@
 import type { VNode } from "preact";
+import { CLEAR_PLASTIC } from "../../kit/clear-plastic";
 import { Gloss, Glow } from "../../kit/light";
 import {
   add,
@@ -17,7 +18,6 @@ import { clip } from "../../kit/paint";
 import { polygon, taper, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { inset, pointOn, raised, type Surface } from "../../kit/surface";
-import { CLEAR_PLASTIC } from "../../places/clear-plastic";
 import { GLASS_EDGE } from "../../places/glassware";
 import type { Staged } from "../stage";
 

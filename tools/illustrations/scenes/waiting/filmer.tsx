@@ -1,12 +1,12 @@
 import type { VNode } from "preact";
 import { At } from "../../kit/at";
+import { CLEAR_PLASTIC } from "../../kit/clear-plastic";
 import { SHADOW } from "../../kit/colour";
 import { Hand } from "../../kit/hand";
 import { Glow } from "../../kit/light";
 import { metalFill } from "../../kit/paint";
 import { pointOn } from "../../kit/surface";
 import { Table } from "../../kit/table";
-import { CLEAR_PLASTIC } from "../../places/clear-plastic";
 import { StepTimer } from "../readings";
 import type { Scene, SceneProps } from "../scene";
 import { stage, WORK_BOX } from "../stage";

@@ -1,9 +1,9 @@
 import type { VNode } from "preact";
 import { At } from "../../kit/at";
+import { CLEAR_PLASTIC } from "../../kit/clear-plastic";
 import { Gloss } from "../../kit/light";
 import { lerp, sample } from "../../kit/maths";
 import { inset, pathOf, pointOn, rectangular, type Surface } from "../../kit/surface";
-import { CLEAR_PLASTIC } from "../../places/clear-plastic";
 import { COLOURS } from "../../vocabulary/colours";
 import type { Topping } from "../topping";
 

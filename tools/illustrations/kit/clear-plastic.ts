@@ -1,4 +1,4 @@
-import { linear } from "../kit/paint";
+import { linear } from "./paint";
 
 /** The sheen of cling film, acetate or a clear lid. */
 export const CLEAR_PLASTIC = linear(
