@@ -5,6 +5,10 @@ import { drawPicture } from "./draw";
 import { load } from "./load";
 import type { HeroPicture } from "./picture";
 import { rasterise } from "./rasterise";
+import { FORMS } from "./vocabulary/forms";
+import { PLACES } from "./vocabulary/places";
+import { SCENES } from "./vocabulary/scenes";
+import { TOPPINGS } from "./vocabulary/toppings";
 
 const fraisier: HeroPicture = {
   kind: "hero",
@@ -47,6 +51,17 @@ test("a picture becomes a 4:3 WebP of the width asked for", async () => {
     await rasterise(await drawPicture(fraisier), 360),
   ).metadata();
   assert.deepEqual({ format, width, height }, { format: "webp", width: 360, height: 270 });
+});
+
+test("every word of the vocabulary has a drawing", async () => {
+  await assert.doesNotReject(
+    Promise.all([
+      ...Object.keys(SCENES).map((word) => load("scenes", word)),
+      ...Object.keys(FORMS).map((word) => load("forms", word)),
+      ...TOPPINGS.map((word) => load("toppings", word)),
+      ...PLACES.map((word) => load("places", word)),
+    ]),
+  );
 });
 
 test("a word with no drawing is refused by name", async () => {

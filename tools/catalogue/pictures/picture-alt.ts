@@ -1,16 +1,15 @@
 import type { Layer, Picture, StepPicture, Subject } from "../../illustrations/picture";
-import { MIXTURE_FORMS } from "../../illustrations/vocabulary/forms";
 import type { Tables } from "../reading/tables";
 import { typesetSentence } from "../reading/typography";
-import { CHOCOLATE_PHRASES } from "./colour-words";
+import { CHOCOLATE_PHRASES, COLOUR_WORDS } from "./colour-words";
 import { nounPhraseOf } from "./noun-phrases";
 import { PLACE_WORDS, SCENE_WORDS } from "./scene-words";
-import { OVEN_SCENES } from "./staging";
+import { isMixture, OVEN_SCENES } from "./staging";
 
 const MOST_INGREDIENTS_NAMED = 6;
 const frenchList = new Intl.ListFormat("fr");
 
-/** What a screen reader says of a step's picture: "Un fouet bat une mousse dans un cul-de-poule." */
+/** What a screen reader says of a step's picture: "Un rouleau passe sur un disque de pâte." */
 export function pictureAltOf(picture: Picture, tables: Tables): string {
   if (picture.kind === "hero" || picture.kind === "cover") return `${SCENE_WORDS.présenter}.`;
 
@@ -18,7 +17,14 @@ export function pictureAltOf(picture: Picture, tables: Tables): string {
   if (picture.kind === "ingredients") {
     return typesetSentence(`Les ingrédients sur le plan de travail : ${ingredients}.`);
   }
-  return typesetSentence(`${describeScene(picture, ingredients)}.`);
+  const scene = describeScene(picture, ingredients);
+  if (!mixesIngredientsIn(picture)) return typesetSentence(`${scene}.`);
+  const heading = picture.ingredientIds.length > 1 ? "Ingrédients" : "Ingrédient";
+  return typesetSentence(`${scene}. ${heading} : ${ingredients}.`);
+}
+
+function mixesIngredientsIn({ scene, subject, ingredientIds }: StepPicture): boolean {
+  return ingredientIds.length > 0 && isMixture(subject) && scene !== "tremper";
 }
 
 function describeScene(
@@ -28,7 +34,7 @@ function describeScene(
   const fallback = ingredients ? `les ingrédients (${ingredients})` : "la préparation";
   // The subject of a soak is the bath, not what soaks in it.
   const worked = subject && scene !== "tremper" ? describeSubject(subject) : fallback;
-  if (scene === "pocher" && subject && subject.form in MIXTURE_FORMS) {
+  if (scene === "pocher" && isMixture(subject)) {
     return `On remplit une poche à douille avec ${worked}`;
   }
   const action = SCENE_WORDS[scene].replace("…", worked);
@@ -38,7 +44,6 @@ function describeScene(
   return action + where + heat;
 }
 
-/** Most colours are left out: their names tell the painter a shade, not the cook an ingredient. */
 function describeSubject({ form, layers }: Subject): string {
   const toppings = frenchList.format(new Set(layers.flatMap(describeTopping)));
   const noun = nameSubject({ form, layers });
@@ -46,10 +51,16 @@ function describeSubject({ form, layers }: Subject): string {
   return form === "vrac" || form === "fruits" ? toppings : `${noun} avec ${toppings}`;
 }
 
+/** Only a mixture is given its colour, since it has no shape to tell it from another. */
 function nameSubject(subject: Subject): string {
   if (isEmptyShell(subject)) return "un fond de tarte";
-  const isChocolate = subject.layers[0]?.name.startsWith("chocolat");
-  return (isChocolate && CHOCOLATE_PHRASES[subject.form]) || nounPhraseOf(subject.form);
+  const [body] = subject.layers;
+  const chocolate = body?.name.startsWith("chocolat") && CHOCOLATE_PHRASES[subject.form];
+  if (chocolate) return chocolate;
+  const noun = nounPhraseOf(subject.form);
+  return isMixture(subject) && body?.kind === "colour"
+    ? `${noun} ${COLOUR_WORDS[body.name]}`
+    : noun;
 }
 
 function isEmptyShell({ form, layers }: Subject): boolean {

@@ -7,7 +7,7 @@ export const SCENE_WORDS: Record<SceneName, string> = {
   hacher: "On hache …",
   éplucher: "Un économe épluche …",
   zester: "Une râpe fine fait tomber le zeste d'un agrume",
-  ajouter: "Des ingrédients tombent sur …",
+  ajouter: "On complète …",
   verser: "On verse en filet pour préparer …",
   mélanger: "On remue …",
   fouetter: "Un fouet bat …",

@@ -34,19 +34,22 @@ export function stagePicture(step: Sentence, note: ImageNote | null, context: Co
   if (!note && ingredientIds.length > 0) return { kind: "ingredients", recipeId, ingredientIds };
 
   const { scene, subject, place } = note ?? lastSubjectAgain(earlier);
-  const isMixture = subject !== null && subject.form in MIXTURE_FORMS;
   return {
     kind: "step",
     recipeId,
     categoryId,
     scene,
     subject: subject ?? (scene === "présenter" ? lastSubject(earlier) : null),
-    place: place ?? (isMixture ? (vesselMarkedIn(step) ?? lastVessel(earlier)) : null),
+    place: place ?? (isMixture(subject) ? (vesselMarkedIn(step) ?? lastVessel(earlier)) : null),
     ingredientIds,
     utensilIds: utensilIdsOf(step, scene, earlier),
     ...heatOf(step, scene, earlier),
     seconds: step.timers[0]?.minSec ?? null,
   };
+}
+
+export function isMixture(subject: Subject | null): boolean {
+  return subject !== null && subject.form in MIXTURE_FORMS;
 }
 
 export function lastSubject(steps: EarlierStep[]): Subject | null {
