@@ -1,5 +1,5 @@
 import type { ComponentChildren, VNode } from "preact";
-import { ORIGIN, type Point } from "./maths";
+import { add, ORIGIN, type Point, scaled } from "./maths";
 import { xy } from "./paths";
 import { TILT } from "./projection";
 import { define } from "./svg";
@@ -44,4 +44,13 @@ export function stamp<Own extends object = object>(
       </At>
     );
   };
+}
+
+type OnPlaneProps = { place(point: Point): Point; children: ComponentChildren };
+
+/** Pastes a flat drawing wherever `place` takes the points around its origin. */
+export function OnPlane({ place, children }: OnPlaneProps): VNode {
+  const origin = place(ORIGIN);
+  const axis = (unit: Point): string => add(place(unit), scaled(origin, -1)).join(" ");
+  return <g transform={`matrix(${axis([1, 0])} ${axis([0, 1])} ${xy(origin)})`}>{children}</g>;
 }

@@ -72,3 +72,12 @@ export function along(points: readonly Point[], share: number): Point {
 export function backToFront<T extends { at: Point }>(things: readonly T[]): T[] {
   return things.toSorted((a, b) => Math.round(a.at[1] - b.at[1]));
 }
+
+/** The value at a share of a smooth curve through evenly spaced ones. */
+export function through(values: readonly number[], share: number): number {
+  const position = share * (values.length - 1);
+  const value = (offset: number): number =>
+    values[clamp(Math.floor(position) + offset, 0, values.length - 1)] ?? 0;
+  const [a, b, c, d, t] = [value(-1), value(0), value(1), value(2), position % 1];
+  return b + (t * (c - a + t * (2 * a - 5 * b + 4 * c - d + t * (3 * (b - c) + d - a)))) / 2;
+}

@@ -1,4 +1,4 @@
-import { lerp } from "./maths";
+import { lerp, type Point, sin } from "./maths";
 
 export type Seed = string | number;
 
@@ -26,4 +26,15 @@ export function seeded(seed: Seed): Random {
     around: (reach) => lerp(-reach, reach, next()),
     pick: (choices) => choices[Math.floor(next() * choices.length)] ?? choices[0],
   };
+}
+
+/** Smooth patches between -1 and 1, about 60 across: no oven browns evenly. */
+export function unevenness([x, y]: Point, variant = 0): number {
+  const phase = variant * 83;
+  return (
+    (sin(x * 3.1 + y * 1.7 + phase) +
+      sin(y * 4.3 - x * 2.2 + phase * 2) +
+      sin(x * 7.9 + phase) * sin(y * 8.7 - phase)) /
+    3
+  );
 }

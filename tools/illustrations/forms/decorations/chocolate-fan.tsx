@@ -1,7 +1,8 @@
 import { stamp } from "../../kit/at";
+import { oriented } from "../../kit/attitude";
 import { darken, mix } from "../../kit/colour";
 import { clamp, polar, sin } from "../../kit/maths";
-import { type CurvedSheet, Facets, leaning } from "./facets";
+import { type CurvedSheet, CurvedSheets } from "./curved-sheets";
 
 const PLEATS = 9;
 const OPENING = 140;
@@ -17,7 +18,7 @@ export const ChocolateFan = stamp(({ colour, lean, facing }: Props) => {
       const fold = across * PLEATS * 360 + 50 * sin(across * 700 + facing);
       const reach = (1 - (1 - up) ** 2) * (REACH + 6 * sin(across * 1000 + facing));
       const [x, height] = polar(reach, 90 + (across - 0.5) * OPENING - 0.8 * sin(2 * fold));
-      return leaning([x, reach * 0.075 * sin(fold) + x ** 2 / 600, height], lean, facing);
+      return oriented([x, reach * 0.075 * sin(fold) + x ** 2 / 600, height], { tip: lean, facing });
     },
     colourAt: (light, _, up) => {
       const body = mix(
@@ -28,5 +29,5 @@ export const ChocolateFan = stamp(({ colour, lean, facing }: Props) => {
       return mix(body, SHEEN, Math.max(0, light) ** 5 * 0.55 + up ** 30 * 3.4);
     },
   };
-  return <Facets sheets={[fan]} columns={PLEATS * 14} rows={7} />;
+  return <CurvedSheets sheets={[fan]} facets={[PLEATS * 14, 7]} />;
 });

@@ -1,10 +1,11 @@
 import { stamp } from "../../kit/at";
+import { oriented } from "../../kit/attitude";
 import { dim, lighten, mix, SHADOW } from "../../kit/colour";
 import { Shadow, Soft } from "../../kit/light";
 import { clamp, lerp, type Point, polar, sin, times } from "../../kit/maths";
 import { linear } from "../../kit/paint";
 import { bezier } from "../viennoiseries/silhouettes";
-import { type CurvedSheet, Facets, leaning } from "./facets";
+import { type CurvedSheet, CurvedSheets } from "./curved-sheets";
 
 /** A ring of petals. The profile is a Bézier curve of radius and height, from the foot to the edge. */
 type Whorl = { petals: number; span: number; start: number; profile: Point[] };
@@ -79,11 +80,10 @@ function petalOf(
       // One side is tucked under its neighbour, and the other lies over the next.
       const tucked = radius + lerp(-7, 7, across);
       const frill = 2 * up ** 3 * sin(across * 900 + angle);
-      return leaning(
-        [...polar(tucked, angle + (across - 0.5) * span), height + frill],
-        lean,
+      return oriented([...polar(tucked, angle + (across - 0.5) * span), height + frill], {
+        tip: lean,
         facing,
-      );
+      });
     },
     colourAt: (light, across, up) => {
       const buried = clamp((0.95 - reachAt(across, up)) * 1.7, 0, 1);
@@ -108,7 +108,7 @@ export const MarzipanRose = stamp((props: RoseProps) => {
     <g>
       <Shadow at={[4, 10]} rx={28 + rows * 26} opacity={0.34} />
       <Soft blur={0.6} margin={0.03}>
-        <Facets sheets={petals} columns={24} rows={14} />
+        <CurvedSheets sheets={petals} facets={[24, 14]} />
       </Soft>
     </g>
   );

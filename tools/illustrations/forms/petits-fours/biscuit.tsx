@@ -1,12 +1,13 @@
 import type { ComponentChildren, VNode } from "preact";
+import { type Attitude, OnTop } from "../../kit/attitude";
 import { browning, lighten, mix } from "../../kit/colour";
-import { clamp, type Point, polar } from "../../kit/maths";
+import { clamp, type Point, polar, through } from "../../kit/maths";
 import { clip, topFill } from "../../kit/paint";
 import { polygon, wobble } from "../../kit/paths";
+import { unevenness } from "../../kit/random";
+import { cutFaceOf, farHalfOf, Sculpted, type Skin } from "../../kit/sculpted";
 import { Texture, type TextureName } from "../../kit/texture";
-import { type Attitude, OnTop } from "./attitude";
 import { Shadowed } from "./piece";
-import { cutFaceOf, farHalfOf, mottle, Sculpted, type Skin, through } from "./sculpted";
 
 export type BiscuitShape = {
   halfWidth: number;
@@ -42,12 +43,12 @@ export function skinOf(shape: BiscuitShape, variant = 0, colour?: string): Skin 
     const [across, deep] = polar(1, u * 360);
     const roundness =
       (Math.abs(across) ** squareness + Math.abs(deep) ** squareness) ** (1 / squareness);
-    const edge = radius / roundness + lumps * 1.6 * mottle(polar(70, u * 360), variant);
+    const edge = radius / roundness + lumps * 1.6 * unevenness(polar(70, u * 360), variant);
     const reach = edge * through(shape.reaches, v);
     const x = across * reach + (halfWidth - radius) * clamp(across * 2.4, -1, 1);
     const y = deep * reach + (halfDepth - radius) * clamp(deep * 2.4, -1, 1);
-    const height = through(shape.heights, v) + lumps * v * mottle([y, x], variant);
-    const heat = through(shape.heats, v) + 0.06 * mottle([x, y + height], variant + 1);
+    const height = through(shape.heights, v) + lumps * v * unevenness([y, x], variant);
+    const heat = through(shape.heats, v) + 0.06 * unevenness([x, y + height], variant + 1);
     return {
       at: [x, y, height],
       colour: colour ? mix(colour, browning(0.5), clamp(heat * 2 - 0.15, 0, 1)) : browning(heat),

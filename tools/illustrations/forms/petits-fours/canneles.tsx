@@ -1,14 +1,16 @@
 import type { VNode } from "preact";
 import type { Figure } from "../../figure";
 import { stamp } from "../../kit/at";
+import { type Attitude, seen } from "../../kit/attitude";
 import { browning, darken, lighten } from "../../kit/colour";
 import { Gloss, Shadow, Soft } from "../../kit/light";
-import { add, lerp, polar, sample, scaled, sin } from "../../kit/maths";
+import { add, lerp, polar, sample, scaled, sin, through } from "../../kit/maths";
 import { circle, fluted } from "../../kit/outlines";
 import { clip, lit, radial, topFill } from "../../kit/paint";
 import { blob, polygon, wobble } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
-import { seeded } from "../../kit/random";
+import { seeded, unevenness } from "../../kit/random";
+import { cutFaceOf, farHalfOf, Sculpted, type Skin } from "../../kit/sculpted";
 import { round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import { MetalWall } from "../../utensils/metal-wall";
@@ -16,10 +18,8 @@ import { COPPER } from "../../utensils/pan-handle";
 import { batchOf } from "../batch";
 import { type DrawnLayer, splitBody } from "../layers";
 import { strewnOver } from "../viennoiseries/crumb";
-import { type Attitude, seen } from "./attitude";
 import { moulded, NON_STICK } from "./moulded";
 import { Shadowed, toppedPiece } from "./piece";
-import { cutFaceOf, farHalfOf, mottle, Sculpted, type Skin, through } from "./sculpted";
 
 const FLUTES = 12;
 const HEIGHT = 138;
@@ -36,7 +36,7 @@ const CRUST: Skin = (u, v) => {
   const groove = (1 - Math.abs(sin(u * 180 * FLUTES))) * through(PROFILE.fluting, v);
   const [x, y] = polar(through(PROFILE.radii, v) * (1 - 0.15 * groove), u * 360);
   const height = through(PROFILE.heights, v) * (1 - 0.07 * groove);
-  const heat = through(PROFILE.heats, v) - 0.2 * groove ** 2 + 0.09 * mottle([x, height]);
+  const heat = through(PROFILE.heats, v) - 0.2 * groove ** 2 + 0.09 * unevenness([x, height]);
   return { at: [x, y, height], colour: browning(heat) };
 };
 

@@ -1,5 +1,6 @@
 import type { Figure } from "../../figure";
 import { At, stamp } from "../../kit/at";
+import { type Attitude, OnTop } from "../../kit/attitude";
 import { browning, lighten } from "../../kit/colour";
 import {
   add,
@@ -12,19 +13,20 @@ import {
   sample,
   scaled,
   sin,
+  through,
   times,
   towards,
 } from "../../kit/maths";
 import { polygon, taper } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
+import { unevenness } from "../../kit/random";
+import { Sculpted, type Skin } from "../../kit/sculpted";
 import { round } from "../../kit/surface";
 import type { ColourName } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
 import { type DrawnLayer, splitBody } from "../layers";
-import { type Attitude, OnTop } from "./attitude";
 import { Hollow, moulded } from "./moulded";
 import { Shadowed, toppedPiece } from "./piece";
-import { mottle, Sculpted, type Skin, through } from "./sculpted";
 
 const RIBS = 8;
 const SHELL_DEPTH = 34;
@@ -55,7 +57,7 @@ const SHELL: Skin = (u, v) => {
   const point = onFan(length, v);
   const fullness = Math.abs(sin(u * 180)) * Math.abs(sin(v * 180)) ** 0.85;
   const rib = ribAt(v) * Math.min(1, fullness * 3) * lerp(0.3, 1, length);
-  const heat = lerp(0.56, 0.2, Math.sqrt(fullness)) + 0.3 * rib + 0.05 * mottle(point);
+  const heat = lerp(0.56, 0.2, Math.sqrt(fullness)) + 0.3 * rib + 0.05 * unevenness(point);
   return { at: [...point, SHELL_DEPTH * fullness + 6 * rib], colour: browning(heat) };
 };
 
@@ -66,7 +68,7 @@ function humpOf(rise: number, heat: number): Skin {
     const point = towards(towards(edge, [14, 0], v), oval, Math.min(0.8, v * 1.6));
     const height =
       through([0, 7, 8, 8, 8, 8, 8], v) + rise * through([0, 0.08, 0.26, 0.62, 0.85, 0.97, 1], v);
-    const tone = through([0.66, 0.46, 0.32, 0.3, 0.19, 0.1, 0.08], v) + 0.05 * mottle(point);
+    const tone = through([0.66, 0.46, 0.32, 0.3, 0.19, 0.1, 0.08], v) + 0.05 * unevenness(point);
     return { at: [...point, height], colour: browning(tone * heat) };
   };
 }

@@ -1,18 +1,17 @@
 import type { VNode } from "preact";
 import type { Figure } from "../../figure";
-import { stamp } from "../../kit/at";
+import { OnPlane, stamp } from "../../kit/at";
+import { type Attitude, seen } from "../../kit/attitude";
 import { browning, LIGHT, mix } from "../../kit/colour";
 import { Gloss, Glow } from "../../kit/light";
-import { add, lerp, type Point, sample, sin, times } from "../../kit/maths";
+import { add, lerp, type Point, sample, sin, through, times } from "../../kit/maths";
 import { curve, dot, edgesOf, taper, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { round } from "../../kit/surface";
 import type { ColourName } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
 import { type DrawnLayer, splitBody } from "../layers";
-import { type Attitude, OnPlane, seen } from "./attitude";
 import { Shadowed, toppedPiece } from "./piece";
-import { through } from "./sculpted";
 
 /** The right-hand scroll from above: from the fold, round the outside, and into its own middle. */
 const SCROLL = {

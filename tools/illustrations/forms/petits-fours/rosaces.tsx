@@ -1,14 +1,14 @@
 import type { Figure } from "../../figure";
 import { stamp } from "../../kit/at";
+import type { Attitude } from "../../kit/attitude";
 import { darken } from "../../kit/colour";
-import { polar, sin } from "../../kit/maths";
+import { polar, sin, through } from "../../kit/maths";
+import { Sculpted, type Skin } from "../../kit/sculpted";
 import { round } from "../../kit/surface";
 import { COLOURS } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
 import { type DrawnLayer, splitBody } from "../layers";
-import type { Attitude } from "./attitude";
 import { Shadowed, toppedPiece } from "./piece";
-import { Sculpted, type Skin, through } from "./sculpted";
 
 const RIDGES = 9;
 const TWIST = 85;

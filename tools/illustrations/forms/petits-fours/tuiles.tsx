@@ -1,6 +1,7 @@
 import type { ComponentChildren, VNode } from "preact";
 import type { Figure } from "../../figure";
-import { stamp } from "../../kit/at";
+import { OnPlane, stamp } from "../../kit/at";
+import { type Attitude, oriented, seen } from "../../kit/attitude";
 import { browning, SHADOW } from "../../kit/colour";
 import { Glow } from "../../kit/light";
 import {
@@ -14,21 +15,22 @@ import {
   sample,
   scaled,
   sin,
+  through,
   towards,
 } from "../../kit/maths";
+import { towardsViewer } from "../../kit/mesh";
 import { linear, url } from "../../kit/paint";
 import { blob, polygon } from "../../kit/paths";
-import { TILT } from "../../kit/projection";
-import { seeded } from "../../kit/random";
+import { seeded, unevenness } from "../../kit/random";
+import { Sculpted, type Skin } from "../../kit/sculpted";
+import type { Vertex } from "../../kit/space";
 import { round, scatterOn } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import { batchOf } from "../batch";
 import { crackle } from "../crackle";
 import type { DrawnLayer } from "../layers";
-import { type Attitude, OnPlane, oriented, seen, type Vertex } from "./attitude";
 import { BakedFlake } from "./baked-flake";
 import { Shadowed } from "./piece";
-import { mottle, Sculpted, type Skin, through } from "./sculpted";
 
 const RADIUS = 108;
 /** Of the pin that it cooled on. */
@@ -45,13 +47,12 @@ function draped([x, y]: Point): Vertex {
 }
 
 function edgeAt(share: number, variant: number): Point {
-  return polar(RADIUS + 5 * mottle(polar(110, share * 360), variant), share * 360);
+  return polar(RADIUS + 5 * unevenness(polar(110, share * 360), variant), share * 360);
 }
 
 function isInView([, y]: Point, attitude: Attitude): boolean {
   const angle = (y / RADIUS) * WRAP;
-  const [, forwards, up] = oriented([0, sin(angle), cos(angle)], attitude);
-  return forwards + up * TILT > 0.04;
+  return towardsViewer(oriented([0, sin(angle), cos(angle)], attitude)) > 0.04;
 }
 
 /** The shade under a tuile is what shows that it arches. */
@@ -83,7 +84,7 @@ function Wafer({ variant = 0, heats, shine, children, ...attitude }: WaferProps)
     const point = scaled(edgeAt(u, variant), 1 - v);
     return {
       at: draped(point),
-      colour: browning(through(heats, v) + 0.08 * mottle(point, variant)),
+      colour: browning(through(heats, v) + 0.08 * unevenness(point, variant)),
     };
   };
   const rim = polygon(sample(57, (share) => seen(draped(edgeAt(share, variant)), attitude)));

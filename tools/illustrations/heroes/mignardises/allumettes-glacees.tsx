@@ -1,8 +1,8 @@
 import type { VNode } from "preact";
-import { OnTop } from "../../forms/petits-fours/attitude";
 import type { BiscuitProps } from "../../forms/petits-fours/biscuit";
 import { Shadowed } from "../../forms/petits-fours/piece";
 import { At, type Placement, stamp } from "../../kit/at";
+import { OnTop } from "../../kit/attitude";
 import { browning } from "../../kit/colour";
 import { Glow } from "../../kit/light";
 import { along, sample, times } from "../../kit/maths";

@@ -1,9 +1,9 @@
 import type { VNode } from "preact";
-import { OnTop } from "../../forms/petits-fours/attitude";
 import { FLAKE } from "../../forms/petits-fours/baked-flake";
 import type { BiscuitProps } from "../../forms/petits-fours/biscuit";
 import { Shadowed } from "../../forms/petits-fours/piece";
 import { At, type Placement, stamp } from "../../kit/at";
+import { OnTop } from "../../kit/attitude";
 import { browning } from "../../kit/colour";
 import { lerp, type Point, sample, times } from "../../kit/maths";
 import { clip, radial, wallFill } from "../../kit/paint";

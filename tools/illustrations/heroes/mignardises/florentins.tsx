@@ -1,11 +1,12 @@
 import type { VNode } from "preact";
-import { type Attitude, seen, type Vertex } from "../../forms/petits-fours/attitude";
 import { BakedFlake } from "../../forms/petits-fours/baked-flake";
 import { Biscuit, type BiscuitProps, type BiscuitShape } from "../../forms/petits-fours/biscuit";
 import { At, stamp } from "../../kit/at";
+import { type Attitude, seen } from "../../kit/attitude";
 import { Gloss, Glow } from "../../kit/light";
 import { lerp, polar, sample } from "../../kit/maths";
 import { Plate } from "../../kit/plate";
+import type { Vertex } from "../../kit/space";
 import { inTurn, shapeOf } from "../../kit/variants";
 import { CandiedFruit, OrangePeel } from "../../toppings/fruit/candied-fruit";
 import { Cherry } from "../../toppings/fruit/cherry";

@@ -1,16 +1,17 @@
 import type { VNode } from "preact";
-import { type Attitude, seen } from "../../forms/petits-fours/attitude";
 import { Shadowed } from "../../forms/petits-fours/piece";
-import { mottle, Sculpted, type Skin, through } from "../../forms/petits-fours/sculpted";
 import eauDeFleurDOranger from "../../ingredients/bottles/eau-de-fleur-d-oranger";
 import { FruitLeaf } from "../../ingredients/fruit/leaf";
 import { OrangeBlossom } from "../../ingredients/fruit/orange-blossom";
 import { stamp } from "../../kit/at";
+import { type Attitude, seen } from "../../kit/attitude";
 import { browning } from "../../kit/colour";
-import { lerp, type Point, sample, sin } from "../../kit/maths";
+import { lerp, type Point, sample, sin, through } from "../../kit/maths";
 import { linear } from "../../kit/paint";
 import { patch, wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
+import { unevenness } from "../../kit/random";
+import { Sculpted, type Skin } from "../../kit/sculpted";
 import type { HeroProps } from "../hero";
 
 const HALF_LENGTH = 130;
@@ -24,9 +25,10 @@ const HULL = {
 const BOAT: Skin = (u, v) => {
   const girth = Math.abs(sin(u * 180)) ** 0.8;
   const point: Point = [lerp(-1, 1, u) * HALF_LENGTH, through(HULL.depths, v) * girth];
-  const heat = lerp(0.6, through(HULL.heats, v), Math.min(1, girth * 1.4)) + 0.05 * mottle(point);
+  const heat =
+    lerp(0.6, through(HULL.heats, v), Math.min(1, girth * 1.4)) + 0.05 * unevenness(point);
   return {
-    at: [...point, lerp(15, through(HULL.heights, v), girth) + mottle(point, 1)],
+    at: [...point, lerp(15, through(HULL.heights, v), girth) + unevenness(point, 1)],
     colour: browning(heat),
   };
 };

@@ -1,13 +1,13 @@
 import type { VNode } from "preact";
-import { seen } from "../../forms/petits-fours/attitude";
 import { Shadowed } from "../../forms/petits-fours/piece";
-import { mottle, Sculpted, type Skin, through } from "../../forms/petits-fours/sculpted";
 import { stamp } from "../../kit/at";
+import { seen } from "../../kit/attitude";
 import { Tray } from "../../kit/boards";
 import { browning, darken, lighten, mix } from "../../kit/colour";
-import { clamp, cos, type Point, polar, times } from "../../kit/maths";
+import { clamp, cos, type Point, polar, through, times } from "../../kit/maths";
 import { xy } from "../../kit/paths";
-import { seeded } from "../../kit/random";
+import { seeded, unevenness } from "../../kit/random";
+import { Sculpted, type Skin } from "../../kit/sculpted";
 import { Texture } from "../../kit/texture";
 
 const RADII = [66, 78, 66, 48, 30, 15, 0];
@@ -24,13 +24,13 @@ function peakOf(variant: number): Skin {
   return (u, v) => {
     const ridge = cos(u * 1080 + variant * 70 + 60);
     const [x, y] = polar(
-      through(RADII, v) * (1 + 0.09 * ridge) + 3 * mottle([u * 400, v * 150], variant),
+      through(RADII, v) * (1 + 0.09 * ridge) + 3 * unevenness([u * 400, v * 150], variant),
       u * 360,
     );
     const heat =
       through([0.62, 0.26, 0.12, 0.18, 0.36, 0.62, 0.72], v) +
       0.22 * Math.max(0, ridge) ** 2 +
-      0.1 * mottle([x, v * 150], variant);
+      0.1 * unevenness([x, v * 150], variant);
     return { at: [x, y, through(HEIGHTS, v)], colour: toasted(heat) };
   };
 }

@@ -1,5 +1,4 @@
 import type { VNode } from "preact";
-import { seen } from "../../forms/petits-fours/attitude";
 import {
   Biscuit,
   type BiscuitProps,
@@ -7,6 +6,7 @@ import {
   skinOf,
 } from "../../forms/petits-fours/biscuit";
 import { stamp } from "../../kit/at";
+import { seen } from "../../kit/attitude";
 import { browning, LIGHT } from "../../kit/colour";
 import { add, times } from "../../kit/maths";
 import { circle, turned } from "../../kit/outlines";

@@ -1,9 +1,9 @@
-import type { ComponentChildren, VNode } from "preact";
-import { stamp } from "../../../kit/at";
+import type { VNode } from "preact";
+import { OnPlane, stamp } from "../../../kit/at";
 import { darken } from "../../../kit/colour";
-import { add, distance, type Point, rotated, sample, scaled, towards } from "../../../kit/maths";
+import { add, distance, type Point, rotated, sample, towards } from "../../../kit/maths";
 import { lit, radial } from "../../../kit/paint";
-import { polygon, xy } from "../../../kit/paths";
+import { polygon } from "../../../kit/paths";
 import { project } from "../../../kit/projection";
 import { Texture } from "../../../kit/texture";
 import { COLOURS } from "../../../vocabulary/colours";
@@ -28,12 +28,6 @@ export function gablePlane(side: number): Plane {
 
 export function wallPlane(side: number): Plane {
   return ([x, y]) => inHouse([side * GABLE.halfWidth, -x], WALL.halfHeight - y);
-}
-
-function OnPlane({ plane, children }: { plane: Plane; children: ComponentChildren }): VNode {
-  const origin = plane([0, 0]);
-  const axis = (unit: Point): string => add(plane(unit), scaled(origin, -1)).join(" ");
-  return <g transform={`matrix(${axis([1, 0])} ${axis([0, 1])} ${xy(origin)})`}>{children}</g>;
 }
 
 type StandingProps = {
@@ -70,7 +64,7 @@ export function StandingPanel({ panel, plane, depth, colour, piped }: StandingPr
         />
       </Texture>
       {piped && (
-        <OnPlane plane={plane}>
+        <OnPlane place={plane}>
           <PanelPiping panel={panel} />
         </OnPlane>
       )}

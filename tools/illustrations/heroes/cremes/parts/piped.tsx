@@ -3,8 +3,8 @@ import { darken, SHADOW } from "../../../kit/colour";
 import { Glow } from "../../../kit/light";
 import { along, cos, lerp, polar, rotated, sin } from "../../../kit/maths";
 import { profileOf } from "../../../kit/profile";
-import { Sculpted, type Skin, tubeAlong, underside } from "./sculpted";
-import type { Vector } from "./space";
+import type { Vertex } from "../../../kit/space";
+import { type CreamSkin, SculptedCream, tubeAlong, underside } from "./sculpted-cream";
 import { Billow } from "./spooned";
 
 // What each nozzle leaves, standing on the origin.
@@ -25,7 +25,7 @@ function starHollowness(angle: number): number {
 /** A tall whirl from a star nozzle, 440 wide and 340 high. */
 export const PipedWhirl = stamp(({ colour }: Props) => {
   const twist = (share: number): number => share * 420;
-  const spine = (share: number): Vector => [
+  const spine = (share: number): Vertex => [
     ...polar(lerp(165, 22, share), 250 + share * 1040),
     20 + share * 205,
   ];
@@ -35,7 +35,7 @@ export const PipedWhirl = stamp(({ colour }: Props) => {
   );
   return (
     <g>
-      <Sculpted
+      <SculptedCream
         skin={(angle, share) => skin(angle - twist(share), share)}
         facets={[TEETH * 6, 170]}
         colour={colour}
@@ -51,7 +51,7 @@ export const PipedWhirl = stamp(({ colour }: Props) => {
 export const PipedShell = stamp(({ colour, facing }: Props & { facing: number }) => {
   const plumpness = (share: number): number =>
     56 * sin(180 * share ** 0.85) ** 0.9 * lerp(1.25, 0.5, share);
-  const spine = (share: number): Vector => [
+  const spine = (share: number): Vertex => [
     ...polar(lerp(-82, 115, share ** 1.35), facing),
     lerp(40, 10, share ** 2),
   ];
@@ -59,7 +59,7 @@ export const PipedShell = stamp(({ colour, facing }: Props & { facing: number })
   return (
     <g>
       <Glow at={[2, 8]} rx={105} ry={44} colour={SHADOW} opacity={0.6} />
-      <Sculpted
+      <SculptedCream
         skin={skin}
         facets={[TEETH * 6, 26]}
         colour={colour}
@@ -74,14 +74,14 @@ export const PipedShell = stamp(({ colour, facing }: Props & { facing: number })
 /** A plump drop from a plain nozzle, 110 wide and 105 high. */
 export const PipedDrop = stamp(({ colour }: Props) => {
   const side = profileOf({ 0: 40, 16: 59, 48: 54, 68: 22, 84: 8, 104: 1 });
-  const skin: Skin = (angle, share) => {
+  const skin: CreamSkin = (angle, share) => {
     const [radius, height] = along(side, share);
     return [radius * cos(angle) + 13 * (height / 104) ** 6, radius * sin(angle), height];
   };
   return (
     <g>
       <Glow at={[8, 2]} rx={80} ry={46} colour={darken(colour, 0.5)} opacity={0.7} />
-      <Sculpted skin={skin} facets={[40, 36]} colour={colour} shine={0.55} blur={1.8} />
+      <SculptedCream skin={skin} facets={[40, 36]} colour={colour} shine={0.55} blur={1.8} />
     </g>
   );
 });
@@ -90,7 +90,7 @@ type WaveProps = Props & { halfLength: number; halfWidth: number; swings: number
 
 /** A crested ribbon from a saint-honoré nozzle, swung to and fro. */
 export const PipedWave = stamp(({ colour, halfLength, halfWidth, swings, facing }: WaveProps) => {
-  const spine = (share: number): Vector => {
+  const spine = (share: number): Vertex => {
     const phase = share * swings * 360;
     return [
       ...rotated(
@@ -107,7 +107,7 @@ export const PipedWave = stamp(({ colour, halfLength, halfWidth, swings, facing 
       (27 + 32 * crest(angle)) * Math.sqrt(Math.min(1, share * 45, (1 - share) * 45)),
   );
   return (
-    <Sculpted
+    <SculptedCream
       skin={skin}
       facets={[32, swings * 56]}
       colour={colour}
@@ -122,7 +122,7 @@ export const PipedWave = stamp(({ colour, halfLength, halfWidth, swings, facing 
 export const PipedSpiral = stamp(
   ({ colour, radius, turns }: Props & { radius: number; turns: number }) => {
     const girth = (radius / turns) * 0.5;
-    const spine = (share: number): Vector => {
+    const spine = (share: number): Vertex => {
       const wound = lerp(0.03, 1, share ** 0.8);
       return [...polar(radius * wound, 360 * turns * wound), girth * 0.7];
     };
@@ -131,7 +131,7 @@ export const PipedSpiral = stamp(
       (_, share) => girth * Math.sqrt(Math.min(1, share * 90, (1 - share) * 150)),
     );
     return (
-      <Sculpted
+      <SculptedCream
         skin={skin}
         facets={[22, turns * 60]}
         colour={colour}

@@ -1,8 +1,8 @@
 import { stamp } from "../../../kit/at";
 import { along, cos, lerp, polar, scaled, sin } from "../../../kit/maths";
 import { profileOf } from "../../../kit/profile";
-import { Sculpted, type Skin, tubeAlong, underside } from "./sculpted";
-import type { Vector } from "./space";
+import type { Vertex } from "../../../kit/space";
+import { type CreamSkin, SculptedCream, tubeAlong, underside } from "./sculpted-cream";
 
 // What a spoon or a whisk leaves, standing on the origin.
 
@@ -10,7 +10,7 @@ type QuenelleProps = { colour: string; facing: number; shine: number };
 
 /** Three faces turned between two spoons, 320 long and 150 high, with no shadow. */
 export const Quenelle = stamp(({ colour, facing, shine }: QuenelleProps) => {
-  const spine = (share: number): Vector => [...polar(-160 * cos(share * 180), facing), 56];
+  const spine = (share: number): Vertex => [...polar(-160 * cos(share * 180), facing), 56];
   const twist = (share: number): number => lerp(-18, 72, share);
   const skin = tubeAlong(
     spine,
@@ -20,7 +20,7 @@ export const Quenelle = stamp(({ colour, facing, shine }: QuenelleProps) => {
       (1 - 0.24 * Math.abs(sin((angle - twist(share)) * 1.5)) ** 0.85),
   );
   return (
-    <Sculpted
+    <SculptedCream
       skin={(angle, share) => skin(angle + twist(share), share)}
       facets={[60, 44]}
       colour={colour}
@@ -38,14 +38,14 @@ export const Billow = stamp(({ colour, radius, height, folds }: BillowProps) => 
   const side = profileOf({ 0: 96, 14: 102, 38: 70, 56: 32, 78: 13, 100: 0 });
   const furrow = (angle: number): number =>
     1 - Math.abs(sin((angle * folds) / 2 + 50 * sin(angle * 2) + 25 * sin(angle * 3)));
-  const skin: Skin = (angle, share) => {
+  const skin: CreamSkin = (angle, share) => {
     const [reach, rise] = scaled(along(side, share), 1 / 100);
     const dent = furrow(angle) ** 1.4 * (0.75 + 0.35 * sin(angle * 2 + rise * 500));
     const [x, y] = polar(radius * reach * (1 - 0.13 * dent), angle - rise * 210);
     return [x + radius * 0.2 * rise ** 6, y, height * rise - radius * 0.09 * dent * reach];
   };
   return (
-    <Sculpted
+    <SculptedCream
       skin={skin}
       facets={[50 + folds * 7, 42]}
       colour={colour}

@@ -1,10 +1,7 @@
 import type { ComponentChildren, VNode } from "preact";
-import { add, ORIGIN, type Point, rotated, scaled } from "../../kit/maths";
-import { xy } from "../../kit/paths";
-import { project } from "../../kit/projection";
-
-/** x to the right, y towards the viewer, z up. */
-export type Vertex = readonly [x: number, y: number, z: number];
+import { OnPlane } from "./at";
+import { type Point, rotated } from "./maths";
+import { inPicture, type Vertex } from "./space";
 
 /** How a piece lies: its far edge lifted by `tip`, its right end by `rise`, then turned on the table. */
 export type Attitude = { tip?: number; rise?: number; facing?: number };
@@ -16,17 +13,7 @@ export function oriented([x, y, z]: Vertex, { tip = 0, rise = 0, facing = 0 }: A
 }
 
 export function seen(vertex: Vertex, attitude: Attitude = {}): Point {
-  const [x, y, z] = oriented(vertex, attitude);
-  return project([x, y], z);
-}
-
-type OnPlaneProps = { place(point: Point): Point; children: ComponentChildren };
-
-/** Pastes a flat drawing wherever `place` takes the points around its origin. */
-export function OnPlane({ place, children }: OnPlaneProps): VNode {
-  const origin = place(ORIGIN);
-  const axis = (unit: Point): string => add(place(unit), scaled(origin, -1)).join(" ");
-  return <g transform={`matrix(${axis([1, 0])} ${axis([0, 1])} ${xy(origin)})`}>{children}</g>;
+  return inPicture(oriented(vertex, attitude));
 }
 
 type OnTopProps = { attitude: Attitude; height: number; children: ComponentChildren };
