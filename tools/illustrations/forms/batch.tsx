@@ -3,7 +3,7 @@ import { backToFront, distance, ORIGIN, type Point, polar, times } from "../kit/
 import { project } from "../kit/projection";
 import { rectangular, round, type Surface } from "../kit/surface";
 import type { FormProps, SolidForm } from "./form";
-import type { DrawnLayer } from "./layers";
+import { type DrawnLayer, lastProgress } from "./layers";
 
 type Batch = {
   /** One piece on the origin, with its shadow, about 200 wide. */
@@ -49,7 +49,7 @@ function inCircle({ columns, rows }: Batch, { halfWidth, halfDepth }: Surface): 
 function drawBatch(batch: Batch, { layers, room }: FormProps): Figure {
   const model = batch.drawPiece(layers, 0);
   const { spots, footprint } = (room.shape === "round" ? inCircle : inRows)(batch, model.footprint);
-  const progress = layers.at(-1)?.progress ?? 1;
+  const progress = lastProgress(layers);
   const isBeingLaid = (layers[0]?.progress ?? 1) < 1;
   const finished = layers.map((layer) => ({ ...layer, progress: 1 }));
   const reached = Math.ceil(progress * spots.length);

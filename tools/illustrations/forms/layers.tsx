@@ -42,6 +42,25 @@ export function toppingsOf(layers: readonly DrawnLayer[]): ToppingLayer[] {
   return layers.filter((layer) => layer.kind === "topping");
 }
 
+export function hasLayer(layers: readonly DrawnLayer[], name: DrawnLayer["name"]): boolean {
+  return layers.some((layer) => layer.name === name);
+}
+
+/** How much of a topping has gone on, from 0 to 1. */
+export function progressOf(layers: readonly DrawnLayer[], topping: ToppingName): number {
+  return layers.find(({ name }) => name === topping)?.progress ?? 0;
+}
+
+/** Unlike `hasLayer`, this is false until some of the topping has gone on. */
+export function isApplied(layers: readonly DrawnLayer[], topping: ToppingName): boolean {
+  return progressOf(layers, topping) > 0;
+}
+
+/** How far the last layer has got, which is the one that a step works on. */
+export function lastProgress(layers: readonly DrawnLayer[]): number {
+  return layers.at(-1)?.progress ?? 1;
+}
+
 export function toppingHeight(layers: readonly DrawnLayer[]): number {
   return Math.max(0, ...toppingsOf(layers).map(({ height }) => height));
 }

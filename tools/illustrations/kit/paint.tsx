@@ -130,3 +130,28 @@ export function metalFill(colour: string = STEEL, angle = 0): string {
     angle,
   );
 }
+
+const WARM_LIGHT = "#e39a66";
+
+/** Like `lit`, but chocolate and caramel stay rich where the light falls instead of turning grey. */
+export function warmed(colour: string, amount: number): string {
+  return mix(
+    colour,
+    mix(WARM_LIGHT, "#ffffff", Math.min(1, brightness(colour) ** 2 * 1.2)),
+    amount,
+  );
+}
+
+/** For a rounded sweet. The table throws a little light back on its lower edge. */
+export function coatFill(colour: string): string {
+  return radial(
+    [
+      [0, warmed(colour, 0.34)],
+      [0.42, warmed(colour, 0.06)],
+      [0.82, darken(colour, lerp(0.42, 0.08, brightness(colour)))],
+      [1, darken(colour, 0.1)],
+    ],
+    [0.36, 0.3],
+    0.76,
+  );
+}

@@ -2,8 +2,7 @@ import type { Figure } from "../../figure";
 import { add } from "../../kit/maths";
 import { pointOn } from "../../kit/surface";
 import type { FormProps, SolidForm } from "../form";
-import { coloursOf, splitBody } from "../layers";
-import { hasLayer } from "../sweets/sweet";
+import { coloursOf, hasLayer, splitBody } from "../layers";
 import roule from "./roule";
 import { Stump } from "./stump";
 

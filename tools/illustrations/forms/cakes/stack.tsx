@@ -10,7 +10,14 @@ import { type Wall, wallsOf } from "../../kit/walls";
 import type { ColourName } from "../../vocabulary/colours";
 import type { ToppingName } from "../../vocabulary/toppings";
 import type { FormProps } from "../form";
-import { type ColourLayer, coloursOf, type DrawnLayer, toppingHeight, underWay } from "../layers";
+import {
+  type ColourLayer,
+  coloursOf,
+  type DrawnLayer,
+  hasLayer,
+  toppingHeight,
+  underWay,
+} from "../layers";
 import { LayersOn } from "../spread";
 import { Collar } from "./collar";
 import { PressedOn } from "./pressed-on";
@@ -62,9 +69,7 @@ export function drawStack({ layers, place }: FormProps, footprint: Surface): Fig
   const outline =
     shape === "round" ? circle(halfWidth) : turned(rectangle(halfWidth, halfDepth), turn);
   const isLayerCake =
-    shape === "rectangle" ||
-    layers.some(({ name }) => name === "café") ||
-    layers[0]?.name === "cacao";
+    shape === "rectangle" || hasLayer(layers, "café") || layers[0]?.name === "cacao";
   const tiers = tiersOf(layers, isLayerCake ? CREAM_HEIGHT / 2 : CREAM_HEIGHT).filter(
     ({ layer }, index) => layer.progress === 1 || index === 0,
   );

@@ -4,9 +4,9 @@ import { darken } from "../../kit/colour";
 import { Cylinder } from "../../kit/cylinder";
 import { Shadow } from "../../kit/light";
 import { lerp, type Point, sample, scaled } from "../../kit/maths";
+import { warmed } from "../../kit/paint";
 import { taper, wobble } from "../../kit/paths";
 import { onEllipse } from "../../kit/projection";
-import { warmed } from "../sweets/sweet";
 import { onRoll, ROLL_RADIUS, RollFace } from "./sponge-roll";
 
 const RADIUS = 72;

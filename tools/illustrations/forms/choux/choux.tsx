@@ -3,7 +3,7 @@ import { Shadow } from "../../kit/light";
 import { ORIGIN } from "../../kit/maths";
 import { pointOn, round } from "../../kit/surface";
 import { batchOf } from "../batch";
-import { coloursOf, type DrawnLayer, splitBody, Toppings } from "../layers";
+import { coloursOf, type DrawnLayer, hasLayer, splitBody, Toppings } from "../layers";
 import { CHOU_HEIGHT, CHOU_RADIUS, isRaw, RAW_CHOU_HEIGHT, RAW_CHOU_RADIUS, RawChou } from "./chou";
 import { CROWN, Puff } from "./puff";
 
@@ -13,7 +13,7 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   const [body, ...above] = splitBody(layers, "doré");
   const raw = isRaw(body);
   const top = raw ? RAW_CROWN : CROWN;
-  const craquelin = !raw && above.some(({ name }) => name === "craquelin");
+  const craquelin = !raw && hasLayer(above, "craquelin");
   const loose = craquelin ? above.filter(({ name }) => name !== "craquelin") : above;
   const art = (
     <g>

@@ -1,7 +1,7 @@
 import { round } from "../../kit/surface";
 import { UpturnedLadle } from "../../utensils/upturned-ladle";
 import type { SolidForm } from "../form";
-import { splitBody } from "../layers";
+import { lastProgress, splitBody } from "../layers";
 import { CaramelCage } from "./spun-sugar";
 
 const RADIUS = 240;
@@ -12,7 +12,7 @@ export default {
   usualPlace: "papier",
   draw: ({ layers }) => {
     const [{ colour }] = splitBody(layers, "caramel clair");
-    const progress = layers.at(-1)?.progress ?? 1;
+    const progress = lastProgress(layers);
     const art = (
       <CaramelCage
         radius={RADIUS}

@@ -1,7 +1,7 @@
 import { shapeOf } from "../../kit/variants";
 import { batchOf } from "../batch";
+import { roundPiece } from "../figures";
 import { Mushroom } from "./mushroom";
-import { roundPiece } from "./piece";
 
 export default batchOf({
   columns: 4,

@@ -1,7 +1,7 @@
 import { Shadow } from "../../kit/light";
 import { batchOf } from "../batch";
+import { roundPiece } from "../figures";
 import { Underside } from "./mushroom";
-import { roundPiece } from "./piece";
 
 const HEIGHT = 44;
 

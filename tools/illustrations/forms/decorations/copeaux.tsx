@@ -3,8 +3,8 @@ import { Shadow } from "../../kit/light";
 import { leanOf, shapeOf } from "../../kit/variants";
 import { ChocolateCurl } from "../../toppings/sweets/chocolate";
 import { batchOf } from "../batch";
+import { roundPiece } from "../figures";
 import { splitBody } from "../layers";
-import { roundPiece } from "./piece";
 
 export default batchOf({
   columns: 4,

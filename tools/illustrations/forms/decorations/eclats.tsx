@@ -1,9 +1,9 @@
 import { round } from "../../kit/surface";
 import { shapeOf } from "../../kit/variants";
 import { batchOf } from "../batch";
+import { roundPiece } from "../figures";
 import { splitBody } from "../layers";
 import { FlakeCluster, NougatineShard } from "./brittle";
-import { roundPiece } from "./piece";
 
 export default batchOf({
   columns: 3,

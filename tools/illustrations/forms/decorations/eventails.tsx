@@ -2,9 +2,9 @@ import { Shadow } from "../../kit/light";
 import { leanOf, shapeOf } from "../../kit/variants";
 import { ChocolateCurl } from "../../toppings/sweets/chocolate";
 import { batchOf } from "../batch";
+import { roundPiece } from "../figures";
 import { splitBody } from "../layers";
 import { ChocolateFan } from "./chocolate-fan";
-import { roundPiece } from "./piece";
 
 export default batchOf({
   columns: 3,

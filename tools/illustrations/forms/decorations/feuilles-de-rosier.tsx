@@ -1,8 +1,8 @@
 import { leanOf } from "../../kit/variants";
 import { batchOf } from "../batch";
+import { roundPiece } from "../figures";
 import { splitBody } from "../layers";
 import { MarzipanLeaf } from "./marzipan";
-import { roundPiece } from "./piece";
 
 export default batchOf({
   columns: 3,

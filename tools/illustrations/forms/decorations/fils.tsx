@@ -5,9 +5,9 @@ import { lit } from "../../kit/paint";
 import { curve } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { PIN_HALF_LENGTH, PIN_RADIUS } from "../../utensils/rolling-pin";
+import { roundPiece } from "../figures";
 import type { SolidForm } from "../form";
 import { splitBody } from "../layers";
-import { roundPiece } from "./piece";
 import { RAISED_PIN } from "./rouleau";
 import { NEST_RADIUS, SugarNest } from "./spun-sugar";
 

@@ -4,8 +4,8 @@ import { Glow, Shadow } from "../../kit/light";
 import { radial } from "../../kit/paint";
 import { leanOf } from "../../kit/variants";
 import { batchOf } from "../batch";
+import { roundPiece } from "../figures";
 import { splitBody } from "../layers";
-import { roundPiece } from "./piece";
 
 const PETAL =
   "M0 52C-44 48-98 20-94-16-90-40-62-46-44-52-26-60-12-54 2-56 22-62 36-54 52-50 78-44 96-32 94-12 90 22 44 48 0 52Z";

@@ -1,8 +1,8 @@
 import { SHADOW } from "../../kit/colour";
 import { Glow } from "../../kit/light";
 import { PIN_HALF_LENGTH, RollingPin } from "../../utensils/rolling-pin";
+import { roundPiece } from "../figures";
 import type { SolidForm } from "../form";
-import { roundPiece } from "./piece";
 
 const HEIGHT = 130;
 

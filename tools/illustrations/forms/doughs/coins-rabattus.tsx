@@ -8,10 +8,9 @@ import { project } from "../../kit/projection";
 import { round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import type { FormProps, SolidForm } from "../form";
-import { splitBody, underWay } from "../layers";
+import { lastProgress, splitBody, underWay } from "../layers";
 import { Diamond, HALF_SIDE, THICKNESS } from "./carre-garni";
 import { DoughSlab, handMade } from "./dough-slab";
-import { closureOf } from "./folded-sheet";
 import { LiftedFlap } from "./lifted-flap";
 
 const FAR: Point = [0, -HALF_SIDE];
@@ -29,7 +28,7 @@ function LastCorner({ colour }: { colour: string }): VNode {
 }
 
 function draw({ layers }: FormProps): Figure {
-  const isClosed = closureOf(layers) === 1;
+  const isClosed = lastProgress(layers) === 1;
   const [{ colour }, ...filling] = splitBody(underWay(layers, 1), "pâte crue");
   const art = (
     <g>

@@ -1,8 +1,8 @@
 import type { Figure } from "../../figure";
 import { type Point, pointAt } from "../../kit/maths";
 import type { FormProps, SolidForm } from "../form";
-import { type ColourLayer, splitBody } from "../layers";
-import { closureOf, drawFolded, flap, HALF_WIDTH, mirrored, PLY, run } from "./folded-sheet";
+import { type ColourLayer, lastProgress, splitBody } from "../layers";
+import { drawFolded, flap, HALF_WIDTH, mirrored, PLY, run } from "./folded-sheet";
 
 const HINGE: Point = [HALF_WIDTH, PLY / 2];
 /** Yellower than life, or the butter would be lost against the dough. */
@@ -17,7 +17,7 @@ function draw({ layers }: FormProps): Figure {
   const [slab, ...toppings] = splitBody(inside, "beurre");
   const shutter = (closed: number): Point[] =>
     flap({ from: HINGE, length: HALF_WIDTH - PLY / 2 + 90 * (1 - closed), rise: 2 * PLY, closed });
-  const closing = shutter(closureOf(layers));
+  const closing = shutter(lastProgress(layers));
   const plies = [
     {
       spine: run(-HALF_WIDTH, HALF_WIDTH, PLY * 1.5),

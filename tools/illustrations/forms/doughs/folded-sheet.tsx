@@ -184,8 +184,3 @@ export function drawFolded({
     workPoint: inPicture(held, 0.25),
   };
 }
-
-/** A fold is as far closed as its last layer has got. */
-export function closureOf(layers: readonly DrawnLayer[]): number {
-  return layers.at(-1)?.progress ?? 1;
-}

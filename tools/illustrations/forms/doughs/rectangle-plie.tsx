@@ -2,8 +2,7 @@ import { type Figure, movedFigure } from "../../figure";
 import type { Point } from "../../kit/maths";
 import { rectangular } from "../../kit/surface";
 import type { FormProps, SolidForm } from "../form";
-import { splitBody, underWay } from "../layers";
-import { closureOf } from "./folded-sheet";
+import { lastProgress, splitBody, underWay } from "../layers";
 import { LiftedFlap } from "./lifted-flap";
 import { drawRolledOut } from "./rolled-out";
 
@@ -16,7 +15,7 @@ const RISING_HALF = "M-374-100Q-392-190-366-218Q0-206 240-240L372-226Q394-190 37
 function draw({ layers }: FormProps): Figure {
   const [{ colour }] = splitBody(layers, "pâte crue");
   const filled = drawRolledOut(underWay(layers, 1), FOOTPRINT, THICKNESS);
-  if (closureOf(layers) < 1) {
+  if (lastProgress(layers) < 1) {
     const art = (
       <g>
         <LiftedFlap d={RISING_HALF} colour={colour} />

@@ -2,8 +2,8 @@ import type { Figure } from "../../figure";
 import { add, heading, lerp, pointAt, polar, sample } from "../../kit/maths";
 import { edgesOf } from "../../kit/paths";
 import type { FormProps, SolidForm } from "../form";
-import { splitBody } from "../layers";
-import { closureOf, drawFolded, flap, HALF_WIDTH, mirrored, PLY, run } from "./folded-sheet";
+import { lastProgress, splitBody } from "../layers";
+import { drawFolded, flap, HALF_WIDTH, mirrored, PLY, run } from "./folded-sheet";
 
 const HINGE = HALF_WIDTH - PLY / 2;
 const LENGTH = HALF_WIDTH + HINGE;
@@ -16,7 +16,7 @@ function draw({ layers }: FormProps): Figure {
     from: [HINGE, PLY],
     length: LENGTH,
     rise: 2 * PLY,
-    closed: closureOf(layers),
+    closed: lastProgress(layers),
   });
   const [outside, inside] = edgesOf(cover, () => PLY);
   const held = pointAt(cover, cover.length);

@@ -1,8 +1,8 @@
 import type { Figure } from "../../figure";
 import { type Point, pointAt } from "../../kit/maths";
 import type { FormProps, SolidForm } from "../form";
-import { splitBody } from "../layers";
-import { closureOf, drawFolded, flap, HALF_WIDTH, mirrored, PLY, run } from "./folded-sheet";
+import { lastProgress, splitBody } from "../layers";
+import { drawFolded, flap, HALF_WIDTH, mirrored, PLY, run } from "./folded-sheet";
 
 const HINGE: Point = [HALF_WIDTH, PLY / 2];
 
@@ -13,7 +13,7 @@ function draw({ layers }: FormProps): Figure {
     from: HINGE,
     length: 2 * HALF_WIDTH,
     rise: 2 * PLY,
-    closed: closureOf(layers),
+    closed: lastProgress(layers),
   });
   const spine = [...mirrored(first), ...run(-HALF_WIDTH, HALF_WIDTH, PLY / 2), ...second];
   return drawFolded({

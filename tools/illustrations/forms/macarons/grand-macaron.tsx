@@ -8,7 +8,7 @@ import { inset, pointOn, raised, round } from "../../kit/surface";
 import { STRAWBERRY_SHAPES, Strawberry } from "../../toppings/fruit/strawberry";
 import { spotsAround } from "../../toppings/laying";
 import type { FormProps, SolidForm } from "../form";
-import { coloursOf, type DrawnLayer, splitBody, Toppings, toppingsOf } from "../layers";
+import { coloursOf, type DrawnLayer, hasLayer, splitBody, Toppings, toppingsOf } from "../layers";
 import { LEVEL } from "../posed";
 import { Spread } from "../spread";
 import { Shell } from "./shell";
@@ -61,7 +61,7 @@ function crownOf(berries: DrawnLayer | undefined, cream: DrawnLayer | undefined)
 
 export function drawGrandMacaron({ layers }: Pick<FormProps, "layers">): Figure {
   const [body, ...above] = splitBody(layers, "rose");
-  const isClosed = above.some(({ name }) => name === body.name);
+  const isClosed = hasLayer(above, body.name);
   const [cream, covering] = coloursOf(above).filter(({ name }) => name !== body.name);
   const [berries, ...heart] = toppingsOf(above);
   const crown = crownOf(berries, cream);

@@ -6,8 +6,8 @@ import { clip, topFill } from "../../kit/paint";
 import { polygon, wobble } from "../../kit/paths";
 import { unevenness } from "../../kit/random";
 import { cutFaceOf, farHalfOf, Sculpted, type Skin } from "../../kit/sculpted";
+import { Shadowed } from "../../kit/shadowed";
 import { Texture, type TextureName } from "../../kit/texture";
-import { Shadowed } from "./piece";
 
 export type BiscuitShape = {
   halfWidth: number;

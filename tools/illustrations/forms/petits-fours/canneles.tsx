@@ -11,15 +11,16 @@ import { blob, polygon, wobble } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { seeded, unevenness } from "../../kit/random";
 import { cutFaceOf, farHalfOf, Sculpted, type Skin } from "../../kit/sculpted";
+import { Shadowed } from "../../kit/shadowed";
 import { round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import { MetalWall } from "../../utensils/metal-wall";
 import { COPPER } from "../../utensils/pan-handle";
 import { batchOf } from "../batch";
+import { toppedPiece } from "../figures";
 import { type DrawnLayer, splitBody } from "../layers";
 import { strewnOver } from "../viennoiseries/crumb";
 import { moulded, NON_STICK } from "./moulded";
-import { Shadowed, toppedPiece } from "./piece";
 
 const FLUTES = 12;
 const HEIGHT = 138;

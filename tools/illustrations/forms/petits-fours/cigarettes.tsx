@@ -7,8 +7,8 @@ import { seeded } from "../../kit/random";
 import { rectangular } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import { batchOf } from "../batch";
+import { toppedPiece } from "../figures";
 import type { DrawnLayer } from "../layers";
-import { toppedPiece } from "./piece";
 
 const TUBE = "M-120-15H120A8 15 0 0 1 120 15H-120Z";
 /** The browned edge of the disc, where it ends its last turn. */

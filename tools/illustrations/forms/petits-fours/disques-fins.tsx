@@ -9,8 +9,8 @@ import { round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import type { ColourName } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
+import { toppedPiece } from "../figures";
 import { type DrawnLayer, splitBody } from "../layers";
-import { toppedPiece } from "./piece";
 
 const RADIUS = 100;
 const DISC = blob(projectAll(wobble(circle(RADIUS, 14), 2.5)));

@@ -2,9 +2,9 @@ import type { Figure } from "../../figure";
 import { stamp } from "../../kit/at";
 import { rectangular, round } from "../../kit/surface";
 import { batchOf } from "../batch";
+import { toppedPiece } from "../figures";
 import { type DrawnLayer, splitBody } from "../layers";
 import { Biscuit, type BiscuitShape } from "./biscuit";
-import { toppedPiece } from "./piece";
 
 const FINGER: BiscuitShape = {
   halfWidth: 112,

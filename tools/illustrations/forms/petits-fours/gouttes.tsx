@@ -7,8 +7,8 @@ import { taper } from "../../kit/paths";
 import { round } from "../../kit/surface";
 import type { ColourName } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
+import { toppedPiece } from "../figures";
 import { type DrawnLayer, splitBody } from "../layers";
-import { toppedPiece } from "./piece";
 
 const MOUND =
   "M-72-6C-72-36-44-54-16-61-6-64 0-69 3-77 12-73 14-65 24-60 50-50 72-34 72-6 72 18 38 33 0 33-38 33-72 18-72-6Z";

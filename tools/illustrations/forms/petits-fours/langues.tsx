@@ -6,9 +6,9 @@ import { topFill } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { rectangular, round } from "../../kit/surface";
 import { batchOf } from "../batch";
+import { toppedPiece } from "../figures";
 import { coloursOf, type DrawnLayer, splitBody } from "../layers";
 import { Biscuit, type BiscuitProps, type BiscuitShape } from "./biscuit";
-import { toppedPiece } from "./piece";
 
 const TONGUE: BiscuitShape = {
   halfWidth: 112,

@@ -7,11 +7,11 @@ import { rectangle } from "../../kit/outlines";
 import { taper, wobble } from "../../kit/paths";
 import { rectangular } from "../../kit/surface";
 import { batchOf } from "../batch";
+import { toppedPiece } from "../figures";
 import { type DrawnLayer, splitBody } from "../layers";
 import { Spread } from "../spread";
 import { Biscuit, type BiscuitProps, type BiscuitShape } from "./biscuit";
 import { Hollow, moulded, NON_STICK } from "./moulded";
-import { toppedPiece } from "./piece";
 
 const INGOT: BiscuitShape = {
   halfWidth: 104,

@@ -21,12 +21,13 @@ import { polygon, taper } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { unevenness } from "../../kit/random";
 import { Sculpted, type Skin } from "../../kit/sculpted";
+import { Shadowed } from "../../kit/shadowed";
 import { round } from "../../kit/surface";
 import type { ColourName } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
+import { toppedPiece } from "../figures";
 import { type DrawnLayer, splitBody } from "../layers";
 import { Hollow, moulded } from "./moulded";
-import { Shadowed, toppedPiece } from "./piece";
 
 const RIBS = 8;
 const SHELL_DEPTH = 34;

@@ -7,11 +7,12 @@ import { Gloss, Glow } from "../../kit/light";
 import { add, lerp, type Point, sample, sin, through, times } from "../../kit/maths";
 import { curve, dot, edgesOf, taper, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
+import { Shadowed } from "../../kit/shadowed";
 import { round } from "../../kit/surface";
 import type { ColourName } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
+import { toppedPiece } from "../figures";
 import { type DrawnLayer, splitBody } from "../layers";
-import { Shadowed, toppedPiece } from "./piece";
 
 /** The right-hand scroll from above: from the fold, round the outside, and into its own middle. */
 const SCROLL = {

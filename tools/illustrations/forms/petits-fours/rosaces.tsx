@@ -4,11 +4,12 @@ import type { Attitude } from "../../kit/attitude";
 import { darken } from "../../kit/colour";
 import { polar, sin, through } from "../../kit/maths";
 import { Sculpted, type Skin } from "../../kit/sculpted";
+import { Shadowed } from "../../kit/shadowed";
 import { round } from "../../kit/surface";
 import { COLOURS } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
+import { toppedPiece } from "../figures";
 import { type DrawnLayer, splitBody } from "../layers";
-import { Shadowed, toppedPiece } from "./piece";
 
 const RIDGES = 9;
 const TWIST = 85;

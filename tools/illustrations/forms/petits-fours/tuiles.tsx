@@ -23,14 +23,14 @@ import { linear, url } from "../../kit/paint";
 import { blob, polygon } from "../../kit/paths";
 import { seeded, unevenness } from "../../kit/random";
 import { Sculpted, type Skin } from "../../kit/sculpted";
+import { Shadowed } from "../../kit/shadowed";
 import type { Vertex } from "../../kit/space";
 import { round, scatterOn } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import { batchOf } from "../batch";
 import { crackle } from "../crackle";
-import type { DrawnLayer } from "../layers";
+import { type DrawnLayer, hasLayer } from "../layers";
 import { BakedFlake } from "./baked-flake";
-import { Shadowed } from "./piece";
 
 const RADIUS = 108;
 /** Of the pin that it cooled on. */
@@ -177,7 +177,7 @@ export const LaceTuile = stamp(({ variant = 0, ...attitude }: Props) => {
 });
 
 export function tuileOf(layers: readonly DrawnLayer[]): typeof AlmondTuile {
-  return layers.some(({ name }) => name === "trous") ? LaceTuile : AlmondTuile;
+  return hasLayer(layers, "trous") ? LaceTuile : AlmondTuile;
 }
 
 function drawPiece(layers: readonly DrawnLayer[]): Figure {

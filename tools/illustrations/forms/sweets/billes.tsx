@@ -3,9 +3,10 @@ import { round } from "../../kit/surface";
 import { shapeOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
-import { type DrawnLayer, Toppings } from "../layers";
+import { levelFigure } from "../figures";
+import { type DrawnLayer, hasLayer, Toppings } from "../layers";
+import { isCoated, outerColour } from "./coats";
 import { BALL_CENTRE, BALL_RADIUS, RolledBall, Truffle } from "./rolled-ball";
-import { hasLayer, isCoated, outerColour, sweetFigure } from "./sweet";
 
 function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   const shape = shapeOf(variant);
@@ -18,7 +19,7 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
       <Toppings layers={layers} surface={crown} variant={variant} />
     </g>
   );
-  return sweetFigure(art, round(BALL_RADIUS), 110);
+  return levelFigure(art, round(BALL_RADIUS), 110);
 }
 
 export default batchOf({ drawPiece, columns: 4, rows: 3 });

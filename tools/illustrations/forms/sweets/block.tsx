@@ -3,11 +3,11 @@ import { brightness, darken, lighten, mix, SHADOW } from "../../kit/colour";
 import { CastShadow, Gloss, Glow, Soft } from "../../kit/light";
 import { distance, lerp, type Point, pointAt, sample, towards } from "../../kit/maths";
 import { rectangle, turned } from "../../kit/outlines";
-import { clip, linear } from "../../kit/paint";
+import { clip, linear, warmed } from "../../kit/paint";
 import { polygon, xy } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { evenly, specks } from "../../kit/shading";
-import { Crystals, warmed } from "./sweet";
+import { Crystals } from "./crystals";
 
 /** How far each finish rounds the edges. */
 const ROUNDING = { cut: 4, glossy: 13, sugared: 12, powdered: 26 };

@@ -2,9 +2,10 @@ import type { Figure } from "../../figure";
 import { round } from "../../kit/surface";
 import { leanOf } from "../../kit/variants";
 import { batchOf } from "../batch";
-import type { DrawnLayer } from "../layers";
+import { levelFigure } from "../figures";
+import { type DrawnLayer, hasLayer } from "../layers";
+import { isCoated, outerColour } from "./coats";
 import { LOG, SmallLog } from "./small-log";
-import { hasLayer, isCoated, outerColour, sweetFigure } from "./sweet";
 
 function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   const unsugared = isCoated(layers) ? "glossy" : "matt";
@@ -17,7 +18,7 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
       turn={leanOf(variant) / 4}
     />
   );
-  return sweetFigure(art, round(LOG.halfLength, { halfDepth: LOG.thickness }), LOG.thickness * 0.8);
+  return levelFigure(art, round(LOG.halfLength, { halfDepth: LOG.thickness }), LOG.thickness * 0.8);
 }
 
 export default batchOf({ drawPiece, columns: 3, rows: 4 });

@@ -2,10 +2,11 @@ import type { Figure } from "../../figure";
 import { round } from "../../kit/surface";
 import { inTurn, shapeOf } from "../../kit/variants";
 import { batchOf } from "../batch";
-import type { DrawnLayer } from "../layers";
+import { levelFigure } from "../figures";
+import { type DrawnLayer, hasLayer } from "../layers";
 import { BLOCK_HALF, Block, type BlockFinish } from "./block";
+import { outerColour } from "./coats";
 import { SunkHazelnut } from "./set-nuts";
-import { hasLayer, outerColour, sweetFigure } from "./sweet";
 
 const HEIGHTS: Record<BlockFinish, number> = { cut: 64, glossy: 62, sugared: 72, powdered: 104 };
 
@@ -31,7 +32,7 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
       )}
     </g>
   );
-  return sweetFigure(art, round(BLOCK_HALF * Math.SQRT2), height);
+  return levelFigure(art, round(BLOCK_HALF * Math.SQRT2), height);
 }
 
 export default batchOf({ drawPiece, columns: 4, rows: 3 });

@@ -7,11 +7,11 @@ import { Prism } from "../../kit/prism";
 import { arrangeOn, inset, pathOf, raised, rectangular, type Surface } from "../../kit/surface";
 import { shapeOf } from "../../kit/variants";
 import { Pieces } from "../../toppings/topping";
+import { levelFigure } from "../figures";
 import type { FormProps, SolidForm } from "../form";
-import { type DrawnLayer, splitBody } from "../layers";
+import { type DrawnLayer, hasLayer, splitBody } from "../layers";
 import { LayersOn, Spread } from "../spread";
 import { NougatNuts, SunkHazelnut } from "./set-nuts";
-import { hasLayer, sweetFigure } from "./sweet";
 
 const UNMOULDED = rectangular(280, 270, { turn: -14 });
 const THICKNESS = 62;
@@ -46,7 +46,7 @@ function draw({ layers, place, room }: FormProps): Figure {
         <Garnish layers={above} top={level} />
       </g>
     );
-    return sweetFigure(poured, level, 0);
+    return levelFigure(poured, level, 0);
   }
   const outline = turned(rectangle(UNMOULDED.halfWidth, UNMOULDED.halfDepth), UNMOULDED.turn);
   const art = (
@@ -62,7 +62,7 @@ function draw({ layers, place, room }: FormProps): Figure {
       <Garnish layers={above} top={raised(UNMOULDED, THICKNESS)} />
     </g>
   );
-  return sweetFigure(art, UNMOULDED, THICKNESS);
+  return levelFigure(art, UNMOULDED, THICKNESS);
 }
 
 export default { kind: "solid", usualPlace: "cadre", draw } satisfies SolidForm;

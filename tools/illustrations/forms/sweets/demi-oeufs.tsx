@@ -1,10 +1,11 @@
 import type { Figure } from "../../figure";
 import { round } from "../../kit/surface";
 import { batchOf } from "../batch";
+import { levelFigure } from "../figures";
 import type { FormProps, SolidForm } from "../form";
+import { outerColour } from "./coats";
 import { EGG_RIM, EggShell } from "./easter-egg";
 import { drawMould, drawUpturnedMould, Hollow } from "./mould";
-import { outerColour, sweetFigure } from "./sweet";
 import { UpturnedShell } from "./upturned-shell";
 
 const FOOTPRINT = round(150, { halfDepth: 138 });
@@ -12,7 +13,7 @@ const MOULD = { outline: EGG_RIM, columns: 2, rows: 2 };
 
 function shellsOf(Shell: typeof EggShell): SolidForm {
   return batchOf({
-    drawPiece: (layers) => sweetFigure(<Shell colour={outerColour(layers)} />, FOOTPRINT, 62),
+    drawPiece: (layers) => levelFigure(<Shell colour={outerColour(layers)} />, FOOTPRINT, 62),
     columns: 2,
     rows: 2,
   });

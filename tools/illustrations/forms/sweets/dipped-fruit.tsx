@@ -2,14 +2,13 @@ import { At, stamp } from "../../kit/at";
 import { darken, mix, SHADOW } from "../../kit/colour";
 import { Gloss, Glow, Shadow } from "../../kit/light";
 import { circle } from "../../kit/outlines";
-import { wallFill } from "../../kit/paint";
+import { coatFill, wallFill, warmed } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { Shine } from "../../kit/shading";
 import { Cherry } from "../../toppings/fruit/cherry";
 import { Calyx, Strawberry } from "../../toppings/fruit/strawberry";
 import { COLOURS } from "../../vocabulary/colours";
-import { coatFill, warmed } from "./sweet";
 
 const STRAWBERRY_COAT =
   "M-44-33C-34-42-22-38-8-43S30-42 44-35C43-60 24-99 0-100-24-99-43-58-44-33Z";

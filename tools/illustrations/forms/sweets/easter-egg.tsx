@@ -4,10 +4,9 @@ import { Cylinder } from "../../kit/cylinder";
 import { Gloss, Glow, Shadow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
-import { linear } from "../../kit/paint";
+import { coatFill, linear, warmed } from "../../kit/paint";
 import { taper } from "../../kit/paths";
 import { Hollow } from "./mould";
-import { coatFill, warmed } from "./sweet";
 
 export const EGG = { radius: 100, height: 270 };
 

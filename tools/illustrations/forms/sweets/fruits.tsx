@@ -17,11 +17,11 @@ import { ApricotHalf, QuetscheHalf } from "../../toppings/fruit/stone-fruit";
 import { LooseStrawberry, STRAWBERRY_SHAPES } from "../../toppings/fruit/strawberry";
 import { COLOURS } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
+import { levelFigure } from "../figures";
 import type { SolidForm } from "../form";
-import type { DrawnLayer } from "../layers";
+import { type DrawnLayer, hasLayer } from "../layers";
 import { DippedCherry, DippedStrawberry, FondantCherry } from "./dipped-fruit";
 import { StuffedFruit } from "./stuffed-fruit";
-import { hasLayer, sweetFigure } from "./sweet";
 
 type FruitProps = { variant: number; coat: string | undefined; layers: readonly DrawnLayer[] };
 
@@ -128,7 +128,7 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   const { fruit, coat } = chosen;
   const art = <fruit.Art variant={variant} coat={coat} layers={layers} />;
   return movedFigure(
-    sweetFigure(art, round(fruit.radius), fruit.height),
+    levelFigure(art, round(fruit.radius), fruit.height),
     ORIGIN,
     PIECE_RADIUS / fruit.radius,
   );

@@ -5,14 +5,14 @@ import { darken, dim, lighten } from "../../kit/colour";
 import { CastShadow, Gloss } from "../../kit/light";
 import { along, lerp, type Point, pointAt, sample, scaled, times } from "../../kit/maths";
 import { rectangle } from "../../kit/outlines";
-import { linear, metalFill, radial } from "../../kit/paint";
+import { linear, metalFill, radial, warmed } from "../../kit/paint";
 import { polygon } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { evenly } from "../../kit/shading";
 import { pointOn, raised, rectangular } from "../../kit/surface";
 import { TIN_SHAPES } from "../../utensils/tin-shapes";
-import type { DrawnLayer } from "../layers";
-import { outerColour, warmed } from "./sweet";
+import { type DrawnLayer, lastProgress } from "../layers";
+import { outerColour } from "./coats";
 import { SHELL_HALF_LENGTH, UpturnedShell } from "./upturned-shell";
 
 const POLYCARBONATE = TIN_SHAPES["moule-a-chocolats"].colour;
@@ -54,7 +54,7 @@ export function drawMould(
   const cavities = times(columns * rows, (index) =>
     pointOn(top, [across(index % columns, columns), across(Math.floor(index / columns), rows)]),
   );
-  const progress = layers.at(-1)?.progress ?? 1;
+  const progress = lastProgress(layers);
   const reached = Math.ceil(progress * cavities.length);
   const edge = rectangle(PLATE.halfWidth, PLATE.halfDepth, 22);
   const art = (

@@ -2,8 +2,8 @@ import { type Figure, movedFigure } from "../../figure";
 import { ORIGIN } from "../../kit/maths";
 import { pointOn, round } from "../../kit/surface";
 import type { FormProps, SolidForm } from "../form";
+import { outerColour } from "./coats";
 import { EasterEgg, EGG } from "./easter-egg";
-import { outerColour } from "./sweet";
 
 const ENLARGEMENT = 2;
 

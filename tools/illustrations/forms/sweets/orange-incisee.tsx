@@ -7,8 +7,8 @@ import { taper } from "../../kit/paths";
 import { round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import { COLOURS } from "../../vocabulary/colours";
+import { levelFigure } from "../figures";
 import type { SolidForm } from "../form";
-import { sweetFigure } from "./sweet";
 
 export const RIND = "#f08a1c";
 export const ORANGE_RADIUS = 140;
@@ -38,7 +38,7 @@ export const LinedOrange = stamp(({ colour, lines }: { colour: string; lines: nu
 
 function draw(): Figure {
   const art = <LinedOrange colour={RIND} lines={[-52, 38]} />;
-  return { ...sweetFigure(art, round(ORANGE_RADIUS), ORANGE_RADIUS), workPoint: [82, -90] };
+  return { ...levelFigure(art, round(ORANGE_RADIUS), ORANGE_RADIUS), workPoint: [82, -90] };
 }
 
 export default { kind: "solid", usualPlace: "planche", draw } satisfies SolidForm;

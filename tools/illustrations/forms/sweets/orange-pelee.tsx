@@ -5,9 +5,9 @@ import { ballFill, topFill } from "../../kit/paint";
 import { rectangular } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import { COLOURS } from "../../vocabulary/colours";
+import { levelFigure } from "../figures";
 import type { SolidForm } from "../form";
 import { LinedOrange, ORANGE_RADIUS, RIND } from "./orange-incisee";
-import { sweetFigure } from "./sweet";
 
 const FLESH = "#f6b866";
 const OUTSIDE = "M-140-64C-110 40 110 40 140-64Z";
@@ -34,7 +34,7 @@ function draw(): Figure {
       <PeelQuarter at={[80, 150]} turn={-8} />
     </g>
   );
-  return sweetFigure(art, rectangular(390, 340), ORANGE_RADIUS / 2);
+  return levelFigure(art, rectangular(390, 340), ORANGE_RADIUS / 2);
 }
 
 export default { kind: "solid", usualPlace: "planche", draw } satisfies SolidForm;

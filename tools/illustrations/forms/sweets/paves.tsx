@@ -1,5 +1,5 @@
 import { oblongBatch } from "../biscuits/cut/oblong-batch";
-import { isCoated, outerColour } from "./sweet";
+import { isCoated, outerColour } from "./coats";
 
 export default oblongBatch((layers) => ({
   shape: "oblong",

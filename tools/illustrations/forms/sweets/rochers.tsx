@@ -2,9 +2,10 @@ import type { VNode } from "preact";
 import type { Figure } from "../../figure";
 import { round } from "../../kit/surface";
 import { batchOf } from "../batch";
-import { type DrawnLayer, Toppings } from "../layers";
+import { levelFigure } from "../figures";
+import { type DrawnLayer, hasLayer, Toppings } from "../layers";
+import { isCoated, outerColour } from "./coats";
 import { CoconutRock, FlakyRock, NuttyRock } from "./rocks";
-import { hasLayer, isCoated, outerColour, sweetFigure } from "./sweet";
 
 const RADIUS = 86;
 
@@ -26,7 +27,7 @@ function Rock({ layers, variant }: { layers: readonly DrawnLayer[]; variant: num
 }
 
 function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
-  return sweetFigure(<Rock layers={layers} variant={variant} />, round(RADIUS), 110);
+  return levelFigure(<Rock layers={layers} variant={variant} />, round(RADIUS), 110);
 }
 
 export default batchOf({ drawPiece, columns: 4, rows: 3 });

@@ -3,14 +3,13 @@ import { brightness, browning, darken, lighten, mix } from "../../kit/colour";
 import { Gloss, Glow, Shadow } from "../../kit/light";
 import { add, backToFront, lerp, type Point, polar, sample, scaled, times } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
-import { linear } from "../../kit/paint";
+import { coatFill, linear, warmed } from "../../kit/paint";
 import { blob, dot, line, polygon, wobble } from "../../kit/paths";
 import { onEllipse } from "../../kit/projection";
 import { seeded } from "../../kit/random";
 import { evenly, specks } from "../../kit/shading";
 import { shapeOf } from "../../kit/variants";
 import { BALL_CENTRE, RolledBall } from "./rolled-ball";
-import { coatFill, warmed } from "./sweet";
 
 // Each of these stands on the origin with its shadow, about 170 wide.
 

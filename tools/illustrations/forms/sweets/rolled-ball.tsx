@@ -3,12 +3,11 @@ import { darken } from "../../kit/colour";
 import { Glow, Shadow } from "../../kit/light";
 import { add, type Point, polar, times } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
-import { clip, linear } from "../../kit/paint";
+import { clip, coatFill, linear, warmed } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { Shine, specks } from "../../kit/shading";
 import { Texture } from "../../kit/texture";
-import { coatFill, warmed } from "./sweet";
 
 export const BALL_RADIUS = 80;
 export const BALL_CENTRE: Point = [0, -66];

@@ -3,12 +3,11 @@ import { stamp } from "../../kit/at";
 import { SHADOW } from "../../kit/colour";
 import { Gloss, Shadow } from "../../kit/light";
 import { add, type Point, sample, times } from "../../kit/maths";
-import { clip, linear, wallFill } from "../../kit/paint";
+import { clip, linear, wallFill, warmed } from "../../kit/paint";
 import { blob, taper, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { specks } from "../../kit/shading";
 import { Texture } from "../../kit/texture";
-import { warmed } from "./sweet";
 
 export const LOG = { halfLength: 100, thickness: 66 };
 

@@ -5,7 +5,7 @@ import { circle } from "../../kit/outlines";
 import { ballFill, lit } from "../../kit/paint";
 import { blob, taper } from "../../kit/paths";
 import { DriedDate, Prune } from "../../toppings/fruit/dried-fruit";
-import { Crystals } from "./sweet";
+import { Crystals } from "./crystals";
 
 const FRUITS = {
   date: { Skin: DriedDate, rx: 46, ry: 15 },

@@ -1,7 +1,7 @@
 import { rectangle } from "../../kit/outlines";
 import type { SolidForm } from "../form";
+import { outerColour } from "./coats";
 import { Brimful, drawMould } from "./mould";
-import { outerColour } from "./sweet";
 
 const CAVITY = rectangle(110, 280, 10);
 

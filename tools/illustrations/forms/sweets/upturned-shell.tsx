@@ -1,6 +1,6 @@
 import { stamp } from "../../kit/at";
 import { Gloss, Glow, Shadow } from "../../kit/light";
-import { coatFill } from "./sweet";
+import { coatFill } from "../../kit/paint";
 
 export const SHELL_HALF_LENGTH = 150;
 

@@ -6,9 +6,8 @@ import { lit, radial, wallFill } from "../../kit/paint";
 import { pointOn, round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import type { FormProps, SolidForm } from "../form";
-import { type DrawnLayer, doughTexture, splitBody, toppingHeight } from "../layers";
+import { type DrawnLayer, doughTexture, isApplied, splitBody, toppingHeight } from "../layers";
 import { LayersOn } from "../spread";
-import { has } from "../viennoiseries/bake";
 import { FigRose } from "./fig-rose";
 import { Tin, topped } from "./tart-shell";
 import { APPLES_HEIGHT, UpturnedApples } from "./upturned-apples";
@@ -50,7 +49,7 @@ function draw({ layers, place }: FormProps): Figure {
     </g>
   );
   const disc = { art, footprint: round(RADIUS), height, top, workPoint: pointOn(top, [0.15, 0]) };
-  if (has(above, "pommes caramélisées")) {
+  if (isApplied(above, "pommes caramélisées")) {
     return topped(disc, <UpturnedApples at={top.at} radius={RADIUS - 14} />, APPLES_HEIGHT);
   }
   return {

@@ -2,8 +2,8 @@ import type { Figure } from "../../figure";
 import type { Point } from "../../kit/maths";
 import { batchOf } from "../batch";
 import type { SolidForm } from "../form";
-import { coloursOf, type DrawnLayer } from "../layers";
-import { bakeOf, has, isRaw } from "../viennoiseries/bake";
+import { coloursOf, type DrawnLayer, isApplied } from "../layers";
+import { bakeOf, isRaw } from "../viennoiseries/bake";
 import { drawTart, topped } from "./tart-shell";
 import { CrossedIcing, TARTLET } from "./tartlet-tops";
 
@@ -23,7 +23,7 @@ export function tartletsOf(
 }
 
 export default tartletsOf((layers, inRing) => {
-  if (!has(layers, "croisillons")) return drawTart(layers, TARTLET, inRing);
+  if (!isApplied(layers, "croisillons")) return drawTart(layers, TARTLET, inRing);
   const icing = <CrossedIcing at={RIM} baked={!isRaw(bakeOf(layers))} />;
   return topped(drawTart(coloursOf(layers), TARTLET, inRing), icing);
 });

@@ -1,8 +1,7 @@
 import { brightness, browning, darken, lighten, mix } from "../../kit/colour";
 import { lerp } from "../../kit/maths";
 import { COLOURS, type ColourName } from "../../vocabulary/colours";
-import type { ToppingName } from "../../vocabulary/toppings";
-import { coloursOf, type DrawnLayer, splitBody } from "../layers";
+import { coloursOf, type DrawnLayer, isApplied, splitBody } from "../layers";
 
 /** How far a dough has got. `heat` is the `browning` of its crown, and 0 while it is raw. */
 export type Bake = { dough: string; heat: number; shine: number };
@@ -32,22 +31,13 @@ export function isRaw({ heat }: Bake): boolean {
   return heat === 0;
 }
 
-/** How much of a topping has gone on, from 0 to 1. */
-export function progressOf(layers: readonly DrawnLayer[], topping: ToppingName): number {
-  return layers.find(({ name }) => name === topping)?.progress ?? 0;
-}
-
-export function has(layers: readonly DrawnLayer[], topping: ToppingName): boolean {
-  return progressOf(layers, topping) > 0;
-}
-
 export function bakeOf(layers: readonly DrawnLayer[]): Bake {
   const [{ name, colour }] = splitBody(layers, "doré");
   const bake = BAKES[name] ?? { dough: colour, heat: 0, shine: 0 };
-  if (has(layers, "dorure")) {
+  if (isApplied(layers, "dorure")) {
     return glazed({ ...bake, dough: mix(bake.dough, COLOURS["œuf battu"], 0.65) });
   }
-  return has(layers, "nappage") ? glazed(bake) : bake;
+  return isApplied(layers, "nappage") ? glazed(bake) : bake;
 }
 
 /** The colour of a part of the dough, from sheltered at 0 to the most exposed at 1. */

@@ -6,8 +6,8 @@ import { xy } from "../../kit/paths";
 import { round } from "../../kit/surface";
 import { Raisin } from "../../toppings/fruit/dried-fruit";
 import { batchOf } from "../batch";
-import type { DrawnLayer } from "../layers";
-import { type BakeProps, bakeOf, has, isRaw, shadeOf } from "./bake";
+import { type DrawnLayer, isApplied } from "../layers";
+import { type BakeProps, bakeOf, isRaw, shadeOf } from "./bake";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
 import { strand } from "./silhouettes";
@@ -73,7 +73,9 @@ export const Mannele = stamp(({ bake, raisins, facing = 0 }: Props) => {
 });
 
 function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
-  const art = <Mannele at={[0, 10]} bake={bakeOf(layers)} raisins={has(layers, "raisins secs")} />;
+  const art = (
+    <Mannele at={[0, 10]} bake={bakeOf(layers)} raisins={isApplied(layers, "raisins secs")} />
+  );
   const top = round(190, { halfDepth: 200, at: [0, -20] });
   return garnished(
     {

@@ -1,15 +1,14 @@
 import type { Figure } from "../../figure";
 import { stamp } from "../../kit/at";
 import { CastShadow } from "../../kit/light";
-import type { Point } from "../../kit/maths";
-import { add, heading, pointAt, polar, times, towards } from "../../kit/maths";
+import { add, heading, type Point, pointAt, polar, times, towards } from "../../kit/maths";
 import { turned } from "../../kit/outlines";
 import { blob, taper } from "../../kit/paths";
 import { round } from "../../kit/surface";
 import { Relief } from "../../kit/texture";
 import { batchOf } from "../batch";
-import type { DrawnLayer } from "../layers";
-import { type BakeProps, bakeOf, has, toneOf } from "./bake";
+import { type DrawnLayer, isApplied } from "../layers";
+import { type BakeProps, bakeOf, toneOf } from "./bake";
 import { garnished } from "./garnished";
 import { IcingSugar } from "./icing-sugar";
 import { PiercedDough } from "./pierced-dough";
@@ -77,7 +76,7 @@ export const Bugne = stamp(({ bake, dusted, facing = 0 }: Props) => {
 });
 
 function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
-  const art = <Bugne bake={bakeOf(layers)} dusted={has(layers, "sucre glace")} />;
+  const art = <Bugne bake={bakeOf(layers)} dusted={isApplied(layers, "sucre glace")} />;
   const top = round(200, { halfDepth: 130, at: [0, -30] });
   return garnished(
     {

@@ -6,8 +6,8 @@ import { blob, taper } from "../../kit/paths";
 import { project } from "../../kit/projection";
 import { round } from "../../kit/surface";
 import { batchOf } from "../batch";
-import type { DrawnLayer } from "../layers";
-import { type BakeProps, bakeOf, has, isRaw, shadeOf, toneOf } from "./bake";
+import { type DrawnLayer, isApplied } from "../layers";
+import { type BakeProps, bakeOf, isRaw, shadeOf, toneOf } from "./bake";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
 import { Lamination } from "./lamination";
@@ -98,7 +98,7 @@ export const Chausson = stamp(({ bake, scored, facing = -14 }: Props) => {
 });
 
 function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
-  const art = <Chausson bake={bakeOf(layers)} scored={has(layers, "rayures")} />;
+  const art = <Chausson bake={bakeOf(layers)} scored={isApplied(layers, "rayures")} />;
   const top = round(220, { halfDepth: 130, at: [0, -60], dome: 30 });
   return garnished(
     { art, footprint: round(HALF_LENGTH, { halfDepth: 220 }), height: 130, top, scale: 0.6 },

@@ -8,8 +8,8 @@ import { blob, dot, edgesOf, wobble } from "../../kit/paths";
 import { round } from "../../kit/surface";
 import { COLOURS } from "../../vocabulary/colours";
 import type { FormProps, SolidForm } from "../form";
-import { coloursOf } from "../layers";
-import { bakeOf, has } from "./bake";
+import { coloursOf, isApplied } from "../layers";
+import { bakeOf } from "./bake";
 import { Croissant } from "./croissant";
 import { Crumb } from "./crumb";
 import { Crust } from "./crust";
@@ -56,7 +56,7 @@ function draw({ layers }: FormProps): Figure {
       <Crust d={swept(FACE, [0, THICKNESS])} bake={bake} depth={14} paleFoot={0} />
       <Crumb outline={FACE} bake={bake} colour={COLOURS.ivoire}>
         <Cells />
-        {has(layers, "nappage") && (
+        {isApplied(layers, "nappage") && (
           <Glow at={[-60, 20]} rx={300} ry={90} colour={COLOURS.miel} opacity={0.5} />
         )}
       </Crumb>

@@ -6,8 +6,8 @@ import { seeded } from "../../kit/random";
 import { raised, round } from "../../kit/surface";
 import { Raisin } from "../../toppings/fruit/dried-fruit";
 import { batchOf } from "../batch";
-import type { DrawnLayer } from "../layers";
-import { type BakeProps, bakeOf, fillingOf, has } from "./bake";
+import { type DrawnLayer, isApplied } from "../layers";
+import { type BakeProps, bakeOf, fillingOf } from "./bake";
 import { Coil, onSpiral, type Spiral } from "./coil";
 import { garnished } from "./garnished";
 
@@ -42,7 +42,7 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
     <Escargot
       bake={bakeOf(layers)}
       filling={fillingOf(layers)}
-      raisins={has(layers, "raisins secs")}
+      raisins={isApplied(layers, "raisins secs")}
     />
   );
   const footprint = round(SPIRAL.radius);

@@ -10,7 +10,8 @@ import { round } from "../../kit/surface";
 import { Raisin } from "../../toppings/fruit/dried-fruit";
 import { Almond } from "../../toppings/nuts/almond";
 import type { FormProps, SolidForm } from "../form";
-import { type BakeProps, bakeOf, has, shadeOf } from "./bake";
+import { isApplied } from "../layers";
+import { type BakeProps, bakeOf, shadeOf } from "./bake";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
 import { IcingSugar } from "./icing-sugar";
@@ -105,7 +106,7 @@ export const Kouglof = stamp(({ bake, almonds, dusted = false }: Props) => (
 
 function draw({ layers, place }: FormProps): Figure {
   if (place === "moule") return drawKouglofMould(layers);
-  const art = <Kouglof bake={bakeOf(layers)} almonds={has(layers, "amandes")} />;
+  const art = <Kouglof bake={bakeOf(layers)} almonds={isApplied(layers, "amandes")} />;
   const top = round(200, { at: [0, -HEIGHT], hole: 0.4 });
   const figure = garnished(
     { art, footprint: round(RADIUS + 10), height: HEIGHT, top, shows: ["amandes"] },

@@ -9,8 +9,7 @@ import { pointOn, round } from "../../kit/surface";
 import { spotsAround } from "../../toppings/laying";
 import { Almond } from "../../toppings/nuts/almond";
 import type { FormProps, SolidForm } from "../form";
-import { splitBody } from "../layers";
-import { progressOf } from "./bake";
+import { progressOf, splitBody } from "../layers";
 import { Chimney, EARTHENWARE, MOULD, Mould } from "./kouglof-mould";
 import { bezier, strand } from "./silhouettes";
 

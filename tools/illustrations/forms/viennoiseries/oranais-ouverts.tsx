@@ -1,8 +1,8 @@
 import type { Figure } from "../../figure";
 import { round } from "../../kit/surface";
 import { batchOf } from "../batch";
-import { coloursOf, type DrawnLayer } from "../layers";
-import { bakeOf, has } from "./bake";
+import { coloursOf, type DrawnLayer, isApplied } from "../layers";
+import { bakeOf } from "./bake";
 import { garnished } from "./garnished";
 import { OpenSquare } from "./oranais";
 
@@ -14,7 +14,7 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
     <OpenSquare
       bake={bakeOf(layers)}
       custard={coloursOf(layers).length > 1}
-      apricots={has(layers, "abricots")}
+      apricots={isApplied(layers, "abricots")}
     />
   );
   return garnished(

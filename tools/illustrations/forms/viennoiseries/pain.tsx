@@ -5,8 +5,9 @@ import { blob, wobble } from "../../kit/paths";
 import { round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import type { FormProps, SolidForm } from "../form";
+import { isApplied, progressOf } from "../layers";
 import { AlmondEar } from "./almond-ear";
-import { bakeOf, has, progressOf } from "./bake";
+import { bakeOf } from "./bake";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
 import { IcingSugar } from "./icing-sugar";
@@ -26,8 +27,8 @@ const STUDS = [
 function draw({ layers }: FormProps): Figure {
   const bake = bakeOf(layers);
   // A dough full of nuts is pressed into a log; a stollen is folded, and keeps a hump.
-  const isFolded = !has(layers, "amandes") && !has(layers, "fruits secs");
-  const studs = STUDS.find(({ topping }) => has(layers, topping));
+  const isFolded = !isApplied(layers, "amandes") && !isApplied(layers, "fruits secs");
+  const studs = STUDS.find(({ topping }) => isApplied(layers, topping));
   const art = (
     <g>
       <CastShadow d={blob(oval({ ...LOAF, at: [0, -8], ry: 96 }))} height={15} opacity={0.5} />
@@ -40,10 +41,10 @@ function draw({ layers }: FormProps): Figure {
           </g>
         )}
       </Texture>
-      {has(layers, "fruits secs") && has(layers, "amandes") && (
+      {isApplied(layers, "fruits secs") && isApplied(layers, "amandes") && (
         <AlmondEar from={[-250, -52]} to={[250, -140]} />
       )}
-      {has(layers, "sucre glace") && (
+      {isApplied(layers, "sucre glace") && (
         <IcingSugar softness={8}>
           {[LOAF, HUMP].map((part) => (
             <path d={blob(oval(part))} fill-opacity={progressOf(layers, "sucre glace") * 0.75} />

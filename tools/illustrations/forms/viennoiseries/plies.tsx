@@ -8,12 +8,11 @@ import { blob, wobble } from "../../kit/paths";
 import { round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import { batchOf } from "../batch";
-import type { DrawnLayer } from "../layers";
-import { type BakeProps, bakeOf, fillingOf, has, shadeOf, toneOf } from "./bake";
+import { type DrawnLayer, isApplied } from "../layers";
+import { type BakeProps, bakeOf, fillingOf, shadeOf, toneOf } from "./bake";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
-import type { CutFruit } from "./mosaic";
-import { Mosaic } from "./mosaic";
+import { type CutFruit, Mosaic } from "./mosaic";
 import { oval, slanted, swept } from "./silhouettes";
 
 const SLOPE = 0.17;
@@ -72,7 +71,7 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
     <Suisse
       bake={bakeOf(layers)}
       filling={fillingOf(layers)}
-      chips={has(layers, "pépites de chocolat")}
+      chips={isApplied(layers, "pépites de chocolat")}
     />
   );
   const top = round(250, { halfDepth: 90, turn: 19, at: [0, -100] });

@@ -7,7 +7,8 @@ import { blob, wobble } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { round } from "../../kit/surface";
 import type { FormProps, SolidForm } from "../form";
-import { type BakeProps, bakeOf, has, isRaw } from "./bake";
+import { isApplied } from "../layers";
+import { type BakeProps, bakeOf, isRaw } from "./bake";
 import { garnished } from "./garnished";
 import { PiercedDough } from "./pierced-dough";
 import { oval } from "./silhouettes";
@@ -36,7 +37,7 @@ export function FlatLoaf({ bake, slit }: BakeProps & { slit: boolean }): VNode {
 }
 
 function draw({ layers }: FormProps): Figure {
-  const art = <FlatLoaf bake={bakeOf(layers)} slit={has(layers, "rayures")} />;
+  const art = <FlatLoaf bake={bakeOf(layers)} slit={isApplied(layers, "rayures")} />;
   return garnished(
     {
       art,

@@ -6,8 +6,8 @@ import { shifted } from "../../kit/outlines";
 import { round } from "../../kit/surface";
 import { batchOf } from "../batch";
 import type { SolidForm } from "../form";
-import type { DrawnLayer } from "../layers";
-import { type BakeProps, bakeOf, has } from "./bake";
+import { type DrawnLayer, isApplied } from "../layers";
+import { type BakeProps, bakeOf } from "./bake";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
 import { strand } from "./silhouettes";
@@ -43,7 +43,7 @@ export function Spindle({ bake, tip, belly }: BakeProps & Girths): VNode {
 
 export function spindlesOf(Roll: (props: ScoredProps) => VNode): SolidForm {
   function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
-    const art = <Roll bake={bakeOf(layers)} scored={has(layers, "rayures")} />;
+    const art = <Roll bake={bakeOf(layers)} scored={isApplied(layers, "rayures")} />;
     const top = round(200, { halfDepth: 80, turn: -20, at: [0, -70], dome: 30 });
     return garnished(
       { art, footprint: round(260, { halfDepth: 140 }), height: 110, top, scale: 0.62 },

@@ -1,13 +1,13 @@
 import type { Figure } from "../../figure";
 import { stamp } from "../../kit/at";
 import { CastShadow, Soft } from "../../kit/light";
-import type { Point } from "../../kit/maths";
-import { add, lerp, rotated, scaled, sin, times } from "../../kit/maths";
+import { add, lerp, type Point, rotated, scaled, sin, times } from "../../kit/maths";
 import { seeded } from "../../kit/random";
 import { round, scatterOn } from "../../kit/surface";
 import { PearlSugar } from "../../toppings/sweets/sugar";
 import type { FormProps, SolidForm } from "../form";
-import { type BakeProps, bakeOf, progressOf } from "./bake";
+import { progressOf } from "../layers";
+import { type BakeProps, bakeOf } from "./bake";
 import { Crust, SHELTERED } from "./crust";
 import { garnished } from "./garnished";
 import { bezier, strand } from "./silhouettes";

@@ -1,11 +1,10 @@
 import type { VNode } from "preact";
 import { DippedCherry } from "../../forms/sweets/dipped-fruit";
-import { warmed } from "../../forms/sweets/sweet";
 import { At } from "../../kit/at";
 import { Gloss } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import { circle, shifted } from "../../kit/outlines";
-import { linear, radial } from "../../kit/paint";
+import { linear, radial, warmed } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
 import { evenly } from "../../kit/shading";

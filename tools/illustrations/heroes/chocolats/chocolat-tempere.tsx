@@ -1,11 +1,10 @@
 import type { VNode } from "preact";
-import { warmed } from "../../forms/sweets/sweet";
 import { ChocolateBar } from "../../ingredients/chocolate/bar";
 import { At, type Placement } from "../../kit/at";
 import { LIGHT } from "../../kit/colour";
 import { CastShadow } from "../../kit/light";
 import { rectangle, turned } from "../../kit/outlines";
-import { linear } from "../../kit/paint";
+import { linear, warmed } from "../../kit/paint";
 import { polygon } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import marbre from "../../places/marbre";

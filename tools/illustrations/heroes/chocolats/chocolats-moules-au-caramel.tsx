@@ -1,9 +1,8 @@
 import type { VNode } from "preact";
-import { coatFill, warmed } from "../../forms/sweets/sweet";
 import { At } from "../../kit/at";
 import { Gloss, Shadow, Volume } from "../../kit/light";
 import type { Point } from "../../kit/maths";
-import { linear } from "../../kit/paint";
+import { coatFill, linear, warmed } from "../../kit/paint";
 import { Plate } from "../../kit/plate";
 import { evenly } from "../../kit/shading";
 import { COLOURS } from "../../vocabulary/colours";

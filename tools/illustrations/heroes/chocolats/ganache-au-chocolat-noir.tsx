@@ -1,11 +1,11 @@
 import type { VNode } from "preact";
 import { colourLayer } from "../../forms/layers";
 import appareil from "../../forms/mixtures/appareil";
-import { coatFill, warmed } from "../../forms/sweets/sweet";
 import { ChocolateBar } from "../../ingredients/chocolate/bar";
 import { At } from "../../kit/at";
 import { Hand } from "../../kit/hand";
 import { Gloss, Shadow } from "../../kit/light";
+import { coatFill, warmed } from "../../kit/paint";
 import { PORCELAIN } from "../../kit/plate";
 import { bowlOf } from "../../places/bowl";
 import { Filled } from "../../places/filled";

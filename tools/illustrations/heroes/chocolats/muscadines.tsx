@@ -1,10 +1,9 @@
 import type { VNode } from "preact";
 import { SmallLog } from "../../forms/sweets/small-log";
-import { warmed } from "../../forms/sweets/sweet";
 import { CitrusHalf } from "../../ingredients/fruit/whole-citrus";
 import { At, type Placement } from "../../kit/at";
 import { darken, LIGHT } from "../../kit/colour";
-import { topFill } from "../../kit/paint";
+import { topFill, warmed } from "../../kit/paint";
 import { dot } from "../../kit/paths";
 import { specks } from "../../kit/shading";
 import { COLOURS } from "../../vocabulary/colours";

@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
 import { EasterEgg, EggShell } from "../../forms/sweets/easter-egg";
-import { warmed } from "../../forms/sweets/sweet";
 import { At, stamp } from "../../kit/at";
+import { warmed } from "../../kit/paint";
 import { Plate } from "../../kit/plate";
 import { COLOURS } from "../../vocabulary/colours";
 import { Bow, satinFill } from "../parts/bow";

@@ -1,5 +1,4 @@
 import type { VNode } from "preact";
-import { warmed } from "../../forms/sweets/sweet";
 import { Wrapper } from "../../ingredients/containers/wrapper";
 import { CitrusHalf, WholeCitrus } from "../../ingredients/fruit/whole-citrus";
 import { At, type Placement, stamp } from "../../kit/at";
@@ -7,7 +6,7 @@ import { darken, SHADOW } from "../../kit/colour";
 import { Gloss, Soft } from "../../kit/light";
 import { lerp, type Point, sample, sin } from "../../kit/maths";
 import { shifted } from "../../kit/outlines";
-import { linear } from "../../kit/paint";
+import { linear, warmed } from "../../kit/paint";
 import { curve, wobble } from "../../kit/paths";
 import { evenly, specks } from "../../kit/shading";
 import { COLOURS } from "../../vocabulary/colours";

@@ -1,10 +1,9 @@
 import type { VNode } from "preact";
 import { BLOCK_HALF, Block } from "../../forms/sweets/block";
-import { warmed } from "../../forms/sweets/sweet";
 import { At } from "../../kit/at";
 import type { Point } from "../../kit/maths";
 import { turned } from "../../kit/outlines";
-import { topFill } from "../../kit/paint";
+import { topFill, warmed } from "../../kit/paint";
 import { polygon } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { Texture } from "../../kit/texture";

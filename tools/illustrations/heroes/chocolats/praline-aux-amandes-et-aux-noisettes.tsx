@@ -1,13 +1,13 @@
 import type { VNode } from "preact";
 import { colourLayer } from "../../forms/layers";
 import appareil from "../../forms/mixtures/appareil";
-import { coatFill } from "../../forms/sweets/sweet";
 import { Glassware } from "../../ingredients/containers/glassware";
 import { At } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { Hand } from "../../kit/hand";
 import { Gloss } from "../../kit/light";
 import { add } from "../../kit/maths";
+import { coatFill } from "../../kit/paint";
 import { profileOf } from "../../kit/profile";
 import { specks } from "../../kit/shading";
 import { round } from "../../kit/surface";

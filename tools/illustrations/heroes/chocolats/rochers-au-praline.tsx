@@ -1,8 +1,8 @@
 import type { VNode } from "preact";
 import { NuttyRock } from "../../forms/sweets/rocks";
-import { warmed } from "../../forms/sweets/sweet";
 import { At } from "../../kit/at";
 import type { Point } from "../../kit/maths";
+import { warmed } from "../../kit/paint";
 import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../parts/enamel-plate";

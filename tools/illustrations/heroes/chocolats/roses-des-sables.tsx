@@ -1,8 +1,8 @@
 import type { VNode } from "preact";
 import { Flake, FlakyRock } from "../../forms/sweets/rocks";
-import { warmed } from "../../forms/sweets/sweet";
 import { Wrapper } from "../../ingredients/containers/wrapper";
 import type { Point } from "../../kit/maths";
+import { warmed } from "../../kit/paint";
 import { leanOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
 

@@ -1,13 +1,12 @@
 import type { VNode } from "preact";
 import { CutThrough } from "../../forms/sweets/set-nuts";
-import { warmed } from "../../forms/sweets/sweet";
 import { At, stamp } from "../../kit/at";
 import { Board } from "../../kit/boards";
 import { roundWall } from "../../kit/cylinder";
 import { Glow, Shadow } from "../../kit/light";
 import { add, lerp, type Point, polar, sample, times } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
-import { clip, linear, topFill, wallFill } from "../../kit/paint";
+import { clip, linear, topFill, wallFill, warmed } from "../../kit/paint";
 import { blob, patch, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { evenly, specks } from "../../kit/shading";

@@ -1,9 +1,9 @@
 import type { VNode } from "preact";
 import { Truffle } from "../../forms/sweets/rolled-ball";
-import { warmed } from "../../forms/sweets/sweet";
 import { At } from "../../kit/at";
 import { Glow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
+import { warmed } from "../../kit/paint";
 import { PORCELAIN } from "../../kit/plate";
 import { specks } from "../../kit/shading";
 import { shapeOf } from "../../kit/variants";

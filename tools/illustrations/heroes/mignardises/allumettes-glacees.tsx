@@ -1,6 +1,5 @@
 import type { VNode } from "preact";
 import type { BiscuitProps } from "../../forms/petits-fours/biscuit";
-import { Shadowed } from "../../forms/petits-fours/piece";
 import { At, type Placement, stamp } from "../../kit/at";
 import { OnTop } from "../../kit/attitude";
 import { browning } from "../../kit/colour";
@@ -11,6 +10,7 @@ import { taper } from "../../kit/paths";
 import { Prism } from "../../kit/prism";
 import { project } from "../../kit/projection";
 import { seeded } from "../../kit/random";
+import { Shadowed } from "../../kit/shadowed";
 import type { Wall } from "../../kit/walls";
 import type { HeroProps } from "../hero";
 import { EnamelPlate } from "../parts/enamel-plate";

@@ -1,7 +1,6 @@
 import type { VNode } from "preact";
 import { FLAKE } from "../../forms/petits-fours/baked-flake";
 import type { BiscuitProps } from "../../forms/petits-fours/biscuit";
-import { Shadowed } from "../../forms/petits-fours/piece";
 import { At, type Placement, stamp } from "../../kit/at";
 import { OnTop } from "../../kit/attitude";
 import { browning } from "../../kit/colour";
@@ -9,6 +8,7 @@ import { lerp, type Point, sample, times } from "../../kit/maths";
 import { clip, radial, wallFill } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
+import { Shadowed } from "../../kit/shadowed";
 import { Texture } from "../../kit/texture";
 import { LooseCrumbs } from "../parts/loose-crumbs";
 import { LooseAlmonds } from "../parts/loose-nuts";

@@ -1,5 +1,4 @@
 import type { VNode } from "preact";
-import { Shadowed } from "../../forms/petits-fours/piece";
 import eauDeFleurDOranger from "../../ingredients/bottles/eau-de-fleur-d-oranger";
 import { FruitLeaf } from "../../ingredients/fruit/leaf";
 import { OrangeBlossom } from "../../ingredients/fruit/orange-blossom";
@@ -12,6 +11,7 @@ import { patch, wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
 import { unevenness } from "../../kit/random";
 import { Sculpted, type Skin } from "../../kit/sculpted";
+import { Shadowed } from "../../kit/shadowed";
 import type { HeroProps } from "../hero";
 
 const HALF_LENGTH = 130;

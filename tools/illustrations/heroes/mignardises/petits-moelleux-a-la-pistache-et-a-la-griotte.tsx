@@ -1,12 +1,12 @@
 import type { VNode } from "preact";
 import { Biscuit, type BiscuitProps, type BiscuitShape } from "../../forms/petits-fours/biscuit";
-import { Shadowed } from "../../forms/petits-fours/piece";
 import { stamp } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { Gloss, Glow, Shadow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import { clip, radial } from "../../kit/paint";
 import { Plate } from "../../kit/plate";
+import { Shadowed } from "../../kit/shadowed";
 import { leanOf } from "../../kit/variants";
 import { Cherry } from "../../toppings/fruit/cherry";
 import { Pistachio } from "../../toppings/nuts/pistachio";

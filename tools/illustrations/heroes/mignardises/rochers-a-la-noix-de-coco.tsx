@@ -1,5 +1,4 @@
 import type { VNode } from "preact";
-import { Shadowed } from "../../forms/petits-fours/piece";
 import { stamp } from "../../kit/at";
 import { seen } from "../../kit/attitude";
 import { Tray } from "../../kit/boards";
@@ -8,6 +7,7 @@ import { clamp, cos, type Point, polar, through, times } from "../../kit/maths";
 import { xy } from "../../kit/paths";
 import { seeded, unevenness } from "../../kit/random";
 import { Sculpted, type Skin } from "../../kit/sculpted";
+import { Shadowed } from "../../kit/shadowed";
 import { Texture } from "../../kit/texture";
 
 const RADII = [66, 78, 66, 48, 30, 15, 0];

@@ -1,13 +1,12 @@
 import type { VNode } from "preact";
 import { Brimful, Hollow } from "../../forms/sweets/mould";
-import { coatFill } from "../../forms/sweets/sweet";
 import { At } from "../../kit/at";
 import { lighten } from "../../kit/colour";
 import { Disc } from "../../kit/cylinder";
 import { Gloss } from "../../kit/light";
 import { add, type Point } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
-import { clip, metalFill } from "../../kit/paint";
+import { clip, coatFill, metalFill } from "../../kit/paint";
 import { arc } from "../../kit/projection";
 import { COLOURS } from "../../vocabulary/colours";
 import { MELTED_CHOCOLATE } from "../shared/colours";

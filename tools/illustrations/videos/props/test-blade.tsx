@@ -1,6 +1,6 @@
-import { coatFill } from "../../forms/sweets/sweet";
 import { mix } from "../../kit/colour";
 import { Gloss, Glow } from "../../kit/light";
+import { coatFill } from "../../kit/paint";
 import { paletteKnife } from "../../utensils/palette-knife";
 import type { Tool } from "../../utensils/tool";
 import { COLOURS } from "../../vocabulary/colours";

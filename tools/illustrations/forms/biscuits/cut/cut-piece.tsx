@@ -1,7 +1,9 @@
 import type { VNode } from "preact";
 import type { Figure } from "../../../figure";
-import { inset, raised, type Surface } from "../../../kit/surface";
+import { inset, type Surface } from "../../../kit/surface";
+import { inTurn } from "../../../kit/variants";
 import type { ColourName } from "../../../vocabulary/colours";
+import { levelFigure } from "../../figures";
 import { type ColourLayer, type DrawnLayer, Toppings, toppingHeight } from "../../layers";
 import type { FinishName } from "./coatings";
 import { CutBiscuit, type Look, lieOf } from "./cut-biscuit";
@@ -27,26 +29,16 @@ const FINISHES: Partial<Record<DrawnLayer["name"], FinishName>> = {
   "filets blancs": "piping",
 };
 
-const FACINGS = [-5, 4, 0];
+const FACINGS = [-5, 4, 0] as const;
 const BARE_EDGE = 10;
 
 export function matterOf({ name }: ColourLayer): Matter {
   return MATTERS[name] ?? "baked";
 }
 
-export function hasLayer(layers: readonly DrawnLayer[], wanted: DrawnLayer["name"]): boolean {
-  return layers.some(({ name }) => name === wanted);
-}
-
 /** Nobody lays a tray quite straight. */
 export function facingOf(variant: number): number {
-  return FACINGS[variant % FACINGS.length] ?? 0;
-}
-
-/** The landmarks of a drawing whose top is level. */
-export function levelFigure(art: VNode, footprint: Surface, height: number): Figure {
-  const top = raised(footprint, height);
-  return { art, footprint, height, top, workPoint: top.at };
+  return inTurn(FACINGS, variant);
 }
 
 function finishOf(matter: Matter, layers: readonly DrawnLayer[]): FinishName | undefined {

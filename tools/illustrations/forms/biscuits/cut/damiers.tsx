@@ -7,9 +7,10 @@ import { polygon, wobble } from "../../../kit/paths";
 import { rectangular } from "../../../kit/surface";
 import { COLOURS } from "../../../vocabulary/colours";
 import { batchOf } from "../../batch";
+import { levelFigure } from "../../figures";
 import { coloursOf, type DrawnLayer, splitBody } from "../../layers";
 import { lieOf } from "./cut-biscuit";
-import { facingOf, levelFigure, matterOf } from "./cut-piece";
+import { facingOf, matterOf } from "./cut-piece";
 import { Cutout, faceOf, type Lie, type Matter, onFace, Sides } from "./cutout";
 
 export type Doughs = { light: string; dark: string };

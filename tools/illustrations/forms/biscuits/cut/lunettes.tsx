@@ -8,9 +8,10 @@ import { dot } from "../../../kit/paths";
 import { round } from "../../../kit/surface";
 import { COLOURS } from "../../../vocabulary/colours";
 import { batchOf } from "../../batch";
-import { coloursOf, type DrawnLayer, splitBody } from "../../layers";
+import { levelFigure } from "../../figures";
+import { coloursOf, type DrawnLayer, hasLayer, splitBody } from "../../layers";
 import { CutBiscuit, lieOf } from "./cut-biscuit";
-import { hasLayer, levelFigure, matterOf } from "./cut-piece";
+import { matterOf } from "./cut-piece";
 import { OnFace, onFace, riseOf, Sides } from "./cutout";
 import { SHAPES, WINDOW_RADIUS } from "./cutter-shapes";
 

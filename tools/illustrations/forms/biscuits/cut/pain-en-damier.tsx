@@ -7,8 +7,8 @@ import { Prism } from "../../../kit/prism";
 import { projectAll } from "../../../kit/projection";
 import { rectangular } from "../../../kit/surface";
 import { Texture } from "../../../kit/texture";
+import { levelFigure } from "../../figures";
 import type { FormProps, SolidForm } from "../../form";
-import { levelFigure } from "./cut-piece";
 import { Underneath } from "./cutout";
 import { CELL, type Doughs, doughsOf, HALF } from "./damiers";
 

@@ -1,14 +1,14 @@
-import type { Figure } from "../../../figure";
-import { movedFigure } from "../../../figure";
+import { type Figure, movedFigure } from "../../../figure";
 import { stamp } from "../../../kit/at";
 import { darken } from "../../../kit/colour";
 import { radial } from "../../../kit/paint";
 import { round } from "../../../kit/surface";
 import { batchOf } from "../../batch";
-import { coloursOf, type DrawnLayer, splitBody } from "../../layers";
+import { levelFigure } from "../../figures";
+import { coloursOf, type DrawnLayer, hasLayer, splitBody } from "../../layers";
 import { bakedInMuffinTin } from "../../petits-fours/muffin-tin";
 import { lieOf } from "./cut-biscuit";
-import { cutPiece, hasLayer, levelFigure } from "./cut-piece";
+import { cutPiece } from "./cut-piece";
 import { faceOf } from "./cutout";
 import { SHAPES } from "./cutter-shapes";
 import { Dab } from "./dab";

@@ -1,16 +1,18 @@
 import type { Figure } from "../../../figure";
 import { At, stamp } from "../../../kit/at";
 import { rectangular } from "../../../kit/surface";
+import { inTurn } from "../../../kit/variants";
 import { COLOURS } from "../../../vocabulary/colours";
 import { batchOf } from "../../batch";
+import { levelFigure } from "../../figures";
 import { coloursOf, type DrawnLayer, splitBody } from "../../layers";
 import { Embossing, type Motif } from "./carvings";
 import { CutBiscuit, lieOf } from "./cut-biscuit";
-import { facingOf, levelFigure } from "./cut-piece";
+import { facingOf } from "./cut-piece";
 import { type Lie, riseOf } from "./cutout";
 
 const FOOTPRINT = rectangular(92, 90);
-const MOTIFS: Motif[] = ["flower", "heart", "fir", "heart"];
+const MOTIFS = ["flower", "heart", "fir", "heart"] as const;
 const CAP = 22;
 const FOOT = 22;
 
@@ -38,7 +40,7 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
     <Springerle
       colour={(cap ?? body).colour}
       risen={cap !== undefined}
-      motif={MOTIFS[variant % MOTIFS.length] ?? "flower"}
+      motif={inTurn(MOTIFS, variant)}
       facing={facingOf(variant)}
     />
   );

@@ -5,9 +5,9 @@ import { Numerals } from "../../../kit/numerals";
 import { rectangular } from "../../../kit/surface";
 import { GRAPHITE } from "../../../utensils/pencil";
 import { COLOURS } from "../../../vocabulary/colours";
+import { levelFigure } from "../../figures";
 import type { SolidForm } from "../../form";
 import { lieOf } from "../cut/cut-biscuit";
-import { levelFigure } from "../cut/cut-piece";
 import { Cutout, onFace } from "../cut/cutout";
 import { PANELS, type PanelName } from "./house-panels";
 

@@ -9,8 +9,8 @@ import { rectangle } from "../../../kit/outlines";
 import { dot, polygon } from "../../../kit/paths";
 import { round } from "../../../kit/surface";
 import { GLASS_EDGE, GLASS_FILL, GlassRod } from "../../../places/glassware";
-import { type DrawnLayer, splitBody } from "../../layers";
-import { hasLayer, levelFigure } from "../cut/cut-piece";
+import { levelFigure } from "../../figures";
+import { type DrawnLayer, hasLayer, splitBody } from "../../layers";
 import { GABLE, WALL } from "./house-panels";
 import {
   EAVES_HEIGHT,

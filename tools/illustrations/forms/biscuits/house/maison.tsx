@@ -10,9 +10,8 @@ import { rectangular } from "../../../kit/surface";
 import { Almond } from "../../../toppings/nuts/almond";
 import { PinkPraline } from "../../../toppings/sweets/sugar";
 import type { SolidForm } from "../../form";
-import { coloursOf, type DrawnLayer } from "../../layers";
+import { coloursOf, type DrawnLayer, hasLayer } from "../../layers";
 import { SNOW } from "../cut/coatings";
-import { hasLayer } from "../cut/cut-piece";
 import { GABLE, ROOF, WALL } from "./house-panels";
 import { HouseWalls, houseFigure, lookOf } from "./house-walls";
 import {

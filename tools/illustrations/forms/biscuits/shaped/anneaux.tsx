@@ -6,8 +6,9 @@ import { round } from "../../../kit/surface";
 import { Texture, type TextureName } from "../../../kit/texture";
 import { batchOf } from "../../batch";
 import { Cord } from "../../cakes/cord";
+import { levelFigure } from "../../figures";
 import { type DrawnLayer, splitBody } from "../../layers";
-import { levelFigure, matterOf } from "../cut/cut-piece";
+import { matterOf } from "../cut/cut-piece";
 import { onFace, Underneath } from "../cut/cutout";
 import { Room } from "./room";
 

@@ -6,8 +6,9 @@ import { curve } from "../../../kit/paths";
 import { rectangular } from "../../../kit/surface";
 import { batchOf } from "../../batch";
 import { Cord } from "../../cakes/cord";
+import { levelFigure } from "../../figures";
 import { coloursOf, type DrawnLayer, splitBody } from "../../layers";
-import { cutPiece, facingOf, levelFigure } from "../cut/cut-piece";
+import { cutPiece, facingOf } from "../cut/cut-piece";
 import { Underneath } from "../cut/cutout";
 
 const FOOTPRINT = rectangular(120, 44, { scale: 0.6 });

@@ -8,10 +8,11 @@ import { dot } from "../../../kit/paths";
 import { round } from "../../../kit/surface";
 import { Texture } from "../../../kit/texture";
 import { batchOf } from "../../batch";
-import { type DrawnLayer, splitBody } from "../../layers";
+import { levelFigure } from "../../figures";
+import { type DrawnLayer, hasLayer, splitBody } from "../../layers";
 import { grains, SNOW } from "../cut/coatings";
 import { lieOf } from "../cut/cut-biscuit";
-import { facingOf, hasLayer, levelFigure, matterOf } from "../cut/cut-piece";
+import { facingOf, matterOf } from "../cut/cut-piece";
 import { type Lie, onFace } from "../cut/cutout";
 
 const BEND_RADIUS = 76;

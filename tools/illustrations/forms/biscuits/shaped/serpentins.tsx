@@ -10,9 +10,10 @@ import { rectangular } from "../../../kit/surface";
 import { Texture } from "../../../kit/texture";
 import { COLOURS } from "../../../vocabulary/colours";
 import { batchOf } from "../../batch";
+import { levelFigure } from "../../figures";
 import { type DrawnLayer, splitBody } from "../../layers";
 import { lieOf } from "../cut/cut-biscuit";
-import { facingOf, levelFigure, matterOf } from "../cut/cut-piece";
+import { facingOf, matterOf } from "../cut/cut-piece";
 import { faceOf, type Lie, onFace, Underneath } from "../cut/cutout";
 import { Room } from "./room";
 

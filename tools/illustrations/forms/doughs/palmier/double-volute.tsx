@@ -1,8 +1,8 @@
 import type { Figure } from "../../../figure";
 import { type Point, pointAt } from "../../../kit/maths";
 import type { FormProps, SolidForm } from "../../form";
-import { splitBody } from "../../layers";
-import { closureOf, drawFolded, flap, mirrored, PLY, run } from "../folded-sheet";
+import { lastProgress, splitBody } from "../../layers";
+import { drawFolded, flap, mirrored, PLY, run } from "../folded-sheet";
 import { doubledBack, hemmed, insideOf } from "./hems";
 
 const HALF_WIDTH = 130;
@@ -13,7 +13,7 @@ const LENGTH = 2 * HALF_WIDTH - PLY / 2;
 function draw({ layers }: FormProps): Figure {
   const [{ colour }, ...toppings] = splitBody(layers, "pâte crue");
   const lower = hemmed(flap({ from: HINGE, length: LENGTH, rise: 2 * PLY, closed: 1 }));
-  const cover = flap({ from: HINGE, length: LENGTH, rise: 5 * PLY, closed: closureOf(layers) });
+  const cover = flap({ from: HINGE, length: LENGTH, rise: 5 * PLY, closed: lastProgress(layers) });
   const upper = doubledBack(
     doubledBack(cover, insideOf(cover, 2).toReversed()),
     insideOf(cover, 1),

@@ -1,8 +1,8 @@
 import type { Figure } from "../../../figure";
 import { type Point, pointAt } from "../../../kit/maths";
 import type { FormProps, SolidForm } from "../../form";
-import { splitBody } from "../../layers";
-import { closureOf, drawFolded, flap, mirrored, PLY, run } from "../folded-sheet";
+import { lastProgress, splitBody } from "../../layers";
+import { drawFolded, flap, mirrored, PLY, run } from "../folded-sheet";
 import { hemmed } from "./hems";
 
 type Sides = {
@@ -22,7 +22,7 @@ export function foldedInwards({ halfWidth, length, isHemmed }: Sides): SolidForm
 
   function draw({ layers }: FormProps): Figure {
     const [{ colour }, ...toppings] = splitBody(layers, "pâte crue");
-    const closing = flapAt(closureOf(layers));
+    const closing = flapAt(lastProgress(layers));
     const spine = [
       ...mirrored(sideOf(flapAt(1))),
       ...run(-halfWidth, halfWidth, PLY / 2),

@@ -1,11 +1,10 @@
 import type { ComponentChildren, VNode } from "preact";
-import { warmed } from "../../../forms/sweets/sweet";
 import { At } from "../../../kit/at";
 import { darken } from "../../../kit/colour";
 import { Glow } from "../../../kit/light";
 import { lerp, sample } from "../../../kit/maths";
 import { ellipse } from "../../../kit/outlines";
-import { clip, linear } from "../../../kit/paint";
+import { clip, linear, warmed } from "../../../kit/paint";
 import { blob, taper, wobble } from "../../../kit/paths";
 import { evenly, specks } from "../../../kit/shading";
 

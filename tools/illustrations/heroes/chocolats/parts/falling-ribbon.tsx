@@ -1,11 +1,10 @@
 import type { VNode } from "preact";
-import { coatFill, warmed } from "../../../forms/sweets/sweet";
 import { darken } from "../../../kit/colour";
 import { Disc } from "../../../kit/cylinder";
 import { Gloss, Shadow } from "../../../kit/light";
 import { add, lerp, type Point, sample, sin } from "../../../kit/maths";
 import { shifted } from "../../../kit/outlines";
-import { linear } from "../../../kit/paint";
+import { coatFill, linear, warmed } from "../../../kit/paint";
 import { edgesOf, patch } from "../../../kit/paths";
 import { arc } from "../../../kit/projection";
 import { evenly } from "../../../kit/shading";

@@ -1,10 +1,9 @@
-import { coatFill, warmed } from "../../../forms/sweets/sweet";
 import { At, stamp } from "../../../kit/at";
 import { darken } from "../../../kit/colour";
 import { Gloss, Glow, Shadow } from "../../../kit/light";
 import { backToFront } from "../../../kit/maths";
 import { circle } from "../../../kit/outlines";
-import { wallFill } from "../../../kit/paint";
+import { coatFill, wallFill, warmed } from "../../../kit/paint";
 import { blob, wobble } from "../../../kit/paths";
 import { arc, onEllipse, projectAll } from "../../../kit/projection";
 import { OrangePeel } from "../../../toppings/fruit/candied-fruit";

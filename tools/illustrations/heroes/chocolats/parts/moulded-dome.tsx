@@ -1,8 +1,7 @@
-import { coatFill, warmed } from "../../../forms/sweets/sweet";
 import { stamp } from "../../../kit/at";
 import { LIGHT } from "../../../kit/colour";
 import { Glow, Shadow } from "../../../kit/light";
-import { linear } from "../../../kit/paint";
+import { coatFill, linear, warmed } from "../../../kit/paint";
 import { taper } from "../../../kit/paths";
 
 const DOME = "M-82 0C-82-62-46-98 0-98S82-62 82 0A82 38 0 0 1-82 0Z";

@@ -1,10 +1,10 @@
 import type { VNode } from "preact";
 import { Cigarette } from "../../../forms/petits-fours/cigarettes";
 import { Wafer } from "../../../forms/petits-fours/disques-fins";
-import { Shadowed } from "../../../forms/petits-fours/piece";
 import { At } from "../../../kit/at";
 import { darken, lighten } from "../../../kit/colour";
 import { clip, linear } from "../../../kit/paint";
+import { Shadowed } from "../../../kit/shadowed";
 import { LINEN } from "../../../kit/table";
 import { WOODEN_SPATULA } from "../../../utensils/stirrers";
 import type { SceneProps } from "../../scene";

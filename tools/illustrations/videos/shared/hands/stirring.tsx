@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
-import { coatFill } from "../../../forms/sweets/sweet";
 import { Gloss } from "../../../kit/light";
 import { add, lerp, type Point } from "../../../kit/maths";
+import { coatFill } from "../../../kit/paint";
 import { Dipped } from "../../../scenes/dipped";
 import { maryse } from "../../../utensils/stirrers";
 import { Wielding } from "../../../utensils/tool";
