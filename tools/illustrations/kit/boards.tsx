@@ -8,13 +8,13 @@ import { line, patch, polygon, taper, wobble } from "./paths";
 import { Prism } from "./prism";
 import { project, projectAll } from "./projection";
 import { seeded } from "./random";
+import { NON_STICK } from "./tin-colours";
 
 // Food stands at the origin of each of these; their thickness lies below it.
 
 type Size = { halfWidth: number; halfDepth: number };
 
 export const WOOD = "#cfa36e";
-const TRAY = "#70747a";
 const PAPER = "#f3ebdc";
 
 export const Board = stamp(({ halfWidth, halfDepth }: Size) => {
@@ -99,13 +99,13 @@ export const Tray = stamp(({ halfWidth, halfDepth, lined = true }: Size & { line
         <Prism
           outline={outline}
           bands={[
-            { colour: dim(TRAY, 0.15), height: 12 },
-            { colour: lighten(TRAY, 0.25), height: 4 },
+            { colour: dim(NON_STICK, 0.15), height: 12 },
+            { colour: lighten(NON_STICK, 0.25), height: 4 },
           ]}
         />
       </At>
-      <path d={floor(16, 8)} fill={dim(TRAY, 0.25)} />
-      <path d={floor(24, 4)} fill={topFill(TRAY)} />
+      <path d={floor(16, 8)} fill={dim(NON_STICK, 0.25)} />
+      <path d={floor(24, 4)} fill={topFill(NON_STICK)} />
       {lined && <Paper at={[0, -3]} halfWidth={halfWidth - 30} halfDepth={halfDepth - 42} />}
     </g>
   );

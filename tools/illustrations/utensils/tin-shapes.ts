@@ -1,6 +1,7 @@
 import { cos, lerp, type Point, sample, sin, times } from "../kit/maths";
 import { circle, fluted, rectangle, turned } from "../kit/outlines";
 import { STEEL } from "../kit/paint";
+import { GILT_TIN, NON_STICK, POLYCARBONATE, TINPLATE } from "../kit/tin-colours";
 import { COPPER } from "./pan-handle";
 
 export type TinShape = {
@@ -19,11 +20,6 @@ export type TinShape = {
   /** Whether they are hollows in one plate. */
   isPlate?: boolean;
 };
-
-const TINPLATE = "#9ca1a8";
-const NON_STICK = "#70747a";
-const GILT = "#b8a074";
-const POLYCARBONATE = "#c9d6dc";
 
 function grid(columns: number, rows: number): Point[] {
   return times(columns * rows, (index) => [
@@ -113,7 +109,7 @@ export const TIN_SHAPES = {
     outline: turned(egg(84, 108, 18), -90),
     depth: 14,
     floor: 0.86,
-    colour: GILT,
+    colour: GILT_TIN,
     ribs: SHELL_RIBS,
     spots: grid(3, 3),
     isPlate: true,

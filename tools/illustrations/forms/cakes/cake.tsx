@@ -14,6 +14,7 @@ import {
   rectangular,
   type Surface,
 } from "../../kit/surface";
+import { TIN_LIP, TINPLATE } from "../../kit/tin-colours";
 import type { FormProps, SolidForm } from "../form";
 import { type ColourLayer, coloursOf, splitBody, Toppings } from "../layers";
 import { Spread } from "../spread";
@@ -21,7 +22,6 @@ import { isBatter } from "./baked";
 import { Cord } from "./cord";
 import { alongCake, Flank, type Lie, OnEnd } from "./lengthwise";
 import { LOAF, Loaf, loafSection, riseAt } from "./loaf";
-import { TIN_LIP, TINPLATE } from "./round-tin";
 import { Runs } from "./runs";
 
 const LIE: Lie = { halfLength: 330, turn: -22 };

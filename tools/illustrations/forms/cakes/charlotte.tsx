@@ -6,10 +6,10 @@ import { circle } from "../../kit/outlines";
 import { metalFill } from "../../kit/paint";
 import { type Band, Prism } from "../../kit/prism";
 import { pointOn, round } from "../../kit/surface";
+import { TIN_LIP } from "../../kit/tin-colours";
 import type { FormProps, SolidForm } from "../form";
 import { coloursOf, splitBody, Toppings } from "../layers";
 import { FINGER, Palisade } from "./palisade";
-import { TIN_LIP } from "./round-tin";
 
 const RADIUS = 275;
 const FINGERS = 22;

@@ -4,9 +4,9 @@ import type { Point } from "../../kit/maths";
 import { linear, metalFill, STEEL } from "../../kit/paint";
 import { line, polygon } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
+import { TIN_LIP } from "../../kit/tin-colours";
 import { wallsOf } from "../../kit/walls";
 import { LINING } from "../../places/trough";
-import { TIN_LIP } from "./round-tin";
 
 /** Steel at both ends and clear in between, so that the layers can be read through it. */
 const CUTAWAY = linear([

@@ -4,10 +4,8 @@ import { metalFill } from "../../kit/paint";
 import { curve } from "../../kit/paths";
 import { arc } from "../../kit/projection";
 import { clipAbove, round } from "../../kit/surface";
+import { TIN_LIP, TINPLATE } from "../../kit/tin-colours";
 import type { CakeSize } from "./round-cake";
-
-export const TINPLATE = "#979da5";
-export const TIN_LIP = "#dde1e4";
 
 type RoundTinProps = { size: Omit<CakeSize, "dome">; children: ComponentChildren };
 

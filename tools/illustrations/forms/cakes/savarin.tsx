@@ -7,11 +7,12 @@ import { Shadow } from "../../kit/light";
 import { ORIGIN, type Point } from "../../kit/maths";
 import { metalFill } from "../../kit/paint";
 import { pointOn, round } from "../../kit/surface";
+import { TIN_LIP, TINPLATE } from "../../kit/tin-colours";
 import type { FormProps, SolidForm } from "../form";
 import { doughTexture, splitBody, Toppings } from "../layers";
 import { Spread } from "../spread";
 import { isBatter } from "./baked";
-import { RoundTin, TIN_LIP, TINPLATE } from "./round-tin";
+import { RoundTin } from "./round-tin";
 import { RING, SavarinRing } from "./savarin-ring";
 
 const OUTER = RING.radius + RING.width / 2;

@@ -14,13 +14,14 @@ import { cutFaceOf, farHalfOf, Sculpted, type Skin } from "../../kit/sculpted";
 import { Shadowed } from "../../kit/shadowed";
 import { round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
+import { NON_STICK } from "../../kit/tin-colours";
 import { MetalWall } from "../../utensils/metal-wall";
 import { COPPER } from "../../utensils/pan-handle";
 import { batchOf } from "../batch";
 import { toppedPiece } from "../figures";
 import { type DrawnLayer, splitBody } from "../layers";
 import { strewnOver } from "../viennoiseries/crumb";
-import { moulded, NON_STICK } from "./moulded";
+import { moulded } from "./moulded";
 
 const FLUTES = 12;
 const HEIGHT = 138;

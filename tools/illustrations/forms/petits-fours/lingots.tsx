@@ -6,12 +6,13 @@ import { lerp, sample } from "../../kit/maths";
 import { rectangle } from "../../kit/outlines";
 import { taper, wobble } from "../../kit/paths";
 import { rectangular } from "../../kit/surface";
+import { NON_STICK } from "../../kit/tin-colours";
 import { batchOf } from "../batch";
 import { toppedPiece } from "../figures";
 import { type DrawnLayer, splitBody } from "../layers";
 import { Spread } from "../spread";
 import { Biscuit, type BiscuitProps, type BiscuitShape } from "./biscuit";
-import { Hollow, moulded, NON_STICK } from "./moulded";
+import { Hollow, moulded } from "./moulded";
 
 const INGOT: BiscuitShape = {
   halfWidth: 104,

@@ -23,6 +23,7 @@ import { unevenness } from "../../kit/random";
 import { Sculpted, type Skin } from "../../kit/sculpted";
 import { Shadowed } from "../../kit/shadowed";
 import { round } from "../../kit/surface";
+import { GILT_TIN } from "../../kit/tin-colours";
 import type { ColourName } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
 import { toppedPiece } from "../figures";
@@ -32,7 +33,6 @@ import { Hollow, moulded } from "./moulded";
 const RIBS = 8;
 const SHELL_DEPTH = 34;
 const HUMP = 48;
-const GILT = "#b8a074";
 
 function ribAt(across: number): number {
   return Math.abs(sin(across * 180 * RIBS));
@@ -118,8 +118,8 @@ const ShellHollow = stamp(() => {
   );
   return (
     <g>
-      <Hollow outline={OUTLINE} metal={GILT} />
-      <path d={grooves.join("")} fill={lighten(GILT, 0.4)} />
+      <Hollow outline={OUTLINE} metal={GILT_TIN} />
+      <path d={grooves.join("")} fill={lighten(GILT_TIN, 0.4)} />
     </g>
   );
 });
@@ -151,5 +151,5 @@ function drawInHollow(layers: readonly DrawnLayer[], variant: number): Figure {
 export default moulded(batchOf({ drawPiece, columns: 3, rows: 2 }), {
   filled: { drawPiece: drawInHollow, columns: 3, rows: 3 },
   empty: <ShellHollow scale={1.08} />,
-  plate: GILT,
+  plate: GILT_TIN,
 });

@@ -13,8 +13,6 @@ import { inset, rectangular } from "../../kit/surface";
 import { batchOf } from "../batch";
 import type { FormProps, SolidForm } from "../form";
 
-export const NON_STICK = "#70747a";
-
 const PLATE_THICKNESS = 16;
 const PLATE_MARGIN = 20;
 

@@ -1,9 +1,10 @@
 import type { Figure } from "../../figure";
 import { circle } from "../../kit/outlines";
 import { clipAbove, round } from "../../kit/surface";
+import { NON_STICK } from "../../kit/tin-colours";
 import type { SolidForm } from "../form";
 import type { DrawnLayer } from "../layers";
-import { Hollow, moulded, NON_STICK } from "./moulded";
+import { Hollow, moulded } from "./moulded";
 
 const RADIUS = 108;
 const OPENING = round(RADIUS);

@@ -10,12 +10,11 @@ import { polygon } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { evenly } from "../../kit/shading";
 import { pointOn, raised, rectangular } from "../../kit/surface";
-import { TIN_SHAPES } from "../../utensils/tin-shapes";
+import { POLYCARBONATE } from "../../kit/tin-colours";
 import { type DrawnLayer, lastProgress } from "../layers";
 import { outerColour } from "./coats";
 import { SHELL_HALF_LENGTH, UpturnedShell } from "./upturned-shell";
 
-const POLYCARBONATE = TIN_SHAPES["moule-a-chocolats"].colour;
 const PLATE = rectangular(410, 340);
 const THICKNESS = 40;
 

@@ -4,7 +4,7 @@ import { cos, type Point, polar, sample, sin, times } from "../../kit/maths";
 import { metalFill, wallFill } from "../../kit/paint";
 import { line, polygon } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
-import { TIN_LIP, TINPLATE } from "../cakes/round-tin";
+import { TIN_LIP, TINPLATE } from "../../kit/tin-colours";
 
 type Size = { radius: number; height: number };
 
