@@ -3,12 +3,12 @@ import { At } from "../../kit/at";
 import { brightness, darken, mix } from "../../kit/colour";
 import { Glow, Soft } from "../../kit/light";
 import { lerp } from "../../kit/maths";
+import { Mottle } from "../../kit/mottle";
 import { clip, lit, topFill } from "../../kit/paint";
 import { taper } from "../../kit/paths";
 import { arc } from "../../kit/projection";
 import { pathOf, type Surface, scatterOn } from "../../kit/surface";
 import type { Topping } from "../../toppings/topping";
-import { Scorch } from "./scorch";
 
 type BatterProps = { colour: string; surface: Surface };
 
@@ -17,16 +17,19 @@ const CUSTARD = "#fae49e";
 /** A batter out of the oven: puffed along its dish, and browned in patches towards this colour. */
 export function BakedBatter({ colour, surface }: BatterProps): VNode {
   const shape = pathOf(surface);
-  const cover = lerp(0.95, 0.36, brightness(colour));
+  const cover = lerp(1.4, 0.22, brightness(colour));
   return (
     <g clip-path={clip(shape)}>
       <path d={shape} fill={topFill(CUSTARD)} />
-      <Scorch size={110} cover={cover}>
-        <path d={shape} fill={colour} />
-      </Scorch>
-      <Scorch size={110} cover={cover - 0.17}>
-        <path d={shape} fill={darken(colour, 0.3)} fill-opacity={0.8} />
-      </Scorch>
+      <Mottle d={shape} colour={colour} size={110} cover={cover} sharpness={4} />
+      <Mottle
+        d={shape}
+        colour={darken(colour, 0.3)}
+        size={110}
+        cover={cover - 0.34}
+        sharpness={4}
+        opacity={0.8}
+      />
       <Soft blur={8} margin={0}>
         <path d={shape} fill="none" stroke={darken(colour, 0.24)} stroke-width={30} />
       </Soft>

@@ -1,11 +1,11 @@
 import { stamp } from "../../kit/at";
 import { browning } from "../../kit/colour";
 import { Disc } from "../../kit/cylinder";
+import { Mottle } from "../../kit/mottle";
 import { radial } from "../../kit/paint";
 import { specks } from "../../kit/shading";
-import { round } from "../../kit/surface";
+import { pathOf, round } from "../../kit/surface";
 import { Sheen } from "../mixtures/wet";
-import { Scorch } from "./scorch";
 
 const AMBER = "#eeb24a";
 
@@ -18,6 +18,7 @@ function fadingOut(colour: string): string {
 
 /** The pane of caramel on a crème brûlée, centred on the origin. */
 export const BurntSugar = stamp(({ radius }: { radius: number }) => {
+  const patches = { d: pathOf(round(radius)), size: radius * 0.27, sharpness: 4 };
   const blisters = specks(
     { rx: radius * 0.9, ry: radius * 0.44 },
     radius * 0.4,
@@ -34,12 +35,8 @@ export const BurntSugar = stamp(({ radius }: { radius: number }) => {
           [1, browning(0.55)],
         ])}
       />
-      <Scorch size={radius * 0.27} cover={0.51}>
-        <Disc radius={radius} fill={fadingOut("#c56c1a")} />
-      </Scorch>
-      <Scorch size={radius * 0.27} cover={0.35}>
-        <Disc radius={radius} fill={fadingOut("#64240a")} />
-      </Scorch>
+      <Mottle {...patches} colour={fadingOut("#c56c1a")} cover={0.52} />
+      <Mottle {...patches} colour={fadingOut("#64240a")} cover={0.2} />
       <path d={blisters} transform="translate(1 1.5)" fill={browning(0.9)} fill-opacity={0.4} />
       <path d={blisters} fill="#ffe9b0" fill-opacity={0.65} />
       <Sheen colour={AMBER} surface={round(radius)} />

@@ -3,13 +3,13 @@ import { stamp } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { Glow, Shadow } from "../../kit/light";
 import { add, polar, times } from "../../kit/maths";
+import { Mottle } from "../../kit/mottle";
 import { lit, radial } from "../../kit/paint";
 import { pathOf, pointOn, round, type Surface } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import type { FormProps, SolidForm } from "../form";
 import { Toppings } from "../layers";
 import { type Bake, type BakeProps, bakeOf, isRaw, shadeOf, toneOf } from "../viennoiseries/bake";
-import { Mottle } from "./mottle";
 import { PuffPastry } from "./puff-pastry";
 
 export const GALETTE_RADIUS = 340;

@@ -2,12 +2,12 @@ import { stamp } from "../../kit/at";
 import { browning, darken, LIGHT } from "../../kit/colour";
 import { Volume } from "../../kit/light";
 import { cos, lerp, type Point, sample, sin, times } from "../../kit/maths";
+import { Mottle } from "../../kit/mottle";
 import { clip, linear } from "../../kit/paint";
 import { dot, taper } from "../../kit/paths";
 import { onEllipse, TILT } from "../../kit/projection";
 import { round, type Spot, scatterOn } from "../../kit/surface";
 import { Relief } from "../../kit/texture";
-import { Mottle } from "./mottle";
 
 const MERINGUE = "#fdf6e6";
 export const MERINGUE_DEPTH = 58;

@@ -1,12 +1,12 @@
 import { stamp } from "../../kit/at";
 import type { Point } from "../../kit/maths";
+import { Mottle } from "../../kit/mottle";
 import { topFill } from "../../kit/paint";
 import { blob } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { Texture } from "../../kit/texture";
 import { type Bake, isRaw, toneOf } from "../viennoiseries/bake";
 import { Lamination } from "../viennoiseries/lamination";
-import { Mottle } from "./mottle";
 
 type Props = {
   /** Seen from above. */

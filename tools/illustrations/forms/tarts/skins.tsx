@@ -1,10 +1,10 @@
 import { stamp } from "../../kit/at";
 import { browning, LIGHT } from "../../kit/colour";
 import { Glow } from "../../kit/light";
+import { Mottle } from "../../kit/mottle";
 import { radial } from "../../kit/paint";
 import { pathOf, round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
-import { Mottle } from "./mottle";
 
 type Props = { radius: number };
 

@@ -2,11 +2,11 @@ import type { VNode } from "preact";
 import { SunkenFruit } from "../../forms/dishes/batter";
 import { Crock } from "../../forms/dishes/crock";
 import { Pores } from "../../forms/dishes/pores";
-import { Scorch } from "../../forms/dishes/scorch";
 import { Level } from "../../forms/mixtures/mixture";
 import { BRASS } from "../../ingredients/containers/jar";
 import { At } from "../../kit/at";
 import { browning, darken, lighten } from "../../kit/colour";
+import { Mottle } from "../../kit/mottle";
 import { STEEL } from "../../kit/paint";
 import { dot } from "../../kit/paths";
 import { profileOf } from "../../kit/profile";
@@ -42,12 +42,8 @@ export default function SabayonGratineAuxFruitsRouges(): VNode {
           <Relief colour={SABAYON} softness={13} height={36} shine={0}>
             {spoonfuls}
           </Relief>
-          <Scorch size={95} cover={0.5}>
-            <path d={pathOf(LEVEL)} fill={browning(0.38)} />
-          </Scorch>
-          <Scorch size={95} cover={0.34}>
-            <path d={pathOf(LEVEL)} fill={browning(0.62)} />
-          </Scorch>
+          <Mottle d={pathOf(LEVEL)} colour={browning(0.38)} size={95} cover={0.5} sharpness={4} />
+          <Mottle d={pathOf(LEVEL)} colour={browning(0.62)} size={95} cover={0.18} sharpness={4} />
           <Pores at={LEVEL.at} colour={COLOURS.vanille} rx={370} ry={180} count={260} size={2} />
           <SunkenFruit
             fruit={fruitsRouges}

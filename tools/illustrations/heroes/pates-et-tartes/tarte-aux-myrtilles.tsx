@@ -1,9 +1,9 @@
 import type { VNode } from "preact";
-import { Mottle } from "../../forms/tarts/mottle";
 import { TART } from "../../forms/tarts/tarte";
 import { At } from "../../kit/at";
 import { Glow, Shadow } from "../../kit/light";
 import { add, type Point, times } from "../../kit/maths";
+import { Mottle } from "../../kit/mottle";
 import { linear, radial } from "../../kit/paint";
 import { inset, pathOf, raised, round, scatterOn } from "../../kit/surface";
 import { leanOf, shapeOf } from "../../kit/variants";

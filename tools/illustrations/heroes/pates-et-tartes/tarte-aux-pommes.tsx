@@ -1,11 +1,11 @@
 import type { VNode } from "preact";
-import { Mottle } from "../../forms/tarts/mottle";
 import { FLUTED_TART } from "../../forms/tarts/tarte";
 import pomme from "../../ingredients/fruit/pomme";
 import { At, Flat, stamp } from "../../kit/at";
 import { browning } from "../../kit/colour";
 import { Gloss, Glow } from "../../kit/light";
 import { type Point, polar, times } from "../../kit/maths";
+import { Mottle } from "../../kit/mottle";
 import { radial } from "../../kit/paint";
 import { patch, taper } from "../../kit/paths";
 import { Plate } from "../../kit/plate";

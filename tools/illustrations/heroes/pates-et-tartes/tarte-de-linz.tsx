@@ -1,11 +1,11 @@
 import type { VNode } from "preact";
-import { Mottle } from "../../forms/tarts/mottle";
 import { FLUTED_TART } from "../../forms/tarts/tarte";
 import { CinnamonStick } from "../../ingredients/spices/cinnamon";
 import { At } from "../../kit/at";
 import { browning, darken, LIGHT, SHADOW } from "../../kit/colour";
 import { Volume } from "../../kit/light";
 import { lerp, type Point, sample } from "../../kit/maths";
+import { Mottle } from "../../kit/mottle";
 import { turned } from "../../kit/outlines";
 import { lit, topFill } from "../../kit/paint";
 import { dot, patch, wobble } from "../../kit/paths";

@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
-import { Mottle } from "../../../forms/tarts/mottle";
 import { browning, mix } from "../../../kit/colour";
+import { Mottle } from "../../../kit/mottle";
 import { radial } from "../../../kit/paint";
 import { pathOf, round } from "../../../kit/surface";
 import { Texture } from "../../../kit/texture";

@@ -1,12 +1,12 @@
 import type { VNode } from "preact";
 import { colourLayer } from "../../../forms/layers";
 import { FLARE, flutedRim } from "../../../forms/tarts/flutes";
-import { Mottle } from "../../../forms/tarts/mottle";
 import { Shell, type ShellSize } from "../../../forms/tarts/tart-shell";
 import { At } from "../../../kit/at";
 import { browning, darken } from "../../../kit/colour";
 import { Shadow } from "../../../kit/light";
 import { type Point, times } from "../../../kit/maths";
+import { Mottle } from "../../../kit/mottle";
 import { clip, linear, lit, radial, topFill } from "../../../kit/paint";
 import { seeded } from "../../../kit/random";
 import { pathOf, round, type Surface } from "../../../kit/surface";

@@ -1,9 +1,9 @@
-import { Mottle } from "../../../forms/tarts/mottle";
 import { slivers } from "../../../forms/viennoiseries/lamination";
 import { stamp } from "../../../kit/at";
 import { browning } from "../../../kit/colour";
 import { CastShadow, Volume } from "../../../kit/light";
 import { type Point, sample, scaled, sin } from "../../../kit/maths";
+import { Mottle } from "../../../kit/mottle";
 import { wallFill } from "../../../kit/paint";
 import { blob, wobble } from "../../../kit/paths";
 import { project, projectAll } from "../../../kit/projection";

@@ -1,8 +1,8 @@
-import { Mottle } from "../../../forms/tarts/mottle";
 import { stamp } from "../../../kit/at";
 import { browning } from "../../../kit/colour";
 import { roundWall } from "../../../kit/cylinder";
 import { times } from "../../../kit/maths";
+import { Mottle } from "../../../kit/mottle";
 import { radial, wallFill } from "../../../kit/paint";
 import { dot } from "../../../kit/paths";
 import { onEllipse } from "../../../kit/projection";

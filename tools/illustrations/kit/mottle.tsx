@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
-import { filter } from "../../kit/light";
-import { lerp } from "../../kit/maths";
-import { TILT } from "../../kit/projection";
+import { filter } from "./light";
+import { lerp } from "./maths";
+import { TILT } from "./projection";
 
 type Props = {
   d: string;
