@@ -27,7 +27,7 @@ export function crumbOf(crust: string): string {
 type MottlingProps = { surface: Surface; colour: string; opacity?: number };
 
 /** The darker and paler patches that an oven leaves. */
-export function Mottling({ surface, colour, opacity = 0.3 }: MottlingProps): VNode {
+export function OvenPatches({ surface, colour, opacity = 0.3 }: MottlingProps): VNode {
   const random = seeded(colour);
   const size = Math.min(surface.halfWidth, surface.halfDepth) * 0.3;
   return (

@@ -1,6 +1,7 @@
 import type { ComponentChildren, VNode } from "preact";
 import type { Figure } from "../../figure";
 import { dim, lighten } from "../../kit/colour";
+import { Cord } from "../../kit/cord";
 import { CastShadow, Gloss } from "../../kit/light";
 import { lerp, type Point, sample } from "../../kit/maths";
 import { linear, metalFill } from "../../kit/paint";
@@ -19,12 +20,11 @@ import type { FormProps, SolidForm } from "../form";
 import { type ColourLayer, coloursOf, splitBody, Toppings } from "../layers";
 import { Spread } from "../spread";
 import { isBatter } from "./baked";
-import { Cord } from "./cord";
-import { alongCake, Flank, type Lie, OnEnd } from "./lengthwise";
+import { alongCake, type CakeLie, Flank, OnEnd } from "./lengthwise";
 import { LOAF, Loaf, loafSection, riseAt } from "./loaf";
 import { Runs } from "./runs";
 
-const LIE: Lie = { halfLength: 330, turn: -22 };
+const LIE: CakeLie = { halfLength: 330, turn: -22 };
 const FOOTPRINT = rectangular(LIE.halfLength + 10, LOAF.halfWidth + 8, { turn: LIE.turn });
 const RIM = raised(FOOTPRINT, LOAF.height - 14);
 const BATTER = raised(inset(FOOTPRINT, 5), LOAF.height - 46);

@@ -1,4 +1,5 @@
 import type { Figure } from "../../figure";
+import { Cord } from "../../kit/cord";
 import { Shadow } from "../../kit/light";
 import { add, lerp, type Point, pointAt, sample } from "../../kit/maths";
 import { line } from "../../kit/paths";
@@ -8,7 +9,6 @@ import { Texture } from "../../kit/texture";
 import type { FormProps, SolidForm } from "../form";
 import { splitBody, Toppings } from "../layers";
 import { isBatter } from "./baked";
-import { Cord } from "./cord";
 
 const HALF_LENGTH = 340;
 const FINGER_WIDTH = 54;

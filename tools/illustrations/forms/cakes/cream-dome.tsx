@@ -1,6 +1,7 @@
 import type { VNode } from "preact";
 import { stamp } from "../../kit/at";
 import { darken, mix } from "../../kit/colour";
+import { Cord } from "../../kit/cord";
 import { Disc } from "../../kit/cylinder";
 import { Dollop } from "../../kit/dollop";
 import { Shadow } from "../../kit/light";
@@ -10,7 +11,6 @@ import { curve, dot, patch } from "../../kit/paths";
 import { arc, onEllipse } from "../../kit/projection";
 import { seeded } from "../../kit/random";
 import { COLOURS } from "../../vocabulary/colours";
-import { Cord } from "./cord";
 
 export const DOME = { radius: 100, base: 30, height: 150 };
 

@@ -6,18 +6,18 @@ import { polygon, xy } from "../../kit/paths";
 import { project } from "../../kit/projection";
 
 /** How a long cake lies. A negative turn sends its right end away and shows its left end. */
-export type Lie = { halfLength: number; turn: number };
+export type CakeLie = { halfLength: number; turn: number };
 
 /**
  * From a point of a cross-section (x towards the viewer's side, y down from the table) and a
  * station (-1 at the near end, 1 at the far end), to the picture.
  */
-export function alongCake({ halfLength, turn }: Lie, station: number, [x, y]: Point): Point {
+export function alongCake({ halfLength, turn }: CakeLie, station: number, [x, y]: Point): Point {
   return project(rotated([station * halfLength, x], turn), -y);
 }
 
 /** Pastes an upright drawing on the near end. */
-export function OnEnd({ lie, children }: { lie: Lie; children: ComponentChildren }): VNode {
+export function OnEnd({ lie, children }: { lie: CakeLie; children: ComponentChildren }): VNode {
   const across = project(polar(1, lie.turn + 90));
   return (
     <g transform={`matrix(${across.join(" ")} 0 1 ${xy(alongCake(lie, -1, ORIGIN))})`}>
@@ -27,7 +27,7 @@ export function OnEnd({ lie, children }: { lie: Lie; children: ComponentChildren
 }
 
 type FlankProps = {
-  lie: Lie;
+  lie: CakeLie;
   /** Clockwise, from the far side over the top to the near foot. */
   sectionAt(station: number): readonly Point[];
   colourAt(share: number): string;

@@ -6,8 +6,8 @@ import { polygon, taper } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { rectangular } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
-import { crumbOf, Mottling } from "./baked";
-import { alongCake, Flank, type Lie, OnEnd } from "./lengthwise";
+import { crumbOf, OvenPatches } from "./baked";
+import { alongCake, type CakeLie, Flank, OnEnd } from "./lengthwise";
 
 export const LOAF = { footHalfWidth: 116, halfWidth: 136, height: 140, hump: 74 };
 
@@ -39,7 +39,7 @@ export function loafSection(rise: number): Point[] {
 }
 
 type LoafProps = {
-  lie: Lie;
+  lie: CakeLie;
   colour: string;
   /** A cut end keeps the full height of the hump. */
   isCut?: boolean;
@@ -96,7 +96,7 @@ export function Loaf({ lie, colour, isCut = false }: LoafProps): VNode {
         sectionAt={(station) => loafSection(riseAt(station, isCut))}
         colourAt={colourAt}
       />
-      <Mottling
+      <OvenPatches
         surface={rectangular(lie.halfLength * 0.9, 110, {
           turn: lie.turn,
           at: alongCake(lie, 0, [70, -LOAF.height]),

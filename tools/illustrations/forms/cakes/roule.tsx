@@ -8,10 +8,10 @@ import { seeded } from "../../kit/random";
 import { pointOn, raised, rectangular, type Surface } from "../../kit/surface";
 import type { FormProps, SolidForm } from "../form";
 import { coloursOf, splitBody, Toppings } from "../layers";
-import { alongCake, type Lie } from "./lengthwise";
+import { alongCake, type CakeLie } from "./lengthwise";
 import { onRoll, ROLL_RADIUS, SpongeRoll } from "./sponge-roll";
 
-const LIE: Lie = { halfLength: 320, turn: -36 };
+const LIE: CakeLie = { halfLength: 320, turn: -36 };
 const FOOTPRINT = rectangular(LIE.halfLength, ROLL_RADIUS, { turn: LIE.turn });
 const HEIGHT = -onRoll(ROLL_RADIUS, 270)[1];
 const TOP: Surface = {

@@ -5,7 +5,7 @@ import { add, lerp, type Point, times } from "../../kit/maths";
 import { lit, radial, topFill, wallFill } from "../../kit/paint";
 import { round, type Surface } from "../../kit/surface";
 import { Texture, type TextureName } from "../../kit/texture";
-import { crumbOf, Mottling } from "./baked";
+import { crumbOf, OvenPatches } from "./baked";
 
 export type CakeSize = { radius: number; topRadius: number; height: number; dome: number };
 
@@ -55,7 +55,7 @@ export function RoundCake({ size, colour, texture }: RoundCakeProps): VNode {
       ))}
       <Disc at={add(shoulder, [0, 1])} radius={topRadius} fill={wallFill(edge)} />
       <Disc at={top.at} radius={top.halfWidth} fill={dome > 0 ? risen : topFill(colour)} />
-      {texture && <Mottling surface={top} colour={colour} />}
+      {texture && <OvenPatches surface={top} colour={colour} />}
       <Disc
         at={top.at}
         radius={top.halfWidth - 1}

@@ -12,7 +12,7 @@ import { Texture, type TextureName } from "../../kit/texture";
 import { COLOURS } from "../../vocabulary/colours";
 import { crumbOf } from "./baked";
 
-export const RING = { radius: 232, width: 156, height: 122 };
+export const SAVARIN = { radius: 232, width: 156, height: 122 };
 
 const SLICES = 44;
 /** The share of its height at which the dough rose out of its tin and stayed pale. */
@@ -30,8 +30,8 @@ type SavarinRingProps = {
 function Slice({ angle, colour }: { angle: number; colour: string }): VNode {
   const level = (sin(angle) + 0.5) / 1.5;
   const edge = (side: number): string => {
-    const radius = RING.radius + (side * RING.width * cos(angle)) / 2;
-    return dot([0, -RING.height * level], radius, radius * TILT);
+    const radius = SAVARIN.radius + (side * SAVARIN.width * cos(angle)) / 2;
+    return dot([0, -SAVARIN.height * level], radius, radius * TILT);
   };
   const paleness = Math.max(0, 1 - Math.abs(level - PALE_BAND) / 0.24);
   const tone = lit(mix(colour, crumbOf(colour), paleness * 0.7), Math.max(0, angle - 35) / 260);
@@ -39,7 +39,7 @@ function Slice({ angle, colour }: { angle: number; colour: string }): VNode {
 }
 
 function Chantilly({ progress }: { progress: number }): VNode {
-  const level: Point = [0, 8 - RING.height];
+  const level: Point = [0, 8 - SAVARIN.height];
   const crown = times(9, (index) => ({ at: onEllipse(132, 10 + index * 40, add(level, [0, 14])) }));
   return (
     <g>
@@ -54,9 +54,9 @@ function Chantilly({ progress }: { progress: number }): VNode {
 
 /** A plump ring on the origin, without its shadow.  */
 export function SavarinRing({ colour, texture, isGlazed, cream = 0 }: SavarinRingProps): VNode {
-  const crest: Point = [0, -RING.height];
+  const crest: Point = [0, -SAVARIN.height];
   const shoulder = add(crest, [0, 16]);
-  const glints = scatterOn(round(RING.radius + 66, { at: shoulder, hole: 0.75 }), 90).map(
+  const glints = scatterOn(round(SAVARIN.radius + 66, { at: shoulder, hole: 0.75 }), 90).map(
     ({ at }, index) => dot(at, 1.5 + (index % 3), 1.3),
   );
   return (
@@ -69,10 +69,10 @@ export function SavarinRing({ colour, texture, isGlazed, cream = 0 }: SavarinRin
       {isGlazed && (
         <g>
           <path d={glints.join("")} fill={LIGHT} fill-opacity={0.6} />
-          <Gloss along={arc(RING.radius + 42, 108, 168, shoulder)} width={9} opacity={0.75} />
-          <Gloss along={arc(RING.radius + 40, 76, 100, shoulder)} width={6} opacity={0.6} />
-          <Gloss along={arc(RING.radius + 14, 188, 240, crest)} width={6} opacity={0.7} />
-          <Gloss along={arc(RING.radius - 14, -35, 25, crest)} width={6} opacity={0.6} />
+          <Gloss along={arc(SAVARIN.radius + 42, 108, 168, shoulder)} width={9} opacity={0.75} />
+          <Gloss along={arc(SAVARIN.radius + 40, 76, 100, shoulder)} width={6} opacity={0.6} />
+          <Gloss along={arc(SAVARIN.radius + 14, 188, 240, crest)} width={6} opacity={0.7} />
+          <Gloss along={arc(SAVARIN.radius - 14, -35, 25, crest)} width={6} opacity={0.6} />
         </g>
       )}
       {cream > 0 && <Chantilly progress={cream} />}

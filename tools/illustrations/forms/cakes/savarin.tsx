@@ -13,10 +13,10 @@ import { doughTexture, splitBody, Toppings } from "../layers";
 import { Spread } from "../spread";
 import { isBatter } from "./baked";
 import { RoundTin } from "./round-tin";
-import { RING, SavarinRing } from "./savarin-ring";
+import { SAVARIN, SavarinRing } from "./savarin-ring";
 
-const OUTER = RING.radius + RING.width / 2;
-const INNER = RING.radius - RING.width / 2;
+const OUTER = SAVARIN.radius + SAVARIN.width / 2;
+const INNER = SAVARIN.radius - SAVARIN.width / 2;
 const TIN_HEIGHT = 100;
 
 function RingTin({ children }: { children: ComponentChildren }): VNode {
@@ -42,7 +42,7 @@ function draw({ layers, place, room }: FormProps): Figure {
   const syrup = above.find(({ name }) => name === "sirop d'imbibage");
   const glaze = syrup ?? above.find(({ name }) => name === "nappage");
   const cream = above.find(({ name }) => name === "rosaces blanches");
-  const top = round(RING.radius + 40, { at: [0, -RING.height], hole: 0.65 });
+  const top = round(SAVARIN.radius + 40, { at: [0, -SAVARIN.height], hole: 0.65 });
   const ring = (
     <SavarinRing
       colour={body.colour}
@@ -70,7 +70,7 @@ function draw({ layers, place, room }: FormProps): Figure {
     </g>
   );
   const workPoint: Point = cream ? [0, -260] : pointOn(top, [0.8, 0.2]);
-  return { art, footprint: round(OUTER + 12), height: RING.height, top, workPoint };
+  return { art, footprint: round(OUTER + 12), height: SAVARIN.height, top, workPoint };
 }
 
 export default { kind: "solid", usualPlace: "assiette", tins: ["moule"], draw } satisfies SolidForm;

@@ -1,11 +1,11 @@
 import { stamp } from "../../kit/at";
 import { brightness, darken } from "../../kit/colour";
+import { Cord } from "../../kit/cord";
 import { Disc } from "../../kit/cylinder";
 import { Shadow } from "../../kit/light";
 import { backToFront, lerp, pointAt, sample, times } from "../../kit/maths";
 import { curve, line } from "../../kit/paths";
 import { onEllipse } from "../../kit/projection";
-import { Cord } from "./cord";
 
 const COIL_WIDTH = 44;
 

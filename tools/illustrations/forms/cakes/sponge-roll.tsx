@@ -8,7 +8,7 @@ import { curve, polygon, taper, wobble } from "../../kit/paths";
 import { pathOf, rectangular } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import { CrumbHoles, crumbOf } from "./baked";
-import { Flank, type Lie, OnEnd } from "./lengthwise";
+import { type CakeLie, Flank, OnEnd } from "./lengthwise";
 
 export const ROLL_RADIUS = 125;
 /** A roll settles under its own weight. */
@@ -74,7 +74,7 @@ export const RollFace = stamp(({ sponge, filling, coat }: Colours & { coat?: str
 });
 
 /** A rolled sponge on the origin, with its shadow. */
-export function SpongeRoll({ lie, ...colours }: Colours & { lie: Lie; coat?: string }): VNode {
+export function SpongeRoll({ lie, ...colours }: Colours & { lie: CakeLie; coat?: string }): VNode {
   const { sponge, coat } = colours;
   return (
     <g>

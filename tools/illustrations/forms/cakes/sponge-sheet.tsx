@@ -8,7 +8,7 @@ import { Prism } from "../../kit/prism";
 import { projectAll } from "../../kit/projection";
 import { raised, type Surface } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
-import { crumbOf, Mottling } from "./baked";
+import { crumbOf, OvenPatches } from "./baked";
 
 export const SHEET_HEIGHT = 22;
 
@@ -41,7 +41,7 @@ export function SpongeSheet({ footprint, colour }: SpongeSheetProps): VNode {
             0.68,
           )}
         />
-        <Mottling surface={raised(footprint, SHEET_HEIGHT)} colour={colour} opacity={0.4} />
+        <OvenPatches surface={raised(footprint, SHEET_HEIGHT)} colour={colour} opacity={0.4} />
       </Texture>
     </g>
   );

@@ -4,7 +4,7 @@ import { Disc } from "../../kit/cylinder";
 import { pointOn, round } from "../../kit/surface";
 import type { FormProps, SolidForm } from "../form";
 import { splitBody } from "../layers";
-import { ChouxRing } from "./cord";
+import { ChouxRing } from "./paste-cord";
 import { RAW_CORD, WHEEL_RADIUS } from "./wheel";
 
 const RADIUS = WHEEL_RADIUS + RAW_CORD / 2;

@@ -24,7 +24,7 @@ const LOBES = 7;
 
 type Props = { colour: string; shape: number };
 
-export function isRaw({ name }: ColourLayer): boolean {
+export function isRawPaste({ name }: ColourLayer): boolean {
   return name === "pâte crue" || name === "jaune pâle";
 }
 

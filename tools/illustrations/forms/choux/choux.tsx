@@ -4,14 +4,21 @@ import { ORIGIN } from "../../kit/maths";
 import { pointOn, round } from "../../kit/surface";
 import { batchOf } from "../batch";
 import { coloursOf, type DrawnLayer, hasLayer, splitBody, Toppings } from "../layers";
-import { CHOU_HEIGHT, CHOU_RADIUS, isRaw, RAW_CHOU_HEIGHT, RAW_CHOU_RADIUS, RawChou } from "./chou";
+import {
+  CHOU_HEIGHT,
+  CHOU_RADIUS,
+  isRawPaste,
+  RAW_CHOU_HEIGHT,
+  RAW_CHOU_RADIUS,
+  RawChou,
+} from "./chou";
 import { CROWN, Puff } from "./puff";
 
 const RAW_CROWN = round(66, { at: [0, -24], dome: 36 });
 
 function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   const [body, ...above] = splitBody(layers, "doré");
-  const raw = isRaw(body);
+  const raw = isRawPaste(body);
   const top = raw ? RAW_CROWN : CROWN;
   const craquelin = !raw && hasLayer(above, "craquelin");
   const loose = craquelin ? above.filter(({ name }) => name !== "craquelin") : above;

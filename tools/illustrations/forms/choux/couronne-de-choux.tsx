@@ -4,8 +4,8 @@ import { add } from "../../kit/maths";
 import { pointOn, round } from "../../kit/surface";
 import type { FormProps, SolidForm } from "../form";
 import { type ColourLayer, coloursOf, splitBody, Toppings } from "../layers";
-import { isRaw } from "./chou";
-import { ChouxRing } from "./cord";
+import { isRawPaste } from "./chou";
+import { ChouxRing } from "./paste-cord";
 import {
   backOf,
   CreamCord,
@@ -26,7 +26,7 @@ const RAW_BACK = round(WHEEL_RADIUS + 44, { at: [0, -44], hole: 0.7 });
 /** Raw, it is two cords side by side and a third astride them. */
 function Whole({ layer }: { layer: ColourLayer }): VNode {
   const { colour } = layer;
-  if (!isRaw(layer))
+  if (!isRawPaste(layer))
     return <ChouxRing colour={colour} radius={WHEEL_RADIUS} thickness={WHEEL_THICKNESS} />;
   const cord = { colour, thickness: RAW_CORD, raw: true };
   return (
@@ -42,7 +42,7 @@ function draw({ layers }: FormProps): Figure {
   const [body, ...above] = splitBody(layers, "doré");
   const [cord, thread, volutes, lid] = coloursOf(above);
   const cream = volutes ?? thread ?? cord;
-  const top = isRaw(body) ? RAW_BACK : backOf(lid ? LID_LEVEL : 0);
+  const top = isRawPaste(body) ? RAW_BACK : backOf(lid ? LID_LEVEL : 0);
   const art = (
     <g>
       <WheelShadow />

@@ -7,8 +7,8 @@ import { rectangle, turned } from "../../kit/outlines";
 import { lit } from "../../kit/paint";
 import { dot, polygon, taper } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
-import { Cord, type Course, middleOf } from "./cord";
 import { type Cream, Opening } from "./opening";
+import { type Course, middleOf, PasteCord } from "./paste-cord";
 
 export const ECLAIR_RADIUS = 54;
 /** From its middle to where an end starts to round off. */
@@ -95,7 +95,7 @@ export const Eclair = stamp(({ colour, facing, raw = false, icing, cutOn }: Prop
   return (
     <g>
       <CastShadow d={polygon(projectAll(footprint))} height={9} opacity={0.55} />
-      <Cord
+      <PasteCord
         course={cutOn ? spine : pinched(reach, radius, facing)}
         colour={colour}
         raw={raw}

@@ -6,7 +6,7 @@ import { raised, rectangular, round } from "../../kit/surface";
 import { batchOf } from "../batch";
 import type { FormProps, SolidForm } from "../form";
 import { coloursOf, type DrawnLayer, splitBody, Toppings } from "../layers";
-import { isRaw } from "./chou";
+import { isRawPaste } from "./chou";
 import { ECLAIR_RADIUS, ECLAIR_REACH, Eclair } from "./eclair";
 
 const FACING = -24;
@@ -16,7 +16,7 @@ const FOOTPRINT = rectangular(ECLAIR_REACH + ECLAIR_RADIUS / 2, ECLAIR_RADIUS * 
 
 function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   const [body, ...above] = splitBody(layers, "doré");
-  const raw = isRaw(body);
+  const raw = isRawPaste(body);
   const height = raw ? 44 : 68;
   const top = raised(rectangular(ECLAIR_REACH, ECLAIR_RADIUS / 2, { turn: FACING }), height);
   const art = (

@@ -1,4 +1,5 @@
 import type { Figure } from "../../figure";
+import { Cord } from "../../kit/cord";
 import { Shadow } from "../../kit/light";
 import { lerp, pointAt, sample } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
@@ -6,11 +7,10 @@ import { curve } from "../../kit/paths";
 import { Prism } from "../../kit/prism";
 import { onEllipse } from "../../kit/projection";
 import { round } from "../../kit/surface";
-import { Cord } from "../cakes/cord";
 import type { FormProps, SolidForm } from "../form";
 import { coloursOf, doughTexture, splitBody } from "../layers";
-import { isRaw } from "./chou";
-import { ChouxRing } from "./cord";
+import { isRawPaste } from "./chou";
+import { ChouxRing } from "./paste-cord";
 
 const RADIUS = 330;
 const THICKNESS = 12;
@@ -21,7 +21,7 @@ const LOOSE_SPIRAL = sample(28, (share) =>
 function draw({ layers }: FormProps): Figure {
   const [disc, ...above] = splitBody(layers, "doré");
   const [{ colour } = disc] = coloursOf(above);
-  const raw = isRaw(disc);
+  const raw = isRawPaste(disc);
   const top = round(RADIUS - 40, { at: [0, -THICKNESS] });
   const art = (
     <g>

@@ -2,7 +2,7 @@ import type { VNode } from "preact";
 import type { Point } from "../../kit/maths";
 import { showpieceOf } from "../cone";
 import { NougatineBase, Teeth } from "./nougatine-base";
-import { type ChouxLook, ClosedCone, CONE_HEIGHT, lookOf } from "./rising-cone";
+import { type ChouxLook, ClosedCone, CONE_HEIGHT, chouxLookOf } from "./rising-cone";
 
 const LAST_TOOTH: Point = [220, -10];
 
@@ -18,6 +18,6 @@ export function Croquembouche(look: ChouxLook): VNode {
 
 export default showpieceOf(
   CONE_HEIGHT,
-  ({ layers }) => <Croquembouche {...lookOf(layers)} />,
+  ({ layers }) => <Croquembouche {...chouxLookOf(layers)} />,
   LAST_TOOTH,
 );

@@ -9,7 +9,7 @@ import { Rosette } from "../../kit/rosette";
 import { Puff } from "./puff";
 
 export const RELIGIEUSE_HEIGHT = 225;
-export const NECK: Point = [0, -108];
+export const RELIGIEUSE_NECK: Point = [0, -108];
 
 const HEAD: Point = [0, -128];
 const HEAD_SCALE = 0.56;
@@ -29,7 +29,7 @@ const FLAME = [
 function Flame({ angle, colour }: { angle: number; colour: string }): VNode {
   const seam = (side: number): Point[] =>
     FLAME.map(([radius, height, half]) =>
-      onEllipse(radius, angle, add(NECK, [side * half, -height])),
+      onEllipse(radius, angle, add(RELIGIEUSE_NECK, [side * half, -height])),
     );
   const shape = patch(seam(-1), seam(1).toReversed());
   const shade = (1 + cos(angle)) * 0.03;

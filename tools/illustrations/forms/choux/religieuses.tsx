@@ -4,7 +4,7 @@ import { round } from "../../kit/surface";
 import { batchOf } from "../batch";
 import { coloursOf, type DrawnLayer, splitBody, Toppings } from "../layers";
 import { CHOU_RADIUS } from "./chou";
-import { NECK, RELIGIEUSE_HEIGHT, Religieuse } from "./religieuse";
+import { RELIGIEUSE_HEIGHT, RELIGIEUSE_NECK, Religieuse } from "./religieuse";
 
 const TOP = round(40, { at: [0, -175], dome: 20 });
 
@@ -27,7 +27,7 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
     footprint: round(CHOU_RADIUS * 1.15),
     height: RELIGIEUSE_HEIGHT,
     top: TOP,
-    workPoint: onEllipse(58, 10, NECK),
+    workPoint: onEllipse(58, 10, RELIGIEUSE_NECK),
   };
 }
 

@@ -24,7 +24,7 @@ export const CONE_HEIGHT = SUMMIT + 76;
 
 export type ChouxLook = { colour: string; icing?: string };
 
-export function lookOf(layers: readonly DrawnLayer[]): ChouxLook {
+export function chouxLookOf(layers: readonly DrawnLayer[]): ChouxLook {
   const [body, ...above] = splitBody(layers, "doré");
   return { colour: body.colour, icing: coloursOf(above)[0]?.colour };
 }
@@ -65,7 +65,7 @@ export function openCone(rowCount: number): SolidForm {
       art: (
         <NougatineBase>
           {spots.map(({ at }, variant) => (
-            <Puff {...lookOf(layers)} scale={CHOU_SCALE} at={at} variant={variant} />
+            <Puff {...chouxLookOf(layers)} scale={CHOU_SCALE} at={at} variant={variant} />
           ))}
         </NougatineBase>
       ),

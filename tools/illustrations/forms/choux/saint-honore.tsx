@@ -12,7 +12,7 @@ import { round } from "../../kit/surface";
 import type { FormProps, SolidForm } from "../form";
 import { type ColourLayer, coloursOf, splitBody, Toppings } from "../layers";
 import { ChiboustWaves } from "./chiboust-waves";
-import { ChouxRing } from "./cord";
+import { ChouxRing } from "./paste-cord";
 import { Puff } from "./puff";
 
 const RADIUS = 330;

@@ -1,6 +1,7 @@
 import type { VNode } from "preact";
 import { Flat, stamp } from "../../kit/at";
 import { browning, darken, SHADOW } from "../../kit/colour";
+import { Cord } from "../../kit/cord";
 import { Disc } from "../../kit/cylinder";
 import { Gloss, Glow, Soft } from "../../kit/light";
 import { backToFront, cos, lerp, ORIGIN, type Point, sample, sin, times } from "../../kit/maths";
@@ -9,8 +10,7 @@ import { curve, dot, patch, taper, wobble } from "../../kit/paths";
 import { arc, onEllipse } from "../../kit/projection";
 import { round, type Surface } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
-import { Cord } from "../cakes/cord";
-import { ChouxRing } from "./cord";
+import { ChouxRing } from "./paste-cord";
 
 // The parts of a Paris-Brest, each lying around the origin.
 

@@ -12,12 +12,12 @@ import { type DrawnLayer, splitBody, Toppings } from "../layers";
 import { FlourDust } from "./flour-dust";
 
 /** A mass of dough, as it is seen. */
-export type Lump = { silhouette: Point[]; folds: Point[][]; top: Surface };
+export type LumpShape = { silhouette: Point[]; folds: Point[][]; top: Surface };
 
 const RADIUS = 225;
 const HEIGHT = 120;
 
-const BALL: Lump = {
+const BALL: LumpShape = {
   silhouette: [
     [-226, -22],
     [-200, -118],
@@ -49,7 +49,13 @@ const BALL: Lump = {
   top: round(190, { at: [0, -50], dome: 90 }),
 };
 
-export function DoughLump({ lump, layers }: { lump: Lump; layers: readonly DrawnLayer[] }): VNode {
+export function DoughLump({
+  lump,
+  layers,
+}: {
+  lump: LumpShape;
+  layers: readonly DrawnLayer[];
+}): VNode {
   const [{ colour }, ...mixedIn] = splitBody(layers, "pâte crue");
   const shape = blob(lump.silhouette);
   const folds = (width: number): string => lump.folds.map((fold) => taper(fold, width)).join("");

@@ -6,7 +6,7 @@ import type { FormProps, SolidForm } from "../form";
 import { coloursOf, splitBody, Toppings } from "../layers";
 import { DoughSlab } from "./dough-slab";
 import { slabColour } from "./enveloppe";
-import { drawRolledOut, outlineOf } from "./rolled-out";
+import { drawRolledOut, rolledOutline } from "./rolled-out";
 
 export const HALF_SIDE = 320;
 export const THICKNESS = 14;
@@ -18,7 +18,11 @@ export function Diamond({ layers }: Pick<FormProps, "layers">): VNode {
   return (
     <At at={[0, -THICKNESS]}>
       {slab && (
-        <DoughSlab outline={outlineOf(DIAMOND)} thickness={THICKNESS} colour={slabColour(slab)} />
+        <DoughSlab
+          outline={rolledOutline(DIAMOND)}
+          thickness={THICKNESS}
+          colour={slabColour(slab)}
+        />
       )}
       <Toppings layers={layers} surface={raised(DIAMOND, slab ? THICKNESS : 0)} />
     </At>

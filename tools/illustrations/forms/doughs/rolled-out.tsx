@@ -3,8 +3,7 @@ import type { Figure } from "../../figure";
 import { At } from "../../kit/at";
 import { brightness, browning, darken } from "../../kit/colour";
 import { Glow } from "../../kit/light";
-import type { Point } from "../../kit/maths";
-import { times } from "../../kit/maths";
+import { type Point, times } from "../../kit/maths";
 import { circle, turned } from "../../kit/outlines";
 import { clip } from "../../kit/paint";
 import { wobble } from "../../kit/paths";
@@ -22,7 +21,7 @@ const PUFFED: readonly ColourName[] = ["doré", "brun doré"];
 const LEAVES = 6;
 const LEAF = 6;
 
-export function outlineOf({ shape, halfWidth, halfDepth, turn }: Surface): Point[] {
+export function rolledOutline({ shape, halfWidth, halfDepth, turn }: Surface): Point[] {
   if (shape === "round") return wobble(circle(halfWidth, 17), halfWidth * 0.028, "abaisse");
   return turned(rolledRectangle(halfWidth, halfDepth), turn);
 }
@@ -52,7 +51,7 @@ export function drawRolledOut(
   const [{ name, colour }, ...above] = splitBody(layers, "pâte crue");
   const isPuffed = PUFFED.includes(name);
   const thickness = isPuffed ? LEAVES * LEAF : rawThickness;
-  const outline = outlineOf(footprint);
+  const outline = rolledOutline(footprint);
   const top = raised(inset(footprint, 34), thickness);
   const art = (
     <g>

@@ -9,7 +9,7 @@ import { blob, taper, wobble } from "../../kit/paths";
 import { pointOn, round, type Surface } from "../../kit/surface";
 import { COLOURS, type ColourName } from "../../vocabulary/colours";
 import { type ColourLayer, type DrawnLayer, Toppings } from "../layers";
-import { HEAP_RADIUS, Heap } from "./heap";
+import { HEAP_RADIUS, PowderHeap } from "./powder-heap";
 
 const POWDERS: readonly ColourName[] = ["farine", "amande", "cacao"];
 const DOLLOP_RADIUS = 100;
@@ -87,7 +87,7 @@ function Addition({
   const at = pointOn({ ...surface, dome: surface.dome * 0.3 }, ORIGIN);
   const radius = Math.min(surface.halfWidth, surface.halfDepth) * 0.58 * Math.sqrt(progress);
   if (isPowder(name, ground)) {
-    return <Heap colour={colour} at={at} scale={(radius * 1.2) / HEAP_RADIUS} />;
+    return <PowderHeap colour={colour} at={at} scale={(radius * 1.2) / HEAP_RADIUS} />;
   }
   if (name === "blanc") return <Dollop colour={colour} at={at} scale={radius / DOLLOP_RADIUS} />;
   const Pool = ground.isDry ? Well : Swirl;

@@ -1,14 +1,14 @@
 import type { VNode } from "preact";
 import { pointOn } from "../../kit/surface";
 import { Bed } from "./bed";
-import { HEAP_RADIUS, Heap } from "./heap";
 import { type BodyProps, mixtureOf, reachOf } from "./mixture";
+import { HEAP_RADIUS, PowderHeap } from "./powder-heap";
 
 function Body({ layer: { colour }, surface }: BodyProps): VNode {
   return (
     <g>
       <Bed colour={colour} surface={surface} texture="powder" />
-      <Heap
+      <PowderHeap
         colour={colour}
         at={pointOn(surface, [-0.03, 0])}
         scale={(reachOf(surface) * 0.78) / HEAP_RADIUS}

@@ -40,7 +40,7 @@ function StraightWall({ colour, radius, height }: ShellSize & { colour: string }
 }
 
 /** Empty, on the origin, with no shadow. */
-export function Shell({ dough, size }: ShellProps): VNode {
+export function TartShell({ dough, size }: ShellProps): VNode {
   const { colour } = dough;
   const { radius, height, thickness, isFluted } = size;
   const inner = radius - thickness;
@@ -81,7 +81,7 @@ export function Shell({ dough, size }: ShellProps): VNode {
 }
 
 /** A ring, or a fluted tin around a fluted shell. */
-export function Tin({ radius, height, isFluted }: Omit<ShellSize, "thickness">): VNode {
+export function TartTin({ radius, height, isFluted }: Omit<ShellSize, "thickness">): VNode {
   if (isFluted) return <FlutedTin radius={radius + 3} height={height - 6} />;
   return (
     <g>
@@ -111,8 +111,8 @@ export function drawTart(layers: readonly DrawnLayer[], size: ShellSize, inTin =
   const art = (
     <g>
       <Shadow rx={radius * 0.97} opacity={0.55} />
-      <Shell dough={dough} size={size} />
-      {inTin && <Tin {...size} />}
+      <TartShell dough={dough} size={size} />
+      {inTin && <TartTin {...size} />}
       <g clip-path={clip(dot([0, -height], inner, inner * TILT))}>
         <LayersOn layers={filling.slice(0, buried)} surface={top} />
       </g>

@@ -9,7 +9,7 @@ import type { FormProps, SolidForm } from "../form";
 import { type DrawnLayer, doughTexture, isApplied, splitBody, toppingHeight } from "../layers";
 import { LayersOn } from "../spread";
 import { FigRose } from "./fig-rose";
-import { Tin, topped } from "./tart-shell";
+import { TartTin, topped } from "./tart-shell";
 import { APPLES_HEIGHT, UpturnedApples } from "./upturned-apples";
 
 const RADIUS = 340;
@@ -45,7 +45,7 @@ function draw({ layers, place }: FormProps): Figure {
           ])}
         />
       </Texture>
-      {inRing && <Tin radius={RADIUS} height={height + 6} />}
+      {inRing && <TartTin radius={RADIUS} height={height + 6} />}
     </g>
   );
   const disc = { art, footprint: round(RADIUS), height, top, workPoint: pointOn(top, [0.15, 0]) };

@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
 import { SugarVeil } from "../../forms/cakes/baked";
-import { alongCake, type Lie } from "../../forms/cakes/lengthwise";
+import { alongCake, type CakeLie } from "../../forms/cakes/lengthwise";
 import { onRoll, ROLL_RADIUS, SpongeRoll } from "../../forms/cakes/sponge-roll";
 import { Furrows, Stump } from "../../forms/cakes/stump";
 import { Mushroom } from "../../forms/decorations/mushroom";
@@ -10,7 +10,7 @@ import { Plate } from "../../kit/plate";
 import { seeded } from "../../kit/random";
 import { Holly } from "../parts/holly";
 
-const LIE: Lie = { halfLength: 290, turn: -36 };
+const LIE: CakeLie = { halfLength: 290, turn: -36 };
 const BARK = "#64391f";
 const ROLL = { sponge: "#e9b866", filling: BARK, coat: BARK };
 

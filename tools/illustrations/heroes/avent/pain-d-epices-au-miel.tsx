@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { alongCake, Flank, type Lie } from "../../forms/cakes/lengthwise";
+import { alongCake, type CakeLie, Flank } from "../../forms/cakes/lengthwise";
 import miel from "../../ingredients/flours-sugars/miel";
 import { CinnamonStick } from "../../ingredients/spices/cinnamon";
 import { At } from "../../kit/at";
@@ -16,7 +16,7 @@ import { COLOURS } from "../../vocabulary/colours";
 import type { HeroProps } from "../hero";
 import { CutLoaf, LoafSlice, onCrust, sectionAt } from "../parts/loaf-slices";
 
-const LIE: Lie = { halfLength: 205, turn: -44 };
+const LIE: CakeLie = { halfLength: 205, turn: -44 };
 const BREAD = { colour: "#7a3a14", crumb: "#b9752f" };
 /** The first point of the section that the hump does not hide. */
 const SEEN_FROM = 12;
@@ -27,7 +27,7 @@ const BUTTER = blob(
   ),
 );
 
-function Bread({ lie, isSlice = false }: { lie: Lie; isSlice?: boolean }): VNode {
+function Bread({ lie, isSlice = false }: { lie: CakeLie; isSlice?: boolean }): VNode {
   return (
     <g>
       <CutLoaf lie={lie} {...BREAD} />

@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { Flank, type Lie } from "../../forms/cakes/lengthwise";
+import { type CakeLie, Flank } from "../../forms/cakes/lengthwise";
 import { At, stamp } from "../../kit/at";
 import { darken, LIGHT, mix } from "../../kit/colour";
 import { Gloss, Glow } from "../../kit/light";
@@ -15,7 +15,7 @@ import { COLOURS } from "../../vocabulary/colours";
 import { CutLoaf, LoafSlice, onCrust, sectionAt } from "../parts/loaf-slices";
 import { LooseAlmonds } from "../parts/loose-nuts";
 
-const LIE: Lie = { halfLength: 225, turn: -42 };
+const LIE: CakeLie = { halfLength: 225, turn: -42 };
 const SHELL = "#85502e";
 /** The first point of the section that the hump does not hide. */
 const SEEN_FROM = 14;

@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { Mottling, SugarVeil } from "../../forms/cakes/baked";
+import { OvenPatches, SugarVeil } from "../../forms/cakes/baked";
 import { SpiralDisc } from "../../forms/cakes/spiral-disc";
 import { At } from "../../kit/at";
 import { Tray } from "../../kit/boards";
@@ -15,7 +15,7 @@ function Dacquoise(): VNode {
     <g>
       <Texture of="crust">
         <SpiralDisc radius={RADIUS} colour="#e6b468" />
-        <Mottling
+        <OvenPatches
           surface={round(RADIUS - 20, { at: [0, -20] })}
           colour={COLOURS.doré}
           opacity={0.22}

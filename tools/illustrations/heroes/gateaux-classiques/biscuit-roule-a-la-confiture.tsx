@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
 import { SugarVeil } from "../../forms/cakes/baked";
-import { alongCake, type Lie } from "../../forms/cakes/lengthwise";
+import { alongCake, type CakeLie } from "../../forms/cakes/lengthwise";
 import { onRoll, ROLL_RADIUS, RollFace, SpongeRoll } from "../../forms/cakes/sponge-roll";
 import { At, Flat } from "../../kit/at";
 import { Board } from "../../kit/boards";
@@ -10,7 +10,7 @@ import { scaled } from "../../kit/maths";
 import { Texture } from "../../kit/texture";
 import { LooseStrawberry } from "../../toppings/fruit/strawberry";
 
-const LIE: Lie = { halfLength: 185, turn: -50 };
+const LIE: CakeLie = { halfLength: 185, turn: -50 };
 const ROLL = { sponge: "#e9b866", filling: "#c9282f" };
 const SLICE_THICKNESS = 36;
 

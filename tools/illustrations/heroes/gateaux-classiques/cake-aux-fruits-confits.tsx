@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { alongCake, type Lie } from "../../forms/cakes/lengthwise";
+import { alongCake, type CakeLie } from "../../forms/cakes/lengthwise";
 import { loafSection } from "../../forms/cakes/loaf";
 import { At, stamp } from "../../kit/at";
 import { Board } from "../../kit/boards";
@@ -16,7 +16,7 @@ import { AlmondFlake } from "../../toppings/nuts/almond";
 import { CutLoaf, LoafSlice } from "../parts/loaf-slices";
 import { LooseCrumbs } from "../parts/loose-crumbs";
 
-const LIE: Lie = { halfLength: 195, turn: -48 };
+const LIE: CakeLie = { halfLength: 195, turn: -48 };
 const CAKE = { colour: "#bd7230", crumb: "#f6d78c" };
 const FRUIT = [
   { colour: "#c51f30", size: 17 },

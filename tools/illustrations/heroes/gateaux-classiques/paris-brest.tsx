@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { ChouxRing } from "../../forms/choux/cord";
+import { ChouxRing } from "../../forms/choux/paste-cord";
 import {
   backOf,
   LID_LEVEL,

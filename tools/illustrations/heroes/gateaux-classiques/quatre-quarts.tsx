@@ -1,12 +1,12 @@
 import type { VNode } from "preact";
-import type { Lie } from "../../forms/cakes/lengthwise";
+import type { CakeLie } from "../../forms/cakes/lengthwise";
 import { At } from "../../kit/at";
 import { Paper } from "../../kit/boards";
 import { COLOURS } from "../../vocabulary/colours";
 import { CutLoaf, LoafSlice } from "../parts/loaf-slices";
 import { LooseCrumbs } from "../parts/loose-crumbs";
 
-const LIE: Lie = { halfLength: 235, turn: -38 };
+const LIE: CakeLie = { halfLength: 235, turn: -38 };
 const CAKE = { colour: "#d99440", crumb: "#fde396" };
 
 export default function QuatreQuarts(): VNode {

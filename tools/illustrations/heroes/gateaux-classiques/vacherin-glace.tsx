@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
-import { Cord } from "../../forms/cakes/cord";
 import { At } from "../../kit/at";
+import { Cord } from "../../kit/cord";
 import { Shadow } from "../../kit/light";
 import {
   backToFront,

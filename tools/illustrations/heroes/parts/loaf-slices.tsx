@@ -1,12 +1,11 @@
 import type { ComponentChildren, VNode } from "preact";
 import { CrumbHoles } from "../../forms/cakes/baked";
-import { alongCake, type Lie, OnEnd } from "../../forms/cakes/lengthwise";
+import { alongCake, type CakeLie, OnEnd } from "../../forms/cakes/lengthwise";
 import { LOAF, Loaf, loafSection, riseAt } from "../../forms/cakes/loaf";
 import { Flat } from "../../kit/at";
 import { mix } from "../../kit/colour";
 import { CastShadow } from "../../kit/light";
-import type { Point } from "../../kit/maths";
-import { along } from "../../kit/maths";
+import { along, type Point } from "../../kit/maths";
 import { turned } from "../../kit/outlines";
 import { clip } from "../../kit/paint";
 import { polygon } from "../../kit/paths";
@@ -41,7 +40,7 @@ function LoafFace({ colour, crumb, children }: SliceProps): VNode {
 }
 
 /** A loaf, or an upright slice of one, with its near end cut and its shadow. */
-export function CutLoaf({ lie, ...face }: SliceProps & { lie: Lie }): VNode {
+export function CutLoaf({ lie, ...face }: SliceProps & { lie: CakeLie }): VNode {
   return (
     <g>
       <CastShadow
@@ -65,7 +64,7 @@ export function sectionAt(station: number): Point[] {
 }
 
 /** On the crust of a `CutLoaf`, a share of the way around its section. */
-export function onCrust(lie: Lie, station: number, share: number): Point {
+export function onCrust(lie: CakeLie, station: number, share: number): Point {
   return alongCake(lie, station, along(sectionAt(station), share));
 }
 

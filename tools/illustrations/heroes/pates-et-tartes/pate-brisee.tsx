@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { type ShellSize, Tin } from "../../forms/tarts/tart-shell";
+import { type ShellSize, TartTin } from "../../forms/tarts/tart-shell";
 import { FLUTED_TART } from "../../forms/tarts/tarte";
 import beurre from "../../ingredients/dairy/beurre";
 import { At } from "../../kit/at";
@@ -19,7 +19,7 @@ export default function PateBrisee({ palette }: HeroProps): VNode {
       </At>
       <At at={[560, 500]} scale={1.16}>
         <BlindBaked size={SIZE} crust="#e8b45e" />
-        <Tin {...SIZE} height={SIZE.height - 14} />
+        <TartTin {...SIZE} height={SIZE.height - 14} />
       </At>
       <beurre.Portion at={[150, 684]} palette={palette} />
     </g>

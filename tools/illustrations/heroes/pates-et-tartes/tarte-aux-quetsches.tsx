@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { Tin } from "../../forms/tarts/tart-shell";
+import { TartTin } from "../../forms/tarts/tart-shell";
 import { FLUTED_TART } from "../../forms/tarts/tarte";
 import quetsche from "../../ingredients/fruit/quetsche";
 import { CinnamonStick } from "../../ingredients/spices/cinnamon";
@@ -24,7 +24,7 @@ export default function TarteAuxQuetsches({ palette }: HeroProps): VNode {
       <At at={[550, 468]} scale={1.12}>
         <Rack at={[0, -14]} halfWidth={400} halfDepth={390} />
         <WholeTart size={FLUTED_TART} filling={PLUM_JUICE} />
-        <Tin {...FLUTED_TART} height={FLUTED_TART.height - 8} />
+        <TartTin {...FLUTED_TART} height={FLUTED_TART.height - 8} />
         {arrangeOn({ ...inset(TOP, 38), dome: 14 }, 72).map(({ at }, index) => (
           <At at={at}>
             <Glow at={[4, -14]} rx={56} ry={48} colour={darken(PLUM_JUICE, 0.3)} opacity={0.8} />

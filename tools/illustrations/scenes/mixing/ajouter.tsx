@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
 import { Dust, fallOf, Stream } from "../../forms/mixtures/falling";
-import { Heap } from "../../forms/mixtures/heap";
+import { PowderHeap } from "../../forms/mixtures/powder-heap";
 import { Aside } from "../../ingredients/aside";
 import type { Ingredient } from "../../ingredients/ingredient";
 import { At } from "../../kit/at";
@@ -69,7 +69,7 @@ function Pinch({ colour }: { colour: string }): VNode {
   const fingertips: Point = [8, -150];
   return (
     <g>
-      <Heap colour={colour} scale={0.18} />
+      <PowderHeap colour={colour} scale={0.18} />
       <Dust from={fingertips} to={[0, -12]} colour={colour} width={6} spread={34} />
       <Hand pose="pinch" at={fingertips} turn={14} scale={0.8} />
     </g>
@@ -99,7 +99,7 @@ function GoingIn({ addition, enamel }: { addition: Addition; enamel: string }): 
         <Stream from={LIP} to={ORIGIN} colour={colour} width={32} />
       ) : (
         <g>
-          <Heap colour={colour} scale={0.46} />
+          <PowderHeap colour={colour} scale={0.46} />
           <Dust from={LIP} to={[0, -40]} colour={colour} spread={64} />
         </g>
       )}

@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
 import { FlourDust } from "../../forms/doughs/flour-dust";
-import { Heap } from "../../forms/mixtures/heap";
+import { PowderHeap } from "../../forms/mixtures/powder-heap";
 import { At } from "../../kit/at";
 import { Hand } from "../../kit/hand";
 import { Shadow } from "../../kit/light";
@@ -86,7 +86,7 @@ function Flouring({ time, palette }: FrameProps): VNode {
       <CakeTin tilt={tilt}>
         <ButterCoat tilt={tilt} />
         <FlourCoat tilt={tilt} travelled={travelled} />
-        <Heap
+        <PowderHeap
           at={inTin(tilt, 0.72 * lean, lowest)}
           colour={FLOUR}
           scale={valueAt(time, { 0: 0.1, 0.2: 0.5, 1: 0.3 })}
@@ -98,7 +98,9 @@ function Flouring({ time, palette }: FrameProps): VNode {
         <Holding tilt={tilt} side="right" />
       </At>
       <Wielding tool={TABLESPOON} on={spoon} slant={-24} />
-      {poured < 1 && <Heap at={spoon} turn={-24} colour={FLOUR} scale={lerp(0.28, 0.1, poured)} />}
+      {poured < 1 && (
+        <PowderHeap at={spoon} turn={-24} colour={FLOUR} scale={lerp(0.28, 0.1, poured)} />
+      )}
       <Cue time={time} from={0.24} to={1.2} path={arc(370, 205, 335, [0, -120])} />
     </Worktop>
   );

@@ -1,6 +1,6 @@
 import type { ComponentChildren, VNode } from "preact";
 import { RAW_CHOU_RADIUS, RawChou } from "../../forms/choux/chou";
-import { Cord as FlutedCord } from "../../forms/choux/cord";
+import { PasteCord } from "../../forms/choux/paste-cord";
 import { Bubble } from "../../forms/mixtures/bubbles";
 import { ARROW_RED } from "../../kit/arrow";
 import { At, stamp } from "../../kit/at";
@@ -136,7 +136,7 @@ const ECLAIR = { left: 170, length: 480, radius: 36 };
 const RawEclair = stamp(({ length }: { length: number }) => (
   <g>
     <path d={`M16 4H${length - 6}`} stroke={SHADOW} stroke-opacity={0.16} stroke-width={44} />
-    <FlutedCord
+    <PasteCord
       colour={PASTE}
       raw
       cracks={0}

@@ -1,8 +1,8 @@
 import type { VNode } from "preact";
-import { Cord } from "../../forms/cakes/cord";
 import { RoundCake } from "../../forms/cakes/round-cake";
 import { At } from "../../kit/at";
 import { lighten, SHADOW } from "../../kit/colour";
+import { Cord } from "../../kit/cord";
 import { Shadow } from "../../kit/light";
 import {
   add,

@@ -1,10 +1,10 @@
 import type { ComponentChildren, VNode } from "preact";
-import { Cord } from "../../forms/cakes/cord";
 import { Cap } from "../../forms/choux/cap";
 import { CHOU_RADIUS, Chou } from "../../forms/choux/chou";
 import { At, type Placement } from "../../kit/at";
 import { Rack } from "../../kit/boards";
 import { darken, mix } from "../../kit/colour";
+import { Cord } from "../../kit/cord";
 import { Hand } from "../../kit/hand";
 import { Shadow } from "../../kit/light";
 import { add, along, lerp, scaled, sin, towards } from "../../kit/maths";

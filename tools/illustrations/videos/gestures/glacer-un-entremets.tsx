@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
-import { Cord } from "../../forms/cakes/cord";
 import { Rack, Tray } from "../../kit/boards";
 import { dim } from "../../kit/colour";
+import { Cord } from "../../kit/cord";
 import { add, along, lerp, ORIGIN, type Point, sample, sin } from "../../kit/maths";
 import { lit } from "../../kit/paint";
 import { xy } from "../../kit/paths";

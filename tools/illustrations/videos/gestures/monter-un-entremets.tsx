@@ -1,10 +1,10 @@
 import type { VNode } from "preact";
-import { Cord } from "../../forms/cakes/cord";
 import { StrawberryRow } from "../../forms/cakes/set-fruit";
 import { Level } from "../../forms/mixtures/mixture";
 import { Arrow } from "../../kit/arrow";
 import { At } from "../../kit/at";
 import { darken } from "../../kit/colour";
+import { Cord } from "../../kit/cord";
 import { Cylinder } from "../../kit/cylinder";
 import { Hand } from "../../kit/hand";
 import { add, along, lerp, sample, sin, towards } from "../../kit/maths";

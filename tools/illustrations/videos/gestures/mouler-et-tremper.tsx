@@ -1,10 +1,10 @@
 import type { VNode } from "preact";
-import { Cord } from "../../forms/cakes/cord";
 import { Stream } from "../../forms/mixtures/falling";
 import { Block } from "../../forms/sweets/block";
 import { Arrow } from "../../kit/arrow";
 import { At } from "../../kit/at";
 import { Paper } from "../../kit/boards";
+import { Cord } from "../../kit/cord";
 import { Hand } from "../../kit/hand";
 import { add, cos, lerp, ORIGIN, type Point, polar, sample, sin } from "../../kit/maths";
 import { line } from "../../kit/paths";

@@ -1,9 +1,9 @@
 import type { VNode } from "preact";
-import { Cord } from "../../forms/cakes/cord";
 import { ARROW_RED } from "../../kit/arrow";
 import { At } from "../../kit/at";
 import { Tray } from "../../kit/boards";
 import { mix, SHADOW } from "../../kit/colour";
+import { Cord } from "../../kit/cord";
 import { Dollop } from "../../kit/dollop";
 import { Hand } from "../../kit/hand";
 import { add, along, cos, lerp, type Point, sample, sin, towards } from "../../kit/maths";

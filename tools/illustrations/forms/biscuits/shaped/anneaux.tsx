@@ -1,11 +1,11 @@
 import type { Figure } from "../../../figure";
 import { stamp } from "../../../kit/at";
+import { Cord } from "../../../kit/cord";
 import { circle } from "../../../kit/outlines";
 import { blob, wobble } from "../../../kit/paths";
 import { round } from "../../../kit/surface";
 import { Texture, type TextureName } from "../../../kit/texture";
 import { batchOf } from "../../batch";
-import { Cord } from "../../cakes/cord";
 import { levelFigure } from "../../figures";
 import { type DrawnLayer, splitBody } from "../../layers";
 import { matterOf } from "../cut/cut-piece";

@@ -1,11 +1,11 @@
 import type { Figure } from "../../../figure";
 import { stamp } from "../../../kit/at";
+import { Cord } from "../../../kit/cord";
 import { Gloss } from "../../../kit/light";
 import { add, lerp, type Point, sample, sin } from "../../../kit/maths";
 import { curve } from "../../../kit/paths";
 import { rectangular } from "../../../kit/surface";
 import { batchOf } from "../../batch";
-import { Cord } from "../../cakes/cord";
 import { levelFigure } from "../../figures";
 import { coloursOf, type DrawnLayer, splitBody } from "../../layers";
 import { cutPiece, facingOf } from "../cut/cut-piece";

@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
 import { colourLayer } from "../../../forms/layers";
 import { FLARE, flutedRim } from "../../../forms/tarts/flutes";
-import { Shell, type ShellSize } from "../../../forms/tarts/tart-shell";
+import { type ShellSize, TartShell } from "../../../forms/tarts/tart-shell";
 import { At } from "../../../kit/at";
 import { browning, darken } from "../../../kit/colour";
 import { Shadow } from "../../../kit/light";
@@ -46,7 +46,7 @@ export function BakedShell({
   const scorch = darken(crust, 0.32);
   return (
     <g>
-      <Shell dough={{ ...colourLayer("doré"), colour: crust }} size={size} />
+      <TartShell dough={{ ...colourLayer("doré"), colour: crust }} size={size} />
       <Mottle
         d={rim}
         colour={radial([

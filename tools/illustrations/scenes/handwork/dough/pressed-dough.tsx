@@ -1,6 +1,5 @@
 import type { VNode } from "preact";
-import type { Lump } from "../../../forms/doughs/boule";
-import { DoughLump } from "../../../forms/doughs/boule";
+import { DoughLump, type LumpShape } from "../../../forms/doughs/boule";
 import type { DrawnLayer } from "../../../forms/layers";
 import { CastShadow, Shadow } from "../../../kit/light";
 import { blob } from "../../../kit/paths";
@@ -82,9 +81,9 @@ const LUMPS = {
     ],
     top: round(140, { at: [180, -70], dome: 50 }),
   },
-} satisfies Record<string, Lump>;
+} satisfies Record<string, LumpShape>;
 
-const PULLED: Lump = {
+const PULLED: LumpShape = {
   silhouette: [
     [-250, 0],
     [-210, -90],

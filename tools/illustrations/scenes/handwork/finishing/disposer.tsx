@@ -1,12 +1,11 @@
 import type { VNode } from "preact";
 import { DoughSlab } from "../../../forms/doughs/dough-slab";
-import { outlineOf } from "../../../forms/doughs/rolled-out";
+import { rolledOutline } from "../../../forms/doughs/rolled-out";
 import { At } from "../../../kit/at";
 import { SHADOW } from "../../../kit/colour";
 import { Hand } from "../../../kit/hand";
 import { Glow } from "../../../kit/light";
-import type { Point } from "../../../kit/maths";
-import { add } from "../../../kit/maths";
+import { add, type Point } from "../../../kit/maths";
 import { TILT } from "../../../kit/projection";
 import { pointOn, raised } from "../../../kit/surface";
 import { Texture } from "../../../kit/texture";
@@ -114,7 +113,7 @@ function Stacking(props: SceneProps): VNode {
       <At at={sheet.at}>
         <Texture of="crust">
           <DoughSlab
-            outline={outlineOf(sheet)}
+            outline={rolledOutline(sheet)}
             thickness={isForm(props, "dalle", "rectangle", "gratin") ? 6 : 24}
             bulge={3}
             colour={lastLayer(props).colour}

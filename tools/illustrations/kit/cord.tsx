@@ -1,8 +1,8 @@
 import type { VNode } from "preact";
-import { darken } from "../../kit/colour";
-import { clamp, lerp, sample, scaled } from "../../kit/maths";
-import { lit } from "../../kit/paint";
-import { xy } from "../../kit/paths";
+import { darken } from "./colour";
+import { clamp, lerp, sample, scaled } from "./maths";
+import { lit } from "./paint";
+import { xy } from "./paths";
 
 type CordProps = {
   d: string;

@@ -67,7 +67,7 @@ function brownedPatch(slice: Slice): string {
 type Props = { course: Course; colour: string; raw: boolean; cracks: number };
 
 /** Choux paste from a star nozzle, with no shadow. Baking browns its back and splits its grooves. */
-export function Cord({ course, colour, raw, cracks }: Props): VNode {
+export function PasteCord({ course, colour, raw, cracks }: Props): VNode {
   const { radius } = course(0.5);
   const slices = sample(STEPS, course);
   const body = sample(STEPS * 3, course)
@@ -123,5 +123,5 @@ export const ChouxRing = stamp(({ colour, radius, thickness, raw = false }: Ring
       radius: (thickness / 2) * (1 + swell * (sin(angle * 7) + sin(angle * 12 + 50))),
     };
   };
-  return <Cord course={course} colour={colour} raw={raw} cracks={75} />;
+  return <PasteCord course={course} colour={colour} raw={raw} cracks={75} />;
 });

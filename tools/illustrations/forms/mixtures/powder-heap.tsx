@@ -14,7 +14,7 @@ const SLIDES =
   "M-4-128Q14-50 58 40 4-40-4-128M20-112Q70-40 140 20 60-26 20-112M-24-112Q-40-40-36 30-52-40-24-112M-58-84Q-90-20-128 18-98-30-58-84";
 
 /** Powder as it falls: a cone with small slides, and dust at its foot. */
-export const Heap = stamp(({ colour }: { colour: string }) => {
+export const PowderHeap = stamp(({ colour }: { colour: string }) => {
   const shade = mix(darken(colour, 0.1), SHADOW, 0.1);
   const dust = scatterOn(
     round(HEAP_RADIUS * 1.16, { hole: 0.7, halfDepth: HEAP_RADIUS * 0.9, at: [0, 10] }),
