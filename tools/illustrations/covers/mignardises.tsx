@@ -3,7 +3,7 @@ import { Cannele } from "../forms/petits-fours/canneles";
 import { Financier } from "../forms/petits-fours/lingots";
 import { MadeleineShell } from "../forms/petits-fours/madeleines";
 import { Palmier } from "../forms/petits-fours/palmiers";
-import { Kiss } from "../forms/petits-fours/rosaces";
+import { MeringueKiss } from "../forms/petits-fours/rosaces";
 import { Plate } from "../kit/plate";
 import { COLOURS } from "../vocabulary/colours";
 
@@ -13,8 +13,8 @@ export default function MignardisesCover(): VNode {
       <Plate at={[540, 490]} radius={480} />
       <Palmier at={[360, 345]} facing={-10} tip={26} scale={1.4} />
       <Cannele at={[630, 425]} scale={1.55} />
-      <Kiss at={[835, 470]} colour={COLOURS.rose} scale={1.25} />
-      <Kiss at={[235, 545]} scale={1.2} />
+      <MeringueKiss at={[835, 470]} colour={COLOURS.rose} scale={1.25} />
+      <MeringueKiss at={[235, 545]} scale={1.2} />
       <Financier at={[740, 590]} facing={-30} scale={1.45} />
       <MadeleineShell at={[465, 555]} facing={-112} rise={26} scale={1.55} />
     </g>

@@ -39,7 +39,7 @@ function farthest(points: readonly Point[], [u, v]: Point): Point {
 }
 
 /** The outline of a solid through these rings, which must have no waist. */
-export function outlineOf(pose: Pose, rings: readonly Ring[]): Point[] {
+export function posedOutline(pose: Pose, rings: readonly Ring[]): Point[] {
   const points = rings.flatMap((ring) =>
     sample(RING_POINTS, (share) => posed(pose, ring, angleAt(pose, share))),
   );

@@ -4,7 +4,7 @@ import type { Point } from "./maths";
 export type Finger = { joints: string; nail?: boolean };
 
 /** A right hand whose arm leaves to the right. Its origin is where it holds or touches. */
-export type Pose = {
+export type HandPose = {
   wrist: Point;
   /** The direction from the wrist to the elbow. */
   arm: number;
@@ -132,6 +132,6 @@ export const POSES = {
     ],
     creases: "M130-164Q162-176 190-182",
   },
-} satisfies Record<string, Pose>;
+} satisfies Record<string, HandPose>;
 
 export type PoseName = keyof typeof POSES;

@@ -1,7 +1,7 @@
 import type { ComponentChildren, VNode } from "preact";
 import { At, type Placement, stamp } from "./at";
 import { anatomyOf, Digit, SKIN, SKIN_SHADE } from "./finger";
-import { POSES, type Pose, type PoseName } from "./hand-poses";
+import { type HandPose, POSES, type PoseName } from "./hand-poses";
 import { Glow, Volume } from "./light";
 import { linear, url } from "./paint";
 
@@ -16,7 +16,7 @@ const COTTON = linear(
 );
 const SEAM = "#b9afa2";
 
-const Flesh = stamp(({ pose }: { pose: Pose }) => {
+const Flesh = stamp(({ pose }: { pose: HandPose }) => {
   const { far, palm, near, creases, wrist, arm } = pose;
   return (
     <Volume depth={12} shade={SKIN_SHADE} shadeOpacity={0.5} lightOpacity={0.3}>
@@ -57,7 +57,7 @@ const Sleeve = stamp(() => (
   </g>
 ));
 
-function partsInFront({ near, palm, palmInFront }: Pose): string {
+function partsInFront({ near, palm, palmInFront }: HandPose): string {
   return url(
     <clipPath>
       {palmInFront && <path d={palm} />}
@@ -68,7 +68,7 @@ function partsInFront({ near, palm, palmInFront }: Pose): string {
   );
 }
 
-const Grasp = stamp(({ pose }: { pose: Pose }) => (
+const Grasp = stamp(({ pose }: { pose: HandPose }) => (
   <g clip-path={partsInFront(pose)}>
     <Flesh pose={pose} />
   </g>
@@ -77,7 +77,7 @@ const Grasp = stamp(({ pose }: { pose: Pose }) => (
 type Props = Placement & { children?: ComponentChildren };
 
 /** A hand in a pose of its own, such as one on its way between two others. */
-export function PosedHand({ pose, children, ...placement }: Props & { pose: Pose }): VNode {
+export function PosedHand({ pose, children, ...placement }: Props & { pose: HandPose }): VNode {
   const { wrist, arm } = pose;
   return (
     <At {...placement}>

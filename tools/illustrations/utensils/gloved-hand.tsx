@@ -3,7 +3,7 @@ import { At } from "../kit/at";
 import { dim, lighten } from "../kit/colour";
 import { anatomyOf } from "../kit/finger";
 import { Hand } from "../kit/hand";
-import { POSES, type Pose } from "../kit/hand-poses";
+import { type HandPose, POSES } from "../kit/hand-poses";
 import { Volume } from "../kit/light";
 import { times } from "../kit/maths";
 import { url } from "../kit/paint";
@@ -13,7 +13,7 @@ const QUILTING = times(18, (index) => `M${index * 36 - 400} -110l220 220m0-220l-
 
 /** A hand in a thick oven glove. */
 export function GlovedHand({ pose, children, ...placement }: ComponentProps<typeof Hand>): VNode {
-  const { palm, far, near, wrist, arm }: Pose = POSES[pose];
+  const { palm, far, near, wrist, arm }: HandPose = POSES[pose];
   const parts = [palm, ...[...far, ...near].map(({ joints }) => anatomyOf(joints).shape)].map(
     (d) => <path d={d} />,
   );

@@ -6,7 +6,7 @@ import { add, cos, lerp, type Point, polar, sample, sin } from "../../kit/maths"
 import { ballFill, clip, lit, radial } from "../../kit/paint";
 import { dot, polygon, taper } from "../../kit/paths";
 import { COLOURS } from "../../vocabulary/colours";
-import { LEVEL, outlineOf, type Pose, type Ring } from "../posed";
+import { LEVEL, type Pose, posedOutline, type Ring } from "../posed";
 import { CHOU_CENTRE, CHOU_RADIUS, SQUAT } from "./chou";
 
 export const CARAMEL = COLOURS["caramel clair"];
@@ -53,7 +53,7 @@ function Reflections({ colour }: { colour: string }): VNode {
 /** Fondant or caramel over the crown of a chou that stands on the origin. */
 export const Cap = stamp(({ colour, pose = LEVEL }: { colour: string; pose?: Pose }) => {
   const rings = sample(12, (share): Ring => [RADIUS * sin(share * DIP), RADIUS * cos(share * DIP)]);
-  const edge = outlineOf(pose, rings).map((point) => {
+  const edge = posedOutline(pose, rings).map((point) => {
     const inland = 1 - Math.hypot(...point) / RADIUS;
     const wave = sin(point[0] * 6.5 + point[1] * 4 + 40) * Math.min(1, inland * 4);
     return onChou(add(point, polar(3 * wave, 90 + pose.lean)));

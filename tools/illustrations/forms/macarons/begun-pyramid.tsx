@@ -9,7 +9,7 @@ import { LINING } from "../../places/trough";
 import { COLOURS } from "../../vocabulary/colours";
 import { type Perch, showpieceOf } from "../cone";
 import type { SolidForm } from "../form";
-import { FIRST_ROW, flavoursOf, PaperCone, PERCHES, Pinned, SUMMIT } from "./pinned";
+import { FIRST_ROW, flavoursOf, PaperedCone, PERCHES, Pinned, SUMMIT } from "./pinned";
 
 type Stage = {
   isPinned(perch: Perch): boolean;
@@ -31,7 +31,7 @@ export function begunPyramid({ isPinned, isPicked, workPoint }: Stage): SolidFor
   const cone = showpieceOf(SUMMIT, ({ layers }) => (
     <g>
       <Cylinder radius={238} topRadius={230} height={8} colour={COLOURS.blanc} />
-      <PaperCone colour={LINING} />
+      <PaperedCone colour={LINING} />
       <Picks perches={PERCHES.filter((perch) => isPicked(perch) && sin(perch.angle) > 0)} />
       <Pinned
         perches={PERCHES.filter((perch) => isPinned(perch) && sin(perch.angle) > -0.1)}

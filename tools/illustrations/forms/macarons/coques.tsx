@@ -8,7 +8,7 @@ import { batchOf } from "../batch";
 import type { FormProps, SolidForm } from "../form";
 import { coloursOf, type DrawnLayer, splitBody, Toppings } from "../layers";
 import { LEVEL } from "../posed";
-import { LOW_TILT, PipedRound, SHELL_HEIGHT, SHELL_RADIUS, Shell, shellTop } from "./shell";
+import { LOW_TILT, MacaronShell, PipedRound, SHELL_HEIGHT, SHELL_RADIUS, shellTop } from "./shell";
 
 type Look = { colour: string; filling?: string };
 
@@ -37,7 +37,7 @@ export function RisenShell({ colour }: Look): VNode {
   return (
     <g>
       <Shadow rx={SHELL_RADIUS * 0.96} />
-      <Shell at={[0, 3]} colour={colour} pose={{ ...LEVEL, tilt: LOW_TILT }} />
+      <MacaronShell at={[0, 3]} colour={colour} pose={{ ...LEVEL, tilt: LOW_TILT }} />
     </g>
   );
 }
@@ -48,7 +48,7 @@ export function UpturnedShell({ colour, filling }: Look): VNode {
   return (
     <g>
       <Shadow rx={SHELL_RADIUS * 0.9} />
-      <Shell at={[0, -level]} colour={colour} pose={LEVEL} upturned />
+      <MacaronShell at={[0, -level]} colour={colour} pose={LEVEL} upturned />
       {filling && <PipedRound at={[0, -level]} colour={filling} radius={70} height={44} />}
     </g>
   );

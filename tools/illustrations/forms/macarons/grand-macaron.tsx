@@ -11,7 +11,7 @@ import type { FormProps, SolidForm } from "../form";
 import { coloursOf, type DrawnLayer, hasLayer, splitBody, Toppings, toppingsOf } from "../layers";
 import { LEVEL } from "../posed";
 import { Spread } from "../spread";
-import { Shell } from "./shell";
+import { MacaronShell } from "./shell";
 
 const RADIUS = 320;
 /** Its shells are this much thicker than a small macaron's. */
@@ -75,13 +75,13 @@ export function drawGrandMacaron({ layers }: Pick<FormProps, "layers">): Figure 
   const art = (
     <g>
       <Shadow rx={RADIUS * 0.92} opacity={0.5} />
-      <Shell {...shell} at={FLOOR.at} upturned />
+      <MacaronShell {...shell} at={FLOOR.at} upturned />
       {cream && <Spread {...cream} surface={middle} />}
       {crown.slice(0, CROWN_PLACES / 2)}
       <Toppings layers={heart} surface={middle} />
       {covering && <Spread {...covering} surface={raised(middle, 34)} />}
       {crown.slice(CROWN_PLACES / 2)}
-      {isClosed && <Shell {...shell} at={raised(FLOOR, CROWN_HEIGHT).at} />}
+      {isClosed && <MacaronShell {...shell} at={raised(FLOOR, CROWN_HEIGHT).at} />}
     </g>
   );
   const awaitsLid = cream?.progress === 1 && heart.length === 0;

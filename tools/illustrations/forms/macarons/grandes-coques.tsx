@@ -7,7 +7,7 @@ import { batchOf } from "../batch";
 import type { SolidForm } from "../form";
 import { type DrawnLayer, splitBody } from "../layers";
 import { LEVEL } from "../posed";
-import { PipedRound, SHELL_HEIGHT, Shell } from "./shell";
+import { MacaronShell, PipedRound, SHELL_HEIGHT } from "./shell";
 
 const RADIUS = 200;
 const TOP = round(RADIUS, { at: [0, -SHELL_HEIGHT] });
@@ -32,7 +32,7 @@ function pairOf(Body: (props: { colour: string }) => VNode): SolidForm {
 }
 
 const PIPED = pairOf(({ colour }) => <PipedRound colour={colour} radius={RADIUS} height={24} />);
-const RISEN = pairOf(({ colour }) => <Shell colour={colour} pose={LEVEL} radius={RADIUS} />);
+const RISEN = pairOf(({ colour }) => <MacaronShell colour={colour} pose={LEVEL} radius={RADIUS} />);
 
 export default {
   ...RISEN,

@@ -8,8 +8,15 @@ import { dot, polygon } from "../../kit/paths";
 import { type Random, seeded } from "../../kit/random";
 import { Texture } from "../../kit/texture";
 import { COLOURS } from "../../vocabulary/colours";
-import { angleAt, outlineOf, type Pose, posed, posedArc, type Ring, sectionOf } from "../posed";
-import { DOME, edgeFill, ringsOf, SHELL_HEIGHT, Shell, type ShellProps } from "./shell";
+import { angleAt, type Pose, posed, posedArc, posedOutline, type Ring, sectionOf } from "../posed";
+import {
+  edgeFill,
+  MacaronShell,
+  ringsOf,
+  SHELL_HEIGHT,
+  SHELL_PROFILE,
+  type ShellProps,
+} from "./shell";
 
 export type Flavour = {
   shell: string;
@@ -49,8 +56,8 @@ function Seeds({ flavour, spot }: { flavour: Flavour; spot(random: Random): Poin
 
 function Filling({ flavour, pose }: Props): VNode {
   const half = halfFilling(flavour);
-  const outline = polygon(outlineOf(pose, bulgeOf(flavour)));
-  const belly = outlineOf(
+  const outline = polygon(posedOutline(pose, bulgeOf(flavour)));
+  const belly = posedOutline(
     pose,
     bulgeOf(flavour).map(([radius, height]) => [radius, height + 4]),
   );
@@ -59,7 +66,7 @@ function Filling({ flavour, pose }: Props): VNode {
       <path d={outline} fill={edgeFill(darken(flavour.filling, 0.16))} />
       <path d={polygon(belly)} fill={edgeFill(flavour.filling)} />
       <path
-        d={polygon(outlineOf(pose, [[97, half - 4]]))}
+        d={polygon(posedOutline(pose, [[97, half - 4]]))}
         clip-path={clip(outline)}
         fill={darken(flavour.filling, 0.5)}
         fill-opacity={0.4}
@@ -80,7 +87,7 @@ function Filling({ flavour, pose }: Props): VNode {
 /** A thin crust around a full, moist crumb. */
 function ShellSection(shell: ShellProps): VNode {
   const { colour, pose } = shell;
-  const face = polygon(sectionOf(pose, ringsOf(shell, [[95, 0], [99, 6], ...DOME])));
+  const face = polygon(sectionOf(pose, ringsOf(shell, [[95, 0], [99, 6], ...SHELL_PROFILE])));
   return (
     <g>
       <Texture of="sponge">
@@ -128,9 +135,9 @@ export const Macaron = stamp(({ flavour, pose }: Props) => {
   const base = { ...lid, level: -lid.level, upturned: true };
   return (
     <g>
-      <Shell {...base} />
+      <MacaronShell {...base} />
       <Filling flavour={flavour} pose={pose} />
-      <Shell {...lid} />
+      <MacaronShell {...lid} />
       {pose.cut !== undefined && (
         <g>
           <ShellSection {...base} />

@@ -39,7 +39,7 @@ function stripeOf({ row, index }: Perch): number {
   return fromFront + Math.ceil(row / 2) + Math.max(...CONE.rows);
 }
 
-export function PaperCone({ colour }: { colour: string }): VNode {
+export function PaperedCone({ colour }: { colour: string }): VNode {
   return (
     <g>
       <Shadow rx={CONE.radius + 20} opacity={0.5} />

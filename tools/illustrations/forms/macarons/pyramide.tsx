@@ -12,7 +12,7 @@ import {
   type Flavours,
   flavoursOf,
   MACARON_SCALE,
-  PaperCone,
+  PaperedCone,
   PERCHES,
   Pinned,
   SUMMIT,
@@ -29,7 +29,7 @@ export function Pyramid({ flavours, pearls = 0 }: Props): VNode {
   const gaps = reached.filter(({ angle }) => angle > 0 && angle < 132);
   return (
     <g>
-      <PaperCone colour={mix(COLOURS.ivoire, SHADOW, 0.35)} />
+      <PaperedCone colour={mix(COLOURS.ivoire, SHADOW, 0.35)} />
       <Pinned perches={PERCHES} flavours={flavours} />
       {gaps.map(({ gap }) => (
         <IcingPearl at={add(gap, [0, -FIRST_ROW])} />

@@ -11,10 +11,10 @@ import { Texture } from "../../kit/texture";
 import {
   angleAt,
   LEVEL,
-  outlineOf,
   type Pose,
   posed,
   posedArc,
+  posedOutline,
   type Ring,
   UPRIGHT,
 } from "../posed";
@@ -24,7 +24,7 @@ export const LOW_TILT = 0.42;
 export const SHELL_RADIUS = 100;
 const FOOT_HEIGHT = 16;
 export const SHELL_HEIGHT = 42;
-export const DOME: Ring[] = [
+export const SHELL_PROFILE: Ring[] = [
   [97, FOOT_HEIGHT],
   [SHELL_RADIUS, 20],
   [99, 25],
@@ -93,7 +93,7 @@ function Foot(shell: ShellProps): VNode {
   ]);
   return (
     <g>
-      <path d={polygon(outlineOf(pose, band))} fill={edgeFill(darken(colour, 0.19))} />
+      <path d={polygon(posedOutline(pose, band))} fill={edgeFill(darken(colour, 0.19))} />
       <path d={frill} transform="translate(0.7 1.1)" fill={edgeFill(darken(colour, 0.24))} />
       <path d={frill} fill={edgeFill(lit(colour, 0.12))} />
       <path d={bubbles(1.5, -1, 0.9)} fill={darken(colour, 0.36)} fill-opacity={0.6} />
@@ -110,7 +110,7 @@ function Dome(shell: ShellProps): VNode {
     <g>
       <Volume depth={13} shade={darken(colour, 0.36)} shadeOpacity={0.7} lightOpacity={0.16}>
         <path
-          d={polygon(outlineOf(pose, ringsOf(shell, DOME)))}
+          d={polygon(posedOutline(pose, ringsOf(shell, SHELL_PROFILE)))}
           fill={upturned ? edgeFill(darken(colour, 0.03)) : topFill(colour)}
         />
       </Volume>
@@ -134,7 +134,7 @@ function Dome(shell: ShellProps): VNode {
 }
 
 function FlatSide(shell: ShellProps): VNode {
-  const face = outlineOf(shell.pose, ringsOf(shell, [[93, 0]]));
+  const face = posedOutline(shell.pose, ringsOf(shell, [[93, 0]]));
   return (
     <Texture of="powder">
       <path d={polygon(face)} fill={topFill(darken(shell.colour, 0.04))} />
@@ -143,7 +143,7 @@ function FlatSide(shell: ShellProps): VNode {
 }
 
 /** A baked shell around the origin, with no shadow. */
-export const Shell = stamp((shell: ShellProps) => {
+export const MacaronShell = stamp((shell: ShellProps) => {
   const parts = shell.upturned ? [Dome, Foot, FlatSide] : [Foot, Dome];
   return (
     <g>
@@ -162,7 +162,7 @@ export const PipedRound = stamp(({ colour, radius, height }: PipedProps) => {
     radius * sin(lerp(105, 0, share)),
     height * sin(share * 90),
   ];
-  const outline = polygon(outlineOf(LEVEL, sample(12, ringAt)));
+  const outline = polygon(posedOutline(LEVEL, sample(12, ringAt)));
   return (
     <g>
       <path d={outline} transform="translate(3 4)" fill={darken(colour, 0.5)} fill-opacity={0.3} />

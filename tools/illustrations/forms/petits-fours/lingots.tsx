@@ -12,7 +12,7 @@ import { toppedPiece } from "../figures";
 import { type DrawnLayer, splitBody } from "../layers";
 import { Spread } from "../spread";
 import { Biscuit, type BiscuitProps, type BiscuitShape } from "./biscuit";
-import { Hollow, moulded } from "./moulded";
+import { moulded, TinHollow } from "./moulded";
 
 const INGOT: BiscuitShape = {
   halfWidth: 104,
@@ -77,6 +77,6 @@ function drawInHollow(layers: readonly DrawnLayer[], variant: number): Figure {
 
 export default moulded(batchOf({ drawPiece, columns: 3, rows: 3 }), {
   filled: { drawPiece: drawInHollow, columns: 3, rows: 4 },
-  empty: <Hollow outline={rectangle(108, 60, 8)} metal={NON_STICK} />,
+  empty: <TinHollow outline={rectangle(108, 60, 8)} metal={NON_STICK} />,
   plate: NON_STICK,
 });

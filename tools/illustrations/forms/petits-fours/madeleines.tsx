@@ -28,7 +28,7 @@ import type { ColourName } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
 import { toppedPiece } from "../figures";
 import { type DrawnLayer, splitBody } from "../layers";
-import { Hollow, moulded } from "./moulded";
+import { moulded, TinHollow } from "./moulded";
 
 const RIBS = 8;
 const SHELL_DEPTH = 34;
@@ -118,7 +118,7 @@ const ShellHollow = stamp(() => {
   );
   return (
     <g>
-      <Hollow outline={OUTLINE} metal={GILT_TIN} />
+      <TinHollow outline={OUTLINE} metal={GILT_TIN} />
       <path d={grooves.join("")} fill={lighten(GILT_TIN, 0.4)} />
     </g>
   );

@@ -56,7 +56,7 @@ export function moulded(turnedOut: SolidForm, moulds: Moulds): SolidForm {
   };
 }
 
-export function Hollow({ outline, metal }: { outline: readonly Point[]; metal: string }): VNode {
+export function TinHollow({ outline, metal }: { outline: readonly Point[]; metal: string }): VNode {
   return (
     <path
       d={polygon(projectAll(outline))}

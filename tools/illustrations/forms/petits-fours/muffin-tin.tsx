@@ -4,7 +4,7 @@ import { clipAbove, round } from "../../kit/surface";
 import { NON_STICK } from "../../kit/tin-colours";
 import type { SolidForm } from "../form";
 import type { DrawnLayer } from "../layers";
-import { Hollow, moulded } from "./moulded";
+import { moulded, TinHollow } from "./moulded";
 
 const RADIUS = 108;
 const OPENING = round(RADIUS);
@@ -21,7 +21,7 @@ export function bakedInMuffinTin(turnedOut: SolidForm, drawContents: DrawContent
   }
   return moulded(turnedOut, {
     filled: { drawPiece, columns: 3, rows: 2 },
-    empty: <Hollow outline={circle(RADIUS)} metal={NON_STICK} />,
+    empty: <TinHollow outline={circle(RADIUS)} metal={NON_STICK} />,
     plate: NON_STICK,
   });
 }

@@ -17,7 +17,7 @@ const RADII = [56, 80, 76, 57, 33, 14, 0];
 const HEIGHTS = [0, 17, 42, 66, 87, 107, 132];
 
 /** A meringue from a star nozzle, 160 wide, standing on the origin. */
-export const Kiss = stamp(
+export const MeringueKiss = stamp(
   ({ colour = COLOURS.blanc, ...attitude }: Attitude & { colour?: string }) => {
     const skin: Skin = (u, v) => {
       const groove = 1 - Math.abs(sin(u * 180 * RIDGES)) ** 1.3;
@@ -37,7 +37,7 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   const [{ colour }, ...above] = splitBody(layers, "blanc");
   const top = round(60, { at: [0, -50], dome: 66 });
   return toppedPiece(
-    { body: <Kiss colour={colour} />, footprint: round(86), height: 132, top },
+    { body: <MeringueKiss colour={colour} />, footprint: round(86), height: 132, top },
     above,
     variant,
   );

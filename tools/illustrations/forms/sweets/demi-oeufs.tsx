@@ -3,15 +3,15 @@ import { round } from "../../kit/surface";
 import { batchOf } from "../batch";
 import { levelFigure } from "../figures";
 import type { FormProps, SolidForm } from "../form";
+import { ChocolateDome } from "./chocolate-dome";
 import { outerColour } from "./coats";
-import { EGG_RIM, EggShell } from "./easter-egg";
-import { drawMould, drawUpturnedMould, Hollow } from "./mould";
-import { UpturnedShell } from "./upturned-shell";
+import { EGG_RIM, HalfEgg } from "./easter-egg";
+import { Cavity, drawMould, drawUpturnedMould } from "./mould";
 
 const FOOTPRINT = round(150, { halfDepth: 138 });
 const MOULD = { outline: EGG_RIM, columns: 2, rows: 2 };
 
-function shellsOf(Shell: typeof EggShell): SolidForm {
+function shellsOf(Shell: typeof HalfEgg): SolidForm {
   return batchOf({
     drawPiece: (layers) => levelFigure(<Shell colour={outerColour(layers)} />, FOOTPRINT, 62),
     columns: 2,
@@ -19,8 +19,8 @@ function shellsOf(Shell: typeof EggShell): SolidForm {
   });
 }
 
-const open = shellsOf(EggShell);
-const upturned = shellsOf(UpturnedShell);
+const open = shellsOf(HalfEgg);
+const upturned = shellsOf(ChocolateDome);
 
 /** Shells lie on their rims to drain on a rack, still in their mould, or to melt flat in a pan. */
 function draw(props: FormProps): Figure {
@@ -28,7 +28,7 @@ function draw(props: FormProps): Figure {
   if (props.place === "poêle") return upturned.draw(props);
   if (props.place !== "moule") return open.draw(props);
   return drawMould(MOULD, props.layers, (layers) => (
-    <Hollow outline={EGG_RIM} colour={outerColour(layers)} />
+    <Cavity outline={EGG_RIM} colour={outerColour(layers)} />
   ));
 }
 

@@ -6,7 +6,7 @@ import type { Point } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { coatFill, linear, warmed } from "../../kit/paint";
 import { taper } from "../../kit/paths";
-import { Hollow } from "./mould";
+import { Cavity } from "./mould";
 
 export const EGG = { radius: 100, height: 270 };
 
@@ -60,7 +60,7 @@ export const EasterEgg = stamp(({ colour, footless }: { colour: string; footless
 ));
 
 /** An empty half, lying on its back at the origin with its shadow. */
-export const EggShell = stamp(({ colour }: { colour: string }) => (
+export const HalfEgg = stamp(({ colour }: { colour: string }) => (
   <g>
     <Shadow at={[0, 6]} rx={125} ry={40} />
     <path d="M-153-62C-150 0-90 34-20 34S146-6 153-62Z" fill={coatFill(colour)} />
@@ -74,7 +74,7 @@ export const EggShell = stamp(({ colour }: { colour: string }) => (
       opacity={0.55}
     />
     <At at={[0, -62]}>
-      <Hollow outline={EGG_RIM} colour={colour} />
+      <Cavity outline={EGG_RIM} colour={colour} />
     </At>
   </g>
 ));

@@ -12,8 +12,8 @@ import { evenly } from "../../kit/shading";
 import { pointOn, raised, rectangular } from "../../kit/surface";
 import { POLYCARBONATE } from "../../kit/tin-colours";
 import { type DrawnLayer, lastProgress } from "../layers";
+import { ChocolateDome, SHELL_HALF_LENGTH } from "./chocolate-dome";
 import { outerColour } from "./coats";
-import { SHELL_HALF_LENGTH, UpturnedShell } from "./upturned-shell";
 
 const PLATE = rectangular(410, 340);
 const THICKNESS = 40;
@@ -26,7 +26,7 @@ type Mould = {
 };
 
 /** A rounded hollow around the origin. The light falls on its far right wall. */
-export function Hollow({ outline, colour }: { outline: readonly Point[]; colour: string }): VNode {
+export function Cavity({ outline, colour }: { outline: readonly Point[]; colour: string }): VNode {
   const edge = projectAll(outline);
   const litWall = sample(5, (share) => scaled(along(edge, share * 0.2), 0.72));
   return (
@@ -76,7 +76,7 @@ export function drawMould(
         const contents = index < reached ? layers : layers.slice(0, -1);
         return (
           <At at={at}>
-            <Hollow outline={outline} colour={POLYCARBONATE} />
+            <Cavity outline={outline} colour={POLYCARBONATE} />
             {contents.length > 0 && drawContents(contents, index)}
           </At>
         );
@@ -91,7 +91,7 @@ export function drawMould(
 export function drawUpturnedMould(mould: Mould, layers: readonly DrawnLayer[]): Figure {
   const halfLength = Math.max(...mould.outline.map(([x]) => x));
   return drawMould(mould, layers, () => (
-    <UpturnedShell colour={outerColour(layers)} scale={halfLength / SHELL_HALF_LENGTH} moulded />
+    <ChocolateDome colour={outerColour(layers)} scale={halfLength / SHELL_HALF_LENGTH} moulded />
   ));
 }
 

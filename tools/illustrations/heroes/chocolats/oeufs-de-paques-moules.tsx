@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { EasterEgg, EggShell } from "../../forms/sweets/easter-egg";
+import { EasterEgg, HalfEgg } from "../../forms/sweets/easter-egg";
 import { At, stamp } from "../../kit/at";
 import { warmed } from "../../kit/paint";
 import { Plate } from "../../kit/plate";
@@ -24,7 +24,7 @@ export default function OeufsDePaques(): VNode {
         <EasterEgg colour={CHOCOLATE} />
         <Ribbon colour="#e6b84c" />
       </At>
-      <EggShell at={[280, 585]} colour={CHOCOLATE} turn={-8} scale={0.82} />
+      <HalfEgg at={[280, 585]} colour={CHOCOLATE} turn={-8} scale={0.82} />
       <At at={[540, 640]} scale={1.85}>
         <EasterEgg colour={CHOCOLATE} />
         <Ribbon colour="#d9607a" />

@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
 import { RisenShell, UpturnedShell } from "../../forms/macarons/coques";
-import { Shell } from "../../forms/macarons/shell";
+import { MacaronShell } from "../../forms/macarons/shell";
 import { CrackedShell } from "../../ingredients/dairy/egg";
 import { At } from "../../kit/at";
 import { Tray } from "../../kit/boards";
@@ -30,7 +30,7 @@ export default function CoquesALaMeringueFrancaise(): VNode {
         <UpturnedShell colour={shell} />
       </At>
       <Shadow at={[560, 622]} rx={120} ry={46} />
-      <Shell at={[556, 590]} scale={SCALE} colour={shell} pose={{ tilt: 0.3, lean: -22 }} />
+      <MacaronShell at={[556, 590]} scale={SCALE} colour={shell} pose={{ tilt: 0.3, lean: -22 }} />
       <CrackedShell at={[96, 690]} scale={1.4} yolk />
       <CrackedShell at={[206, 730]} scale={1.3} />
     </g>

@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { Kiss } from "../../forms/petits-fours/rosaces";
+import { MeringueKiss } from "../../forms/petits-fours/rosaces";
 import { At } from "../../kit/at";
 import type { Point } from "../../kit/maths";
 import { bowlOf } from "../../places/bowl";
@@ -26,12 +26,12 @@ export default function PetitesMeringues({ palette }: HeroProps): VNode {
       <At at={[590, 520]}>
         <Filled vessel={bowlOf({ ...DISH, inside: palette.enamel })} palette={palette}>
           {HEAP.map((at) => (
-            <Kiss at={at} turn={at[0] / 11} scale={1.25} tip={8} />
+            <MeringueKiss at={at} turn={at[0] / 11} scale={1.25} tip={8} />
           ))}
         </Filled>
       </At>
-      <Kiss at={[190, 600]} scale={1.4} />
-      <Kiss at={[410, 670]} scale={1.4} facing={150} />
+      <MeringueKiss at={[190, 600]} scale={1.4} />
+      <MeringueKiss at={[410, 670]} scale={1.4} facing={150} />
     </g>
   );
 }

@@ -29,7 +29,7 @@ const FINISHES: Partial<Record<DrawnLayer["name"], FinishName>> = {
   "filets blancs": "piping",
 };
 
-const FACINGS = [-5, 4, 0] as const;
+const SKEWS = [-5, 4, 0] as const;
 const BARE_EDGE = 10;
 
 export function matterOf({ name }: ColourLayer): Matter {
@@ -37,8 +37,8 @@ export function matterOf({ name }: ColourLayer): Matter {
 }
 
 /** Nobody lays a tray quite straight. */
-export function facingOf(variant: number): number {
-  return inTurn(FACINGS, variant);
+export function skewOf(variant: number): number {
+  return inTurn(SKEWS, variant);
 }
 
 function finishOf(matter: Matter, layers: readonly DrawnLayer[]): FinishName | undefined {
@@ -69,7 +69,7 @@ export function cutPiece({ look, footprint, body, above, variant, filling }: Pie
         colour={body.colour}
         matter={matter}
         finish={finish}
-        facing={facingOf(variant)}
+        facing={skewOf(variant)}
         {...look}
       />
       <g transform={`translate(0 ${-thickness})`}>

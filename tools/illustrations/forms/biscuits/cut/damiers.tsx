@@ -10,7 +10,7 @@ import { batchOf } from "../../batch";
 import { levelFigure } from "../../figures";
 import { coloursOf, type DrawnLayer, splitBody } from "../../layers";
 import { lieOf } from "./cut-biscuit";
-import { facingOf, matterOf } from "./cut-piece";
+import { matterOf, skewOf } from "./cut-piece";
 import { Cutout, faceOf, type Lie, type Matter, onFace, Sides } from "./cutout";
 
 export type Doughs = { light: string; dark: string };
@@ -55,7 +55,7 @@ export function doughsOf(layers: readonly DrawnLayer[]): Doughs {
 
 function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   const [body] = splitBody(layers, "biscuit");
-  const lie = lieOf({ facing: facingOf(variant) });
+  const lie = lieOf({ facing: skewOf(variant) });
   const art = (
     <Chequered
       {...doughsOf(layers)}

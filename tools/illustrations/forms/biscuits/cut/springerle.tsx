@@ -8,7 +8,7 @@ import { levelFigure } from "../../figures";
 import { coloursOf, type DrawnLayer, splitBody } from "../../layers";
 import { Embossing, type Motif } from "./carvings";
 import { CutBiscuit, lieOf } from "./cut-biscuit";
-import { facingOf } from "./cut-piece";
+import { skewOf } from "./cut-piece";
 import { type Lie, riseOf } from "./cutout";
 
 const FOOTPRINT = rectangular(92, 90);
@@ -41,7 +41,7 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
       colour={(cap ?? body).colour}
       risen={cap !== undefined}
       motif={inTurn(MOTIFS, variant)}
-      facing={facingOf(variant)}
+      facing={skewOf(variant)}
     />
   );
   return levelFigure(art, FOOTPRINT, CAP);

@@ -29,7 +29,7 @@ const HEADROOM = RIDGE_HEIGHT - 130;
 
 type Look = { colour: string; piped: boolean };
 
-export function lookOf(layers: readonly DrawnLayer[]): Look {
+export function houseLookOf(layers: readonly DrawnLayer[]): Look {
   const [{ colour }, ...above] = splitBody(layers, "brun doré");
   return { colour, piped: hasLayer(above, "filets blancs") };
 }

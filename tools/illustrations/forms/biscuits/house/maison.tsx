@@ -13,7 +13,7 @@ import type { SolidForm } from "../../form";
 import { coloursOf, type DrawnLayer, hasLayer } from "../../layers";
 import { SNOW } from "../cut/coatings";
 import { GABLE, ROOF, WALL } from "./house-panels";
-import { HouseWalls, houseFigure, lookOf } from "./house-walls";
+import { HouseWalls, houseFigure, houseLookOf } from "./house-walls";
 import {
   EAVES_HEIGHT,
   FACING,
@@ -167,7 +167,7 @@ export function drawHouse(
   const sweets = hasLayer(layers, "amandes");
   const art = (
     <GingerbreadHouse
-      {...lookOf(layers)}
+      {...houseLookOf(layers)}
       ridge={icicles || coloursOf(layers).length > 1}
       icicles={icicles}
       sweets={sweets}

@@ -10,7 +10,7 @@ import { lieOf } from "../cut/cut-biscuit";
 import { matterOf } from "../cut/cut-piece";
 import { Cutout, type Matter, OnFace } from "../cut/cutout";
 import { PANELS, type PanelName, PanelPiping } from "./house-panels";
-import { lookOf } from "./house-walls";
+import { houseLookOf } from "./house-walls";
 
 const THICKNESS = 16;
 const LAID_OUT: { panel: PanelName; spot: Point }[] = [
@@ -39,7 +39,12 @@ function draw({ layers }: FormProps): Figure {
   const art = (
     <g>
       {LAID_OUT.map(({ panel, spot }) => (
-        <LyingPanel {...lookOf(layers)} at={project(spot)} panel={panel} matter={matterOf(body)} />
+        <LyingPanel
+          {...houseLookOf(layers)}
+          at={project(spot)}
+          panel={panel}
+          matter={matterOf(body)}
+        />
       ))}
     </g>
   );

@@ -1,7 +1,7 @@
 import type { Figure } from "../../../figure";
 import type { FormProps, SolidForm } from "../../form";
 import { GABLE, WALL } from "./house-panels";
-import { FrontGable, houseFigure, lookOf, PropGlass } from "./house-walls";
+import { FrontGable, houseFigure, houseLookOf, PropGlass } from "./house-walls";
 import { inHouse, RIDGE_HEIGHT, Seam } from "./standing-panel";
 
 const LEFT_FOOT = inHouse([-GABLE.halfWidth, WALL.halfWidth]);
@@ -11,7 +11,7 @@ function draw({ layers }: FormProps): Figure {
   const art = (
     <g>
       <PropGlass />
-      <FrontGable {...lookOf(layers)} />
+      <FrontGable {...houseLookOf(layers)} />
       <Seam from={LEFT_FOOT} to={RIGHT_FOOT} radius={15} />
     </g>
   );

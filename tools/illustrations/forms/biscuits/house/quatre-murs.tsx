@@ -1,7 +1,7 @@
 import type { Figure } from "../../../figure";
 import type { FormProps, SolidForm } from "../../form";
 import { GABLE, WALL } from "./house-panels";
-import { HouseWalls, houseFigure, lookOf } from "./house-walls";
+import { HouseWalls, houseFigure, houseLookOf } from "./house-walls";
 import { EAVES_HEIGHT, inHouse, RIDGE_HEIGHT, Seam } from "./standing-panel";
 
 const PEAK = inHouse([0, WALL.halfWidth], RIDGE_HEIGHT);
@@ -12,7 +12,7 @@ const NOZZLE = inHouse([GABLE.halfWidth, -80], EAVES_HEIGHT);
 function draw({ layers }: FormProps): Figure {
   const art = (
     <g>
-      <HouseWalls {...lookOf(layers)} stage="closed" />
+      <HouseWalls {...houseLookOf(layers)} stage="closed" />
       <Seam from={LEFT_EAVE} to={PEAK} />
       <Seam from={PEAK} to={NEAR_EAVE} />
       <Seam from={NOZZLE} to={NEAR_EAVE} />

@@ -1,6 +1,6 @@
 import type { SolidForm } from "../../form";
 import { GABLE } from "./house-panels";
-import { HouseWalls, houseFigure, lookOf } from "./house-walls";
+import { HouseWalls, houseFigure, houseLookOf } from "./house-walls";
 import { EAVES_HEIGHT, inHouse } from "./standing-panel";
 
 const WALL_TOP = inHouse([GABLE.halfWidth, -80], EAVES_HEIGHT);
@@ -9,5 +9,5 @@ export default {
   kind: "solid",
   usualPlace: "assiette",
   draw: ({ layers }) =>
-    houseFigure(<HouseWalls {...lookOf(layers)} stage="open" propped />, WALL_TOP),
+    houseFigure(<HouseWalls {...houseLookOf(layers)} stage="open" propped />, WALL_TOP),
 } satisfies SolidForm;

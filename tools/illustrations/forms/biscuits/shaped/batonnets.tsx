@@ -8,7 +8,7 @@ import { rectangular } from "../../../kit/surface";
 import { batchOf } from "../../batch";
 import { levelFigure } from "../../figures";
 import { coloursOf, type DrawnLayer, splitBody } from "../../layers";
-import { cutPiece, facingOf } from "../cut/cut-piece";
+import { cutPiece, skewOf } from "../cut/cut-piece";
 import { Underneath } from "../cut/cutout";
 
 const FOOTPRINT = rectangular(120, 44, { scale: 0.6 });
@@ -34,7 +34,7 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   const [body, ...above] = splitBody(layers, "doré");
   const { name, colour } = coloursOf(above).at(-1) ?? body;
   if (name === "pâte crue" || name === "chocolat noir") {
-    return levelFigure(<RoundStick colour={colour} bend={facingOf(variant)} />, FOOTPRINT, WIDTH);
+    return levelFigure(<RoundStick colour={colour} bend={skewOf(variant)} />, FOOTPRINT, WIDTH);
   }
   const piece = cutPiece({
     look: { shape: "stick", thickness: 20 },

@@ -12,7 +12,7 @@ import { levelFigure } from "../../figures";
 import { type DrawnLayer, hasLayer, splitBody } from "../../layers";
 import { grains, SNOW } from "../cut/coatings";
 import { lieOf } from "../cut/cut-biscuit";
-import { facingOf, matterOf } from "../cut/cut-piece";
+import { matterOf, skewOf } from "../cut/cut-piece";
 import { type Lie, onFace } from "../cut/cutout";
 
 const BEND_RADIUS = 76;
@@ -65,7 +65,7 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
       raw={matterOf(body) === "raw"}
       sugared={hasLayer(above, "sucre glace")}
       tilt={0.6}
-      facing={2 * facingOf(variant)}
+      facing={2 * skewOf(variant)}
     />
   );
   return levelFigure(art, round(100, { halfDepth: 80 }), 44);

@@ -13,7 +13,7 @@ import { batchOf } from "../../batch";
 import { levelFigure } from "../../figures";
 import { type DrawnLayer, splitBody } from "../../layers";
 import { lieOf } from "../cut/cut-biscuit";
-import { facingOf, matterOf } from "../cut/cut-piece";
+import { matterOf, skewOf } from "../cut/cut-piece";
 import { faceOf, type Lie, onFace, Underneath } from "../cut/cutout";
 import { Room } from "./room";
 
@@ -107,7 +107,7 @@ export const Spritz = stamp(({ colour, raw, dipped, ...rest }: Props) => {
 
 function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   const [body, ...above] = splitBody(layers, "blond");
-  const lie = lieOf({ facing: facingOf(variant), tilt: 0.62 });
+  const lie = lieOf({ facing: skewOf(variant), tilt: 0.62 });
   const art = (
     <Spritz
       {...lie}

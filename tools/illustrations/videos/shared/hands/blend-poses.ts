@@ -1,4 +1,4 @@
-import { type Finger, POSES, type Pose } from "../../../kit/hand-poses";
+import { type Finger, type HandPose, POSES } from "../../../kit/hand-poses";
 import { lerp, towards } from "../../../kit/maths";
 
 const NUMBER = / ?-?[\d.]+/g;
@@ -12,7 +12,7 @@ function blendNumbers(from: string, to: string, share: number): string {
 }
 
 /** Between two poses that have the same joints. */
-export function blendPoses(from: Pose, to: Pose, share: number): Pose {
+export function blendPoses(from: HandPose, to: HandPose, share: number): HandPose {
   const fingers = (side: "far" | "near"): Finger[] =>
     from[side].map(({ joints, nail }, index) => ({
       joints: blendNumbers(joints, to[side][index]?.joints ?? joints, share),
@@ -30,6 +30,6 @@ export function blendPoses(from: Pose, to: Pose, share: number): Pose {
 }
 
 /** Fingers that pinch at 0, and have let go at 1. */
-export function lettingGo(share: number): Pose {
+export function lettingGo(share: number): HandPose {
   return blendPoses(POSES.pinch, POSES.hold, share);
 }

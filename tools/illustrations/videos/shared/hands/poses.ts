@@ -1,7 +1,7 @@
-import { POSES, type Pose } from "../../../kit/hand-poses";
+import { type HandPose, POSES } from "../../../kit/hand-poses";
 
 /** From the side, leaning on the heel of the palm with the fingers raised. */
-export const HEEL: Pose = {
+export const HEEL: HandPose = {
   wrist: [50, -66],
   arm: -38,
   far: [
@@ -19,7 +19,7 @@ export const HEEL: Pose = {
 };
 
 /** Arched over a ball that stands on the origin, with the fingertips on the table. */
-export const CAGE: Pose = {
+export const CAGE: HandPose = {
   wrist: [140, -146],
   arm: -20,
   far: [
@@ -37,7 +37,7 @@ export const CAGE: Pose = {
 };
 
 /** The thumb reaches down to (44, 66), well below the fingers. */
-export const THUMB_DOWN: Pose = {
+export const THUMB_DOWN: HandPose = {
   ...POSES.hold,
   near: POSES.hold.near.with(1, {
     joints: "150 -98 74, 112 -28 54, 90 6 42, 68 38 38, 44 66 31",
@@ -46,7 +46,7 @@ export const THUMB_DOWN: Pose = {
 };
 
 /** A pinch whose thumb has slid up the fingertips. */
-export const RUBBED: Pose = {
+export const RUBBED: HandPose = {
   ...POSES.pinch,
   far: [
     { joints: "90 -174 38, 20 -176 33, -20 -154 29, -42 -122 25" },
@@ -60,7 +60,7 @@ export const RUBBED: Pose = {
 };
 
 /** The forefinger and the middle finger, pressing side by side. */
-export const TWO_FINGERS: Pose = {
+export const TWO_FINGERS: HandPose = {
   ...POSES.point,
   far: [
     ...POSES.point.far.slice(0, 2),

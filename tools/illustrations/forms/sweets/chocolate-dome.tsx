@@ -8,7 +8,7 @@ const DOME =
   "M-150 0C-150-76-90-118-26-118 60-118 150-62 150 0 150 36 60 70-26 70-96 70-150 42-150 0Z";
 
 /** A shell of chocolate resting on its rim. While `moulded`, it is seen through the plastic. */
-export const UpturnedShell = stamp(({ colour, moulded }: { colour: string; moulded?: boolean }) => (
+export const ChocolateDome = stamp(({ colour, moulded }: { colour: string; moulded?: boolean }) => (
   <g>
     <Shadow rx={140} ry={62} />
     <path d={DOME} fill={coatFill(colour)} />
