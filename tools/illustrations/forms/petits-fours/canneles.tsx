@@ -20,7 +20,7 @@ import { COPPER } from "../../utensils/pan-handle";
 import { batchOf } from "../batch";
 import { toppedPiece } from "../figures";
 import { type DrawnLayer, splitBody } from "../layers";
-import { strewnOver } from "../viennoiseries/crumb";
+import { strewnOver } from "../viennoiseries/crumb-face";
 import { moulded } from "./moulded";
 
 const FLUTES = 12;

@@ -13,11 +13,11 @@ import { slivers } from "./lamination";
 import { oval, swept } from "./silhouettes";
 
 /** A slice of a rolled dough, spiral up. Its middle stands `rise` above its rim. */
-export type Spiral = { radius: number; height: number; rise: number; turns: number };
+export type CoilShape = { radius: number; height: number; rise: number; turns: number };
 
 /** From the middle at 0 to the rim at 1. `outwards` is in turns: the filling lies at -0.5. */
-export function onSpiral(
-  { radius, height, rise, turns }: Spiral,
+export function onCoil(
+  { radius, height, rise, turns }: CoilShape,
   share: number,
   outwards = 0,
 ): Point {
@@ -30,14 +30,14 @@ export function onSpiral(
   );
 }
 
-type Props = { spiral: Spiral; bake: Bake; filling: string };
+type Props = { spiral: CoilShape; bake: Bake; filling: string };
 
 const HALF_WIDTH = 0.29;
 
 export function Coil({ spiral, bake, filling }: Props): VNode {
   const { radius, height, rise, turns } = spiral;
   const track = (outwards: number): Point[] =>
-    sample(Math.round(turns * 30), (share) => onSpiral(spiral, share, outwards));
+    sample(Math.round(turns * 30), (share) => onCoil(spiral, share, outwards));
   const ribbon = [...track(HALF_WIDTH), ...track(-HALF_WIDTH).toReversed()];
   const ridge = times(3, (step) => polygon(shifted(ribbon, [0, -step * 3]))).join("");
   const leaves = (offset: number, width: number): string =>

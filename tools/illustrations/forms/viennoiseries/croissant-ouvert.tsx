@@ -11,7 +11,7 @@ import type { FormProps, SolidForm } from "../form";
 import { coloursOf, isApplied } from "../layers";
 import { bakeOf } from "./bake";
 import { Croissant } from "./croissant";
-import { Crumb } from "./crumb";
+import { CrumbFace } from "./crumb-face";
 import { Crust } from "./crust";
 import { bezier, swept } from "./silhouettes";
 
@@ -54,12 +54,12 @@ function draw({ layers }: FormProps): Figure {
     <g>
       <CastShadow d={blob(shifted(FACE, [0, THICKNESS]))} height={12} opacity={0.5} />
       <Crust d={swept(FACE, [0, THICKNESS])} bake={bake} depth={14} paleFoot={0} />
-      <Crumb outline={FACE} bake={bake} colour={COLOURS.ivoire}>
+      <CrumbFace outline={FACE} bake={bake} colour={COLOURS.ivoire}>
         <Cells />
         {isApplied(layers, "nappage") && (
           <Glow at={[-60, 20]} rx={300} ry={90} colour={COLOURS.miel} opacity={0.5} />
         )}
-      </Crumb>
+      </CrumbFace>
       {cream && (
         <Volume depth={9} shade={darken(cream.colour, 0.42)} shadeOpacity={0.9}>
           <path d={blob(wobble(crescent(0.7), 2))} fill={cream.colour} />

@@ -8,7 +8,7 @@ import { COLOURS } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
 import type { DrawnLayer } from "../layers";
 import { GOLDEN } from "./bake";
-import { Crumb } from "./crumb";
+import { CrumbFace } from "./crumb-face";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
 import { CUT_ALMOND, Mosaic } from "./mosaic";
@@ -24,9 +24,9 @@ const Croquant = stamp(() => {
     <g>
       <CastShadow d={blob(foot)} />
       <Crust d={swept(foot, [0, -THICKNESS])} bake={GOLDEN} depth={10} paleFoot={0} />
-      <Crumb outline={face} bake={GOLDEN} colour={COLOURS.biscuit}>
+      <CrumbFace outline={face} bake={GOLDEN} colour={COLOURS.biscuit}>
         <Mosaic outline={face} fruits={[CUT_ALMOND]} size={22} spacing={50} />
-      </Crumb>
+      </CrumbFace>
     </g>
   );
 });

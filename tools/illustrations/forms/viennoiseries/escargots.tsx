@@ -8,10 +8,10 @@ import { Raisin } from "../../toppings/fruit/dried-fruit";
 import { batchOf } from "../batch";
 import { type DrawnLayer, isApplied } from "../layers";
 import { type BakeProps, bakeOf, fillingOf } from "./bake";
-import { Coil, onSpiral, type Spiral } from "./coil";
+import { Coil, type CoilShape, onCoil } from "./coil";
 import { garnished } from "./garnished";
 
-const SPIRAL: Spiral = { radius: 235, height: 44, rise: 16, turns: 3.2 };
+const SPIRAL: CoilShape = { radius: 235, height: 44, rise: 16, turns: 3.2 };
 
 type Props = BakeProps & { filling: string; raisins: boolean };
 
@@ -19,7 +19,7 @@ type Props = BakeProps & { filling: string; raisins: boolean };
 export const Escargot = stamp(({ bake, filling, raisins }: Props) => {
   const random = seeded("raisins");
   const spots = sample(raisins ? 21 : 0, (share) => ({
-    at: onSpiral(SPIRAL, Math.sqrt(lerp(0.03, 0.86, share)) + random.around(0.012), -0.52),
+    at: onCoil(SPIRAL, Math.sqrt(lerp(0.03, 0.86, share)) + random.around(0.012), -0.52),
   }));
   return (
     <g>

@@ -54,7 +54,7 @@ function Ribs({ upturned = false }: { upturned?: boolean }): VNode {
 }
 
 /** The glazed earthenware mould, standing on the origin around its children. */
-export function Mould({ children }: { children: ComponentChildren }): VNode {
+export function KouglofMould({ children }: { children: ComponentChildren }): VNode {
   return (
     <g>
       <Shadow at={[20, 0]} rx={230} opacity={0.45} />
@@ -86,7 +86,7 @@ export function Chimney({ foot, shade }: { foot: number; shade: string }): VNode
 }
 
 /** Upside down, with its mouth on the origin. */
-export function UpturnedMould(): VNode {
+export function UpturnedKouglofMould(): VNode {
   return (
     <g>
       <Cylinder radius={RADIUS} topRadius={RADIUS - 4} height={LIP} colour={EARTHENWARE} />
@@ -111,10 +111,10 @@ export function drawKouglofMould(layers: readonly DrawnLayer[]): Figure {
   const level = isRaw(bake) ? HEIGHT - 50 : HEIGHT + 22;
   const chimneyFoot = level + 26;
   const art = (
-    <Mould>
+    <KouglofMould>
       <Bun at={[0, -level]} radius={RADIUS - 32} height={158} bake={bake} />
       <Chimney foot={chimneyFoot} shade={shadeOf(bake)} />
-    </Mould>
+    </KouglofMould>
   );
   const top = round(RADIUS - 70, { at: [0, -chimneyFoot], hole: 0.7 });
   return { ...garnished({ ...MOULD, art, top }, layers), workPoint: [150, -level] };

@@ -10,17 +10,20 @@ import { project, projectAll } from "../../kit/projection";
 import { clipAbove, raised, rectangular } from "../../kit/surface";
 import { type Wall, wallsOf } from "../../kit/walls";
 
-export const LOAF = rectangular(350, 150, { turn: -24 });
+export const TIN_FOOTPRINT = rectangular(350, 150, { turn: -24 });
 export const TIN_HEIGHT = 150;
 const METAL = "#9aa2ab";
 
 export function loafOutline(corner: number): Point[] {
-  return turned(rectangle(LOAF.halfWidth, LOAF.halfDepth, corner), LOAF.turn);
+  return turned(
+    rectangle(TIN_FOOTPRINT.halfWidth, TIN_FOOTPRINT.halfDepth, corner),
+    TIN_FOOTPRINT.turn,
+  );
 }
 
 /** From along and across the loaf, in pixels, to the picture. */
 export function onLoaf(point: Point, height: number): Point {
-  return project(rotated(point, LOAF.turn), height);
+  return project(rotated(point, TIN_FOOTPRINT.turn), height);
 }
 
 export function LoafShadow(): VNode {
@@ -48,7 +51,7 @@ export function LoafTin({ children }: { children: ComponentChildren }): VNode {
         ])}
         {...lip}
       />
-      <g clip-path={clipAbove(raised(LOAF, TIN_HEIGHT))}>{children}</g>
+      <g clip-path={clipAbove(raised(TIN_FOOTPRINT, TIN_HEIGHT))}>{children}</g>
       <path d={nearLip.join("")} fill="none" {...lip} />
     </g>
   );

@@ -4,7 +4,7 @@ import { circle, shifted, turned } from "../../kit/outlines";
 import { topFill } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { strewnOver } from "./crumb";
+import { strewnOver } from "./crumb-face";
 
 export type CutFruit = { flesh: string; skin: string };
 
@@ -22,7 +22,7 @@ type Props = {
   spacing: number;
 };
 
-/** Fruit and nuts sliced through, to set in a `Crumb`. */
+/** Fruit and nuts sliced through, to set in a `CrumbFace`. */
 export function Mosaic({ outline, fruits, size, spacing }: Props): VNode {
   const random = seeded(outline.length + size);
   return (

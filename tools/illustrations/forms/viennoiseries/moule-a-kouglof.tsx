@@ -10,7 +10,7 @@ import { spotsAround } from "../../toppings/laying";
 import { Almond } from "../../toppings/nuts/almond";
 import type { FormProps, SolidForm } from "../form";
 import { progressOf, splitBody } from "../layers";
-import { Chimney, EARTHENWARE, MOULD, Mould } from "./kouglof-mould";
+import { Chimney, EARTHENWARE, KouglofMould, MOULD } from "./kouglof-mould";
 import { bezier, strand } from "./silhouettes";
 
 const FLUTES = 14;
@@ -42,7 +42,7 @@ function draw({ layers }: FormProps): Figure {
   const flutes = backToFront(spotsAround(FLOOR, 1, FLUTES));
   const filled = flutes.filter(({ order }) => 1 - order <= progressOf(layers, "amandes"));
   const art = (
-    <Mould>
+    <KouglofMould>
       <Disc at={add(FLOOR.at, [0, -44])} radius={280} fill={darken(greased, 0.25)} />
       {flutes.map(({ angle }) => (
         <Flute angle={angle} colour={greased} />
@@ -52,7 +52,7 @@ function draw({ layers }: FormProps): Figure {
         <Almond at={at} turn={heading(at, FLOOR.at)} shape={index % 3} scale={0.9} blanched />
       ))}
       <Chimney foot={FLOOR_HEIGHT} shade={darken(EARTHENWARE, 0.3)} />
-    </Mould>
+    </KouglofMould>
   );
   return { ...MOULD, art, top: FLOOR, workPoint: pointOn(FLOOR, [0.95, -0.2]) };
 }

@@ -12,7 +12,7 @@ import type { FormProps, SolidForm } from "../form";
 import { type BakeProps, bakeOf, isRaw, shadeOf } from "./bake";
 import { Crust, SHELTERED } from "./crust";
 import { garnished } from "./garnished";
-import { LOAF, LoafShadow, LoafTin, loafOutline, onLoaf, TIN_HEIGHT } from "./loaf-tin";
+import { LoafShadow, LoafTin, loafOutline, onLoaf, TIN_FOOTPRINT, TIN_HEIGHT } from "./loaf-tin";
 import { swept } from "./silhouettes";
 
 export const PAIRS = 4;
@@ -21,7 +21,7 @@ export const SPACING = 168;
 /** The sides that the tin moulded, with a pale seam wherever two balls have joined. */
 function Flanks({ bake }: BakeProps): VNode {
   const onSide = (ball: number, height: number): Point =>
-    onLoaf([(ball - PAIRS / 2) * SPACING, LOAF.halfDepth], height);
+    onLoaf([(ball - PAIRS / 2) * SPACING, TIN_FOOTPRINT.halfDepth], height);
   const foot = projectAll(loafOutline(60));
   const sides = swept(foot, [0, -TIN_HEIGHT - 16], (share) => lerp(0.95, 1.01, share));
   const seams = times(PAIRS - 1, (ball) =>
@@ -90,7 +90,7 @@ export function tinLoafOf(Top: Top): SolidForm {
       );
     const height = TIN_HEIGHT + (isRaw(bake) ? 30 : 100);
     return garnished(
-      { art, footprint: LOAF, height, top: raised(inset(LOAF, 30), height) },
+      { art, footprint: TIN_FOOTPRINT, height, top: raised(inset(TIN_FOOTPRINT, 30), height) },
       layers,
     );
   }

@@ -11,7 +11,7 @@ import { SOURCE, Texture } from "../../kit/texture";
 import { batchOf } from "../batch";
 import type { DrawnLayer } from "../layers";
 import { type BakeProps, bakeOf, CUSTARD, GOLDEN } from "./bake";
-import { Crumb } from "./crumb";
+import { CrumbFace } from "./crumb-face";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
 import { blended, swept } from "./silhouettes";
@@ -54,7 +54,7 @@ function FriedFace({ face, bake }: BakeProps & { face: Point[] }): VNode {
   );
   return (
     <g>
-      <Crumb outline={face} bake={bake} colour={CUSTARD} />
+      <CrumbFace outline={face} bake={bake} colour={CUSTARD} />
       <g filter={filter(0.1, lace)}>
         <Crust d={blob(face)} bake={bake} depth={12} paleFoot={0} paleFlanks />
       </g>
@@ -86,7 +86,7 @@ export const BriocheSlice = stamp(({ bake, facing = -20 }: BakeProps & { facing?
         />
       </Texture>
       {bake.heat < GOLDEN.heat ? (
-        <Crumb outline={face} bake={GOLDEN} />
+        <CrumbFace outline={face} bake={GOLDEN} />
       ) : (
         <FriedFace face={face} bake={bake} />
       )}

@@ -1,21 +1,20 @@
 import type { VNode } from "preact";
 import { AlmondEar } from "../../forms/viennoiseries/almond-ear";
 import { glazed, MAHOGANY } from "../../forms/viennoiseries/bake";
-import { Crumb } from "../../forms/viennoiseries/crumb";
+import { CrumbFace } from "../../forms/viennoiseries/crumb-face";
 import { Crust } from "../../forms/viennoiseries/crust";
-import type { CutFruit } from "../../forms/viennoiseries/mosaic";
 import {
   CUT_ALMOND,
   CUT_FIG,
   CUT_PEEL,
   CUT_RAISIN,
+  type CutFruit,
   Mosaic,
 } from "../../forms/viennoiseries/mosaic";
 import { oval, swept } from "../../forms/viennoiseries/silhouettes";
 import { At } from "../../kit/at";
 import { CastShadow, Shadow } from "../../kit/light";
-import type { Point } from "../../kit/maths";
-import { scaled, sin } from "../../kit/maths";
+import { type Point, scaled, sin } from "../../kit/maths";
 import { shifted } from "../../kit/outlines";
 import { clip } from "../../kit/paint";
 import { wobble } from "../../kit/paths";
@@ -60,9 +59,9 @@ function Loaf(): VNode {
         </g>
       </Texture>
       <AlmondEar from={[100, -98]} to={[440, -226]} />
-      <Crumb outline={SECTION} bake={MAHOGANY} colour={CRUMB}>
+      <CrumbFace outline={SECTION} bake={MAHOGANY} colour={CRUMB}>
         <Mosaic outline={SECTION} fruits={FRUITS} size={25} spacing={29} />
-      </Crumb>
+      </CrumbFace>
     </g>
   );
 }

@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
 import { GOLDEN } from "../../forms/viennoiseries/bake";
-import { Crumb } from "../../forms/viennoiseries/crumb";
+import { CrumbFace } from "../../forms/viennoiseries/crumb-face";
 import { Crust } from "../../forms/viennoiseries/crust";
 import { IcingSugar } from "../../forms/viennoiseries/icing-sugar";
 import { CUT_ALMOND, CUT_PEEL, CUT_RAISIN, Mosaic } from "../../forms/viennoiseries/mosaic";
@@ -8,8 +8,7 @@ import { oval, swept } from "../../forms/viennoiseries/silhouettes";
 import { At } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { CastShadow, Soft } from "../../kit/light";
-import type { Point } from "../../kit/maths";
-import { add, sample, scaled } from "../../kit/maths";
+import { add, type Point, sample, scaled } from "../../kit/maths";
 import { circle, resized, shifted } from "../../kit/outlines";
 import { clip } from "../../kit/paint";
 import { blob, curve, taper, wobble } from "../../kit/paths";
@@ -108,9 +107,9 @@ function Loaf(): VNode {
           />
         </Soft>
       </g>
-      <Crumb outline={SECTION} bake={GOLDEN} colour={CRUMB}>
+      <CrumbFace outline={SECTION} bake={GOLDEN} colour={CRUMB}>
         <Filling />
-      </Crumb>
+      </CrumbFace>
       <SugarRind />
     </g>
   );

@@ -1,6 +1,6 @@
 import type { ComponentChildren, VNode } from "preact";
 import type { BakeProps } from "../../forms/viennoiseries/bake";
-import { Crumb } from "../../forms/viennoiseries/crumb";
+import { CrumbFace } from "../../forms/viennoiseries/crumb-face";
 import { Crust } from "../../forms/viennoiseries/crust";
 import { swept } from "../../forms/viennoiseries/silhouettes";
 import { At } from "../../kit/at";
@@ -32,9 +32,9 @@ export function BreadSlice({
       <CastShadow d={blob(section)} height={14} opacity={0.5} />
       <Crust d={swept(section, [0, -thickness * 1.6])} bake={bake} depth={10} paleFoot={0} />
       <At at={[0, -thickness * 1.6]}>
-        <Crumb outline={section} bake={bake} colour={colour}>
+        <CrumbFace outline={section} bake={bake} colour={colour}>
           {children}
-        </Crumb>
+        </CrumbFace>
         {rind}
       </At>
     </g>

@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
 import { GOLDEN } from "../../forms/viennoiseries/bake";
 import { Beignet, JamDrop } from "../../forms/viennoiseries/boules";
-import { Crumb } from "../../forms/viennoiseries/crumb";
+import { CrumbFace } from "../../forms/viennoiseries/crumb-face";
 import { Crust } from "../../forms/viennoiseries/crust";
 import { IcingSugar } from "../../forms/viennoiseries/icing-sugar";
 import { oval, strand } from "../../forms/viennoiseries/silhouettes";
@@ -47,7 +47,7 @@ function Half(): VNode {
       <IcingSugar softness={10}>
         <path d={blob(oval({ at: [20, -126], rx: 154, ry: 104 }))} fill-opacity={0.3} />
       </IcingSugar>
-      <Crumb outline={face} bake={GOLDEN} colour="#fdeec2" />
+      <CrumbFace outline={face} bake={GOLDEN} colour="#fdeec2" />
       <Volume depth={8} shade="#560a18" lightOpacity={0.15}>
         <path d={blob(heart)} fill={JAM} />
         <path

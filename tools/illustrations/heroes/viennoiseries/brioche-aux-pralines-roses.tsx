@@ -1,14 +1,13 @@
 import type { VNode } from "preact";
 import { DEEP_GOLDEN, GOLDEN } from "../../forms/viennoiseries/bake";
 import { Bun } from "../../forms/viennoiseries/bun";
-import { Crumb, strewnOver } from "../../forms/viennoiseries/crumb";
+import { CrumbFace, strewnOver } from "../../forms/viennoiseries/crumb-face";
 import { Crust } from "../../forms/viennoiseries/crust";
 import { CUT_ALMOND, Mosaic } from "../../forms/viennoiseries/mosaic";
 import { swept } from "../../forms/viennoiseries/silhouettes";
 import { At } from "../../kit/at";
 import { Glow, Shadow } from "../../kit/light";
-import type { Point } from "../../kit/maths";
-import { add } from "../../kit/maths";
+import { add, type Point } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { ballFill } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
@@ -83,7 +82,7 @@ function Quarter(): VNode {
       <Crust d={swept(QUARTER, [60, -40], (share) => 1 - share * 0.14)} bake={GOLDEN} depth={24} />
       <PinkPraline at={[-30, -212]} shape={1} scale={0.75} />
       <PinkPraline at={[96, -150]} shape={2} turn={40} scale={0.75} />
-      <Crumb outline={QUARTER} bake={GOLDEN}>
+      <CrumbFace outline={QUARTER} bake={GOLDEN}>
         {strewnOver(QUARTER, 5600).map((at, seed) => (
           <MeltedPraline at={at} size={14 + (seed % 3) * 7} seed={seed} />
         ))}
@@ -93,7 +92,7 @@ function Quarter(): VNode {
           size={16}
           spacing={84}
         />
-      </Crumb>
+      </CrumbFace>
     </g>
   );
 }

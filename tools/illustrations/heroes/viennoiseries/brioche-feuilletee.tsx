@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
 import { DEEP_GOLDEN } from "../../forms/viennoiseries/bake";
 import { Scrolls } from "../../forms/viennoiseries/brioche-feuilletee";
-import { LOAF, LoafShadow } from "../../forms/viennoiseries/loaf-tin";
+import { LoafShadow, TIN_FOOTPRINT } from "../../forms/viennoiseries/loaf-tin";
 import { TinLoaf } from "../../forms/viennoiseries/tin-loaf";
 import { At } from "../../kit/at";
 import type { HeroProps } from "../hero";
@@ -14,7 +14,7 @@ export default function BriocheFeuilletee({ palette }: HeroProps): VNode {
         at={[535, 495]}
         halfWidth={460}
         halfDepth={270}
-        facing={LOAF.turn}
+        facing={TIN_FOOTPRINT.turn}
         colour={palette.enamel}
       />
       <At at={[535, 510]} scale={1.06}>

@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
 import { DEEP_GOLDEN, GOLDEN } from "../../forms/viennoiseries/bake";
-import { LOAF, LoafShadow } from "../../forms/viennoiseries/loaf-tin";
+import { LoafShadow, TIN_FOOTPRINT } from "../../forms/viennoiseries/loaf-tin";
 import { Balls } from "../../forms/viennoiseries/nanterre";
 import { TinLoaf } from "../../forms/viennoiseries/tin-loaf";
 import { BRIOCHE_SECTION } from "../../forms/viennoiseries/tranches";
@@ -17,7 +17,7 @@ export default function BriocheNanterre(): VNode {
         at={[535, 480]}
         halfWidth={430}
         halfDepth={370}
-        facing={LOAF.turn}
+        facing={TIN_FOOTPRINT.turn}
         colour={PORCELAIN}
       />
       <At at={[480, 440]}>

@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
 import type { Box } from "../../../figure";
-import { UpturnedMould } from "../../../forms/viennoiseries/kouglof-mould";
+import { UpturnedKouglofMould } from "../../../forms/viennoiseries/kouglof-mould";
 import { At } from "../../../kit/at";
 import { add } from "../../../kit/maths";
 import type { SceneProps } from "../../scene";
@@ -18,7 +18,7 @@ export function LiftedMould(props: SceneProps): VNode {
       {art}
       <At at={add(top.at, [0, -70])}>
         <At scale={top.scale}>
-          <UpturnedMould />
+          <UpturnedKouglofMould />
         </At>
         <BothHands pose="hold" left={[-reach, -30]} right={[reach, -30]} turn={8} isGloved />
       </At>

@@ -34,7 +34,7 @@ type Props = {
 };
 
 /** The cut face of a loaf, inside its thin crust. */
-export function Crumb({ outline, bake, colour = BRIOCHE, children }: Props): VNode {
+export function CrumbFace({ outline, bake, colour = BRIOCHE, children }: Props): VNode {
   const face = blob(outline);
   const random = seeded("holes");
   const holes = strewnOver(outline, AREA_PER_HOLE).map((at) => {
