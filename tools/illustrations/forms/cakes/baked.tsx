@@ -2,8 +2,8 @@ import type { VNode } from "preact";
 import { stamp } from "../../kit/at";
 import { brightness, darken, lighten, mix } from "../../kit/colour";
 import { Glow } from "../../kit/light";
-import { polar, times } from "../../kit/maths";
-import { lit, radial } from "../../kit/paint";
+import { times } from "../../kit/maths";
+import { lit } from "../../kit/paint";
 import { dot } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { inset, type Surface, scatterOn } from "../../kit/surface";
@@ -12,8 +12,6 @@ import type { ColourLayer } from "../layers";
 
 const BATTERS: readonly ColourName[] = ["jaune pâle", "pâte crue", "amande", "épices"];
 const AREA_PER_HOLE = 260;
-const AREA_PER_GRAIN = 26;
-const MOST_GRAINS = 700;
 
 export function isBatter({ name }: ColourLayer): boolean {
   return BATTERS.includes(name);
@@ -60,28 +58,3 @@ export const CrumbHoles = stamp(({ width, height, colour }: CrumbHolesProps) => 
     </g>
   );
 });
-
-/** Icing sugar from a sieve, thickest in the middle of an oval. */
-export const SugarVeil = stamp(
-  ({ rx, ry, thickness = 0.8 }: { rx: number; ry: number; thickness?: number }) => {
-    const random = seeded(rx);
-    const grains = times(
-      Math.min(MOST_GRAINS, Math.round((Math.PI * rx * ry) / AREA_PER_GRAIN)),
-      () => {
-        const [u, v] = polar(random.between(0, 1) ** 0.6, random.between(0, 360));
-        return dot([u * rx, v * ry], random.between(0.7, 1.9));
-      },
-    );
-    const veil = radial([
-      [0, "#fffdf8"],
-      [0.55, "#fffdf8", 0.75],
-      [1, "#fffdf8", 0],
-    ]);
-    return (
-      <g>
-        <ellipse rx={rx} ry={ry} fill={veil} fill-opacity={thickness} />
-        <path d={grains.join("")} fill="#ffffff" fill-opacity={0.85} />
-      </g>
-    );
-  },
-);

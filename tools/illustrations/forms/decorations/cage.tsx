@@ -2,7 +2,7 @@ import { round } from "../../kit/surface";
 import { UpturnedLadle } from "../../utensils/upturned-ladle";
 import type { SolidForm } from "../form";
 import { lastProgress, splitBody } from "../layers";
-import { CaramelCage } from "./spun-sugar";
+import { CaramelCage } from "./caramel-cage";
 
 const RADIUS = 240;
 

@@ -3,7 +3,8 @@ import { shapeOf } from "../../kit/variants";
 import { batchOf } from "../batch";
 import { roundPiece } from "../figures";
 import { splitBody } from "../layers";
-import { FlakeCluster, NougatineShard } from "./brittle";
+import { NougatineShard } from "./brittle";
+import { FlakeCluster } from "./candied-flakes";
 
 export default batchOf({
   columns: 3,

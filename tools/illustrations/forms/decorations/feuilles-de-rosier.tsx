@@ -2,7 +2,7 @@ import { leanOf } from "../../kit/variants";
 import { batchOf } from "../batch";
 import { roundPiece } from "../figures";
 import { splitBody } from "../layers";
-import { MarzipanLeaf } from "./marzipan";
+import { MarzipanLeaf } from "./marzipan-leaf";
 
 export default batchOf({
   columns: 3,

@@ -9,7 +9,7 @@ import { roundPiece } from "../figures";
 import type { SolidForm } from "../form";
 import { splitBody } from "../layers";
 import { RAISED_PIN } from "./rouleau";
-import { NEST_RADIUS, SugarNest } from "./spun-sugar";
+import { NEST_RADIUS, SugarNest } from "./sugar-nest";
 
 const NEST_SCALE = 1.3;
 

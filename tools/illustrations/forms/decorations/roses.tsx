@@ -1,7 +1,7 @@
 import { batchOf } from "../batch";
 import { roundPiece } from "../figures";
 import { splitBody } from "../layers";
-import { MarzipanRose } from "./marzipan";
+import { MarzipanRose } from "./marzipan-rose";
 
 /** The first layer is the bud, and each other one a row of petals. */
 export default batchOf({

@@ -1,8 +1,8 @@
 import type { VNode } from "preact";
-import { SugarVeil } from "../../forms/cakes/baked";
 import { alongCake, type CakeLie } from "../../forms/cakes/lengthwise";
 import { onRoll, ROLL_RADIUS, SpongeRoll } from "../../forms/cakes/sponge-roll";
 import { Furrows, Stump } from "../../forms/cakes/stump";
+import { SugarVeil } from "../../forms/cakes/sugar-veil";
 import { Mushroom } from "../../forms/decorations/mushroom";
 import { At } from "../../kit/at";
 import { lerp, type Point, sample, sin, times } from "../../kit/maths";

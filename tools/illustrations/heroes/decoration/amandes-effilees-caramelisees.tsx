@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
 import { type CakeSize, cakeTop, RoundCake } from "../../forms/cakes/round-cake";
-import { CandiedFlake, FlakeCluster } from "../../forms/decorations/brittle";
+import { CandiedFlake, FlakeCluster } from "../../forms/decorations/candied-flakes";
 import { At } from "../../kit/at";
 import { browning } from "../../kit/colour";
 import { Shadow } from "../../kit/light";

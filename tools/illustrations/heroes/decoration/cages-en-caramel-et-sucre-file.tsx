@@ -1,6 +1,7 @@
 import type { VNode } from "preact";
 import { type CakeSize, RoundCake } from "../../forms/cakes/round-cake";
-import { CaramelCage, SugarNest } from "../../forms/decorations/spun-sugar";
+import { CaramelCage } from "../../forms/decorations/caramel-cage";
+import { SugarNest } from "../../forms/decorations/sugar-nest";
 import { At } from "../../kit/at";
 import { Shadow } from "../../kit/light";
 import type { Point } from "../../kit/maths";

@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { SugarVeil } from "../../forms/cakes/baked";
+import { SugarVeil } from "../../forms/cakes/sugar-veil";
 import { LyingPansy } from "../../forms/decorations/pansy";
 import type { Placement } from "../../kit/at";
 import { lighten } from "../../kit/colour";

@@ -1,6 +1,7 @@
 import type { VNode } from "preact";
 import type { CakeSize } from "../../forms/cakes/round-cake";
-import { MarzipanLeaf, MarzipanRose } from "../../forms/decorations/marzipan";
+import { MarzipanLeaf } from "../../forms/decorations/marzipan-leaf";
+import { MarzipanRose } from "../../forms/decorations/marzipan-rose";
 import { At, type Placement } from "../../kit/at";
 import { darken, lighten } from "../../kit/colour";
 import { Plate } from "../../kit/plate";

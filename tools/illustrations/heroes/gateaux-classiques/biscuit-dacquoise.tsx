@@ -1,6 +1,7 @@
 import type { VNode } from "preact";
-import { OvenPatches, SugarVeil } from "../../forms/cakes/baked";
+import { OvenPatches } from "../../forms/cakes/baked";
 import { SpiralDisc } from "../../forms/cakes/spiral-disc";
+import { SugarVeil } from "../../forms/cakes/sugar-veil";
 import { At } from "../../kit/at";
 import { Tray } from "../../kit/boards";
 import { round } from "../../kit/surface";

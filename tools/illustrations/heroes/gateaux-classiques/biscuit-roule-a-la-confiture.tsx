@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
-import { SugarVeil } from "../../forms/cakes/baked";
 import { alongCake, type CakeLie } from "../../forms/cakes/lengthwise";
 import { onRoll, ROLL_RADIUS, RollFace, SpongeRoll } from "../../forms/cakes/sponge-roll";
+import { SugarVeil } from "../../forms/cakes/sugar-veil";
 import { At, Flat } from "../../kit/at";
 import { Board } from "../../kit/boards";
 import { Cylinder } from "../../kit/cylinder";

@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { SugarVeil } from "../../forms/cakes/baked";
+import { SugarVeil } from "../../forms/cakes/sugar-veil";
 import { At } from "../../kit/at";
 import { Tray } from "../../kit/boards";
 import { browning, LIGHT } from "../../kit/colour";

@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
-import { SugarVeil } from "../../forms/cakes/baked";
 import { StrawberryRow } from "../../forms/cakes/set-fruit";
+import { SugarVeil } from "../../forms/cakes/sugar-veil";
 import { At } from "../../kit/at";
 import { Plate } from "../../kit/plate";
 import { type Band, heightOf } from "../../kit/prism";

@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
-import { SugarVeil } from "../../forms/cakes/baked";
 import { type CakeSize, cakeTop } from "../../forms/cakes/round-cake";
+import { SugarVeil } from "../../forms/cakes/sugar-veil";
 import { At } from "../../kit/at";
 import { CakeStand } from "../../kit/plate";
 import { COLOURS } from "../../vocabulary/colours";

@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
-import { SugarVeil } from "../../forms/cakes/baked";
 import { type CakeSize, RoundCake } from "../../forms/cakes/round-cake";
+import { SugarVeil } from "../../forms/cakes/sugar-veil";
 import { At } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { Gloss, Shadow } from "../../kit/light";

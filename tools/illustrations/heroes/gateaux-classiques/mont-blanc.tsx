@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
-import { SugarVeil } from "../../forms/cakes/baked";
 import { ChestnutThreads, DOME, DomeBase } from "../../forms/cakes/cream-dome";
+import { SugarVeil } from "../../forms/cakes/sugar-veil";
 import { Chestnut } from "../../ingredients/other/chestnut";
 import { At, type Placement } from "../../kit/at";
 import { Plate } from "../../kit/plate";

@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { SugarVeil } from "../../forms/cakes/baked";
+import { SugarVeil } from "../../forms/cakes/sugar-veil";
 import { CrumpledVeils } from "../../forms/tarts/crumpled-veils";
 import { PuffPastry } from "../../forms/tarts/puff-pastry";
 import { GOLDEN } from "../../forms/viennoiseries/bake";

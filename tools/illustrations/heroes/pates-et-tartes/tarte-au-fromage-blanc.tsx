@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { SugarVeil } from "../../forms/cakes/baked";
+import { SugarVeil } from "../../forms/cakes/sugar-veil";
 import { GoldenSkin } from "../../forms/tarts/skins";
 import type { ShellSize } from "../../forms/tarts/tart-shell";
 import { DEEP_TART } from "../../forms/tarts/tarte-haute";

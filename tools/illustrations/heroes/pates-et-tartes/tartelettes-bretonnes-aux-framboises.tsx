@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { SugarVeil } from "../../forms/cakes/baked";
+import { SugarVeil } from "../../forms/cakes/sugar-veil";
 import { RaspberryDome, TARTLET } from "../../forms/tarts/tartlet-tops";
 import { stamp } from "../../kit/at";
 import { Shadow } from "../../kit/light";
