@@ -33,6 +33,10 @@ export function towardsViewer(vertex: Vertex): number {
   return dotProduct(vertex, TO_THE_VIEWER);
 }
 
+export function normalOf([a, b, c, d]: Corners): Vertex {
+  return perpendicular(stepped(c, a, -1), stepped(d, b, -1));
+}
+
 /** Cuts up a surface, on which `u` and `v` run from 0 to 1. */
 export function meshOf(
   vertexAt: (u: number, v: number) => Vertex,
@@ -43,10 +47,10 @@ export function meshOf(
     const [column, row] = [index % columns, Math.floor(index / columns)];
     const corner = (right: number, up: number): Vertex =>
       grid[row + up]?.[column + right] ?? [0, 0, 0];
-    const [a, b, c, d] = [corner(0, 0), corner(1, 0), corner(1, 1), corner(0, 1)];
+    const corners: Corners = [corner(0, 0), corner(1, 0), corner(1, 1), corner(0, 1)];
     return {
-      corners: [a, b, c, d],
-      normal: perpendicular(stepped(c, a, -1), stepped(d, b, -1)),
+      corners,
+      normal: normalOf(corners),
       u: (column + 0.5) / columns,
       v: (row + 0.5) / rows,
     };

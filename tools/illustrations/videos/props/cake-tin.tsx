@@ -3,8 +3,9 @@ import { dim, lighten } from "../../kit/colour";
 import { cos, lerp, type Point, polar, rotated, sample, times, towards } from "../../kit/maths";
 import { clip, STEEL } from "../../kit/paint";
 import { blob } from "../../kit/paths";
+import { inPicture, type Vertex } from "../../kit/space";
 import { points } from "../shared/motion/lines";
-import { Facets, inPicture, moved, swept, type Vertex } from "../shared/solids/facets";
+import { Facets, moved, swept } from "../shared/solids/facets";
 
 const FLOOR = 250;
 const MOUTH = 290;

@@ -3,9 +3,10 @@ import { darken } from "../../../kit/colour";
 import { CastShadow } from "../../../kit/light";
 import { type Point, pointAt, towards } from "../../../kit/maths";
 import { edgesOf, polygon } from "../../../kit/paths";
+import { inPicture, type Vertex } from "../../../kit/space";
 import { Texture } from "../../../kit/texture";
 import { pairs } from "../motion/lines";
-import { type Facet, Facets, inPicture, moved, swivelled, type Vertex } from "./facets";
+import { type Facet, Facets, moved, swivelled } from "./facets";
 
 /** A sheet that bends along its length only, and shows its layers on its sides. */
 export type Strip = {
