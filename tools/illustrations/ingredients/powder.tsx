@@ -1,6 +1,6 @@
 import { DISHES } from "./containers/dishes";
 import { type Ingredient, ingredient } from "./ingredient";
-import { type Grain, PowderHeap, Spill } from "./powder-heap";
+import { type Grain, PowderCone, Spill } from "./powder-cone";
 
 /** An ingredient that is heaped in a dish. */
 export function powderOf(
@@ -15,7 +15,7 @@ export function powderOf(
     Portion: ({ palette }) => (
       <g>
         <Dish palette={palette}>
-          <PowderHeap
+          <PowderCone
             at={[0, 10]}
             colour={colour}
             grain={grain}

@@ -3,7 +3,7 @@ import { Resting } from "../../forms/macarons/resting";
 import { Glassware } from "../../ingredients/containers/glassware";
 import { JAR } from "../../ingredients/containers/jar";
 import fleurDeSel from "../../ingredients/other/fleur-de-sel";
-import { Spill } from "../../ingredients/powder-heap";
+import { Spill } from "../../ingredients/powder-cone";
 import { At } from "../../kit/at";
 import { BrushStroke } from "../../toppings/finishes/coup-de-pinceau";
 import { COLOURS } from "../../vocabulary/colours";

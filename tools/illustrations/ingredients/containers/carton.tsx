@@ -8,7 +8,7 @@ import { polygon, xy } from "../../kit/paths";
 import { Prism } from "../../kit/prism";
 import { project, projectAll } from "../../kit/projection";
 import { evenly } from "../../kit/shading";
-import { Spill } from "../powder-heap";
+import { Spill } from "../powder-cone";
 import { STONEWARE } from "./dishes";
 import { LABEL_PAPER } from "./label";
 import { StandingShadow } from "./pot";

@@ -5,7 +5,7 @@ import { CastShadow } from "../../kit/light";
 import { rectangle } from "../../kit/outlines";
 import { glazeFill } from "../../kit/paint";
 import { polygon } from "../../kit/paths";
-import { Spill } from "../powder-heap";
+import { Spill } from "../powder-cone";
 import { LABEL_PAPER } from "./label";
 
 const HALF_WIDTH = 62;

@@ -7,7 +7,7 @@ import { glazeFill, lit } from "../../kit/paint";
 import { patch, taper, wobble } from "../../kit/paths";
 import { arc } from "../../kit/projection";
 import { Texture } from "../../kit/texture";
-import { PowderHeap, Spill } from "../powder-heap";
+import { PowderCone, Spill } from "../powder-cone";
 import { StandingShadow } from "./pot";
 
 const BODY =
@@ -72,7 +72,7 @@ export function Sack({ cloth, flour, children }: Props): VNode {
         stroke={lit(cloth, 0.3)}
         stroke-width={9}
       />
-      <PowderHeap at={add(MOUTH, [0, 7])} colour={flour} radius={64} height={66} />
+      <PowderCone at={add(MOUTH, [0, 7])} colour={flour} radius={64} height={66} />
       <path
         d={patch(cuffEdge(70, 0), cuffEdge(77, 22).toReversed())}
         fill={glazeFill(lit(cloth, 0.2))}

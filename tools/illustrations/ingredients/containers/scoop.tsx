@@ -3,7 +3,7 @@ import { dim, lighten, SHADOW } from "../../kit/colour";
 import { Glow } from "../../kit/light";
 import { glazeFill, metalFill, STEEL } from "../../kit/paint";
 import { type Ingredient, ingredient } from "../ingredient";
-import { type Grain, PowderHeap, Spill } from "../powder-heap";
+import { type Grain, PowderCone, Spill } from "../powder-cone";
 import { OLIVE_WOOD } from "./dishes";
 
 const HOLLOW = "M-104 14C-84-22-10-62 36-74 62-70 72-30 56-8 10 18-70 44-104 14Z";
@@ -31,7 +31,7 @@ export function scoopOf(colour: string, grain: Grain, material: "steel" | "wood"
           stroke={lighten(body, 0.4)}
           stroke-width={3}
         />
-        <PowderHeap
+        <PowderCone
           at={[-24, -8]}
           turn={-20}
           colour={colour}

@@ -3,7 +3,7 @@ import { lighten, mix, SHADOW } from "../../kit/colour";
 import { CastShadow } from "../../kit/light";
 import { glazeFill, metalFill, STEEL, topFill } from "../../kit/paint";
 import { specks } from "../../kit/shading";
-import { type Grain, PowderHeap } from "../powder-heap";
+import { type Grain, PowderCone } from "../powder-cone";
 
 const SPOON =
   "M-52 0C-52-30-24-42 4-38 30-34 42-12 60-9L160-12C176-12 176 12 160 12L60 9C42 12 30 34 4 38-24 42-52 30-52 0Z";
@@ -27,7 +27,7 @@ export const Spoonful = stamp(({ colour, grain, steel = false }: Props) => {
         transform={`translate(0 -13)${LYING}`}
         fill={steel ? metalFill(lighten(STEEL, 0.4), 160) : topFill(BEECH)}
       />
-      <PowderHeap at={[-5, -13]} colour={colour} grain={grain} radius={39} height={38} />
+      <PowderCone at={[-5, -13]} colour={colour} grain={grain} radius={39} height={38} />
       <path d={specks({ at: [26, 28], rx: 52, ry: 9 }, 36, 1.1)} fill={colour} />
     </g>
   );

@@ -1,6 +1,6 @@
 import { SmallBowl } from "../containers/dishes";
 import { ingredient } from "../ingredient";
-import { PowderHeap } from "../powder-heap";
+import { PowderCone } from "../powder-cone";
 import { SugarLumps } from "./sugar-lumps";
 
 const CANE = "#d29f5c";
@@ -11,7 +11,7 @@ export default ingredient({
   Portion: ({ palette }) => (
     <g>
       <SmallBowl palette={palette}>
-        <PowderHeap at={[0, 12]} colour={CANE} grain="crystals" radius={90} height={72} />
+        <PowderCone at={[0, 12]} colour={CANE} grain="crystals" radius={90} height={72} />
       </SmallBowl>
       <SugarLumps at={[-70, 42]} colour={CANE} />
     </g>

@@ -5,7 +5,7 @@ import { profileOf } from "../../kit/profile";
 import { COLOURS } from "../../vocabulary/colours";
 import { Pot, Stripe } from "../containers/pot";
 import { ingredient } from "../ingredient";
-import { PowderHeap, Spill } from "../powder-heap";
+import { PowderCone, Spill } from "../powder-cone";
 
 const SIFTER = profileOf({ 0: 58, 60: 60, 122: 62 });
 const HANDLE = "M58-104H92Q104-104 104-90L100-40Q99-26 86-26H56";
@@ -34,7 +34,7 @@ export default ingredient({
           <Stripe profile={SIFTER} from={height} to={height + 3} colour={dim(STEEL, 0.25)} />
         ))}
       >
-        <PowderHeap at={[0, 10]} colour={WHITE} radius={58} height={54} />
+        <PowderCone at={[0, 10]} colour={WHITE} radius={58} height={54} />
       </Pot>
       <Spill at={[-58, 30]} colour={WHITE} radius={44} />
     </g>

@@ -3,7 +3,7 @@ import { glazeFill } from "../../kit/paint";
 import { COLOURS } from "../../vocabulary/colours";
 import { SmallBowl } from "../containers/dishes";
 import { ingredient } from "../ingredient";
-import { PowderHeap } from "../powder-heap";
+import { PowderCone } from "../powder-cone";
 import { SugarLumps } from "./sugar-lumps";
 
 export default ingredient({
@@ -13,7 +13,7 @@ export default ingredient({
     <g>
       <SmallBowl palette={palette}>
         <path d="M30-4 84-74" stroke={glazeFill(WOOD)} stroke-width={13} />
-        <PowderHeap at={[0, 12]} colour={COLOURS.blanc} grain="crystals" radius={90} height={76} />
+        <PowderCone at={[0, 12]} colour={COLOURS.blanc} grain="crystals" radius={90} height={76} />
       </SmallBowl>
       <SugarLumps at={[78, 38]} colour={COLOURS.blanc} />
     </g>

@@ -4,7 +4,7 @@ import type { PieceProps } from "../../toppings/topping";
 import { WoodenBowl } from "../containers/dishes";
 import { type Ingredient, ingredient } from "../ingredient";
 import { Pile } from "../pile";
-import { PowderHeap } from "../powder-heap";
+import { PowderCone } from "../powder-cone";
 
 /** A bowl of ground nuts, with three whole ones to say which. */
 export function groundNuts(colour: string, Nut: (props: PieceProps) => VNode): Ingredient {
@@ -14,7 +14,7 @@ export function groundNuts(colour: string, Nut: (props: PieceProps) => VNode): I
     Portion: () => (
       <g>
         <WoodenBowl>
-          <PowderHeap at={[0, 10]} colour={colour} grain="coarse" radius={80} height={72} />
+          <PowderCone at={[0, 10]} colour={colour} grain="coarse" radius={80} height={72} />
         </WoodenBowl>
         <At at={[66, 40]}>
           <Pile Piece={Nut} count={3} radius={36} size={0.8} />

@@ -9,7 +9,7 @@ import { projectAll } from "../../kit/projection";
 import { COLOURS } from "../../vocabulary/colours";
 import { StandingShadow } from "../containers/pot";
 import { ingredient } from "../ingredient";
-import { PowderHeap, Spill } from "../powder-heap";
+import { PowderCone, Spill } from "../powder-cone";
 
 const HUSK = "#7c5030";
 const FIBRES = sample(26, (share) => {
@@ -44,7 +44,7 @@ export default ingredient({
           stroke-width={3}
         />
         <Disc radius={63} fill={glazeFill(darken(COLOURS.blanc, 0.16), 180)} />
-        <PowderHeap at={[0, 5]} colour={COLOURS.blanc} grain="coarse" radius={54} height={52} />
+        <PowderCone at={[0, 5]} colour={COLOURS.blanc} grain="coarse" radius={54} height={52} />
       </At>
       <Spill at={[70, 30]} colour={COLOURS.blanc} grain="coarse" radius={34} />
     </g>

@@ -9,7 +9,7 @@ import { arc, projectAll } from "../../kit/projection";
 import { COLOURS } from "../../vocabulary/colours";
 import { Glassware } from "../containers/glassware";
 import { ingredient } from "../ingredient";
-import { Spill } from "../powder-heap";
+import { Spill } from "../powder-cone";
 
 const CELLAR = profileOf({ 0: 36, 6: 46, 40: 44, 84: 30, 100: 29 });
 const HOLES = [ORIGIN, ...projectAll(circle(15, 7))]

@@ -6,7 +6,7 @@ import { ballFill, wallFill } from "../../kit/paint";
 import { COLOURS } from "../../vocabulary/colours";
 import { Ramekin } from "../containers/dishes";
 import { ingredient } from "../ingredient";
-import { PowderHeap } from "../powder-heap";
+import { PowderCone } from "../powder-cone";
 import { CinnamonStick } from "./cinnamon";
 
 const HUSK = "#7c3f1e";
@@ -31,7 +31,7 @@ export default ingredient({
     <g>
       <At at={[0, -12]}>
         <Ramekin>
-          <PowderHeap at={[0, 10]} colour={COLOURS.épices} radius={68} height={56} />
+          <PowderCone at={[0, 10]} colour={COLOURS.épices} radius={68} height={56} />
         </Ramekin>
       </At>
       <CinnamonStick at={[52, 40]} turn={-18} scale={0.66} />

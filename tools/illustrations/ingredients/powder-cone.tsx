@@ -46,7 +46,7 @@ const SLIDES: Point[][] = [
 type Props = { colour: string; radius: number; height: number; grain?: Grain };
 
 /** A cone of powder standing on the origin, with no shadow. */
-export const PowderHeap = stamp(({ colour, radius, height, grain = "fine" }: Props) => {
+export const PowderCone = stamp(({ colour, radius, height, grain = "fine" }: Props) => {
   const { texture, smoothness, roughness, speck, clumps } = GRAINS[grain];
   const skyline = SKYLINE.map(([u, v]): Point => [u * radius, v * height]);
   const outline = blob(
@@ -103,6 +103,6 @@ export const Spill = stamp(({ colour, radius, grain }: Omit<Props, "height">) =>
     <Glow rx={radius * 1.5} colour={colour} opacity={0.6} />
     <Shadow rx={radius * 0.9} opacity={0.25} />
     <path d={specks({ rx: radius * 1.4, ry: radius * 0.7 }, 70, 1)} fill={colour} />
-    <PowderHeap colour={colour} radius={radius} height={radius * 0.85} grain={grain} />
+    <PowderCone colour={colour} radius={radius} height={radius * 0.85} grain={grain} />
   </g>
 ));
