@@ -4,7 +4,7 @@ import { renderPixels } from "./rasterise";
 
 export type Cell = { label: string; draw(): Promise<string> };
 
-export type Layout = { width: number; columns: number };
+type Layout = { width: number; columns: number };
 
 const GAP = 8;
 

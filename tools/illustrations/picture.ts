@@ -26,7 +26,7 @@ export type StepPicture = {
   seconds: number | null;
 };
 
-export type IngredientsPicture = { kind: "ingredients"; recipeId: string; ingredientIds: string[] };
+type IngredientsPicture = { kind: "ingredients"; recipeId: string; ingredientIds: string[] };
 
 export type HeroPicture = {
   kind: "hero";
@@ -36,7 +36,7 @@ export type HeroPicture = {
   subject: Subject | null;
 };
 
-export type CoverPicture = { kind: "cover"; categoryId: string };
+type CoverPicture = { kind: "cover"; categoryId: string };
 
 /** Everything that a drawing depends on. */
 export type Picture = StepPicture | IngredientsPicture | HeroPicture | CoverPicture;

@@ -2,7 +2,7 @@ import type { VNode } from "preact";
 import { inset, rectangular, type Surface } from "../kit/surface";
 import type { Support } from "./place";
 
-export type Size = Pick<Surface, "halfWidth" | "halfDepth">;
+type Size = Pick<Surface, "halfWidth" | "halfDepth">;
 
 type FlatSupport = Support & { footprint: Surface; Under(): VNode };
 

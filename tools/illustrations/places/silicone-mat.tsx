@@ -10,7 +10,7 @@ export function SiliconeMat({ over }: { over: Surface }): VNode {
     <g>
       <path d={pathOf(over)} transform="translate(2 4)" fill={SHADOW} fill-opacity={0.2} />
       <path d={pathOf(over)} fill={topFill(darken(SILICONE, 0.4))} />
-      <path d={pathOf(inset(over, 34))} fill={topFill(lighten(SILICONE, 0.5))} />
+      <path d={pathOf(inset(over, 34))} fill={topFill(lighten(SILICONE, 0.82))} />
     </g>
   );
 }

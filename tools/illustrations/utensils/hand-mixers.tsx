@@ -14,12 +14,12 @@ const MOTOR =
   "M-96-270C-104-330-60-356 10-356H190C240-356 250-320 248-280Q246-240 210-240H-62Q-92-240-96-270Z";
 const VENTS = "M150-318V-284M170-318V-284M190-318V-284M210-318V-284";
 
-type Props = { on: Point; enamel: string; lean?: number };
+type Props = { on: Point; enamel: string };
 
 /** A right hand holding an electric beater, the ends of its whisks at `on`. */
-export function HandMixer({ on, enamel, lean = 20 }: Props): VNode {
+export function HandMixer({ on, enamel }: Props): VNode {
   return (
-    <At at={on} turn={lean} scale={0.86}>
+    <At at={on} turn={20} scale={0.86}>
       {[-38, 42].map((x) => (
         <At at={[x, 0]}>
           <SteelWire d={BEATER} width={8} />
@@ -61,18 +61,19 @@ export function HandMixer({ on, enamel, lean = 20 }: Props): VNode {
   );
 }
 
+const BLENDER_LEAN = 14;
 const BELL = "M-14-70C-20-46-56-44-58 6H58C56-44 20-46 14-70Z";
 const BARREL =
   "M-22-210C-26-250-46-250-46-290V-450Q-46-484 0-484T46-450V-290C46-250 26-250 22-210Z";
 
 /** A right hand holding a stick blender, its bell at `on`. */
-export function StickBlender({ on, enamel, lean = 14 }: Props): VNode {
+export function StickBlender({ on, enamel }: Props): VNode {
   return (
-    <At at={on} turn={lean} scale={0.84}>
+    <At at={on} turn={BLENDER_LEAN} scale={0.84}>
       <rect x={-15} y={-220} width={30} height={160} fill={metalFill()} />
       <path d={BELL} fill={metalFill()} />
-      <Hand pose="fist" at={[8, -372]} turn={-lean}>
-        <At turn={lean}>
+      <Hand pose="fist" at={[8, -372]} turn={-BLENDER_LEAN}>
+        <At turn={BLENDER_LEAN}>
           <At at={[-8, 372]}>
             <path d={BARREL} fill={enamelFill(enamel)} />
             <rect x={-44} y={-280} width={88} height={12} rx={4} fill={metalFill()} />
