@@ -2,10 +2,10 @@ import type { VNode } from "preact";
 import type { Figure } from "../figure";
 import { backToFront, cos, heading, lerp, ORIGIN, type Point, sin, times } from "../kit/maths";
 import { Plate } from "../kit/plate";
-import { onEllipse, TILT } from "../kit/projection";
+import { onEllipse, TILT, UPRIGHT } from "../kit/projection";
 import { round } from "../kit/surface";
 import type { FormProps, SolidForm } from "./form";
-import { type Pose, UPRIGHT } from "./posed";
+import type { Pose } from "./posed";
 
 type Cone = {
   /** How many pieces go round each row, from the bottom up. */

@@ -16,9 +16,6 @@ export type Ring = readonly [radius: number, height: number];
 
 export const LEVEL: Pose = { tilt: TILT, lean: 0 };
 
-/** What is left of a height when a thing is truly turned, as `project` does not. */
-export const UPRIGHT = Math.sqrt(1 - TILT ** 2);
-
 const RING_POINTS = 61;
 const OUTLINE_POINTS = 120;
 

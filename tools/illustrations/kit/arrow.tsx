@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { add, heading, type Point, pointAt, polar } from "./maths";
+import { add, heading, lastPoint, type Point, pointAt, polar } from "./maths";
 import { curve, polygon } from "./paths";
 
 export const ARROW_RED = "#b5423a";
@@ -7,7 +7,7 @@ export const ARROW_RED = "#b5423a";
 type Props = { along: readonly Point[]; bothWays?: boolean; opacity?: number };
 
 function headOf(points: readonly Point[]): string {
-  const end = pointAt(points, points.length - 1);
+  const end = lastPoint(points);
   const direction = heading(pointAt(points, points.length - 2), end);
   return polygon(
     [polar(22, direction), polar(16, direction + 112), polar(16, direction - 112)].map((corner) =>

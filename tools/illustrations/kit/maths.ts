@@ -61,6 +61,10 @@ export function pointAt(points: readonly Point[], index: number): Point {
   return points[clamp(index, 0, points.length - 1)] ?? ORIGIN;
 }
 
+export function lastPoint(points: readonly Point[]): Point {
+  return points.at(-1) ?? ORIGIN;
+}
+
 /** The point at a share of a line through evenly spaced points. */
 export function along(points: readonly Point[], share: number): Point {
   const position = clamp(share, 0, 1) * (points.length - 1);

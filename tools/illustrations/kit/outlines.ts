@@ -1,4 +1,17 @@
-import { add, cos, lerp, ORIGIN, type Point, polar, rotated, sample, scaled, times } from "./maths";
+import {
+  add,
+  cos,
+  lerp,
+  ORIGIN,
+  type Point,
+  pointAt,
+  polar,
+  rotated,
+  sample,
+  scaled,
+  times,
+  towards,
+} from "./maths";
 
 // Flat shapes seen from above, clockwise around the origin. `Prism` or `projectAll` draws them.
 
@@ -50,4 +63,23 @@ export function shifted(outline: readonly Point[], by: Point): Point[] {
 
 export function resized(outline: readonly Point[], factor: number): Point[] {
   return outline.map((point) => scaled(point, factor));
+}
+
+export function blended(from: readonly Point[], to: readonly Point[], share: number): Point[] {
+  return from.map((point, index) => towards(point, pointAt(to, index), share));
+}
+
+/** The point at a share of the curve that these control points pull on. */
+export function bezier(controls: readonly Point[], share: number): Point {
+  if (controls.length === 1) return pointAt(controls, 0);
+  return bezier(blended(controls.slice(0, -1), controls.slice(1), share), share);
+}
+
+export function sidesOf(outline: readonly Point[]): [from: Point, to: Point][] {
+  return outline.map((from, index) => [from, pointAt(outline, (index + 1) % outline.length)]);
+}
+
+/** The other half of a symmetrical outline, running on from where this one ends. */
+export function mirrored(half: readonly Point[]): Point[] {
+  return half.map(([x, y]): Point => [-x, y]).toReversed();
 }

@@ -1,6 +1,6 @@
 import type { ComponentChildren, VNode } from "preact";
 import { LIGHT } from "./colour";
-import { along, cos, heading, type Point, pointAt, polar, sample } from "./maths";
+import { along, cos, heading, lastPoint, type Point, pointAt, polar, sample } from "./maths";
 import { clip, linear, type Stop, topFill } from "./paint";
 import { line, polygon, xy } from "./paths";
 import { project, projectAll } from "./projection";
@@ -32,7 +32,7 @@ function faceOf({ points }: Wall, top: readonly Point[]): string {
 
 function shadingOf({ points }: Wall): string {
   const [left] = pointAt(points, 0);
-  const [right] = pointAt(points, points.length);
+  const [right] = lastPoint(points);
   return linear(
     points.map(([x], index): Stop => {
       const direction = heading(pointAt(points, index - 1), pointAt(points, index + 1));

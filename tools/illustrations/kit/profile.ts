@@ -1,4 +1,5 @@
-import { cos, lerp, type Point, pointAt, sample, towards } from "./maths";
+import { cos, lastPoint, lerp, type Point, pointAt, sample, towards } from "./maths";
+import { mirrored } from "./outlines";
 import { polygon } from "./paths";
 import { onEllipse, TILT } from "./projection";
 
@@ -13,7 +14,7 @@ function cutCorners(points: readonly Point[]): Point[] {
     const from = pointAt(points, index);
     return [towards(from, to, 0.25), towards(from, to, 0.75)];
   });
-  return [pointAt(points, 0), ...cuts, pointAt(points, points.length)];
+  return [pointAt(points, 0), ...cuts, lastPoint(points)];
 }
 
 /** From the radius at each of a few heights: `{ 0: 40, 90: 60 }` is a tumbler. */
@@ -24,7 +25,7 @@ export function profileOf(radii: Record<number, number>): Profile {
 }
 
 export function mouthOf(profile: Profile): { radius: number; height: number } {
-  const [radius, height] = pointAt(profile, profile.length);
+  const [radius, height] = lastPoint(profile);
   return { radius, height };
 }
 
@@ -51,7 +52,7 @@ export function silhouetteOf(profile: Profile): string {
     const squares = profile.map(([radius, height]) => radius ** 2 - ((y + height) / TILT) ** 2);
     return [Math.sqrt(Math.max(0, ...squares)), y];
   });
-  return polygon([...right, ...right.map(([x, y]): Point => [-x, y]).toReversed()]);
+  return polygon([...right, ...mirrored(right)]);
 }
 
 /** A line up the wall between two heights, at an angle as in `onEllipse`. */

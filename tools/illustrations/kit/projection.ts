@@ -3,6 +3,9 @@ import { add, lerp, ORIGIN, type Point, polar, sample } from "./maths";
 /** The one point of view: a circle on the table is half as tall as it is wide. */
 export const TILT = 0.5;
 
+/** What is left of a height when a thing is truly turned, as `project` does not. */
+export const UPRIGHT = Math.sqrt(1 - TILT ** 2);
+
 /** From the table (y towards the viewer) and a height above it, to the picture. */
 export function project([x, y]: Point, height = 0): Point {
   return [x, y * TILT - height];

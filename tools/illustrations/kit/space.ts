@@ -9,7 +9,7 @@ export function stepped(from: Vertex, [x, y, z]: Vertex, count = 1): Vertex {
   return [from[0] + x * count, from[1] + y * count, from[2] + z * count];
 }
 
-export function unit([x, y, z]: Vertex): Vertex {
+function unit([x, y, z]: Vertex): Vertex {
   const length = Math.sqrt(x * x + y * y + z * z) || 1;
   return [x / length, y / length, z / length];
 }

@@ -2,6 +2,7 @@ import {
   add,
   backToFront,
   distance,
+  lastPoint,
   lerp,
   ORIGIN,
   type Point,
@@ -12,7 +13,7 @@ import {
   scaled,
   times,
 } from "./maths";
-import { circle, rectangle } from "./outlines";
+import { circle, rectangle, turned } from "./outlines";
 import { clip } from "./paint";
 import { blob, polygon } from "./paths";
 import { project } from "./projection";
@@ -50,6 +51,11 @@ export function rectangular(
   return { ...LEVEL, shape: "rectangle", halfWidth, halfDepth, ...options };
 }
 
+/** The radius of the largest circle that a surface holds. */
+export function narrowerHalf({ halfWidth, halfDepth }: Surface): number {
+  return Math.min(halfWidth, halfDepth);
+}
+
 export function inset(surface: Surface, margin: number): Surface {
   return {
     ...surface,
@@ -85,6 +91,13 @@ export function pointOn(surface: Surface, [u, v]: Point): Point {
   return add(surface.at, project(onTable, height));
 }
 
+/** Its edge seen from above, around the origin, for a `Prism` to raise. */
+export function planOf({ shape, halfWidth, halfDepth, turn }: Surface, corner = 0): Point[] {
+  return shape === "round"
+    ? circle(halfWidth)
+    : turned(rectangle(halfWidth, halfDepth, corner), turn);
+}
+
 export function edgeOf(surface: Surface): Point[] {
   const edge = surface.shape === "round" ? circle(1, 24) : rectangle(1, 1);
   return edge.map((point) => pointOn(surface, point));
@@ -105,7 +118,7 @@ export function clipAbove(opening: Surface): string {
     .flatMap(({ points }) => points)
     .toSorted(([a], [b]) => a - b);
   const sky = [
-    add(pointAt(near, near.length), [HEADROOM, -HEADROOM]),
+    add(lastPoint(near), [HEADROOM, -HEADROOM]),
     add(pointAt(near, 0), [-HEADROOM, -HEADROOM]),
   ];
   return clip(polygon([...near, ...sky]));

@@ -5,6 +5,7 @@ import { clamp, polar, times } from "../kit/maths";
 import {
   arrangeOn,
   inset,
+  narrowerHalf,
   pointOn,
   raised,
   type Spot,
@@ -17,10 +18,6 @@ const MOST_PIECES = 170;
 /** Large pieces are strewn more evenly, so that they do not land on one another. */
 const DISORDER = { small: 0.5, large: 0.2 };
 const LARGE_RADIUS = 20;
-
-export function narrowerHalf({ halfWidth, halfDepth }: Surface): number {
-  return Math.min(halfWidth, halfDepth);
-}
 
 /** The surface's scale, or less where a piece of this radius would not fit. */
 export function fittingScale(surface: Surface, radius: number): number {

@@ -6,7 +6,7 @@ import { times } from "../../kit/maths";
 import { lit } from "../../kit/paint";
 import { dot } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { inset, type Surface, scatterOn } from "../../kit/surface";
+import { inset, narrowerHalf, type Surface, scatterOn } from "../../kit/surface";
 import type { ColourName } from "../../vocabulary/colours";
 import type { ColourLayer } from "../layers";
 
@@ -27,7 +27,7 @@ type MottlingProps = { surface: Surface; colour: string; opacity?: number };
 /** The darker and paler patches that an oven leaves. */
 export function OvenPatches({ surface, colour, opacity = 0.3 }: MottlingProps): VNode {
   const random = seeded(colour);
-  const size = Math.min(surface.halfWidth, surface.halfDepth) * 0.3;
+  const size = narrowerHalf(surface) * 0.3;
   return (
     <g>
       {scatterOn(inset(surface, size * 0.8), 16, colour).map(({ at }) => (

@@ -1,6 +1,7 @@
 import type { VNode } from "preact";
 import { darken, mix } from "../../kit/colour";
-import { add, clamp, cos, lerp, type Point, sample, sin, times } from "../../kit/maths";
+import { clamp, cos, lerp, type Point, sample, sin, times } from "../../kit/maths";
+import { shifted } from "../../kit/outlines";
 import { linear, lit } from "../../kit/paint";
 import { polygon, taper } from "../../kit/paths";
 import { seeded } from "../../kit/random";
@@ -69,14 +70,7 @@ function Split({ lie, colour, isCut = false }: LoafProps): VNode {
         stroke-width={7}
       />
       <path d={polygon([...far, ...floor.toReversed()])} fill={mix(crumb, colour, 0.3)} />
-      <path
-        d={taper(
-          near.map((point) => add(point, [3, 5])),
-          6,
-        )}
-        fill={darken(colour, 0.35)}
-        fill-opacity={0.7}
-      />
+      <path d={taper(shifted(near, [3, 5]), 6)} fill={darken(colour, 0.35)} fill-opacity={0.7} />
     </g>
   );
 }

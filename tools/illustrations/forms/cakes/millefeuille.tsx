@@ -1,12 +1,12 @@
 import type { Figure } from "../../figure";
 import { At } from "../../kit/at";
-import { pointOn, raised, rectangular } from "../../kit/surface";
+import { planOf, pointOn, raised, rectangular } from "../../kit/surface";
 import { wallsOf } from "../../kit/walls";
 import type { FormProps, SolidForm } from "../form";
 import { coloursOf, splitBody } from "../layers";
 import { LayersOn } from "../spread";
 import { PressedOn } from "./pressed-on";
-import { outlineOfSlab, PIPING_HEIGHT, PuffStack, puffStackHeight } from "./puff-stack";
+import { PIPING_HEIGHT, PuffStack, puffStackHeight } from "./puff-stack";
 
 const FOOTPRINT = rectangular(350, 150, { turn: -14 });
 const MOST_TIERS = 5;
@@ -21,7 +21,7 @@ function draw({ layers }: FormProps): Figure {
     <g>
       <PuffStack tiers={tiers} footprint={FOOTPRINT} />
       {crumbs &&
-        wallsOf(outlineOfSlab(FOOTPRINT)).map((wall) =>
+        wallsOf(planOf(FOOTPRINT)).map((wall) =>
           [1, 3].map((tier) => (
             <At at={[0, -puffStackHeight(tier)]}>
               <PressedOn

@@ -3,13 +3,12 @@ import { At, stamp } from "../../kit/at";
 import { browning, darken, LIGHT } from "../../kit/colour";
 import { CastShadow, Shadow } from "../../kit/light";
 import { along, type Point, sample, times } from "../../kit/maths";
-import { rectangle, turned } from "../../kit/outlines";
 import { ballFill, lit } from "../../kit/paint";
 import { dot, polygon, taper } from "../../kit/paths";
 import { type Band, Prism } from "../../kit/prism";
 import { project, projectAll } from "../../kit/projection";
 import { seeded } from "../../kit/random";
-import { arrangeOn, inset, type Surface } from "../../kit/surface";
+import { arrangeOn, inset, planOf, type Surface } from "../../kit/surface";
 import type { Wall } from "../../kit/walls";
 import type { ColourLayer } from "../layers";
 
@@ -56,10 +55,6 @@ const Bead = stamp(({ colour }: { colour: string }) => (
   </g>
 ));
 
-export function outlineOfSlab({ halfWidth, halfDepth, turn }: Surface): Point[] {
-  return turned(rectangle(halfWidth, halfDepth), turn);
-}
-
 export function puffStackHeight(count: number): number {
   return Math.ceil(count / 2) * LEAF_HEIGHT + Math.floor(count / 2) * PIPING_HEIGHT;
 }
@@ -72,7 +67,7 @@ export function PuffStack({
   tiers: readonly ColourLayer[];
   footprint: Surface;
 }): VNode {
-  const outline = outlineOfSlab(footprint);
+  const outline = planOf(footprint);
   const beads = arrangeOn(inset(footprint, BEAD_WIDTH / 2), BEAD_WIDTH);
   return (
     <g>

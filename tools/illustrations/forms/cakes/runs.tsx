@@ -1,6 +1,7 @@
 import type { VNode } from "preact";
 import { darken, LIGHT, SHADOW } from "../../kit/colour";
 import { add, along, distance, lerp, type Point, sample, times } from "../../kit/maths";
+import { shifted } from "../../kit/outlines";
 import { linear, lit } from "../../kit/paint";
 import { patch, taper } from "../../kit/paths";
 import { seeded } from "../../kit/random";
@@ -22,10 +23,7 @@ export function Runs({ edge, colour, reach }: RunsProps): VNode {
     below(index + 0.62, drop),
     below(index + 0.82, reach * 0.22),
   ]);
-  const shape = patch(
-    [below(0, 0), ...hem, below(count, 0)],
-    edge.map((point) => add(point, [0, -4])).toReversed(),
-  );
+  const shape = patch([below(0, 0), ...hem, below(count, 0)], shifted(edge, [0, -4]).toReversed());
   const shines = drops.map((drop, index) =>
     taper(
       sample(3, (share) => below(index + 0.38, lerp(0.25, 0.95, share) * drop)),

@@ -1,12 +1,11 @@
 import type { VNode } from "preact";
 import { darken } from "../../kit/colour";
 import { CastShadow } from "../../kit/light";
-import { rectangle, turned } from "../../kit/outlines";
 import { lit, radial } from "../../kit/paint";
 import { polygon } from "../../kit/paths";
 import { Prism } from "../../kit/prism";
 import { projectAll } from "../../kit/projection";
-import { raised, type Surface } from "../../kit/surface";
+import { planOf, raised, type Surface } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import { crumbOf, OvenPatches } from "./baked";
 
@@ -16,7 +15,7 @@ type SpongeSheetProps = { footprint: Surface; colour: string };
 
 /** A baked sheet lying on the origin with its shadow: a browned skin on a pale crumb. */
 export function SpongeSheet({ footprint, colour }: SpongeSheetProps): VNode {
-  const outline = turned(rectangle(footprint.halfWidth, footprint.halfDepth, 16), footprint.turn);
+  const outline = planOf(footprint, 16);
   const skin = polygon(projectAll(outline, SHEET_HEIGHT));
   return (
     <g>

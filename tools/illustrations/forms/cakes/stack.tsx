@@ -1,11 +1,10 @@
 import type { ComponentChildren } from "preact";
 import type { Figure } from "../../figure";
 import { CastShadow } from "../../kit/light";
-import { circle, rectangle, turned } from "../../kit/outlines";
 import { polygon } from "../../kit/paths";
 import { type Band, heightOf, Prism } from "../../kit/prism";
 import { projectAll } from "../../kit/projection";
-import { inset, pointOn, raised, type Surface } from "../../kit/surface";
+import { inset, planOf, pointOn, raised, type Surface } from "../../kit/surface";
 import { type Wall, wallsOf } from "../../kit/walls";
 import type { ColourName } from "../../vocabulary/colours";
 import type { ToppingName } from "../../vocabulary/toppings";
@@ -65,9 +64,8 @@ function tiersOf(layers: readonly DrawnLayer[], creamHeight: number): Tier[] {
 
 /** Layers built up on a footprint, inside a ring or a frame when the place is one. */
 export function drawStack({ layers, place }: FormProps, footprint: Surface): Figure {
-  const { shape, halfWidth, halfDepth, turn } = footprint;
-  const outline =
-    shape === "round" ? circle(halfWidth) : turned(rectangle(halfWidth, halfDepth), turn);
+  const { shape, halfWidth } = footprint;
+  const outline = planOf(footprint);
   const isLayerCake =
     shape === "rectangle" || hasLayer(layers, "café") || layers[0]?.name === "cacao";
   const tiers = tiersOf(layers, isLayerCake ? CREAM_HEIGHT / 2 : CREAM_HEIGHT).filter(

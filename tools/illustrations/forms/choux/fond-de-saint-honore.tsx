@@ -1,7 +1,7 @@
 import type { Figure } from "../../figure";
 import { Cord } from "../../kit/cord";
 import { Shadow } from "../../kit/light";
-import { lerp, pointAt, sample } from "../../kit/maths";
+import { lastPoint, lerp, sample } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { curve } from "../../kit/paths";
 import { Prism } from "../../kit/prism";
@@ -40,7 +40,7 @@ function draw({ layers }: FormProps): Figure {
       />
     </g>
   );
-  const workPoint = pointAt(LOOSE_SPIRAL, LOOSE_SPIRAL.length);
+  const workPoint = lastPoint(LOOSE_SPIRAL);
   return { art, footprint: round(RADIUS), height: 50, top, workPoint };
 }
 

@@ -5,10 +5,9 @@ import { Soft, Volume } from "../../kit/light";
 import { add, cos, type Point, polar, sample, sin, times } from "../../kit/maths";
 import { clip } from "../../kit/paint";
 import { dot, line, taper, wobble } from "../../kit/paths";
-import { project, TILT } from "../../kit/projection";
+import { project, TILT, UPRIGHT } from "../../kit/projection";
 import { seeded } from "../../kit/random";
 import { Relief, Texture } from "../../kit/texture";
-import { UPRIGHT } from "../posed";
 import { CRACK } from "./chou";
 
 /** A cut across a cord: where it lies on the table, the way that it runs, and how thick it is. */

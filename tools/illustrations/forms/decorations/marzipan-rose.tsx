@@ -3,7 +3,7 @@ import { oriented } from "../../kit/attitude";
 import { lighten, mix } from "../../kit/colour";
 import { Shadow, Soft } from "../../kit/light";
 import { clamp, lerp, type Point, polar, sin, times } from "../../kit/maths";
-import { bezier } from "../viennoiseries/silhouettes";
+import { bezier } from "../../kit/outlines";
 import { type CurvedSheet, CurvedSheets } from "./curved-sheets";
 
 /** A ring of petals. The profile is a Bézier curve of radius and height, from the foot to the edge. */

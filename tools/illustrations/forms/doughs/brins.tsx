@@ -1,5 +1,5 @@
 import type { Figure } from "../../figure";
-import { lerp, type Point, pointAt, sample, sin } from "../../kit/maths";
+import { lastPoint, lerp, type Point, sample, sin } from "../../kit/maths";
 import { inset, pointOn, raised, rectangular } from "../../kit/surface";
 import type { FormProps, SolidForm } from "../form";
 import { splitBody } from "../layers";
@@ -25,7 +25,7 @@ function draw({ layers }: FormProps): Figure {
       ))}
     </g>
   );
-  const workPoint = progress < 1 ? pointAt(last, last.length) : pointOn(TOP, [0, 1]);
+  const workPoint = progress < 1 ? lastPoint(last) : pointOn(TOP, [0, 1]);
   return { art, footprint: FOOTPRINT, height: WIDTH, top: TOP, workPoint };
 }
 

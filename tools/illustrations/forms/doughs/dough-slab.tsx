@@ -2,7 +2,7 @@ import type { VNode } from "preact";
 import { Flat } from "../../kit/at";
 import { darken, SHADOW } from "../../kit/colour";
 import { lerp, type Point, pointAt, sample, sin, towards } from "../../kit/maths";
-import { rectangle } from "../../kit/outlines";
+import { rectangle, sidesOf } from "../../kit/outlines";
 import { linear, lit, topFill } from "../../kit/paint";
 import { wobble, xy } from "../../kit/paths";
 import type { Seed } from "../../kit/random";
@@ -13,10 +13,8 @@ const ALONG_A_SIDE = [0, 0.12, 0.37, 0.63, 0.88];
 
 /** The corners of a shape, with the slightly wandering sides of something rolled by hand. */
 export function handMade(corners: readonly Point[], reach: number, seed: Seed = 0): Point[] {
-  const points = corners.flatMap((corner, index) =>
-    ALONG_A_SIDE.map((share) =>
-      towards(corner, pointAt(corners, (index + 1) % corners.length), share),
-    ),
+  const points = sidesOf(corners).flatMap(([from, to]) =>
+    ALONG_A_SIDE.map((share) => towards(from, to, share)),
   );
   return wobble(points, reach, seed);
 }

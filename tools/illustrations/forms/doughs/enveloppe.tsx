@@ -1,8 +1,9 @@
 import type { Figure } from "../../figure";
-import { type Point, pointAt } from "../../kit/maths";
+import { lastPoint, type Point } from "../../kit/maths";
+import { mirrored } from "../../kit/outlines";
 import type { FormProps, SolidForm } from "../form";
 import { type ColourLayer, lastProgress, splitBody } from "../layers";
-import { drawFolded, flap, HALF_WIDTH, mirrored, PLY, run } from "./folded-sheet";
+import { drawFolded, flap, HALF_WIDTH, PLY, run } from "./folded-sheet";
 
 const HINGE: Point = [HALF_WIDTH, PLY / 2];
 /** Yellower than life, or the butter would be lost against the dough. */
@@ -28,7 +29,7 @@ function draw({ layers }: FormProps): Figure {
       colour,
     },
   ];
-  return drawFolded({ plies, stacked: 3, held: pointAt(closing, closing.length), toppings });
+  return drawFolded({ plies, stacked: 3, held: lastPoint(closing), toppings });
 }
 
 export default { kind: "solid", usualPlace: "plan de travail", draw } satisfies SolidForm;

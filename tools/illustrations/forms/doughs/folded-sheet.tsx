@@ -26,7 +26,7 @@ import { type DrawnLayer, Toppings } from "../layers";
 // A fold is described by its cross-section: x runs across the table and y is the height above it.
 
 /** One sheet, by the line through the middle of its thickness. */
-export type Ply = { spine: Point[]; colour: string };
+type Ply = { spine: Point[]; colour: string };
 
 export const PLY = 28;
 /** From the middle of the folded dough to where it bends. */
@@ -58,11 +58,6 @@ export function flap({ from, length, rise, closed }: Flap): Point[] {
     ...sample(RUN_STEPS, (share) => polar((length - 60 * slack) / RUN_STEPS, bend + droop * share)),
   ];
   return steps.map((_, index) => steps.slice(0, index + 1).reduce(add, from));
-}
-
-/** The same flap on the left, from its free end. */
-export function mirrored(points: readonly Point[]): Point[] {
-  return points.map(([x, height]): Point => [-x, height]).toReversed();
 }
 
 /** `depth` runs from -1 at the back to 1 at the front. */

@@ -1,9 +1,10 @@
 import type { Figure } from "../../figure";
-import { add, heading, lerp, pointAt, polar, sample } from "../../kit/maths";
+import { add, heading, lastPoint, lerp, pointAt, polar, sample } from "../../kit/maths";
+import { mirrored } from "../../kit/outlines";
 import { edgesOf } from "../../kit/paths";
 import type { FormProps, SolidForm } from "../form";
 import { lastProgress, splitBody } from "../layers";
-import { drawFolded, flap, HALF_WIDTH, mirrored, PLY, run } from "./folded-sheet";
+import { drawFolded, flap, HALF_WIDTH, PLY, run } from "./folded-sheet";
 
 const HINGE = HALF_WIDTH - PLY / 2;
 const LENGTH = HALF_WIDTH + HINGE;
@@ -19,7 +20,7 @@ function draw({ layers }: FormProps): Figure {
     closed: lastProgress(layers),
   });
   const [outside, inside] = edgesOf(cover, () => PLY);
-  const held = pointAt(cover, cover.length);
+  const held = lastPoint(cover);
   const direction = heading(pointAt(cover, cover.length - 2), held);
   const spine = [
     ...mirrored(lower),

@@ -1,8 +1,9 @@
 import type { Figure } from "../../figure";
-import { type Point, pointAt } from "../../kit/maths";
+import { lastPoint, type Point } from "../../kit/maths";
+import { mirrored } from "../../kit/outlines";
 import type { FormProps, SolidForm } from "../form";
 import { lastProgress, splitBody } from "../layers";
-import { drawFolded, flap, HALF_WIDTH, mirrored, PLY, run } from "./folded-sheet";
+import { drawFolded, flap, HALF_WIDTH, PLY, run } from "./folded-sheet";
 
 const HINGE: Point = [HALF_WIDTH, PLY / 2];
 
@@ -19,7 +20,7 @@ function draw({ layers }: FormProps): Figure {
   return drawFolded({
     plies: [{ spine, colour }],
     stacked: 3,
-    held: pointAt(second, second.length),
+    held: lastPoint(second),
     toppings,
   });
 }

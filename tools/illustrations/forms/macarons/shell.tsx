@@ -5,19 +5,11 @@ import { Gloss, Glow, Soft, Volume } from "../../kit/light";
 import { lerp, sample, sin } from "../../kit/maths";
 import { linear, lit, topFill } from "../../kit/paint";
 import { dot, polygon, taper } from "../../kit/paths";
+import { UPRIGHT } from "../../kit/projection";
 import { seeded } from "../../kit/random";
 import { round, type Surface } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
-import {
-  angleAt,
-  LEVEL,
-  type Pose,
-  posed,
-  posedArc,
-  posedOutline,
-  type Ring,
-  UPRIGHT,
-} from "../posed";
+import { angleAt, LEVEL, type Pose, posed, posedArc, posedOutline, type Ring } from "../posed";
 
 /** A little lower than the table's own, to show more of the feet and the filling. */
 export const LOW_TILT = 0.42;

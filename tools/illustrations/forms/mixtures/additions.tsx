@@ -6,7 +6,7 @@ import { lerp, ORIGIN, type Point, polar, sample } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { lit, topFill } from "../../kit/paint";
 import { blob, taper, wobble } from "../../kit/paths";
-import { pointOn, round, type Surface } from "../../kit/surface";
+import { narrowerHalf, pointOn, round, type Surface } from "../../kit/surface";
 import { COLOURS, type ColourName } from "../../vocabulary/colours";
 import { type ColourLayer, type DrawnLayer, Toppings } from "../layers";
 import { HEAP_RADIUS, PowderHeap } from "./powder-heap";
@@ -85,7 +85,7 @@ function Addition({
 }: Omit<Props, "layers"> & { layer: ColourLayer }): VNode {
   const { name, colour, progress } = layer;
   const at = pointOn({ ...surface, dome: surface.dome * 0.3 }, ORIGIN);
-  const radius = Math.min(surface.halfWidth, surface.halfDepth) * 0.58 * Math.sqrt(progress);
+  const radius = narrowerHalf(surface) * 0.58 * Math.sqrt(progress);
   if (isPowder(name, ground)) {
     return <PowderHeap colour={colour} at={at} scale={(radius * 1.2) / HEAP_RADIUS} />;
   }

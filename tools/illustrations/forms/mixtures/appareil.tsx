@@ -1,15 +1,16 @@
 import type { VNode } from "preact";
 import { Gloss } from "../../kit/light";
 import { add, lerp, polar, sample } from "../../kit/maths";
+import { shifted } from "../../kit/outlines";
 import { taper } from "../../kit/paths";
-import { pointOn } from "../../kit/surface";
+import { narrowerHalf, pointOn } from "../../kit/surface";
 import { Relief } from "../../kit/texture";
-import { type BodyProps, Level, mixtureOf, reachOf } from "./mixture";
+import { type BodyProps, Level, mixtureOf } from "./mixture";
 import { Sheen } from "./wet";
 
 /** One slow spiral, already sinking back into the surface. */
 function Body({ layer: { colour }, surface }: BodyProps): VNode {
-  const reach = reachOf(surface);
+  const reach = narrowerHalf(surface);
   const spiral = sample(36, (share) =>
     pointOn(surface, add(polar(lerp(0.03, 0.74, share), 130 + share * 840), [0, -0.06])),
   );
@@ -19,16 +20,8 @@ function Body({ layer: { colour }, surface }: BodyProps): VNode {
       <Relief colour={colour} softness={reach * 0.028} height={reach * 0.05} shine={0.8}>
         <path d={taper(spiral, reach * 0.075, reach * 0.02)} />
       </Relief>
-      <Gloss
-        along={spiral.slice(17, 22).map((point) => add(point, [-3, -5]))}
-        width={reach * 0.013}
-        opacity={0.6}
-      />
-      <Gloss
-        along={spiral.slice(25, 29).map((point) => add(point, [-3, -5]))}
-        width={reach * 0.012}
-        opacity={0.45}
-      />
+      <Gloss along={shifted(spiral.slice(17, 22), [-3, -5])} width={reach * 0.013} opacity={0.6} />
+      <Gloss along={shifted(spiral.slice(25, 29), [-3, -5])} width={reach * 0.012} opacity={0.45} />
       <Sheen colour={colour} surface={surface} />
     </g>
   );

@@ -5,15 +5,15 @@ import { circle } from "../../kit/outlines";
 import { clip, lit } from "../../kit/paint";
 import { blob, dot, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { pathOf, scatterOn } from "../../kit/surface";
+import { narrowerHalf, pathOf, scatterOn } from "../../kit/surface";
 import { Relief } from "../../kit/texture";
-import { type BodyProps, Level, mixtureOf, reachOf } from "./mixture";
+import { type BodyProps, Level, mixtureOf } from "./mixture";
 
 const RISE = 0.06;
 
 function Body({ layer: { colour }, surface }: BodyProps): VNode {
   const random = seeded("pulp");
-  const lumps = scatterOn({ ...surface, dome: reachOf(surface) * RISE }, 76).map(
+  const lumps = scatterOn({ ...surface, dome: narrowerHalf(surface) * RISE }, 76).map(
     ({ at }, index) => {
       const size = random.between(10, 30);
       const outline = wobble(circle(size, 6), size * 0.3, index).map(([x, y]) =>

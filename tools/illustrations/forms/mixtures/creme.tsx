@@ -7,7 +7,7 @@ import { add, lerp, ORIGIN, type Point, polar, sample } from "../../kit/maths";
 import { clip, lit, radial } from "../../kit/paint";
 import { taper } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { inset, pathOf, pointOn, round, type Surface } from "../../kit/surface";
+import { inset, narrowerHalf, pathOf, pointOn, round, type Surface } from "../../kit/surface";
 import { Relief } from "../../kit/texture";
 import type { MixtureForm, MixtureProps } from "../form";
 import { type DrawnLayer, splitBody, Toppings } from "../layers";
@@ -31,7 +31,7 @@ function tracksOn(surface: Surface, count: number): Point[][] {
 function Fill({ layers, surface }: MixtureProps): VNode {
   const [{ colour }, ...added] = splitBody(layers, "vanille");
   const shape = pathOf(surface);
-  const ridge = Math.min(surface.halfWidth, surface.halfDepth) * 0.075;
+  const ridge = narrowerHalf(surface) * 0.075;
   const mound = { ...surface, dome: ridge };
   return (
     <g>

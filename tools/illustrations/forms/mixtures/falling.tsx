@@ -2,6 +2,7 @@ import type { VNode } from "preact";
 import { darken } from "../../kit/colour";
 import { Gloss, Glow } from "../../kit/light";
 import { add, along, lerp, type Point, sample, times } from "../../kit/maths";
+import { shifted } from "../../kit/outlines";
 import { linear, lit } from "../../kit/paint";
 import { dot, edgesOf, patch, taper } from "../../kit/paths";
 import { arc } from "../../kit/projection";
@@ -39,11 +40,7 @@ export function Stream({ from, to, colour, width = 38 }: Props): VNode {
       <path d={band} transform="translate(4 1)" fill={depthOf(colour, 0.18)} />
       <path d={band} fill={colour} />
       <path d={dot(to, width * 0.72, width * 0.3)} fill={colour} />
-      <Gloss
-        along={spine.map((point) => add(point, [-width * 0.12, -2]))}
-        width={width * 0.1}
-        opacity={0.7}
-      />
+      <Gloss along={shifted(spine, [-width * 0.12, -2])} width={width * 0.1} opacity={0.7} />
     </g>
   );
 }

@@ -4,8 +4,9 @@ import { darken } from "../../kit/colour";
 import { Shadow } from "../../kit/light";
 import { ballFill, clip } from "../../kit/paint";
 import { taper } from "../../kit/paths";
+import { narrowerHalf } from "../../kit/surface";
 import { Relief, Texture } from "../../kit/texture";
-import { type BodyProps, mixtureOf, reachOf, ringOn } from "./mixture";
+import { arcOn, type BodyProps, mixtureOf } from "./mixture";
 
 const LUMP_RADIUS = 280;
 const LUMP =
@@ -37,12 +38,12 @@ const Lump = stamp(({ colour }: { colour: string }) => (
 ));
 
 function Body({ layer: { colour }, surface }: BodyProps): VNode {
-  const reach = reachOf(surface);
+  const reach = narrowerHalf(surface);
   const smears = [
-    ringOn(surface, 0.97, 160, 250),
-    ringOn(surface, 0.88, 150, 230),
-    ringOn(surface, 0.96, 285, 385),
-    ringOn(surface, 0.88, 310, 400),
+    arcOn(surface, 0.97, 160, 250),
+    arcOn(surface, 0.88, 150, 230),
+    arcOn(surface, 0.96, 285, 385),
+    arcOn(surface, 0.88, 310, 400),
   ];
   return (
     <g>

@@ -5,7 +5,7 @@ import { darken } from "../../kit/colour";
 import { Shadow } from "../../kit/light";
 import { lerp, ORIGIN, type Point, polar, sample } from "../../kit/maths";
 import { lit, radial } from "../../kit/paint";
-import { inset, pathOf, pointOn, round, type Surface } from "../../kit/surface";
+import { inset, narrowerHalf, pathOf, pointOn, round, type Surface } from "../../kit/surface";
 import type { ColourName } from "../../vocabulary/colours";
 import type { MixtureForm, MixtureProps } from "../form";
 import { type ColourLayer, type DrawnLayer, splitBody } from "../layers";
@@ -15,7 +15,7 @@ export type BodyProps = { layer: ColourLayer; surface: Surface };
 
 type Mixture = Pick<MixtureForm, "usualPlace" | "level"> & {
   usualColour: ColourName;
-  /** How far its middle rises, as a share of its reach. */
+  /** How far its middle rises, as a share of its radius. */
   rise: number;
   isDry?: boolean;
   Body(props: BodyProps): VNode;
@@ -23,13 +23,8 @@ type Mixture = Pick<MixtureForm, "usualPlace" | "level"> & {
 
 const LOOSE = round(270);
 
-/** The radius of the largest circle that a surface holds. */
-export function reachOf({ halfWidth, halfDepth }: Surface): number {
-  return Math.min(halfWidth, halfDepth);
-}
-
 /** Part of a ring on a surface, at a share of its radius. */
-export function ringOn(surface: Surface, radius: number, from: number, to: number): Point[] {
+export function arcOn(surface: Surface, radius: number, from: number, to: number): Point[] {
   return sample(9, (share) => pointOn(surface, polar(radius, lerp(from, to, share))));
 }
 
@@ -58,8 +53,8 @@ export function mixtureOf({
 }: Mixture): MixtureForm {
   const StampedBody = stamp(Body);
   const topOf = (surface: Surface): Surface => ({
-    ...inset(surface, reachOf(surface) * 0.22),
-    dome: reachOf(surface) * rise,
+    ...inset(surface, narrowerHalf(surface) * 0.22),
+    dome: narrowerHalf(surface) * rise,
   });
 
   function Fill({ layers, surface }: MixtureProps): VNode {

@@ -6,8 +6,8 @@ import { add, type Point, pointAt } from "../../kit/maths";
 import { lit, topFill } from "../../kit/paint";
 import { line, polygon, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { inset, scatterOn } from "../../kit/surface";
-import { type BodyProps, isLoose, Level, mixtureOf, reachOf } from "./mixture";
+import { inset, narrowerHalf, scatterOn } from "../../kit/surface";
+import { type BodyProps, isLoose, Level, mixtureOf } from "./mixture";
 
 const RISE = 0.26;
 const SHAPES = 7;
@@ -45,7 +45,7 @@ const Chunk = stamp(({ colour, shape }: { colour: string; shape: number }) => {
 
 function Body({ layer: { colour }, surface }: BodyProps): VNode {
   const random = seeded("chunks");
-  const pile = { ...inset(surface, 22), dome: reachOf(surface) * RISE };
+  const pile = { ...inset(surface, 22), dome: narrowerHalf(surface) * RISE };
   return (
     <g>
       {!isLoose(surface) && <Level colour={darken(colour, 0.3)} surface={inset(surface, 26)} />}

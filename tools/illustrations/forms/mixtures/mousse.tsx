@@ -3,16 +3,16 @@ import { darken } from "../../kit/colour";
 import { lerp, polar, sample, sin } from "../../kit/maths";
 import { clip, lit } from "../../kit/paint";
 import { dot, taper } from "../../kit/paths";
-import { pathOf, pointOn, scatterOn } from "../../kit/surface";
+import { narrowerHalf, pathOf, pointOn, scatterOn } from "../../kit/surface";
 import { Relief } from "../../kit/texture";
-import { type BodyProps, Level, mixtureOf, reachOf, ringOn } from "./mixture";
+import { arcOn, type BodyProps, Level, mixtureOf } from "./mixture";
 
 const RISE = 0.1;
 const LOOPS = 4;
 
 /** The ribbon lies folded on a foam full of air. */
 function Body({ layer: { colour }, surface }: BodyProps): VNode {
-  const reach = reachOf(surface);
+  const reach = narrowerHalf(surface);
   const mound = { ...surface, dome: reach * RISE };
   const folds = sample(LOOPS, (along) => {
     const size = lerp(0.3, 0.46, sin(along * 180));
@@ -36,7 +36,7 @@ function Body({ layer: { colour }, surface }: BodyProps): VNode {
           {folds.map((fold) => (
             <path d={fold} fill-opacity={0.7} />
           ))}
-          <path d={taper(ringOn(surface, 0.9, 160, 340), reach * 0.06)} fill-opacity={0.4} />
+          <path d={taper(arcOn(surface, 0.9, 160, 340), reach * 0.06)} fill-opacity={0.4} />
         </Relief>
       </g>
     </g>

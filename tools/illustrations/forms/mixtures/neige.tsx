@@ -6,9 +6,9 @@ import { distance, ORIGIN } from "../../kit/maths";
 import { clip, linear, lit } from "../../kit/paint";
 import { taper } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { inset, pathOf, scatterOn } from "../../kit/surface";
+import { inset, narrowerHalf, pathOf, scatterOn } from "../../kit/surface";
 import { Relief } from "../../kit/texture";
-import { type BodyProps, Level, mixtureOf, reachOf, ringOn } from "./mixture";
+import { arcOn, type BodyProps, Level, mixtureOf } from "./mixture";
 
 const RISE = 0.17;
 const PEAK_RADIUS = 100;
@@ -50,7 +50,7 @@ const Peak = stamp(({ colour }: { colour: string }) => {
 });
 
 function Body({ layer: { colour }, surface }: BodyProps): VNode {
-  const reach = reachOf(surface);
+  const reach = narrowerHalf(surface);
   const random = seeded("peaks");
   const mound = { ...inset(surface, reach * 0.2), dome: reach * RISE };
   return (
@@ -60,7 +60,7 @@ function Body({ layer: { colour }, surface }: BodyProps): VNode {
         <Relief colour={colour} softness={reach * 0.018} shine={0.3}>
           {[0.93, 0.86, 0.78, 0.68, 0.56, 0.42].map((radius, index) => (
             <path
-              d={taper(ringOn(surface, radius, index * 140, index * 140 + 170), reach * 0.08)}
+              d={taper(arcOn(surface, radius, index * 140, index * 140 + 170), reach * 0.08)}
               fill-opacity={0.75}
             />
           ))}

@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
-import { pointOn } from "../../kit/surface";
+import { narrowerHalf, pointOn } from "../../kit/surface";
 import { Bed } from "./bed";
-import { type BodyProps, mixtureOf, reachOf } from "./mixture";
+import { type BodyProps, mixtureOf } from "./mixture";
 import { HEAP_RADIUS, PowderHeap } from "./powder-heap";
 
 function Body({ layer: { colour }, surface }: BodyProps): VNode {
@@ -11,7 +11,7 @@ function Body({ layer: { colour }, surface }: BodyProps): VNode {
       <PowderHeap
         colour={colour}
         at={pointOn(surface, [-0.03, 0])}
-        scale={(reachOf(surface) * 0.78) / HEAP_RADIUS}
+        scale={(narrowerHalf(surface) * 0.78) / HEAP_RADIUS}
       />
     </g>
   );

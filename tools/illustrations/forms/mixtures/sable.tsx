@@ -5,9 +5,9 @@ import { circle } from "../../kit/outlines";
 import { ballFill } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { scatterOn } from "../../kit/surface";
+import { narrowerHalf, scatterOn } from "../../kit/surface";
 import { Bed } from "./bed";
-import { type BodyProps, mixtureOf, reachOf } from "./mixture";
+import { type BodyProps, mixtureOf } from "./mixture";
 
 const RISE = 0.24;
 const SHAPES = 6;
@@ -40,7 +40,7 @@ function Body({ layer: { colour }, surface }: BodyProps): VNode {
   return (
     <g>
       <Bed colour={darken(colour, 0.04)} surface={surface} texture="sponge" />
-      {scatterOn({ ...surface, dome: reachOf(surface) * RISE }, 340).map(({ at }, index) => (
+      {scatterOn({ ...surface, dome: narrowerHalf(surface) * RISE }, 340).map(({ at }, index) => (
         <Crumb
           colour={colour}
           shape={index % SHAPES}

@@ -3,9 +3,9 @@ import { darken } from "../../kit/colour";
 import { Gloss, Glow } from "../../kit/light";
 import { clip, lit, radial } from "../../kit/paint";
 import { taper } from "../../kit/paths";
-import { inset, pathOf, pointOn, raised, type Surface } from "../../kit/surface";
+import { inset, narrowerHalf, pathOf, pointOn, raised, type Surface } from "../../kit/surface";
 import { COLOURS } from "../../vocabulary/colours";
-import { reachOf, ringOn } from "./mixture";
+import { arcOn } from "./mixture";
 
 type Props = { colour: string; surface: Surface };
 
@@ -18,7 +18,7 @@ export function depthOf(colour: string, amount: number): string {
 
 /** A liquid that the light goes through, down to the floor of its vessel. */
 export function Clear({ colour, surface }: Props): VNode {
-  const reach = reachOf(surface);
+  const reach = narrowerHalf(surface);
   const shape = pathOf(surface);
   const floor = raised(inset(surface, reach * 0.14), -reach * 0.16);
   return (
@@ -38,7 +38,7 @@ export function Clear({ colour, surface }: Props): VNode {
       />
       <g clip-path={clip(shape)} fill={lit(colour, 0.6)}>
         <path d={pathOf(floor)} fill-opacity={0.16} />
-        <path d={taper(ringOn(floor, 1, 255, 370), reach * 0.025)} fill-opacity={0.5} />
+        <path d={taper(arcOn(floor, 1, 255, 370), reach * 0.025)} fill-opacity={0.5} />
       </g>
     </g>
   );
@@ -46,7 +46,7 @@ export function Clear({ colour, surface }: Props): VNode {
 
 /** The meniscus and the window's reflection. */
 export function Sheen({ colour, surface }: Props): VNode {
-  const reach = reachOf(surface);
+  const reach = narrowerHalf(surface);
   return (
     <g>
       <path
@@ -63,9 +63,9 @@ export function Sheen({ colour, surface }: Props): VNode {
         turn={-14}
         opacity={0.26}
       />
-      <Gloss along={ringOn(surface, 0.84, 196, 252)} width={reach * 0.022} opacity={0.8} />
-      <Gloss along={ringOn(surface, 0.84, 257, 268)} width={reach * 0.014} opacity={0.7} />
-      <Gloss along={ringOn(surface, 0.86, -12, 26)} width={reach * 0.012} opacity={0.4} />
+      <Gloss along={arcOn(surface, 0.84, 196, 252)} width={reach * 0.022} opacity={0.8} />
+      <Gloss along={arcOn(surface, 0.84, 257, 268)} width={reach * 0.014} opacity={0.7} />
+      <Gloss along={arcOn(surface, 0.86, -12, 26)} width={reach * 0.012} opacity={0.4} />
     </g>
   );
 }
@@ -74,10 +74,10 @@ export function Sheen({ colour, surface }: Props): VNode {
 export function Ripples({ colour, surface }: Props): VNode {
   const rings = [0.18, 0.36, 0.58]
     .flatMap((radius, index) => [
-      ringOn(surface, radius, 150 + index * 25, 300 + index * 15),
-      ringOn(surface, radius, index * 20 - 25, 115),
+      arcOn(surface, radius, 150 + index * 25, 300 + index * 15),
+      arcOn(surface, radius, index * 20 - 25, 115),
     ])
-    .map((ring) => taper(ring, reachOf(surface) * 0.018))
+    .map((ring) => taper(ring, narrowerHalf(surface) * 0.018))
     .join("");
   return (
     <g>

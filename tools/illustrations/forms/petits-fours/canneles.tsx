@@ -4,14 +4,15 @@ import { stamp } from "../../kit/at";
 import { type Attitude, seen } from "../../kit/attitude";
 import { browning, darken, lighten } from "../../kit/colour";
 import { Gloss, Shadow, Soft } from "../../kit/light";
-import { add, lerp, polar, sample, scaled, sin, through } from "../../kit/maths";
-import { circle, fluted } from "../../kit/outlines";
+import { add, lerp, polar, sample, sin, through } from "../../kit/maths";
+import { circle, fluted, resized } from "../../kit/outlines";
 import { clip, lit, radial, topFill } from "../../kit/paint";
 import { blob, polygon, wobble } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { seeded, unevenness } from "../../kit/random";
 import { cutFaceOf, farHalfOf, Sculpted, type Skin } from "../../kit/sculpted";
 import { Shadowed } from "../../kit/shadowed";
+import { strewnOver } from "../../kit/silhouettes";
 import { round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import { NON_STICK } from "../../kit/tin-colours";
@@ -20,7 +21,6 @@ import { COPPER } from "../../utensils/pan-handle";
 import { batchOf } from "../batch";
 import { toppedPiece } from "../figures";
 import { type DrawnLayer, splitBody } from "../layers";
-import { strewnOver } from "../viennoiseries/crumb-face";
 import { moulded } from "./moulded";
 
 const FLUTES = 12;
@@ -138,7 +138,7 @@ function drawInMould(layers: readonly DrawnLayer[], variant: number): Figure {
   const [{ name, colour }, ...above] = splitBody(layers, "acajou");
   const isRaw = name === "vanille";
   const level = HEIGHT - (isRaw ? 18 : 4);
-  const inside = MOUTH.map((point) => scaled(point, 0.97));
+  const inside = resized(MOUTH, 0.97);
   const body = (
     <g clip-path={clip(polygon(projectAll(inside, HEIGHT)))}>
       <Texture of={isRaw ? undefined : "sponge"}>

@@ -1,6 +1,6 @@
 import { stamp } from "../../kit/at";
-import { add, polar, times } from "../../kit/maths";
-import { rectangle, turned } from "../../kit/outlines";
+import { polar, times } from "../../kit/maths";
+import { rectangle, shifted, turned } from "../../kit/outlines";
 import { polygon } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 
@@ -14,7 +14,7 @@ export const Crystals = stamp(({ rx, ry, size }: { rx: number; ry: number; size:
         rectangle(size * random.between(0.5, 1.1), size * 0.7),
         random.around(90),
       );
-      return polygon(facet.map((corner) => add(corner, [u * rx, v * ry])));
+      return polygon(shifted(facet, [u * rx, v * ry]));
     }).join("");
   return (
     <g fill="#ffffff">

@@ -2,9 +2,16 @@ import type { VNode } from "preact";
 import type { Figure } from "../../figure";
 import { CastShadow } from "../../kit/light";
 import { ORIGIN } from "../../kit/maths";
-import { rectangle, turned } from "../../kit/outlines";
 import { Prism } from "../../kit/prism";
-import { arrangeOn, inset, pathOf, raised, rectangular, type Surface } from "../../kit/surface";
+import {
+  arrangeOn,
+  inset,
+  pathOf,
+  planOf,
+  raised,
+  rectangular,
+  type Surface,
+} from "../../kit/surface";
 import { shapeOf } from "../../kit/variants";
 import { Pieces } from "../../toppings/topping";
 import { levelFigure } from "../figures";
@@ -48,7 +55,7 @@ function draw({ layers, place, room }: FormProps): Figure {
     );
     return levelFigure(poured, level, 0);
   }
-  const outline = turned(rectangle(UNMOULDED.halfWidth, UNMOULDED.halfDepth), UNMOULDED.turn);
+  const outline = planOf(UNMOULDED);
   const art = (
     <g>
       <CastShadow d={pathOf(UNMOULDED)} />

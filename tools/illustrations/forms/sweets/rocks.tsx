@@ -1,8 +1,8 @@
 import { stamp } from "../../kit/at";
 import { brightness, browning, darken, lighten, mix } from "../../kit/colour";
 import { Gloss, Glow, Shadow } from "../../kit/light";
-import { add, backToFront, lerp, type Point, polar, sample, scaled, times } from "../../kit/maths";
-import { circle } from "../../kit/outlines";
+import { add, backToFront, lerp, type Point, polar, sample, times } from "../../kit/maths";
+import { circle, resized } from "../../kit/outlines";
 import { coatFill, linear, warmed } from "../../kit/paint";
 import { blob, dot, line, polygon, wobble } from "../../kit/paths";
 import { onEllipse } from "../../kit/projection";
@@ -28,7 +28,7 @@ const Knob = stamp(({ colour, shape }: Props) => {
         stroke-width={3}
         fill={linear(evenly(warmed(colour, 0.4), warmed(colour, 0.06), darken(colour, 0.3)), 50)}
       />
-      <Gloss along={edge.slice(2).map((point) => scaled(point, 0.6))} width={1.5} opacity={0.55} />
+      <Gloss along={resized(edge.slice(2), 0.6)} width={1.5} opacity={0.55} />
     </g>
   );
 });
@@ -85,11 +85,7 @@ export const Flake = stamp(({ colour, shape }: Props) => {
         fill={darken(colour, 0.35)}
       />
       <path d={specks({ rx: 24, ry: 14 }, 10, 2.2, shape)} fill={warmed(colour, 0.26)} />
-      <Gloss
-        along={edge.slice(8, 14).map((point) => scaled(point, 0.8))}
-        width={1.5}
-        opacity={0.6}
-      />
+      <Gloss along={resized(edge.slice(8, 14), 0.8)} width={1.5} opacity={0.6} />
     </g>
   );
 });

@@ -3,8 +3,8 @@ import { At, stamp } from "../../kit/at";
 import { darken, mix } from "../../kit/colour";
 import { Cylinder } from "../../kit/cylinder";
 import { Gloss, Glow, Shadow } from "../../kit/light";
-import { backToFront, type Point, sample, scaled, sin } from "../../kit/maths";
-import { turned } from "../../kit/outlines";
+import { backToFront, type Point, sample, sin } from "../../kit/maths";
+import { resized, turned } from "../../kit/outlines";
 import { radial, wallFill } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
@@ -37,7 +37,7 @@ const KIDNEY: Point[] = [
 
 function Quarter({ outline, colour }: { outline: Point[]; colour: string }): VNode {
   const shape = define(<path d={blob(outline)} />);
-  const top = outline.map((point) => scaled(point, 0.92));
+  const top = resized(outline, 0.92);
   return (
     <g>
       {sample(12, (share) => (
@@ -61,11 +61,7 @@ function Quarter({ outline, colour }: { outline: Point[]; colour: string }): VNo
             0.66,
           )}
         />
-        <Gloss
-          along={top.slice(0, 4).map((point) => scaled(point, 0.68))}
-          width={3}
-          opacity={0.7}
-        />
+        <Gloss along={resized(top.slice(0, 4), 0.68)} width={3} opacity={0.7} />
       </At>
     </g>
   );
@@ -75,11 +71,7 @@ function Quarter({ outline, colour }: { outline: Point[]; colour: string }): VNo
 export const UpturnedApples = stamp(({ radius }: { radius: number }) => {
   const quarters = RINGS.flatMap(({ reach, quarters: count, size }) =>
     spotsAround(round(radius), reach, count).map(({ at, angle }) => {
-      const kidney = wobble(
-        KIDNEY.map((point) => scaled(point, size * radius)),
-        4,
-        angle,
-      );
+      const kidney = wobble(resized(KIDNEY, size * radius), 4, angle);
       return { at, outline: projectAll(turned(kidney, angle + (count > 2 ? 12 : 90))) };
     }),
   );

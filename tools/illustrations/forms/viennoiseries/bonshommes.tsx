@@ -3,6 +3,7 @@ import { stamp } from "../../kit/at";
 import { CastShadow, Glow } from "../../kit/light";
 import { lerp, type Point, rotated, sin } from "../../kit/maths";
 import { xy } from "../../kit/paths";
+import { strand } from "../../kit/silhouettes";
 import { round } from "../../kit/surface";
 import { Raisin } from "../../toppings/fruit/dried-fruit";
 import { batchOf } from "../batch";
@@ -10,7 +11,6 @@ import { type DrawnLayer, isApplied } from "../layers";
 import { type BakeProps, bakeOf, isRaw, shadeOf } from "./bake";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
-import { strand } from "./silhouettes";
 
 /** He is shortened less than the table is, or nobody would know him. */
 const FORESHORTENING = 0.76;

@@ -6,6 +6,7 @@ import { Gloss, Shadow, Soft } from "../../kit/light";
 import { ballFill } from "../../kit/paint";
 import { blob, curve, wobble } from "../../kit/paths";
 import { arc } from "../../kit/projection";
+import { oval } from "../../kit/silhouettes";
 import { round } from "../../kit/surface";
 import { batchOf } from "../batch";
 import { coloursOf, type DrawnLayer } from "../layers";
@@ -13,7 +14,6 @@ import { type BakeProps, bakeOf, isRaw } from "./bake";
 import { Bun } from "./bun";
 import { Crust, SHELTERED } from "./crust";
 import { garnished } from "./garnished";
-import { oval } from "./silhouettes";
 
 const RADIUS = 180;
 

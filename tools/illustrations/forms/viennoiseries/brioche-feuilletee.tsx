@@ -1,15 +1,15 @@
 import type { VNode } from "preact";
 import { stamp } from "../../kit/at";
 import { darken } from "../../kit/colour";
-import type { Point } from "../../kit/maths";
-import { along, clamp, lerp, pointAt, sample, times } from "../../kit/maths";
+import { along, clamp, lerp, type Point, pointAt, sample, times } from "../../kit/maths";
+import { blended } from "../../kit/outlines";
 import { polygon, taper } from "../../kit/paths";
+import { extruded, oval } from "../../kit/silhouettes";
 import { type BakeProps, isRaw, shadeOf } from "./bake";
 import { Coil } from "./coil";
 import { Crust } from "./crust";
 import { Lamination } from "./lamination";
 import { onLoaf, TIN_HEIGHT } from "./loaf-tin";
-import { blended, oval, swept } from "./silhouettes";
 import { tinLoafOf } from "./tin-loaf";
 
 const TURNS = 2.7;
@@ -34,7 +34,7 @@ const RisenScroll = stamp(({ bake, lean }: BakeProps & { lean: number }) => {
     sample(110, (share) => onScroll(lerp(-0.4, TURNS, share), inwards));
   return (
     <g>
-      <Crust d={swept(rim, [0, 18])} bake={bake} depth={12} paleFoot={0} />
+      <Crust d={extruded(rim, [0, 18])} bake={bake} depth={12} paleFoot={0} />
       <Lamination
         from={rim}
         to={eye}

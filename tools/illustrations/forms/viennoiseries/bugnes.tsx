@@ -1,9 +1,10 @@
 import type { Figure } from "../../figure";
 import { stamp } from "../../kit/at";
 import { CastShadow } from "../../kit/light";
-import { add, heading, type Point, pointAt, polar, times, towards } from "../../kit/maths";
-import { turned } from "../../kit/outlines";
+import { add, heading, type Point, polar, times, towards } from "../../kit/maths";
+import { sidesOf, turned } from "../../kit/outlines";
 import { blob, taper } from "../../kit/paths";
+import { oval } from "../../kit/silhouettes";
 import { round } from "../../kit/surface";
 import { Relief } from "../../kit/texture";
 import { batchOf } from "../batch";
@@ -12,7 +13,6 @@ import { type BakeProps, bakeOf, toneOf } from "./bake";
 import { garnished } from "./garnished";
 import { IcingSugar } from "./icing-sugar";
 import { PiercedDough } from "./pierced-dough";
-import { oval } from "./silhouettes";
 
 const CORNERS: Point[] = [
   [-262, 12],
@@ -22,15 +22,14 @@ const CORNERS: Point[] = [
 ];
 const TEETH = 6;
 /** The fluted wheel leaves a wave along each side. */
-const EDGE = CORNERS.flatMap((corner, side) => {
-  const next = pointAt(CORNERS, (side + 1) % CORNERS.length);
-  return times(TEETH * 2, (step) =>
+const EDGE = sidesOf(CORNERS).flatMap(([corner, next]) =>
+  times(TEETH * 2, (step) =>
     add(
       towards(corner, next, (step + 0.5) / (TEETH * 2)),
       polar(step % 2 ? 9 : 1, heading(corner, next) - 90),
     ),
-  );
-});
+  ),
+);
 const SLIT = oval({ rx: 84, ry: 25, turn: -4, roundness: 0.7 }).toReversed();
 /** Where each side of the slit turns over. */
 const TWISTS: Point[][] = [

@@ -2,6 +2,7 @@ import type { Figure } from "../../figure";
 import { stamp } from "../../kit/at";
 import { CastShadow } from "../../kit/light";
 import { cos, lerp, type Point, rotated, sample, sin } from "../../kit/maths";
+import { bezier } from "../../kit/outlines";
 import { blob, taper } from "../../kit/paths";
 import { project } from "../../kit/projection";
 import { round } from "../../kit/surface";
@@ -11,7 +12,6 @@ import { type BakeProps, bakeOf, isRaw, shadeOf, toneOf } from "./bake";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
 import { Lamination } from "./lamination";
-import { bezier } from "./silhouettes";
 
 const HALF_LENGTH = 290;
 const DEPTH = 430;

@@ -7,10 +7,10 @@ import { shifted } from "../../kit/outlines";
 import { radial } from "../../kit/paint";
 import { polygon } from "../../kit/paths";
 import { project, TILT } from "../../kit/projection";
+import { extruded, oval } from "../../kit/silhouettes";
 import { type Bake, isRaw, shadeOf, toneOf } from "./bake";
 import { Crust } from "./crust";
 import { slivers } from "./lamination";
-import { oval, swept } from "./silhouettes";
 
 /** A slice of a rolled dough, spiral up. Its middle stands `rise` above its rim. */
 export type CoilShape = { radius: number; height: number; rise: number; turns: number };
@@ -47,7 +47,7 @@ export function Coil({ spiral, bake, filling }: Props): VNode {
   return (
     <g>
       <Crust
-        d={swept(
+        d={extruded(
           oval({ rx: radius, ry: radius * TILT }),
           [0, -height],
           (share) => 0.95 + share * 0.27 - share ** 2 * 0.22,

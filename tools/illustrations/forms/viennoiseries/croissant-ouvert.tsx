@@ -3,8 +3,9 @@ import type { Figure } from "../../figure";
 import { darken } from "../../kit/colour";
 import { CastShadow, Glow, Volume } from "../../kit/light";
 import { lerp, type Point, sample, sin } from "../../kit/maths";
-import { shifted } from "../../kit/outlines";
+import { bezier, shifted } from "../../kit/outlines";
 import { blob, dot, edgesOf, wobble } from "../../kit/paths";
+import { extruded } from "../../kit/silhouettes";
 import { round } from "../../kit/surface";
 import { COLOURS } from "../../vocabulary/colours";
 import type { FormProps, SolidForm } from "../form";
@@ -13,7 +14,6 @@ import { bakeOf } from "./bake";
 import { Croissant } from "./croissant";
 import { CrumbFace } from "./crumb-face";
 import { Crust } from "./crust";
-import { bezier, swept } from "./silhouettes";
 
 /** Along the cut face of the lower half, from horn to horn, as a Bézier curve. */
 const SPINE: Point[] = [
@@ -53,7 +53,7 @@ function draw({ layers }: FormProps): Figure {
   const art = (
     <g>
       <CastShadow d={blob(shifted(FACE, [0, THICKNESS]))} height={12} opacity={0.5} />
-      <Crust d={swept(FACE, [0, THICKNESS])} bake={bake} depth={14} paleFoot={0} />
+      <Crust d={extruded(FACE, [0, THICKNESS])} bake={bake} depth={14} paleFoot={0} />
       <CrumbFace outline={FACE} bake={bake} colour={COLOURS.ivoire}>
         <Cells />
         {isApplied(layers, "nappage") && (

@@ -5,11 +5,11 @@ import { CastShadow, Glow, Volume } from "../../kit/light";
 import { add, lerp, type Point, polar, rotated, sample } from "../../kit/maths";
 import { shifted, turned } from "../../kit/outlines";
 import { blob, taper, wobble } from "../../kit/paths";
+import { type Oval, oval } from "../../kit/silhouettes";
 import { type BakeProps, shadeOf, toneOf } from "./bake";
 import { Crust, SHELTERED } from "./crust";
 import { Honeycomb } from "./honeycomb";
 import { Lamination, slivers } from "./lamination";
-import { type Oval, oval } from "./silhouettes";
 
 type PlacedOval = Oval & { at: Point; turn: number };
 

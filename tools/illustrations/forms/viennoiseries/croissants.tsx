@@ -3,6 +3,7 @@ import type { Figure } from "../../figure";
 import { darken, SHADOW } from "../../kit/colour";
 import { Volume } from "../../kit/light";
 import { type Point, sample, sin } from "../../kit/maths";
+import { bezier } from "../../kit/outlines";
 import { blob, edgesOf, wobble } from "../../kit/paths";
 import { round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
@@ -11,7 +12,6 @@ import { coloursOf, type DrawnLayer } from "../layers";
 import { bakeOf } from "./bake";
 import { Croissant } from "./croissant";
 import { garnished } from "./garnished";
-import { bezier } from "./silhouettes";
 
 /** Along the back of a croissant, as a Bézier curve. */
 export const BACK: Point[] = [

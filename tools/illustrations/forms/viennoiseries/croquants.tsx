@@ -3,6 +3,7 @@ import { stamp } from "../../kit/at";
 import { CastShadow } from "../../kit/light";
 import { shifted } from "../../kit/outlines";
 import { blob } from "../../kit/paths";
+import { extruded, oval } from "../../kit/silhouettes";
 import { raised, round } from "../../kit/surface";
 import { COLOURS } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
@@ -12,7 +13,6 @@ import { CrumbFace } from "./crumb-face";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
 import { CUT_ALMOND, Mosaic } from "./mosaic";
-import { oval, swept } from "./silhouettes";
 
 const THICKNESS = 30;
 const FOOTPRINT = round(200, { halfDepth: 110 });
@@ -23,7 +23,7 @@ const Croquant = stamp(() => {
   return (
     <g>
       <CastShadow d={blob(foot)} />
-      <Crust d={swept(foot, [0, -THICKNESS])} bake={GOLDEN} depth={10} paleFoot={0} />
+      <Crust d={extruded(foot, [0, -THICKNESS])} bake={GOLDEN} depth={10} paleFoot={0} />
       <CrumbFace outline={face} bake={GOLDEN} colour={COLOURS.biscuit}>
         <Mosaic outline={face} fruits={[CUT_ALMOND]} size={22} spacing={50} />
       </CrumbFace>

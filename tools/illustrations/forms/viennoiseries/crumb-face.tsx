@@ -1,29 +1,16 @@
 import type { ComponentChildren, VNode } from "preact";
 import { darken } from "../../kit/colour";
 import { Soft } from "../../kit/light";
-import { type Point, times } from "../../kit/maths";
+import type { Point } from "../../kit/maths";
 import { clip, topFill } from "../../kit/paint";
 import { blob, dot } from "../../kit/paths";
 import { seeded } from "../../kit/random";
+import { strewnOver } from "../../kit/silhouettes";
 import { Texture } from "../../kit/texture";
 import { type Bake, toneOf } from "./bake";
 
 const BRIOCHE = "#fce7a6";
 const AREA_PER_HOLE = 330;
-
-/** Points strewn over the box of an outline, one for each `area` square pixels. */
-export function strewnOver(outline: readonly Point[], area: number): Point[] {
-  const random = seeded(area);
-  const [xs, ys] = [outline.map(([x]) => x), outline.map(([, y]) => y)];
-  const [left, top] = [Math.min(...xs), Math.min(...ys)];
-  const cell = Math.sqrt(area);
-  const columns = Math.ceil((Math.max(...xs) - left) / cell);
-  const rows = Math.ceil((Math.max(...ys) - top) / cell);
-  return times(columns * rows, (index) => [
-    left + cell * ((index % columns) + random.between(0, 1)),
-    top + cell * (Math.floor(index / columns) + random.between(0, 1)),
-  ]);
-}
 
 type Props = {
   outline: readonly Point[];

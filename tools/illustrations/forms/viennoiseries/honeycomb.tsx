@@ -3,9 +3,9 @@ import { along, ORIGIN, type Point, pointAt, polar, times, towards } from "../..
 import { radial } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
+import { type Oval, oval } from "../../kit/silhouettes";
 import { type Bake, toneOf } from "./bake";
 import { Lamination } from "./lamination";
-import { type Oval, oval } from "./silhouettes";
 
 const WALLS = "#fdf0cc";
 const HOLLOW = radial(

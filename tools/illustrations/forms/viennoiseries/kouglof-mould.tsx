@@ -5,16 +5,16 @@ import { darken, lighten } from "../../kit/colour";
 import { Cylinder, Disc, roundWall } from "../../kit/cylinder";
 import { Gloss, Glow, Shadow, Volume } from "../../kit/light";
 import { backToFront, lerp, polar, sample } from "../../kit/maths";
-import { fluted } from "../../kit/outlines";
+import { bezier, fluted } from "../../kit/outlines";
 import { wallFill } from "../../kit/paint";
 import { polygon } from "../../kit/paths";
 import { arc, project, projectAll } from "../../kit/projection";
+import { strand } from "../../kit/silhouettes";
 import { clipAbove, round } from "../../kit/surface";
 import type { DrawnLayer } from "../layers";
 import { bakeOf, isRaw, shadeOf } from "./bake";
 import { Bun } from "./bun";
 import { garnished } from "./garnished";
-import { bezier, strand } from "./silhouettes";
 
 export const EARTHENWARE = "#b4592e";
 const RADIUS = 310;

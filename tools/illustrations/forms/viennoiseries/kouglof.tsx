@@ -3,9 +3,10 @@ import { stamp } from "../../kit/at";
 import { Disc } from "../../kit/cylinder";
 import { Shadow, Volume } from "../../kit/light";
 import { add, backToFront, heading, lerp, type Point, polar, sin, times } from "../../kit/maths";
-import { shifted } from "../../kit/outlines";
+import { bezier, shifted } from "../../kit/outlines";
 import { clip } from "../../kit/paint";
 import { project } from "../../kit/projection";
+import { extruded, oval, strand } from "../../kit/silhouettes";
 import { round } from "../../kit/surface";
 import { Raisin } from "../../toppings/fruit/dried-fruit";
 import { Almond } from "../../toppings/nuts/almond";
@@ -16,7 +17,6 @@ import { Crust } from "./crust";
 import { garnished } from "./garnished";
 import { IcingSugar } from "./icing-sugar";
 import { drawKouglofMould } from "./kouglof-mould";
-import { bezier, oval, strand, swept } from "./silhouettes";
 
 const RADIUS = 290;
 const HEIGHT = 330;
@@ -58,7 +58,7 @@ export const Kouglof = stamp(({ bake, almonds, dusted = false }: Props) => (
   <g>
     <Shadow rx={RADIUS} opacity={0.5} />
     <Crust
-      d={swept(
+      d={extruded(
         oval({ rx: RADIUS, ry: RADIUS / 2 }),
         [0, -50],
         (share) => 0.97 + 0.06 * sin(share * 180),

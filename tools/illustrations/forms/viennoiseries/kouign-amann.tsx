@@ -17,6 +17,7 @@ import { STEEL } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
 import { seeded } from "../../kit/random";
+import { extruded, softCornered } from "../../kit/silhouettes";
 import { raised, round } from "../../kit/surface";
 import { Filled } from "../../places/filled";
 import { potOf } from "../../places/pot";
@@ -25,7 +26,6 @@ import { type BakeProps, bakeOf, shadeOf, toneOf } from "./bake";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
 import { Lamination, slivers } from "./lamination";
-import { rounded, swept } from "./silhouettes";
 
 export const KOUIGN_RADIUS = 330;
 export const KOUIGN_HEIGHT = 62;
@@ -52,7 +52,7 @@ const DIAMONDS = backToFront(
     );
     const swell = seeded(index).between(12, 24) - distance(ORIGIN, centre) / 40;
     const outline = (margin: number): Point[] =>
-      rounded(rectangle(CELL / 2 - margin, CELL / 2 - margin)).map((point) =>
+      softCornered(rectangle(CELL / 2 - margin, CELL / 2 - margin)).map((point) =>
         withinRim(scored(add(centre, point)), margin + 4),
       );
     return {
@@ -71,7 +71,7 @@ export const KouignAmann = stamp(({ bake }: BakeProps) => {
   return (
     <g>
       <Crust
-        d={swept(foot, [0, -KOUIGN_HEIGHT], (share) => 0.97 + share * 0.15 - share ** 2 * 0.12)}
+        d={extruded(foot, [0, -KOUIGN_HEIGHT], (share) => 0.97 + share * 0.15 - share ** 2 * 0.12)}
         bake={bake}
         depth={18}
         paleFoot={-0.5}

@@ -1,11 +1,11 @@
 import type { VNode } from "preact";
 import { Volume } from "../../kit/light";
 import { type Point, times } from "../../kit/maths";
+import { blended } from "../../kit/outlines";
 import { linear } from "../../kit/paint";
 import { blob, taper, wobble } from "../../kit/paths";
 import { type Seed, seeded } from "../../kit/random";
 import { type Bake, isRaw, shadeOf, toneOf } from "./bake";
-import { blended } from "./silhouettes";
 
 /** Slivers of uneven length and width along a line, as path data: the gaps between two leaves. */
 export function slivers(line: readonly Point[], width: number, seed: Seed): string {

@@ -4,7 +4,7 @@ import { circle, shifted, turned } from "../../kit/outlines";
 import { topFill } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
-import { strewnOver } from "./crumb-face";
+import { strewnOver } from "../../kit/silhouettes";
 
 export type CutFruit = { flesh: string; skin: string };
 

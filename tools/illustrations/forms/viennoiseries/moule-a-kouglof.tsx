@@ -4,14 +4,15 @@ import { darken, mix } from "../../kit/colour";
 import { Disc } from "../../kit/cylinder";
 import { Gloss, Glow, Volume } from "../../kit/light";
 import { add, backToFront, heading, lerp, polar, sample } from "../../kit/maths";
+import { bezier } from "../../kit/outlines";
 import { project } from "../../kit/projection";
+import { strand } from "../../kit/silhouettes";
 import { pointOn, round } from "../../kit/surface";
 import { spotsAround } from "../../toppings/laying";
 import { Almond } from "../../toppings/nuts/almond";
 import type { FormProps, SolidForm } from "../form";
 import { progressOf, splitBody } from "../layers";
 import { Chimney, EARTHENWARE, KouglofMould, MOULD } from "./kouglof-mould";
-import { bezier, strand } from "./silhouettes";
 
 const FLUTES = 14;
 /** Higher than life, or the near wall would hide it. */

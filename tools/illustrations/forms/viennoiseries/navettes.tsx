@@ -2,10 +2,9 @@ import type { VNode } from "preact";
 import { stamp } from "../../kit/at";
 import { Soft } from "../../kit/light";
 import { sample } from "../../kit/maths";
-import { shifted } from "../../kit/outlines";
+import { bezier, shifted } from "../../kit/outlines";
 import { taper } from "../../kit/paths";
 import { type BakeProps, shadeOf, toneOf } from "./bake";
-import { bezier } from "./silhouettes";
 import { CREST, type ScoredProps, Spindle, spindlesOf } from "./spindle";
 
 function Slit({ bake }: BakeProps): VNode {

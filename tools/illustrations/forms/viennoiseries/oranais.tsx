@@ -6,6 +6,7 @@ import { CastShadow, Shadow, Volume } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import { shifted } from "../../kit/outlines";
 import { blob, wobble } from "../../kit/paths";
+import { oval, softCornered } from "../../kit/silhouettes";
 import { round } from "../../kit/surface";
 import { ApricotDome } from "../../toppings/fruit/stone-fruit";
 import { batchOf } from "../batch";
@@ -14,9 +15,8 @@ import { type BakeProps, bakeOf, CUSTARD, isRaw } from "./bake";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
 import { Lamination } from "./lamination";
-import { oval, rounded } from "./silhouettes";
 
-const SQUARE = rounded([
+const SQUARE = softCornered([
   [-340, 16],
   [-40, -170],
   [340, -92],

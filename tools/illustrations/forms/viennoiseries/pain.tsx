@@ -2,6 +2,7 @@ import type { Figure } from "../../figure";
 import { CastShadow } from "../../kit/light";
 import { clip } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
+import { type Oval, oval } from "../../kit/silhouettes";
 import { round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import type { FormProps, SolidForm } from "../form";
@@ -12,7 +13,6 @@ import { Crust } from "./crust";
 import { garnished } from "./garnished";
 import { IcingSugar } from "./icing-sugar";
 import { CUT_FIG, CUT_PEEL, CUT_RAISIN, Mosaic, WHOLE_ALMOND } from "./mosaic";
-import { type Oval, oval } from "./silhouettes";
 
 const LOAF: Oval = { at: [0, -44], rx: 370, ry: 128, turn: -10, roundness: 0.8 };
 const HUMP: Oval = { ...LOAF, at: [-8, -104], rx: 332, ry: 84 };

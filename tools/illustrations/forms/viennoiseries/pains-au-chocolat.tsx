@@ -5,6 +5,7 @@ import { type Point, sample, scaled } from "../../kit/maths";
 import { resized, shifted } from "../../kit/outlines";
 import { ballFill } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
+import { extruded, type Oval, oval } from "../../kit/silhouettes";
 import { round } from "../../kit/surface";
 import { COLOURS } from "../../vocabulary/colours";
 import { batchOf } from "../batch";
@@ -13,7 +14,6 @@ import { type BakeProps, bakeOf } from "./bake";
 import { Crust, SHELTERED } from "./crust";
 import { garnished } from "./garnished";
 import { Lamination, slivers } from "./lamination";
-import { type Oval, oval, swept } from "./silhouettes";
 
 const END: Oval = { at: [0, -84], rx: 168, ry: 88, roundness: 0.8, pinch: -0.1, turn: 12 };
 const LENGTH: Point = [205, -135];
@@ -26,7 +26,7 @@ const Bar = stamp(() => {
   const section = wobble(oval({ rx: 29, ry: 15, roundness: 0.6, turn: 12 }), 0.7);
   return (
     <g>
-      <path d={swept(section, [12, -8])} fill="#2c150e" />
+      <path d={extruded(section, [12, -8])} fill="#2c150e" />
       <path d={blob(section)} fill={ballFill(COLOURS["chocolat noir"])} />
       <Gloss
         along={[
@@ -51,12 +51,12 @@ export const PainAuChocolat = stamp(({ bake }: BakeProps) => {
   return (
     <At at={[-105, 84]}>
       <CastShadow
-        d={swept(oval({ at: [0, -24], rx: 165, ry: 26, turn: 12 }), LENGTH)}
+        d={extruded(oval({ at: [0, -24], rx: 165, ry: 26, turn: 12 }), LENGTH)}
         height={15}
         opacity={0.5}
       />
       <Crust
-        d={swept(shoulder, LENGTH, (share) => 1 + share * 0.34 - share ** 2 * 0.42)}
+        d={extruded(shoulder, LENGTH, (share) => 1 + share * 0.34 - share ** 2 * 0.42)}
         bake={bake}
         depth={44}
       >

@@ -2,9 +2,9 @@ import type { VNode } from "preact";
 import { At, stamp } from "../../kit/at";
 import { Soft } from "../../kit/light";
 import { lerp, sample, sin } from "../../kit/maths";
+import { bezier } from "../../kit/outlines";
 import { linear } from "../../kit/paint";
 import { type BakeProps, shadeOf, toneOf } from "./bake";
-import { bezier } from "./silhouettes";
 import { CREST, type ScoredProps, Spindle, spindlesOf } from "./spindle";
 
 function Snips({ bake }: BakeProps): VNode {

@@ -5,6 +5,7 @@ import { CastShadow, Volume } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import { clip } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
+import { extruded, oval, slanted } from "../../kit/silhouettes";
 import { round } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import { batchOf } from "../batch";
@@ -13,7 +14,6 @@ import { type BakeProps, bakeOf, fillingOf, shadeOf, toneOf } from "./bake";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
 import { type CutFruit, Mosaic } from "./mosaic";
-import { oval, slanted, swept } from "./silhouettes";
 
 const SLOPE = 0.17;
 const WIDTH: Point = [84, -104];
@@ -29,12 +29,12 @@ export const Suisse = stamp(({ bake, filling, chips }: Props) => {
   return (
     <At at={[-40, 62]}>
       <CastShadow
-        d={swept(slanted(oval({ at: [0, -14], rx: 285, ry: 16, roundness: 0.5 }), SLOPE), WIDTH)}
+        d={extruded(slanted(oval({ at: [0, -14], rx: 285, ry: 16, roundness: 0.5 }), SLOPE), WIDTH)}
         height={13}
         opacity={0.5}
       />
       <Crust
-        d={swept(CUT_SIDE, WIDTH, (share) => 1 + share * 0.14 - share ** 2 * 0.18)}
+        d={extruded(CUT_SIDE, WIDTH, (share) => 1 + share * 0.14 - share ** 2 * 0.18)}
         bake={bake}
         depth={30}
       />

@@ -5,13 +5,13 @@ import { type Point, polar, times } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { blob, wobble } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
+import { oval } from "../../kit/silhouettes";
 import { round } from "../../kit/surface";
 import type { FormProps, SolidForm } from "../form";
 import { isApplied } from "../layers";
 import { type BakeProps, bakeOf, isRaw } from "./bake";
 import { garnished } from "./garnished";
 import { PiercedDough } from "./pierced-dough";
-import { oval } from "./silhouettes";
 
 const RADIUS = 370;
 const SLITS = 7;

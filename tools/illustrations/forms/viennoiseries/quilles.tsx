@@ -3,12 +3,12 @@ import { stamp } from "../../kit/at";
 import { Shadow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import { dot } from "../../kit/paths";
+import { strand } from "../../kit/silhouettes";
 import { round } from "../../kit/surface";
 import { batchOf } from "../batch";
 import type { DrawnLayer } from "../layers";
 import { type BakeProps, bakeOf } from "./bake";
 import { Crust } from "./crust";
-import { strand } from "./silhouettes";
 
 const NECK: Point[] = [
   [-150, -46],

@@ -3,6 +3,7 @@ import type { Figure } from "../../figure";
 import { CastShadow } from "../../kit/light";
 import { lerp, type Point, sin } from "../../kit/maths";
 import { shifted } from "../../kit/outlines";
+import { strand } from "../../kit/silhouettes";
 import { round } from "../../kit/surface";
 import { batchOf } from "../batch";
 import type { SolidForm } from "../form";
@@ -10,7 +11,6 @@ import { type DrawnLayer, isApplied } from "../layers";
 import { type BakeProps, bakeOf } from "./bake";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
-import { strand } from "./silhouettes";
 
 const SPINE: Point[] = [
   [-220, -4],

@@ -6,6 +6,7 @@ import { shifted } from "../../kit/outlines";
 import { clip } from "../../kit/paint";
 import { polygon, taper } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
+import { extruded } from "../../kit/silhouettes";
 import { inset, raised } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import type { FormProps, SolidForm } from "../form";
@@ -13,7 +14,6 @@ import { type BakeProps, bakeOf, isRaw, shadeOf } from "./bake";
 import { Crust, SHELTERED } from "./crust";
 import { garnished } from "./garnished";
 import { LoafShadow, LoafTin, loafOutline, onLoaf, TIN_FOOTPRINT, TIN_HEIGHT } from "./loaf-tin";
-import { swept } from "./silhouettes";
 
 export const PAIRS = 4;
 export const SPACING = 168;
@@ -23,7 +23,7 @@ function Flanks({ bake }: BakeProps): VNode {
   const onSide = (ball: number, height: number): Point =>
     onLoaf([(ball - PAIRS / 2) * SPACING, TIN_FOOTPRINT.halfDepth], height);
   const foot = projectAll(loafOutline(60));
-  const sides = swept(foot, [0, -TIN_HEIGHT - 16], (share) => lerp(0.95, 1.01, share));
+  const sides = extruded(foot, [0, -TIN_HEIGHT - 16], (share) => lerp(0.95, 1.01, share));
   const seams = times(PAIRS - 1, (ball) =>
     taper(
       [10, 110, 210].map((height) => onSide(ball + 1, height)),

@@ -3,9 +3,10 @@ import type { Figure } from "../../figure";
 import { stamp } from "../../kit/at";
 import { CastShadow, filter, Gloss } from "../../kit/light";
 import { add, lerp, type Point, polar, sample } from "../../kit/maths";
-import { shifted, turned } from "../../kit/outlines";
+import { blended, mirrored, shifted, turned } from "../../kit/outlines";
 import { blob } from "../../kit/paths";
 import { projectAll } from "../../kit/projection";
+import { extruded } from "../../kit/silhouettes";
 import { round } from "../../kit/surface";
 import { SOURCE, Texture } from "../../kit/texture";
 import { batchOf } from "../batch";
@@ -14,7 +15,6 @@ import { type BakeProps, bakeOf, CUSTARD, GOLDEN } from "./bake";
 import { CrumbFace } from "./crumb-face";
 import { Crust } from "./crust";
 import { garnished } from "./garnished";
-import { blended, swept } from "./silhouettes";
 
 const HALF_SECTION: Point[] = [
   ...sample(10, (share) => add([76, -84], polar(98, lerp(-138, 42, share)))),
@@ -27,10 +27,7 @@ const HALF_SECTION: Point[] = [
 ];
 
 /** Across a Nanterre loaf: square where the tin held it, with two humps on top. */
-export const BRIOCHE_SECTION: Point[] = [
-  ...HALF_SECTION,
-  ...HALF_SECTION.map(([x, y]): Point => [-x, y]).toReversed(),
-];
+export const BRIOCHE_SECTION: Point[] = [...HALF_SECTION, ...mirrored(HALF_SECTION)];
 
 const THICKNESS = 48;
 const FACE_CENTRE: Point = [0, -THICKNESS];
@@ -79,7 +76,7 @@ export const BriocheSlice = stamp(({ bake, facing = -20 }: BakeProps & { facing?
       <CastShadow d={blob(foot)} height={12} opacity={0.55} />
       <Texture of="crust">
         <Crust
-          d={swept(foot, FACE_CENTRE)}
+          d={extruded(foot, FACE_CENTRE)}
           bake={{ ...GOLDEN, shine: 0 }}
           depth={16}
           paleFoot={0.4}

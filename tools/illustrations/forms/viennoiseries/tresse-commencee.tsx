@@ -1,11 +1,11 @@
 import type { Figure } from "../../figure";
 import { CastShadow } from "../../kit/light";
 import { type Point, times } from "../../kit/maths";
+import { strand } from "../../kit/silhouettes";
 import { round } from "../../kit/surface";
 import type { FormProps, SolidForm } from "../form";
 import { bakeOf } from "./bake";
 import { Crust } from "./crust";
-import { strand } from "./silhouettes";
 
 const ROPE_RADIUS = 40;
 const PITCH = 66;

@@ -2,7 +2,9 @@ import type { Figure } from "../../figure";
 import { stamp } from "../../kit/at";
 import { CastShadow, Soft } from "../../kit/light";
 import { add, lerp, type Point, rotated, scaled, sin, times } from "../../kit/maths";
+import { bezier } from "../../kit/outlines";
 import { seeded } from "../../kit/random";
+import { strand } from "../../kit/silhouettes";
 import { round, scatterOn } from "../../kit/surface";
 import { PearlSugar } from "../../toppings/sweets/sugar";
 import type { FormProps, SolidForm } from "../form";
@@ -10,7 +12,6 @@ import { progressOf } from "../layers";
 import { type BakeProps, bakeOf } from "./bake";
 import { Crust, SHELTERED } from "./crust";
 import { garnished } from "./garnished";
-import { bezier, strand } from "./silhouettes";
 
 const SLOPE = -13;
 const CROSSINGS = 9;

@@ -11,7 +11,6 @@ import {
   type CutFruit,
   Mosaic,
 } from "../../forms/viennoiseries/mosaic";
-import { oval, swept } from "../../forms/viennoiseries/silhouettes";
 import { At } from "../../kit/at";
 import { CastShadow, Shadow } from "../../kit/light";
 import { type Point, scaled, sin } from "../../kit/maths";
@@ -19,6 +18,7 @@ import { shifted } from "../../kit/outlines";
 import { clip } from "../../kit/paint";
 import { wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
+import { extruded, oval } from "../../kit/silhouettes";
 import { Texture } from "../../kit/texture";
 import { Walnut } from "../../toppings/nuts/walnut";
 import { BreadSlice } from "../parts/bread-slice";
@@ -35,7 +35,7 @@ const SLICES: Point[] = [
 ];
 
 function Loaf(): VNode {
-  const body = swept(
+  const body = extruded(
     SECTION,
     LENGTH,
     (share) => 1.03 + 0.02 * sin(share * 900) - 0.25 * share ** 8,
@@ -43,7 +43,7 @@ function Loaf(): VNode {
   return (
     <g>
       <CastShadow
-        d={swept(oval({ at: [0, 70], rx: 135, ry: 24, turn: 6 }), scaled(LENGTH, 0.9))}
+        d={extruded(oval({ at: [0, 70], rx: 135, ry: 24, turn: 6 }), scaled(LENGTH, 0.9))}
         height={15}
         opacity={0.55}
       />

@@ -4,7 +4,6 @@ import { CrumbFace } from "../../forms/viennoiseries/crumb-face";
 import { Crust } from "../../forms/viennoiseries/crust";
 import { IcingSugar } from "../../forms/viennoiseries/icing-sugar";
 import { CUT_ALMOND, CUT_PEEL, CUT_RAISIN, Mosaic } from "../../forms/viennoiseries/mosaic";
-import { oval, swept } from "../../forms/viennoiseries/silhouettes";
 import { At } from "../../kit/at";
 import { darken } from "../../kit/colour";
 import { CastShadow, Soft } from "../../kit/light";
@@ -12,6 +11,7 @@ import { add, type Point, sample, scaled } from "../../kit/maths";
 import { circle, resized, shifted } from "../../kit/outlines";
 import { clip } from "../../kit/paint";
 import { blob, curve, taper, wobble } from "../../kit/paths";
+import { extruded, oval } from "../../kit/silhouettes";
 import { Texture } from "../../kit/texture";
 import { COLOURS } from "../../vocabulary/colours";
 import { BreadSlice } from "../parts/bread-slice";
@@ -84,7 +84,7 @@ function Loaf(): VNode {
   return (
     <g>
       <CastShadow
-        d={swept(
+        d={extruded(
           oval({ at: [0, 86], rx: 180, ry: 26, turn: 5 }),
           LENGTH,
           (share) => 1 - 0.3 * share ** 4,

@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
 import { BreakfastCup, DRINK } from "../../forms/dishes/tasses";
 import { Bubbles } from "../../forms/mixtures/bubbles";
-import { Level, ringOn } from "../../forms/mixtures/mixture";
+import { arcOn, Level } from "../../forms/mixtures/mixture";
 import chocolatNoir from "../../ingredients/chocolate/chocolat-noir";
 import { StandingShadow } from "../../ingredients/containers/pot";
 import { CinnamonStick } from "../../ingredients/spices/cinnamon";
@@ -63,7 +63,7 @@ function Cup(): VNode {
           <path d={taper(swirl, 18)} fill-opacity={0.7} />
         </Relief>
         <Bubbles surface={{ ...DRINK, hole: 0.86 }} colour={FROTH} count={110} largest={6} />
-        <Gloss along={ringOn(DRINK, 0.72, 195, 255)} width={4} opacity={0.55} />
+        <Gloss along={arcOn(DRINK, 0.72, 195, 255)} width={4} opacity={0.55} />
       </BreakfastCup>
       <path d={DRIP} fill={CHOCOLATE} />
       <Gloss

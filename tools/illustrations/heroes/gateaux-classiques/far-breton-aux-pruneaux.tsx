@@ -1,5 +1,4 @@
 import type { VNode } from "preact";
-import { outlineOfSlab } from "../../forms/cakes/puff-stack";
 import { At } from "../../kit/at";
 import { browning } from "../../kit/colour";
 import { CastShadow, Gloss, Glow } from "../../kit/light";
@@ -10,7 +9,15 @@ import { blob, wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
 import { type Band, heightOf, OnWall, Prism } from "../../kit/prism";
 import { seeded } from "../../kit/random";
-import { inset, pathOf, raised, rectangular, type Surface, scatterOn } from "../../kit/surface";
+import {
+  inset,
+  pathOf,
+  planOf,
+  raised,
+  rectangular,
+  type Surface,
+  scatterOn,
+} from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import type { Wall } from "../../kit/walls";
 import { Filled } from "../../places/filled";
@@ -109,7 +116,7 @@ export default function FarBreton({ palette }: HeroProps): VNode {
       <At at={[375, 578]} scale={1.18}>
         <Plate radius={250} />
         <CastShadow d={pathOf(SQUARE)} height={14} />
-        <Prism outline={outlineOfSlab(SQUARE)} bands={BANDS} waver={2} decorate={prunesAlong} />
+        <Prism outline={planOf(SQUARE)} bands={BANDS} waver={2} decorate={prunesAlong} />
         <SpottedSkin surface={raised(SQUARE, heightOf(BANDS))} spots={14} />
       </At>
     </g>

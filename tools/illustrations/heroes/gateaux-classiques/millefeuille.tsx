@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { outlineOfSlab, PuffStack, puffStackHeight } from "../../forms/cakes/puff-stack";
+import { PuffStack, puffStackHeight } from "../../forms/cakes/puff-stack";
 import { colourLayer } from "../../forms/layers";
 import { At } from "../../kit/at";
 import { Gloss } from "../../kit/light";
@@ -8,7 +8,7 @@ import { clip } from "../../kit/paint";
 import { taper } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
 import { type Band, Prism } from "../../kit/prism";
-import { pathOf, pointOn, raised, rectangular, type Surface } from "../../kit/surface";
+import { pathOf, planOf, pointOn, raised, rectangular, type Surface } from "../../kit/surface";
 import { COLOURS } from "../../vocabulary/colours";
 import { LooseCrumbs } from "../parts/loose-crumbs";
 
@@ -43,7 +43,7 @@ export function MillefeuillePortion(): VNode {
     <g>
       <PuffStack tiers={TIERS} footprint={PORTION} />
       <At at={[0, -puffStackHeight(TIERS.length)]}>
-        <Prism outline={outlineOfSlab(PORTION)} bands={[FONDANT]} />
+        <Prism outline={planOf(PORTION)} bands={[FONDANT]} />
         <Chevrons surface={top} />
         <Gloss
           along={sample(4, (share) => pointOn(top, [lerp(-0.9, 0.3, share), 0.8]))}

@@ -1,12 +1,11 @@
 import type { VNode } from "preact";
-import { outlineOfSlab } from "../../forms/cakes/puff-stack";
 import { At } from "../../kit/at";
 import { LIGHT } from "../../kit/colour";
 import { CastShadow } from "../../kit/light";
 import { linear } from "../../kit/paint";
 import { Plate } from "../../kit/plate";
 import { type Band, heightOf, Prism } from "../../kit/prism";
-import { pathOf, raised, rectangular } from "../../kit/surface";
+import { pathOf, planOf, raised, rectangular } from "../../kit/surface";
 import motOpera from "../../toppings/finishes/mot-opera";
 
 const SLAB = rectangular(282, 282, { turn: -22 });
@@ -39,7 +38,7 @@ function OperaSlab(): VNode {
   return (
     <g>
       <CastShadow d={pathOf(SLAB)} height={16} opacity={0.45} />
-      <Prism outline={outlineOfSlab(SLAB)} bands={BANDS} waver={0.8} />
+      <Prism outline={planOf(SLAB)} bands={BANDS} waver={0.8} />
       <path d={pathOf(top)} fill={sheen} />
       <motOpera.Over surface={top} progress={1} variant={0} />
     </g>

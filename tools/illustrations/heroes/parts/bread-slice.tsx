@@ -2,11 +2,11 @@ import type { ComponentChildren, VNode } from "preact";
 import type { BakeProps } from "../../forms/viennoiseries/bake";
 import { CrumbFace } from "../../forms/viennoiseries/crumb-face";
 import { Crust } from "../../forms/viennoiseries/crust";
-import { swept } from "../../forms/viennoiseries/silhouettes";
 import { At } from "../../kit/at";
 import { CastShadow } from "../../kit/light";
 import type { Point } from "../../kit/maths";
 import { blob } from "../../kit/paths";
+import { extruded } from "../../kit/silhouettes";
 
 type SliceProps = BakeProps & {
   /** The cut face, centred on the origin. */
@@ -30,7 +30,7 @@ export function BreadSlice({
   return (
     <g transform="scale(1 0.62)">
       <CastShadow d={blob(section)} height={14} opacity={0.5} />
-      <Crust d={swept(section, [0, -thickness * 1.6])} bake={bake} depth={10} paleFoot={0} />
+      <Crust d={extruded(section, [0, -thickness * 1.6])} bake={bake} depth={10} paleFoot={0} />
       <At at={[0, -thickness * 1.6]}>
         <CrumbFace outline={section} bake={bake} colour={colour}>
           {children}

@@ -4,7 +4,6 @@ import { Beignet, JamDrop } from "../../forms/viennoiseries/boules";
 import { CrumbFace } from "../../forms/viennoiseries/crumb-face";
 import { Crust } from "../../forms/viennoiseries/crust";
 import { IcingSugar } from "../../forms/viennoiseries/icing-sugar";
-import { oval, strand } from "../../forms/viennoiseries/silhouettes";
 import { At, stamp } from "../../kit/at";
 import { LIGHT } from "../../kit/colour";
 import { Disc } from "../../kit/cylinder";
@@ -13,6 +12,7 @@ import { sin } from "../../kit/maths";
 import { ellipse, shifted } from "../../kit/outlines";
 import { blob, dot, wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
+import { oval, strand } from "../../kit/silhouettes";
 import { round, scatterOn } from "../../kit/surface";
 import { LooseRaspberry } from "../parts/loose-fruit";
 

@@ -1,10 +1,9 @@
 import type { VNode } from "preact";
 import { DEEP_GOLDEN, GOLDEN } from "../../forms/viennoiseries/bake";
 import { Bun } from "../../forms/viennoiseries/bun";
-import { CrumbFace, strewnOver } from "../../forms/viennoiseries/crumb-face";
+import { CrumbFace } from "../../forms/viennoiseries/crumb-face";
 import { Crust } from "../../forms/viennoiseries/crust";
 import { CUT_ALMOND, Mosaic } from "../../forms/viennoiseries/mosaic";
-import { swept } from "../../forms/viennoiseries/silhouettes";
 import { At } from "../../kit/at";
 import { Glow, Shadow } from "../../kit/light";
 import { add, type Point } from "../../kit/maths";
@@ -13,6 +12,7 @@ import { ballFill } from "../../kit/paint";
 import { blob, wobble } from "../../kit/paths";
 import { Plate } from "../../kit/plate";
 import { seeded } from "../../kit/random";
+import { extruded, strewnOver } from "../../kit/silhouettes";
 import { round, scatterOn } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import { PinkPraline, PralineNib } from "../../toppings/sweets/sugar";
@@ -79,7 +79,11 @@ function Quarter(): VNode {
   return (
     <g>
       <Shadow at={[20, -6]} rx={160} ry={40} />
-      <Crust d={swept(QUARTER, [60, -40], (share) => 1 - share * 0.14)} bake={GOLDEN} depth={24} />
+      <Crust
+        d={extruded(QUARTER, [60, -40], (share) => 1 - share * 0.14)}
+        bake={GOLDEN}
+        depth={24}
+      />
       <PinkPraline at={[-30, -212]} shape={1} scale={0.75} />
       <PinkPraline at={[96, -150]} shape={2} turn={40} scale={0.75} />
       <CrumbFace outline={QUARTER} bake={GOLDEN}>

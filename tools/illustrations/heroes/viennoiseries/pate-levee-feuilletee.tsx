@@ -2,12 +2,11 @@ import type { VNode } from "preact";
 import { FlourDust } from "../../forms/doughs/flour-dust";
 import type { Bake } from "../../forms/viennoiseries/bake";
 import { Crust } from "../../forms/viennoiseries/crust";
-import { oval, slanted, swept } from "../../forms/viennoiseries/silhouettes";
 import { stamp } from "../../kit/at";
 import { CastShadow, Volume } from "../../kit/light";
-import type { Point } from "../../kit/maths";
-import { times } from "../../kit/maths";
+import { type Point, times } from "../../kit/maths";
 import { blob, wobble } from "../../kit/paths";
+import { extruded, oval, slanted } from "../../kit/silhouettes";
 import { Texture } from "../../kit/texture";
 import { RollingPin } from "../../utensils/rolling-pin";
 import { Platter, SLATE } from "../parts/platter";
@@ -26,7 +25,7 @@ function loop(margin: number): Point[] {
 const HalfBlock = stamp(() => (
   <g>
     <CastShadow
-      d={swept(
+      d={extruded(
         slanted(oval({ at: [0, -14], rx: 245, ry: 18, roundness: 0.5 }), SLOPE),
         [130, -125],
       )}
@@ -34,7 +33,7 @@ const HalfBlock = stamp(() => (
       opacity={0.5}
     />
     <Texture of="dough">
-      <Crust d={swept(loop(0), [130, -125])} bake={DOUGH} depth={30} />
+      <Crust d={extruded(loop(0), [130, -125])} bake={DOUGH} depth={30} />
     </Texture>
     <FlourDust at={[70, -196]} turn={6} radius={130} opacity={0.55} />
     <Volume depth={9} shadeOpacity={0.3} lightOpacity={0.3}>

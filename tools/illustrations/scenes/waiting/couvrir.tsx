@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { ringOn } from "../../forms/mixtures/mixture";
+import { arcOn } from "../../forms/mixtures/mixture";
 import { At } from "../../kit/at";
 import { Disc, roundWall } from "../../kit/cylinder";
 import { Gloss } from "../../kit/light";
@@ -33,7 +33,7 @@ function Lid({ rim }: { rim: Surface }): VNode {
       <path d={pathOf(lid)} fill={MIST} />
       <path d={drops} transform="translate(1 2)" fill="#7f9aa2" fill-opacity={0.35} />
       <path d={drops} fill="#ffffff" fill-opacity={0.7} />
-      <Gloss along={ringOn(lid, 0.76, 170, 250)} width={11} />
+      <Gloss along={arcOn(lid, 0.76, 170, 250)} width={11} />
       <SteelWire d={pathOf(lid)} width={20} />
       <At at={pointOn(lid, ORIGIN)}>
         <Disc radius={46} fill={metalFill()} />

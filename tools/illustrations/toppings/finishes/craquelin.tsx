@@ -6,8 +6,7 @@ import { add, ORIGIN } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { ballFill, topFill, wallFill } from "../../kit/paint";
 import { polygon, wobble, xy } from "../../kit/paths";
-import { pointOn, scatterOn } from "../../kit/surface";
-import { narrowerHalf } from "../laying";
+import { narrowerHalf, pointOn, scatterOn } from "../../kit/surface";
 import { changedByBaking, type OverProps } from "../topping";
 
 const CRUST = "#dba45c";

@@ -4,9 +4,10 @@ import { type Point, polar } from "../../kit/maths";
 import { shifted } from "../../kit/outlines";
 import { topFill } from "../../kit/paint";
 import { polygon, xy } from "../../kit/paths";
+import { narrowerHalf } from "../../kit/surface";
 import { Texture } from "../../kit/texture";
 import { COLOURS } from "../../vocabulary/colours";
-import { fittingScale, narrowerHalf } from "../laying";
+import { fittingScale } from "../laying";
 import type { OverProps, Topping } from "../topping";
 import { parallels, traced } from "./lines";
 

@@ -2,8 +2,7 @@ import type { VNode } from "preact";
 import { stamp } from "../../kit/at";
 import { times } from "../../kit/maths";
 import { clip, linear } from "../../kit/paint";
-import { pointOn } from "../../kit/surface";
-import { narrowerHalf } from "../laying";
+import { narrowerHalf, pointOn } from "../../kit/surface";
 import type { OverProps, Topping } from "../topping";
 
 /** The radius of a surface on which a leaf has its natural size. */

@@ -4,9 +4,10 @@ import { Shadow } from "../../kit/light";
 import { backToFront } from "../../kit/maths";
 import { linear } from "../../kit/paint";
 import { evenly, plump, specks, type Tones } from "../../kit/shading";
+import { narrowerHalf } from "../../kit/surface";
 import { leanOf } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
-import { narrowerHalf, spotsAround } from "../laying";
+import { spotsAround } from "../laying";
 import { type OverProps, type PieceProps, Pieces, type Topping } from "../topping";
 
 const WHITES: Tones = ["#ffffff", "#fbf6ea", "#eadfc8", "#d8c8a8"];

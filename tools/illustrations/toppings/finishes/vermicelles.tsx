@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
 import { darken } from "../../kit/colour";
 import { wobble } from "../../kit/paths";
-import { narrowerHalf } from "../laying";
+import { narrowerHalf } from "../../kit/surface";
 import type { OverProps, Topping } from "../topping";
 import { parallels, Threads, tracedSoFar } from "./lines";
 

@@ -4,8 +4,8 @@ import { Gloss, Glow } from "../../kit/light";
 import { clamp, lerp } from "../../kit/maths";
 import { arc } from "../../kit/projection";
 import { seeded } from "../../kit/random";
-import { type Spot, scatterOn } from "../../kit/surface";
-import { countOn, narrowerHalf, within } from "../laying";
+import { narrowerHalf, type Spot, scatterOn } from "../../kit/surface";
+import { countOn, within } from "../laying";
 import type { OverProps, Topping } from "../topping";
 
 type Wash = {

@@ -2,9 +2,10 @@ import type { VNode } from "preact";
 import { At, Flat } from "../../kit/at";
 import { Glow } from "../../kit/light";
 import { backToFront } from "../../kit/maths";
+import { narrowerHalf } from "../../kit/surface";
 import { leanOf, nearestFacing } from "../../kit/variants";
 import { COLOURS } from "../../vocabulary/colours";
-import { narrowerHalf, spotsAround } from "../laying";
+import { spotsAround } from "../laying";
 import { changedByBaking, type OverProps } from "../topping";
 import { PearHalf } from "./pear";
 

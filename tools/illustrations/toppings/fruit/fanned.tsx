@@ -1,8 +1,9 @@
 import type { VNode } from "preact";
 import type { Placement } from "../../kit/at";
 import { backToFront, times } from "../../kit/maths";
+import { narrowerHalf } from "../../kit/surface";
 import { nearestFacing } from "../../kit/variants";
-import { fittingScale, narrowerHalf, spotsAround, within } from "../laying";
+import { fittingScale, spotsAround, within } from "../laying";
 import type { Topping } from "../topping";
 
 type Fan = {

@@ -4,8 +4,8 @@ import { darken } from "../../kit/colour";
 import { Gloss, Glow } from "../../kit/light";
 import { times } from "../../kit/maths";
 import { linear } from "../../kit/paint";
+import { narrowerHalf } from "../../kit/surface";
 import { leanOf } from "../../kit/variants";
-import { narrowerHalf } from "../laying";
 import type { OverProps, PieceProps, Topping } from "../topping";
 
 type Ring = { count: number; scale: number; height: number };

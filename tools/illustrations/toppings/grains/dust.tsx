@@ -4,8 +4,9 @@ import { Glow } from "../../kit/light";
 import { lit } from "../../kit/paint";
 import { TILT } from "../../kit/projection";
 import { specks } from "../../kit/shading";
+import { narrowerHalf } from "../../kit/surface";
 import { shapeOf } from "../../kit/variants";
-import { narrowerHalf, strewn } from "../laying";
+import { strewn } from "../laying";
 import type { OverProps, Topping } from "../topping";
 
 /** Small surfaces take small drifts, so that the powder reaches their edge. */

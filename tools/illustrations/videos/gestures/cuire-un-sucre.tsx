@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { ringOn } from "../../forms/mixtures/mixture";
+import { arcOn } from "../../forms/mixtures/mixture";
 import { Clear } from "../../forms/mixtures/wet";
 import { At } from "../../kit/at";
 import { mix } from "../../kit/colour";
@@ -33,7 +33,7 @@ const SYRUP = "#dfe6e2";
 const PAN: Standing = { vessel: casserole, at: [520, 550], scale: 0.98 };
 const SYRUP_LEVEL = levelIn(PAN, 0.5);
 /** Where the syrup spits on the far wall. */
-const SPLASHED = ringOn(levelIn(PAN, 0.76), 1, 262, 328);
+const SPLASHED = arcOn(levelIn(PAN, 0.76), 1, 262, 328);
 const SPLASHES = wobble(
   sample(26, (share) => along(SPLASHED, share)),
   20,

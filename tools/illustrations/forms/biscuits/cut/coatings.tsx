@@ -2,7 +2,8 @@ import type { VNode } from "preact";
 import { At } from "../../../kit/at";
 import { brightness, darken, mix } from "../../../kit/colour";
 import { filter, Gloss, Glow, Soft, Volume } from "../../../kit/light";
-import { lerp, type Point, polar, sample, scaled, times } from "../../../kit/maths";
+import { lerp, type Point, polar, sample, times } from "../../../kit/maths";
+import { resized } from "../../../kit/outlines";
 import { clip } from "../../../kit/paint";
 import { dot } from "../../../kit/paths";
 import { type Seed, seeded } from "../../../kit/random";
@@ -44,7 +45,7 @@ function mottling(frequency: number, { facing }: Lie): string {
 }
 
 function shrunk(contours: Contours, factor: number): Point[][] {
-  return [contours[0].map((point) => scaled(point, factor))];
+  return [resized(contours[0], factor)];
 }
 
 /** Light on a level, wet top. */

@@ -2,11 +2,12 @@ import type { ComponentChildren, VNode } from "preact";
 import { darken, SHADOW } from "../../../kit/colour";
 import { Glow } from "../../../kit/light";
 import { add, backToFront, cos, heading, type Point, rotated, towards } from "../../../kit/maths";
+import { sidesOf } from "../../../kit/outlines";
 import { clip, lit, topFill } from "../../../kit/paint";
 import { polygon } from "../../../kit/paths";
+import { UPRIGHT } from "../../../kit/projection";
 import { Texture, type TextureName } from "../../../kit/texture";
-import { UPRIGHT } from "../../posed";
-import { type Contours, sidesOf } from "./cutter-shapes";
+import type { Contours } from "./cutter-shapes";
 
 /** How a flat thing lies. Its `tilt` is how much of its face is seen: more than `TILT` props it up. */
 export type Lie = { facing: number; tilt: number; thickness: number };

@@ -4,7 +4,6 @@ import {
   distance,
   heading,
   type Point,
-  pointAt,
   polar,
   sample,
   scaled,
@@ -12,7 +11,7 @@ import {
   times,
   towards,
 } from "../../../kit/maths";
-import { circle, fluted, rectangle } from "../../../kit/outlines";
+import { circle, fluted, mirrored, rectangle, sidesOf } from "../../../kit/outlines";
 import { wobble } from "../../../kit/paths";
 import { round, scatterOn } from "../../../kit/surface";
 
@@ -21,10 +20,6 @@ export type Contours = readonly [edge: Point[], ...holes: Point[][]];
 
 export const WINDOW_RADIUS = 45;
 const TOOTH = 21;
-
-export function sidesOf(outline: readonly Point[]): [from: Point, to: Point][] {
-  return outline.map((from, index) => [from, pointAt(outline, (index + 1) % outline.length)]);
-}
 
 /** Dough never keeps a sharp corner. */
 function blunted(corners: readonly Point[], reach: number): Point[] {
@@ -67,11 +62,7 @@ const HALF_FIR: Point[] = [
   [20, 78],
   [20, 108],
 ];
-const FIR: Point[] = [
-  [0, -120],
-  ...HALF_FIR,
-  ...HALF_FIR.map(([x, y]): Point => [-x, y]).toReversed(),
-];
+const FIR: Point[] = [[0, -120], ...HALF_FIR, ...mirrored(HALF_FIR)];
 const MOON = [
   ...sample(30, (share) => polar(96, 48 + share * 264)),
   ...sample(18, (share) => add([42, 0], polar(62, 291 - share * 222))),

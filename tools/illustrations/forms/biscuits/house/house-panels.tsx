@@ -11,10 +11,10 @@ import {
   times,
   towards,
 } from "../../../kit/maths";
-import { rectangle } from "../../../kit/outlines";
+import { rectangle, shifted, sidesOf } from "../../../kit/outlines";
 import { Threads } from "../../../toppings/finishes/lines";
 import { COLOURS } from "../../../vocabulary/colours";
-import { type Contours, SHAPES, sidesOf } from "../cut/cutter-shapes";
+import { type Contours, SHAPES } from "../cut/cutter-shapes";
 
 // Each panel is drawn face on, around its own middle.
 
@@ -24,10 +24,6 @@ export const ROOF = { halfWidth: 262, halfHeight: 168 };
 
 const EAVES = GABLE.halfHeight - 2 * WALL.halfHeight;
 const TILES = { rows: 4, across: 7, drop: 50, spacing: 70 };
-
-function moved(points: readonly Point[], by: Point): Point[] {
-  return points.map((point) => add(point, by));
-}
 
 function doorway(radius: number): Point[] {
   const sill = GABLE.halfHeight - 6;
@@ -40,10 +36,10 @@ function doorway(radius: number): Point[] {
 }
 
 const WINDOW_CENTRE: Point = [0, 16];
-const WINDOW = moved(rectangle(54, 54), WINDOW_CENTRE);
+const WINDOW = shifted(rectangle(54, 54), WINDOW_CENTRE);
 const DOORWAY = doorway(50);
 const GLAZING_BARS = [0, 90].map((angle) =>
-  moved([polar(-54, angle), polar(54, angle)], WINDOW_CENTRE),
+  shifted([polar(-54, angle), polar(54, angle)], WINDOW_CENTRE),
 );
 const GABLE_EDGE: Point[] = [
   [0, -GABLE.halfHeight],

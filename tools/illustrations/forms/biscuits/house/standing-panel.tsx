@@ -2,12 +2,12 @@ import type { VNode } from "preact";
 import { OnPlane, stamp } from "../../../kit/at";
 import { darken } from "../../../kit/colour";
 import { add, distance, type Point, rotated, sample, towards } from "../../../kit/maths";
+import { sidesOf } from "../../../kit/outlines";
 import { lit, radial } from "../../../kit/paint";
 import { polygon } from "../../../kit/paths";
 import { project } from "../../../kit/projection";
 import { Texture } from "../../../kit/texture";
 import { COLOURS } from "../../../vocabulary/colours";
-import { sidesOf } from "../cut/cutter-shapes";
 import { GABLE, PANELS, type PanelName, PanelPiping, WALL } from "./house-panels";
 
 /** From a panel, face on, to the picture. */

@@ -2,7 +2,8 @@ import type { Figure } from "../../../figure";
 import { stamp } from "../../../kit/at";
 import { Cord } from "../../../kit/cord";
 import { Gloss } from "../../../kit/light";
-import { add, lerp, type Point, sample, sin } from "../../../kit/maths";
+import { lerp, type Point, sample, sin } from "../../../kit/maths";
+import { shifted } from "../../../kit/outlines";
 import { curve } from "../../../kit/paths";
 import { rectangular } from "../../../kit/surface";
 import { batchOf } from "../../batch";
@@ -20,11 +21,7 @@ const RoundStick = stamp(({ colour, bend }: { colour: string; bend: number }) =>
     <g>
       <Underneath d={curve(spine)} width={WIDTH / 2} />
       <Cord d={curve(spine)} width={WIDTH} colour={colour} />
-      <Gloss
-        along={spine.slice(0, 5).map((point) => add(point, [0, -7]))}
-        width={2.5}
-        opacity={0.55}
-      />
+      <Gloss along={shifted(spine.slice(0, 5), [0, -7])} width={2.5} opacity={0.55} />
     </g>
   );
 });

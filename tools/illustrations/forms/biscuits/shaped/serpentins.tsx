@@ -3,7 +3,8 @@ import type { Figure } from "../../../figure";
 import { stamp } from "../../../kit/at";
 import { darken } from "../../../kit/colour";
 import { Gloss } from "../../../kit/light";
-import { lerp, type Point, pointAt, polar, sample, scaled, sin } from "../../../kit/maths";
+import { lastPoint, lerp, type Point, polar, sample, sin } from "../../../kit/maths";
+import { resized } from "../../../kit/outlines";
 import { clip, lit } from "../../../kit/paint";
 import { curve, edgesOf } from "../../../kit/paths";
 import { rectangular } from "../../../kit/surface";
@@ -22,7 +23,7 @@ const CURL = sample(14, (share): Point => {
   const [x, y] = polar(lerp(50, 38, share ** 2), lerp(190, 440, share));
   return [x + 51, y * 1.12];
 });
-const SPINE = [...CURL.map((point) => scaled(point, -1)).toReversed(), ...CURL];
+const SPINE = [...resized(CURL, -1).toReversed(), ...CURL];
 /** Pairs of ridges from the flanks to the back: how far apart they run, and how high. */
 const RIDGES = [
   { apart: 40, height: 12 },
@@ -118,7 +119,7 @@ function drawPiece(layers: readonly DrawnLayer[], variant: number): Figure {
   );
   return {
     ...levelFigure(art, rectangular(116, 84), 34),
-    workPoint: onFace(lie, pointAt(SPINE, SPINE.length)),
+    workPoint: onFace(lie, lastPoint(SPINE)),
   };
 }
 

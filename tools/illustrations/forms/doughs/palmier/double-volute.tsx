@@ -1,8 +1,9 @@
 import type { Figure } from "../../../figure";
-import { type Point, pointAt } from "../../../kit/maths";
+import { lastPoint, type Point } from "../../../kit/maths";
+import { mirrored } from "../../../kit/outlines";
 import type { FormProps, SolidForm } from "../../form";
 import { lastProgress, splitBody } from "../../layers";
-import { drawFolded, flap, mirrored, PLY, run } from "../folded-sheet";
+import { drawFolded, flap, PLY, run } from "../folded-sheet";
 import { doubledBack, hemmed, insideOf } from "./hems";
 
 const HALF_WIDTH = 130;
@@ -23,7 +24,7 @@ function draw({ layers }: FormProps): Figure {
     plies: [{ spine, colour }],
     halfWidth: HALF_WIDTH,
     stacked: 6,
-    held: pointAt(cover, cover.length),
+    held: lastPoint(cover),
     toppings,
   });
 }

@@ -1,8 +1,9 @@
 import type { Figure } from "../../../figure";
-import { type Point, pointAt } from "../../../kit/maths";
+import { lastPoint, type Point } from "../../../kit/maths";
+import { mirrored } from "../../../kit/outlines";
 import type { FormProps, SolidForm } from "../../form";
 import { lastProgress, splitBody } from "../../layers";
-import { drawFolded, flap, mirrored, PLY, run } from "../folded-sheet";
+import { drawFolded, flap, PLY, run } from "../folded-sheet";
 import { hemmed } from "./hems";
 
 type Sides = {
@@ -28,7 +29,7 @@ export function foldedInwards({ halfWidth, length, isHemmed }: Sides): SolidForm
       ...run(-halfWidth, halfWidth, PLY / 2),
       ...sideOf(closing),
     ];
-    const held = pointAt(closing, closing.length);
+    const held = lastPoint(closing);
     return drawFolded({ plies: [{ spine, colour }], halfWidth, stacked, held, toppings });
   }
 

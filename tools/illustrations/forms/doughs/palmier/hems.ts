@@ -1,4 +1,13 @@
-import { add, type Point, pointAt, rotated, sample, scaled, towards } from "../../../kit/maths";
+import {
+  add,
+  lastPoint,
+  type Point,
+  pointAt,
+  rotated,
+  sample,
+  scaled,
+  towards,
+} from "../../../kit/maths";
 import { edgesOf } from "../../../kit/paths";
 import { BEND_STEPS, PLY } from "../folded-sheet";
 
@@ -10,7 +19,7 @@ export function insideOf(flap: readonly Point[], plies: number): Point[] {
 
 /** One line, then another that comes back along it, joined by a half turn. */
 export function doubledBack(out: readonly Point[], back: readonly Point[]): Point[] {
-  const end = pointAt(out, out.length);
+  const end = lastPoint(out);
   const pivot = towards(end, pointAt(back, 0), 0.5);
   const spoke = add(end, scaled(pivot, -1));
   const halfTurn = sample(11, (share) => add(pivot, rotated(spoke, share * 180)));

@@ -10,9 +10,10 @@ import {
   sin,
   times,
   towards,
-} from "../../kit/maths";
-import { resized, shifted } from "../../kit/outlines";
-import { dot, polygon } from "../../kit/paths";
+} from "./maths";
+import { bezier, resized, shifted } from "./outlines";
+import { dot, polygon } from "./paths";
+import { seeded } from "./random";
 
 export type Oval = {
   at?: Point;
@@ -37,17 +38,13 @@ export function oval({ at = ORIGIN, rx, ry, turn = 0, roundness = 1, pinch = 0 }
   });
 }
 
-export function blended(from: readonly Point[], to: readonly Point[], share: number): Point[] {
-  return from.map((point, index) => towards(point, pointAt(to, index), share));
-}
-
 /** An upright outline, on a wall that runs downhill to the right by this slope. */
 export function slanted(outline: readonly Point[], slope: number): Point[] {
   return outline.map(([x, y]) => [x, y + x * slope]);
 }
 
 /** All that an outline covers as it slides along and changes size, as path data. */
-export function swept(
+export function extruded(
   outline: readonly Point[],
   by: Point,
   sizeAt: (share: number) => number = () => 1,
@@ -57,19 +54,13 @@ export function swept(
   ).join("");
 }
 
-/** The point at a share of the curve that these control points pull on. */
-export function bezier(controls: readonly Point[], share: number): Point {
-  if (controls.length === 1) return pointAt(controls, 0);
-  return bezier(blended(controls.slice(0, -1), controls.slice(1), share), share);
-}
-
 /** A round strand of dough along a Bézier curve, as path data. */
 export function strand(controls: readonly Point[], radiusAt: (share: number) => number): string {
   return sample(36, (share) => dot(bezier(controls, share), radiusAt(share))).join("");
 }
 
 /** A shape whose corners have softened as the dough rose. */
-export function rounded(corners: readonly Point[]): Point[] {
+export function softCornered(corners: readonly Point[]): Point[] {
   return corners.flatMap((corner, index) => {
     const neighbour = (step: number): Point =>
       pointAt(corners, (index + step + corners.length) % corners.length);
@@ -81,4 +72,18 @@ export function rounded(corners: readonly Point[]): Point[] {
     ];
     return sample(8, (share) => bezier(bend, share));
   });
+}
+
+/** Points strewn over the box of an outline, one for each `area` square pixels. */
+export function strewnOver(outline: readonly Point[], area: number): Point[] {
+  const random = seeded(area);
+  const [xs, ys] = [outline.map(([x]) => x), outline.map(([, y]) => y)];
+  const [left, top] = [Math.min(...xs), Math.min(...ys)];
+  const cell = Math.sqrt(area);
+  const columns = Math.ceil((Math.max(...xs) - left) / cell);
+  const rows = Math.ceil((Math.max(...ys) - top) / cell);
+  return times(columns * rows, (index) => [
+    left + cell * ((index % columns) + random.between(0, 1)),
+    top + cell * (Math.floor(index / columns) + random.between(0, 1)),
+  ]);
 }
