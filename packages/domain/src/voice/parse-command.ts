@@ -37,11 +37,14 @@ export function parseTimerAnswer(utterance: string): TimerTarget | null {
   return target?.by === "name" && parseCommand(utterance) ? null : target;
 }
 
-/** The words with and without their lead-ins, since "allez" may be either one or a verb. */
+/** The words after the lead-ins, with and without the last one, since "allez" may be the verb. */
 function possibleStarts(utterance: string): Reading[] {
   if (utterance.length > MAX_UTTERANCE_LENGTH) return [];
   const starts = readPhrase(LEAD_INS, [{ slots: {}, rest: splitWords(utterance) }]);
-  return starts.map(({ slots, rest }) => ({ slots, rest: saidOnce(rest) }));
+  return starts
+    .sort((a, b) => a.rest.length - b.rest.length)
+    .slice(0, 2)
+    .map(({ slots, rest }) => ({ slots, rest: saidOnce(rest) }));
 }
 
 /** A cook who fears not being heard says it twice in one breath: "suivant, suivant". */
