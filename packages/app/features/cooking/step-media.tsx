@@ -1,9 +1,9 @@
 import type { Step } from "@mitron/domain/catalogue";
-import { RoundButton } from "@mitron/ui";
-import { CirclePlayIcon, ImagesIcon } from "@mitron/ui/icons";
 import { type ReactElement, useState } from "react";
+import { Pressable } from "react-native";
 import { MediaFrame } from "../../components/media/media-frame";
 import { Picture } from "../../components/media/picture";
+import { Thumbnail } from "../../components/media/thumbnail";
 import { Video } from "../../components/media/video";
 import { useMessages } from "../../messages/bilingual";
 import { cookingMessages } from "../../messages/cooking";
@@ -11,7 +11,7 @@ import type { Session } from "./use-session";
 
 type Props = { session: Session; step: Step; posterKey?: string; maxHeight?: number };
 
-/** A step with a video shows that first, and has a button to swap it for its own picture. */
+/** A step with a video shows its own picture in a corner, and a tap there swaps the two. */
 export function StepMedia({
   session: { recipe, isVideoPlaying, setVideoPlaying },
   step,
@@ -36,13 +36,17 @@ export function StepMedia({
         <Picture mediaKey={pictureKey} thumbnailKey={recipe.thumbnailKey} alt={step.pictureAlt} />
       )}
       {videoKey !== undefined && (
-        <RoundButton
-          look="outline"
-          className="absolute bottom-2 right-2"
-          icon={wantsPicture ? CirclePlayIcon : ImagesIcon}
-          label={wantsPicture ? messages.showVideo : messages.showPicture}
+        <Pressable
+          role="button"
+          aria-label={wantsPicture ? messages.showVideo : messages.showPicture}
+          className="absolute bottom-2 right-2 w-1/4 min-w-16 rounded-xl bg-card p-0.5 active:opacity-70"
           onPress={() => setWantsPicture(!wantsPicture)}
-        />
+        >
+          <Thumbnail
+            mediaKey={wantsPicture ? posterKey : pictureKey}
+            className="aspect-[4/3] w-full rounded-[10px]"
+          />
+        </Pressable>
       )}
     </MediaFrame>
   );

@@ -10,7 +10,6 @@ export { default as CheckIcon } from "lucide-react-native/icons/check";
 export { default as ChefHatIcon } from "lucide-react-native/icons/chef-hat";
 export { default as ChevronRightIcon } from "lucide-react-native/icons/chevron-right";
 export { default as CircleDashedIcon } from "lucide-react-native/icons/circle-dashed";
-export { default as CirclePlayIcon } from "lucide-react-native/icons/circle-play";
 export { default as CircleQuestionMarkIcon } from "lucide-react-native/icons/circle-question-mark";
 export { default as ClockIcon } from "lucide-react-native/icons/clock";
 export { default as CloudOffIcon } from "lucide-react-native/icons/cloud-off";
