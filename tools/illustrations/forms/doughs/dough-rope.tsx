@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
-import { darken, SHADOW } from "../../kit/colour";
+import { SHADOW } from "../../kit/colour";
+import { Cord } from "../../kit/cord";
 import { lerp, type Point, sample } from "../../kit/maths";
-import { lit } from "../../kit/paint";
 import { curve, xy } from "../../kit/paths";
 
 type Props = { spine: readonly Point[]; width: number; colour: string };
@@ -20,14 +20,7 @@ export function DoughRope({ spine, width, colour }: Props): VNode {
           stroke-width={width * lerp(0.8, 1.2, share)}
         />
       ))}
-      {sample(12, (share) => (
-        <path
-          d={path}
-          transform={`translate(${xy([-share * width * 0.06, -share * width * 0.2])})`}
-          stroke={darken(lit(colour, 0.4 * share ** 2), 0.24 * (1 - share) ** 1.6)}
-          stroke-width={width * lerp(1, 0.14, share)}
-        />
-      ))}
+      <Cord d={path} width={width} colour={colour} shade={0.22} />
     </g>
   );
 }
