@@ -78,10 +78,10 @@ test("a catalogue announced as over 50 MB is refused before its body arrives", a
   await expect(api.getCatalogue()).rejects.toThrow("over 50 MB");
 });
 
-test("a small download that unpacks to over 50 MB is refused", async () => {
+test("a small download that unpacks to over 50 MB is refused before it ends", async () => {
   const packed = gzipSync(Buffer.alloc(50_000_001, " "));
   const api = await clientOf((response) =>
-    response.writeHead(200, { "Content-Encoding": "gzip" }).end(packed),
+    response.writeHead(200, { "Content-Encoding": "gzip" }).write(packed),
   );
   await expect(api.getCatalogue()).rejects.toThrow("over 50 MB");
 });

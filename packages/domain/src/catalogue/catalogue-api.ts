@@ -26,12 +26,9 @@ async function fetchJson(url: string, limitMs: number): Promise<unknown> {
   const timeout = setTimeout(() => request.abort(), limitMs);
   try {
     const response = await fetch(url, { signal: request.signal });
-    if (!response.ok) throw new Error(`${url} answered ${response.status}`);
+    if (!response.ok || !response.body) throw new Error(`${url} answered ${response.status}`);
     checkSize(Number(response.headers.get("Content-Length")));
-    const body = await response.text();
-    // A compressed or chunked body does not announce its size.
-    checkSize(body.length);
-    return JSON.parse(body);
+    return JSON.parse(await readText(response.body));
   } catch (error) {
     if (request.signal.aborted) throw new Error(`${url} took over ${limitMs / 1000} s`);
     // A refused body would otherwise go on downloading.
@@ -40,6 +37,20 @@ async function fetchJson(url: string, limitMs: number): Promise<unknown> {
   } finally {
     clearTimeout(timeout);
   }
+}
+
+/** Counts bytes as they arrive, since a compressed or chunked body does not announce its size. */
+async function readText(body: ReadableStream<Uint8Array>): Promise<string> {
+  const reader = body.getReader();
+  const decoder = new TextDecoder();
+  let text = "";
+  let bytes = 0;
+  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+    bytes += chunk.value.length;
+    checkSize(bytes);
+    text += decoder.decode(chunk.value, { stream: true });
+  }
+  return text;
 }
 
 function checkSize(bytes: number): void {
