@@ -62,7 +62,7 @@ test("a rest too long for a timer is only a wait", () => {
 test("a picture is described in French", () => {
   assert.equal(
     cream.steps[1]?.pictureAlt,
-    "Un fouet bat un mélange mousseux d'un jaune pâle dans un cul-de-poule. Ingrédients\u00a0: œufs et sucre.",
+    "Un fouet bat un mélange mousseux d'un jaune pâle dans un cul-de-poule. Ingrédients ajoutés\u00a0: œufs et sucre.",
   );
 });
 

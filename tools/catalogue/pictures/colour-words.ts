@@ -20,7 +20,7 @@ export const COLOUR_WORDS: Record<ColourName, string> = {
   farine: "d'un blanc cassé",
   ivoire: "couleur ivoire",
   beurre: "couleur beurre",
-  vanille: "d'un jaune crème",
+  vanille: "d'un jaune tendre",
   "jaune pâle": "d'un jaune pâle",
   "œuf battu": "d'un jaune vif",
   "jaune d'œuf": "d'un jaune orangé",

@@ -23,7 +23,7 @@ test("a mixture is described with its colour", () => {
 test("the ingredients that go into a mixture are named", () => {
   assert.match(
     altOf("Ajoutez le @sucre{10%g} et la @farine{10%g}.", "ajouter, crème ivoire, bol"),
-    /Ingrédients : sucre.* et farine/,
+    /Ingrédients ajoutés : sucre.* et farine/,
   );
 });
 

@@ -19,7 +19,7 @@ export function pictureAltOf(picture: Picture, tables: Tables): string {
   }
   const scene = describeScene(picture, ingredients);
   if (!mixesIngredientsIn(picture)) return typesetSentence(`${scene}.`);
-  const heading = picture.ingredientIds.length > 1 ? "Ingrédients" : "Ingrédient";
+  const heading = picture.ingredientIds.length > 1 ? "Ingrédients ajoutés" : "Ingrédient ajouté";
   return typesetSentence(`${scene}. ${heading} : ${ingredients}.`);
 }
 
