@@ -5,7 +5,7 @@ import { shifted } from "../../kit/outlines";
 import { taper } from "../../kit/paths";
 import { narrowerHalf, pointOn } from "../../kit/surface";
 import { Relief } from "../../kit/texture";
-import { type BodyProps, Level, mixtureOf } from "./mixture";
+import { type BodyProps, Level, mixtureFormOf } from "./mixture";
 import { Sheen } from "./wet";
 
 /** One slow spiral, already sinking back into the surface. */
@@ -27,7 +27,7 @@ function Body({ layer: { colour }, surface }: BodyProps): VNode {
   );
 }
 
-export default mixtureOf({
+export default mixtureFormOf({
   usualPlace: "cul-de-poule",
   level: 0.74,
   usualColour: "jaune pâle",

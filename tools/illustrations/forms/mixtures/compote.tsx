@@ -7,7 +7,7 @@ import { blob, dot, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { narrowerHalf, pathOf, scatterOn } from "../../kit/surface";
 import { Relief } from "../../kit/texture";
-import { type BodyProps, Level, mixtureOf } from "./mixture";
+import { type BodyProps, Level, mixtureFormOf } from "./mixture";
 
 const RISE = 0.06;
 
@@ -42,7 +42,7 @@ function Body({ layer: { colour }, surface }: BodyProps): VNode {
   );
 }
 
-export default mixtureOf({
+export default mixtureFormOf({
   usualPlace: "casserole",
   level: 0.74,
   usualColour: "pomme",

@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
 import type { ColourName } from "../../vocabulary/colours";
 import { Bubbles } from "./bubbles";
-import { type BodyProps, Level, mixtureOf } from "./mixture";
+import { type BodyProps, Level, mixtureFormOf } from "./mixture";
 import { Clear, Ripples, Sheen } from "./wet";
 
 const CLEAR: readonly ColourName[] = [
@@ -32,7 +32,7 @@ function Body({ layer: { name, colour }, surface }: BodyProps): VNode {
   );
 }
 
-export default mixtureOf({
+export default mixtureFormOf({
   usualPlace: "casserole",
   level: 0.72,
   usualColour: "lait",

@@ -6,7 +6,7 @@ import { ballFill, clip } from "../../kit/paint";
 import { taper } from "../../kit/paths";
 import { narrowerHalf } from "../../kit/surface";
 import { Relief, Texture } from "../../kit/texture";
-import { arcOn, type BodyProps, mixtureOf } from "./mixture";
+import { arcOn, type BodyProps, mixtureFormOf } from "./mixture";
 
 const LUMP_RADIUS = 280;
 const LUMP =
@@ -59,7 +59,7 @@ function Body({ layer: { colour }, surface }: BodyProps): VNode {
   );
 }
 
-export default mixtureOf({
+export default mixtureFormOf({
   usualPlace: "cul-de-poule",
   level: 0.72,
   usualColour: "pâte crue",

@@ -43,7 +43,7 @@ export function Level({ colour, surface }: { colour: string; surface: Surface })
 }
 
 /** A form whose first layer is drawn by `Body`, with the other layers landing on it. */
-export function mixtureOf({
+export function mixtureFormOf({
   usualPlace,
   level,
   usualColour,

@@ -7,7 +7,7 @@ import { lit, topFill } from "../../kit/paint";
 import { line, polygon, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { inset, narrowerHalf, scatterOn } from "../../kit/surface";
-import { type BodyProps, isLoose, Level, mixtureOf } from "./mixture";
+import { type BodyProps, isLoose, Level, mixtureFormOf } from "./mixture";
 
 const RISE = 0.26;
 const SHAPES = 7;
@@ -65,7 +65,7 @@ function Body({ layer: { colour }, surface }: BodyProps): VNode {
   );
 }
 
-export default mixtureOf({
+export default mixtureFormOf({
   usualPlace: "planche",
   level: 0.72,
   usualColour: "chocolat noir",

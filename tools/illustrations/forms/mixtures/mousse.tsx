@@ -5,7 +5,7 @@ import { clip, lit } from "../../kit/paint";
 import { dot, taper } from "../../kit/paths";
 import { narrowerHalf, pathOf, pointOn, scatterOn } from "../../kit/surface";
 import { Relief } from "../../kit/texture";
-import { arcOn, type BodyProps, Level, mixtureOf } from "./mixture";
+import { arcOn, type BodyProps, Level, mixtureFormOf } from "./mixture";
 
 const RISE = 0.1;
 const LOOPS = 4;
@@ -43,7 +43,7 @@ function Body({ layer: { colour }, surface }: BodyProps): VNode {
   );
 }
 
-export default mixtureOf({
+export default mixtureFormOf({
   usualPlace: "cul-de-poule",
   level: 0.8,
   usualColour: "jaune pâle",

@@ -8,7 +8,7 @@ import { taper } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { inset, narrowerHalf, pathOf, scatterOn } from "../../kit/surface";
 import { Relief } from "../../kit/texture";
-import { arcOn, type BodyProps, Level, mixtureOf } from "./mixture";
+import { arcOn, type BodyProps, Level, mixtureFormOf } from "./mixture";
 
 const RISE = 0.17;
 const PEAK_RADIUS = 100;
@@ -80,7 +80,7 @@ function Body({ layer: { colour }, surface }: BodyProps): VNode {
   );
 }
 
-export default mixtureOf({
+export default mixtureFormOf({
   usualPlace: "cul-de-poule",
   level: 0.84,
   usualColour: "blanc",

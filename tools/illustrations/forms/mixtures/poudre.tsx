@@ -1,7 +1,7 @@
 import type { VNode } from "preact";
 import { narrowerHalf, pointOn } from "../../kit/surface";
 import { Bed } from "./bed";
-import { type BodyProps, mixtureOf } from "./mixture";
+import { type BodyProps, mixtureFormOf } from "./mixture";
 import { HEAP_RADIUS, PowderHeap } from "./powder-heap";
 
 function Body({ layer: { colour }, surface }: BodyProps): VNode {
@@ -17,7 +17,7 @@ function Body({ layer: { colour }, surface }: BodyProps): VNode {
   );
 }
 
-export default mixtureOf({
+export default mixtureFormOf({
   usualPlace: "cul-de-poule",
   level: 0.68,
   usualColour: "farine",

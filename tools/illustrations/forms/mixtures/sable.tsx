@@ -7,7 +7,7 @@ import { blob, wobble } from "../../kit/paths";
 import { seeded } from "../../kit/random";
 import { narrowerHalf, scatterOn } from "../../kit/surface";
 import { Bed } from "./bed";
-import { type BodyProps, mixtureOf } from "./mixture";
+import { type BodyProps, mixtureFormOf } from "./mixture";
 
 const RISE = 0.24;
 const SHAPES = 6;
@@ -52,7 +52,7 @@ function Body({ layer: { colour }, surface }: BodyProps): VNode {
   );
 }
 
-export default mixtureOf({
+export default mixtureFormOf({
   usualPlace: "cul-de-poule",
   level: 0.72,
   usualColour: "pâte crue",

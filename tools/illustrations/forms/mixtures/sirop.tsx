@@ -3,7 +3,7 @@ import { Gloss } from "../../kit/light";
 import { taper } from "../../kit/paths";
 import { narrowerHalf } from "../../kit/surface";
 import { Bubbles } from "./bubbles";
-import { arcOn, type BodyProps, mixtureOf } from "./mixture";
+import { arcOn, type BodyProps, mixtureFormOf } from "./mixture";
 import { Clear, depthOf, Sheen } from "./wet";
 
 function Body({ layer: { colour }, surface }: BodyProps): VNode {
@@ -26,7 +26,7 @@ function Body({ layer: { colour }, surface }: BodyProps): VNode {
   );
 }
 
-export default mixtureOf({
+export default mixtureFormOf({
   usualPlace: "casserole",
   level: 0.68,
   usualColour: "eau",

@@ -3,7 +3,7 @@ import { At } from "../../kit/at";
 import { circle } from "../../kit/outlines";
 import type { SolidForm } from "../form";
 import { type DrawnLayer, splitBody } from "../layers";
-import { Brimful, Cavity, drawMould, drawUpturnedMould } from "./mould";
+import { Brimful, drawMould, drawUpturnedMould, MouldCavity } from "./mould";
 
 const CAVITY = circle(62, 36);
 const INSIDE_THE_SHELL = circle(50, 36);
@@ -13,7 +13,7 @@ function drawContents(layers: readonly DrawnLayer[]): VNode {
   const [shell, filling, seal] = splitBody(layers, "chocolat noir");
   return (
     <g>
-      <Cavity outline={CAVITY} colour={shell.colour} />
+      <MouldCavity outline={CAVITY} colour={shell.colour} />
       <At at={[0, 3]}>
         {filling && <Brimful outline={INSIDE_THE_SHELL} colour={filling.colour} />}
       </At>

@@ -6,7 +6,7 @@ import type { FormProps, SolidForm } from "../form";
 import { ChocolateDome } from "./chocolate-dome";
 import { outerColour } from "./coats";
 import { EGG_RIM, HalfEgg } from "./easter-egg";
-import { Cavity, drawMould, drawUpturnedMould } from "./mould";
+import { drawMould, drawUpturnedMould, MouldCavity } from "./mould";
 
 const FOOTPRINT = round(150, { halfDepth: 138 });
 const MOULD = { outline: EGG_RIM, columns: 2, rows: 2 };
@@ -28,7 +28,7 @@ function draw(props: FormProps): Figure {
   if (props.place === "poêle") return upturned.draw(props);
   if (props.place !== "moule") return open.draw(props);
   return drawMould(MOULD, props.layers, (layers) => (
-    <Cavity outline={EGG_RIM} colour={outerColour(layers)} />
+    <MouldCavity outline={EGG_RIM} colour={outerColour(layers)} />
   ));
 }
 

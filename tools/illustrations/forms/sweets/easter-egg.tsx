@@ -6,7 +6,7 @@ import type { Point } from "../../kit/maths";
 import { circle } from "../../kit/outlines";
 import { coatFill, linear, warmed } from "../../kit/paint";
 import { taper } from "../../kit/paths";
-import { Cavity } from "./mould";
+import { MouldCavity } from "./mould";
 
 export const EGG = { radius: 100, height: 270 };
 
@@ -74,7 +74,7 @@ export const HalfEgg = stamp(({ colour }: { colour: string }) => (
       opacity={0.55}
     />
     <At at={[0, -62]}>
-      <Cavity outline={EGG_RIM} colour={colour} />
+      <MouldCavity outline={EGG_RIM} colour={colour} />
     </At>
   </g>
 ));

@@ -26,7 +26,13 @@ type Mould = {
 };
 
 /** A rounded hollow around the origin. The light falls on its far right wall. */
-export function Cavity({ outline, colour }: { outline: readonly Point[]; colour: string }): VNode {
+export function MouldCavity({
+  outline,
+  colour,
+}: {
+  outline: readonly Point[];
+  colour: string;
+}): VNode {
   const edge = projectAll(outline);
   const litWall = sample(5, (share) => scaled(along(edge, share * 0.2), 0.72));
   return (
@@ -76,7 +82,7 @@ export function drawMould(
         const contents = index < reached ? layers : layers.slice(0, -1);
         return (
           <At at={at}>
-            <Cavity outline={outline} colour={POLYCARBONATE} />
+            <MouldCavity outline={outline} colour={POLYCARBONATE} />
             {contents.length > 0 && drawContents(contents, index)}
           </At>
         );

@@ -1,5 +1,5 @@
 import type { VNode } from "preact";
-import { Brimful, Cavity } from "../../forms/sweets/mould";
+import { Brimful, MouldCavity } from "../../forms/sweets/mould";
 import { At } from "../../kit/at";
 import { lighten } from "../../kit/colour";
 import { Disc } from "../../kit/cylinder";
@@ -46,7 +46,7 @@ export function FillingMould({ filledTo }: { filledTo: number }): VNode {
       <Slab />
       {CAVITIES.map((at) => (
         <At at={at}>
-          <Cavity outline={CAVITY} colour={POLYCARBONATE} />
+          <MouldCavity outline={CAVITY} colour={POLYCARBONATE} />
           <At scale={1.08 * phase(filledTo - at[0], -70, 10)}>
             <Brimful outline={CAVITY} colour={MELTED_CHOCOLATE} />
           </At>
@@ -92,7 +92,7 @@ export function LinedMould({ scrapedTo }: { scrapedTo: number }): VNode {
       />
       {CAVITIES.map((at) => (
         <At at={at}>
-          <Cavity outline={CAVITY} colour={COLOURS["chocolat noir"]} />
+          <MouldCavity outline={CAVITY} colour={COLOURS["chocolat noir"]} />
           <Disc radius={CAVITY_RADIUS} stroke={COLOURS["chocolat au lait"]} stroke-width={8} />
           <Gloss along={arc(34, 10, 130, [4, 0])} width={4} opacity={0.5} />
         </At>
