@@ -10,7 +10,8 @@ import type { keyOf, Order, Original, render } from "./originals";
 export type RenderPool = { keyOf: typeof keyOf; render: typeof render };
 
 const TASKS = new URL("./originals.ts", import.meta.url).href;
-const IDLE_WORKER_MS = 60_000;
+/** A new worker takes seconds to load the drawing code, and a step may last half an hour. */
+const IDLE_WORKER_MS = 3_600_000;
 
 export async function withRenderPool<T>(work: (pool: RenderPool) => Promise<T>): Promise<T> {
   const workers = new Tinypool({
