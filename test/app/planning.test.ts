@@ -43,6 +43,17 @@ test("a kept plan shows on Home after a restart", async () => {
   ).toBeOnTheScreen();
 });
 
+test("a kept plan says so", async () => {
+  await press("Keep this plan");
+  expect(screen.getByText("Plan saved")).toBeOnTheScreen();
+});
+
+test("a plan that could not be written is not called saved", async () => {
+  phone.userStorage.writesLeft = 0;
+  await press("Keep this plan");
+  expect(screen.queryByText("Plan saved")).toBeNull();
+});
+
 describe("reminders", () => {
   beforeEach(async () => {
     await planSundayAtNine();

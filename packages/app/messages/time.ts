@@ -5,12 +5,12 @@ import { bilingual } from "./bilingual";
 export const timeMessages = bilingual({
   fr: {
     duration: (minutes: number) => formatDuration(minutes, "j"),
-    day: (at: number) => dayjs(at).locale("fr").format("dddd D MMMM").replace(" 1 ", " 1er "),
+    day: (at: number) => dayjs(at).locale("fr").format("dddd D MMMM").replace(" 1 ", " 1er "),
     clock: (at: number) => dayjs(at).format(dayjs(at).minute() === 0 ? "H[ h]" : "H[ h ]mm"),
   },
   en: {
     duration: (minutes) => formatDuration(minutes, "d"),
-    day: (at) => dayjs(at).format("dddd D MMMM"),
+    day: (at) => dayjs(at).format("dddd D MMMM"),
     clock: (at) => dayjs(at).format("H:mm"),
   },
 });

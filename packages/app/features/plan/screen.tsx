@@ -1,5 +1,7 @@
-import { Button, Card, SwitchRow, Text } from "@mitron/ui";
+import { Button, Card, Panel, SwitchRow, Text } from "@mitron/ui";
+import { CalendarClockIcon } from "@mitron/ui/icons";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import type { OpenRecipe } from "../../catalogue/scaled-lines";
 import { BackHeader, Page, PageScroll } from "../../components/page";
 import { AlertAccessNotice } from "../../components/timing/alert-access-notice";
@@ -24,12 +26,15 @@ export function PlanScreen({ recipe }: OpenRecipe): ReactElement {
   const startCooking = useStartCooking(recipe, batch);
   const isPossible = plan.status !== "tooLate";
 
-  const action = isKept
-    ? ({ look: "danger-soft", label: messages.remove, onPress: remove } as const)
-    : { label: messages.keep, onPress: () => keep(hasReminders) };
+  // No button takes the place of "Keep", so that a double tap does nothing more.
+  const footer = isKept ? (
+    <Panel icon={CalendarClockIcon} title={messages.kept} />
+  ) : (
+    <Button size="large" label={messages.keep} onPress={() => keep(hasReminders)} />
+  );
 
   return (
-    <Page footer={isPossible && <Button size="large" className="flex-1" {...action} />}>
+    <Page footer={isPossible && <View className="flex-1">{footer}</View>}>
       <BackHeader title={messages.title} />
       <PageScroll className="gap-4 pt-0">
         <Text look="strong">
@@ -39,12 +44,6 @@ export function PlanScreen({ recipe }: OpenRecipe): ReactElement {
         <PlanProblem plan={plan} onServeAt={setServeAt} />
         {isPossible && (
           <>
-            <Schedule
-              recipe={recipe}
-              blocks={plan.blocks}
-              serveAt={serveAt}
-              onStartAt={startCooking}
-            />
             <Card>
               <SwitchRow
                 title={messages.reminders}
@@ -54,6 +53,13 @@ export function PlanScreen({ recipe }: OpenRecipe): ReactElement {
               />
             </Card>
             {hasReminders && <AlertAccessNotice />}
+            <Schedule
+              recipe={recipe}
+              blocks={plan.blocks}
+              serveAt={serveAt}
+              onStartAt={startCooking}
+            />
+            {isKept && <Button look="danger-soft" label={messages.remove} onPress={remove} />}
           </>
         )}
       </PageScroll>

@@ -1,6 +1,7 @@
 import type { Recipe } from "@mitron/domain/catalogue";
 import { MAX_PLANS_WITH_REMINDERS, type Plan, planBake } from "@mitron/domain/planning";
 import type { Batch } from "@mitron/domain/quantities";
+import { announce } from "@mitron/ui";
 import dayjs from "dayjs";
 import { useAtomValue, useSetAtom } from "jotai";
 import { useState } from "react";
@@ -53,7 +54,9 @@ export function usePlanning(recipe: Recipe, batch: Batch): Planning {
       updatedAt: Date.now(),
       hasReminders,
     };
-    if (changePlans((all) => withRecord(all, record)) && hasReminders) askForAlerts();
+    if (!changePlans((all) => withRecord(all, record))) return;
+    announce(messages.kept);
+    if (hasReminders) askForAlerts();
   }
 
   return {
