@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { launch, press, say, type, visit } from "../support/app";
+import { launch, press, restart, say, type, visit } from "../support/app";
 import { increaseYield } from "../support/errands";
 import { offlinePhoneWithRealCatalogue } from "../support/real-catalogue";
 
@@ -39,6 +39,18 @@ describe("a 20 cm cake with 250 g of flour", () => {
   test("takes 1.44 times as much in a 24 cm ring", async () => {
     await scaleToRing("24");
     expect(screen.getByText("360 g")).toBeOnTheScreen();
+  });
+
+  test("serves about 9 in a 24 cm ring", async () => {
+    await scaleToRing("24");
+    expect(screen.getByText("About 9 people")).toBeOnTheScreen();
+  });
+
+  test("opens after a restart in the ring that was shopped for", async () => {
+    await scaleToRing("24");
+    await press("Add to shopping list");
+    await restart("/recipe/cake", phone);
+    expect(screen.getByText("24 cm ring")).toBeOnTheScreen();
   });
 
   test("shows a rectangle in place of the yield", async () => {

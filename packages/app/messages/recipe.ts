@@ -8,6 +8,7 @@ export const recipeMessages = bilingual({
     totalTime: "Temps total",
     timesDoNotScale:
       "Les temps et les températures ne changent pas avec les quantités : surveillez la cuisson.",
+    about: (amount: string) => `Environ ${amount}`,
     mould: (mould: string) => `Moule : ${mould}`,
     startCooking: "Commencer la recette",
     addToList: "Ajouter aux courses",
@@ -35,8 +36,8 @@ export const recipeMessages = bilingual({
     keeps: "Conservation",
     stepCount: (count: number) => frenchCount(count, "étape"),
     stepsHint: "Touchez une étape pour commencer là.",
-    bases: "Ses recettes de base",
-    uses: "Elle sert de base à",
+    bases: "Recettes de base",
+    uses: "Sert de base à",
     withdrawnBody: "Votre note, votre favori et votre liste de courses sont conservés.",
   },
   en: {
@@ -46,6 +47,7 @@ export const recipeMessages = bilingual({
     totalTime: "Total time",
     timesDoNotScale:
       "Times and temperatures do not scale with the amounts: keep an eye on the bake.",
+    about: (amount) => `About ${amount}`,
     mould: (mould) => `Mould: ${mould}`,
     startCooking: "Start cooking",
     addToList: "Add to shopping list",
@@ -70,10 +72,10 @@ export const recipeMessages = bilingual({
     noneContains: (names) =>
       `No listed ingredient contains: ${names}. Check the labels of your products.`,
     utensils: "Utensils",
-    keeps: "Keeping",
+    keeps: "Storage",
     stepCount: (count) => englishCount(count, "step"),
     stepsHint: "Tap a step to start there.",
-    bases: "Its base recipes",
+    bases: "Base recipes",
     uses: "Used as a base in",
     withdrawnBody: "Your note, favourite and shopping list are kept.",
   },
