@@ -165,6 +165,13 @@ describe("from a step", () => {
     expect(screen.queryByRole("button", { name: /Start timer/ })).toBeNull();
   });
 
+  test("its name in the panel leads back from another recipe", async () => {
+    await visit("/recipe/sables/cook");
+    await press("Timers");
+    await press("1 · Cake, step 3", "link");
+    expect(screen.getByText("Step 3/4")).toBeOnTheScreen();
+  });
+
   test("its notification closes a sheet that was left open", async () => {
     await press("Leave Cooking mode");
     await press("Scale to my mould");

@@ -1,5 +1,6 @@
 import { dismissTimer, type Timer } from "@mitron/domain/timers";
-import { BAR_FONT_SCALE, mergeClasses, Text } from "@mitron/ui";
+import { BAR_FONT_SCALE, Icon, mergeClasses, Text } from "@mitron/ui";
+import { BellRingIcon, PauseIcon } from "@mitron/ui/icons";
 import { useIsFocused } from "expo-router";
 import { useAtom, useSetAtom } from "jotai";
 import type { ReactElement } from "react";
@@ -14,6 +15,9 @@ const GROUNDS: Record<Timer["state"], string> = {
   paused: "bg-warning",
   done: "bg-danger",
 };
+
+/** A long label hides the word for the state, and colour alone must not carry it. */
+const STATE_ICONS = { paused: PauseIcon, done: BellRingIcon };
 
 /** A tap dismisses a timer that is done, and opens the panel for any other. */
 export function TimerBar(): ReactElement | null {
@@ -40,14 +44,21 @@ export function TimerBar(): ReactElement | null {
           )}
           onPress={() => press(timer)}
         >
-          <Text
-            numberOfLines={1}
-            maxFontSizeMultiplier={BAR_FONT_SCALE}
-            className="max-w-full text-xs font-medium text-card"
-          >
-            {timer.number} ·{" "}
-            {timer.state === "running" ? timer.label : `${timer.label} · ${messages[timer.state]}`}
-          </Text>
+          <View className="max-w-full flex-row items-center gap-1">
+            {timer.state !== "running" && (
+              <Icon glyph={STATE_ICONS[timer.state]} colour="card" size={14} />
+            )}
+            <Text
+              numberOfLines={1}
+              maxFontSizeMultiplier={BAR_FONT_SCALE}
+              className="shrink text-xs font-medium text-card"
+            >
+              {timer.number} ·{" "}
+              {timer.state === "running"
+                ? timer.label
+                : `${timer.label} · ${messages[timer.state]}`}
+            </Text>
+          </View>
           <Countdown
             timer={timer}
             className={mergeClasses("text-card", timers.length > 2 ? "text-base" : "text-xl")}

@@ -1,15 +1,17 @@
 import { cancelTimer, pauseTimer, resumeTimer, type Timer } from "@mitron/domain/timers";
-import { Button, RoundButton, Text } from "@mitron/ui";
-import { PauseIcon, PlayIcon, XIcon } from "@mitron/ui/icons";
+import { Button, Icon, RoundButton, Text } from "@mitron/ui";
+import { ChevronRightIcon, PauseIcon, PlayIcon, XIcon } from "@mitron/ui/icons";
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import { summariesByIdAtom } from "../../atoms/catalogue";
-import { addTimeAtom, timersAtom } from "../../atoms/timers";
+import { underWayAtom } from "../../atoms/progress";
+import { addTimeAtom, isTimersPanelOpenAtom, timersAtom } from "../../atoms/timers";
 import { Countdown } from "../../components/timing/countdown";
 import { useMessages } from "../../messages/bilingual";
 import { commonMessages } from "../../messages/common";
 import { timerMessages } from "../../messages/timers";
+import { openCooking } from "../../navigation";
 import { notify } from "../../notify";
 
 const GROUNDS: Record<Timer["state"], string> = {
@@ -37,9 +39,7 @@ export function TimerCard({ timer }: { timer: Timer }): ReactElement {
 
   return (
     <View className={`gap-1 rounded-2xl p-3 ${GROUNDS[state]}`}>
-      <Text look="strong">
-        {timer.number} · {timer.label}
-      </Text>
+      <TimerTitle timer={timer} />
       {recipeId !== null && !summaries.has(recipeId) && (
         <Text look="detail">{common.withdrawn}</Text>
       )}
@@ -85,5 +85,29 @@ export function TimerCard({ timer }: { timer: Timer }): ReactElement {
         </View>
       </View>
     </View>
+  );
+}
+
+/** Leads back to the timer's recipe, for a cook who has two on the go. */
+function TimerTitle({ timer: { number, label, recipeId } }: { timer: Timer }): ReactElement {
+  const progress = useAtomValue(underWayAtom).find((place) => place.recipeId === recipeId);
+  const setPanelOpen = useSetAtom(isTimersPanelOpenAtom);
+  const title = `${number} · ${label}`;
+  if (!progress) return <Text look="strong">{title}</Text>;
+
+  return (
+    <Pressable
+      role="link"
+      className="-mt-3 min-h-12 flex-row items-center gap-1 pt-3 active:opacity-70"
+      onPress={() => {
+        setPanelOpen(false);
+        openCooking(progress.recipeId);
+      }}
+    >
+      <Text look="strong" className="shrink">
+        {title}
+      </Text>
+      <Icon glyph={ChevronRightIcon} />
+    </Pressable>
   );
 }
