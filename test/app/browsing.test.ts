@@ -33,6 +33,12 @@ test("a French phone gets the interface in French", async () => {
 describe("search", () => {
   beforeEach(() => launch("/search", offlinePhoneWithRealCatalogue()));
 
+  test("is emptied in one tap", async () => {
+    await type("Search", "kouglof");
+    await press("Clear the search");
+    expect(screen.getByLabelText("Search")).toHaveDisplayValue("");
+  });
+
   test("follows the text after 300 ms", async () => {
     await type("Search", "kouglof");
     await wait(0.299);

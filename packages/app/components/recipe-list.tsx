@@ -1,7 +1,7 @@
 import type { RecipeSummary } from "@mitron/domain/catalogue";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useEffect, useRef } from "react";
-import { useWindowDimensions } from "react-native";
+import { Keyboard, useWindowDimensions } from "react-native";
 import { SummaryCard } from "./summary-card";
 
 const TABLET_WIDTH = 600;
@@ -36,7 +36,7 @@ export function RecipeList({ recipes, layout, header, empty }: Props): ReactElem
       // By default it follows the visible card to its new place when the order changes.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
     />
   );
 }

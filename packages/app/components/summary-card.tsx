@@ -17,9 +17,9 @@ const LAYOUTS = {
   },
   row: {
     link: "flex-row items-center gap-3 py-2 pl-2 pr-12",
-    picture: "h-20 w-24 rounded-xl",
+    picture: "h-20 w-1/3 max-w-24 rounded-xl",
     words: "flex-1 gap-1",
-    title: "",
+    title: "leading-5",
     star: "absolute right-0 top-0 border-0",
   },
 };

@@ -4,9 +4,10 @@ export const searchMessages = bilingual({
   fr: {
     title: "Recherche",
     placeholder: "Titre, ingrédient",
+    clearText: "Effacer la recherche",
     filters: "Filtres",
     removeFilter: (name: string) => `Retirer le filtre : ${name}`,
-    category: "Type de plat",
+    category: "Type de dessert",
     ingredient: "Avec l'ingrédient",
     ingredientPlaceholder: "pistache, citron…",
     addIngredient: "Ajouter l'ingrédient",
@@ -23,6 +24,7 @@ export const searchMessages = bilingual({
   en: {
     title: "Search",
     placeholder: "Title, ingredient",
+    clearText: "Clear the search",
     filters: "Filters",
     removeFilter: (name) => `Remove filter: ${name}`,
     category: "Dish type",
@@ -31,7 +33,7 @@ export const searchMessages = bilingual({
     addIngredient: "Add the ingredient",
     difficulty: "Difficulty",
     anyDifficulty: "Any",
-    anyTime: "Any time",
+    anyTime: "No limit",
     upTo: (duration) => `Up to ${duration}`,
     without: (allergen) => `Without ${allergen}`,
     showResults: (count) => `Show ${englishCount(count, "recipe")}`,

@@ -1,6 +1,6 @@
 import { EMPTY_QUERY } from "@mitron/domain/search";
-import { EmptyNotice, Icon, RoundButton, Text, TextBox, useAnnouncedChanges } from "@mitron/ui";
-import { ArrowLeftIcon, SearchIcon, SearchXIcon, SlidersHorizontalIcon } from "@mitron/ui/icons";
+import { EmptyNotice, RoundButton, Text, TextBox, useAnnouncedChanges } from "@mitron/ui";
+import { ArrowLeftIcon, SearchXIcon, SlidersHorizontalIcon, XIcon } from "@mitron/ui/icons";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { Page } from "../../components/page";
@@ -44,8 +44,12 @@ export function SearchScreen(): ReactElement {
           autoCorrect={false}
           role="searchbox"
           returnKeyType="search"
-          className="mr-2 flex-1 rounded-2xl pl-3"
-          before={<Icon glyph={SearchIcon} />}
+          className="mr-2 flex-1 rounded-2xl"
+          after={
+            text !== "" && (
+              <RoundButton icon={XIcon} label={messages.clearText} onPress={() => setText("")} />
+            )
+          }
           label={messages.title}
           placeholder={messages.placeholder}
           value={text}

@@ -10,12 +10,11 @@ import { LARGEST_FONT_SCALE, Text } from "./text";
 type BoxProps = TextInputProps & {
   /** For screen readers. */
   label: string;
-  /** An icon, a unit or a button, inside the frame. */
-  before?: ReactNode;
+  /** A unit or a button, inside the frame. */
   after?: ReactNode;
 };
 
-export function TextBox({ label, before, after, className, ...props }: BoxProps): ReactElement {
+export function TextBox({ label, after, className, ...props }: BoxProps): ReactElement {
   // A sheet only rises above the keyboard for its own kind of input.
   const Input = use(InsideSheet) ? BottomSheetTextInput : TextInput;
   const [isFocused, setFocused] = useState(false);
@@ -27,7 +26,6 @@ export function TextBox({ label, before, after, className, ...props }: BoxProps)
         className,
       )}
     >
-      {before}
       <Input
         aria-label={label}
         maxFontSizeMultiplier={LARGEST_FONT_SCALE}
