@@ -12,8 +12,12 @@ import { useForegroundTracking } from "./foreground";
 const HEADER_HEIGHT = 60;
 
 const TOAST_LOOK = {
-  titleStyle: { color: colours.ink, fontSize: 15 },
-  actionButtonStyle: { minHeight: 48, paddingHorizontal: 20, justifyContent: "center" },
+  style: { backgroundColor: colours.ink, minHeight: 56, paddingVertical: 8 },
+  textContainerStyle: { flexDirection: "row", alignItems: "center", gap: 8 },
+  titleStyle: { flex: 1, color: colours.card, fontSize: 15 },
+  buttonsStyle: { marginTop: 0 },
+  actionButtonStyle: { minHeight: 48, justifyContent: "center", backgroundColor: colours.tint },
+  actionButtonTextStyle: { color: colours.ink },
 } as const;
 
 /** The router supplies the safe area, and the entry point the services. */
@@ -32,7 +36,8 @@ export function AppProvider({ children }: { children: ReactNode }): ReactElement
       {/* The full-window overlay would hide the whole app from VoiceOver while a toast shows. */}
       <Toaster
         fullWindowOverlay={false}
-        theme="light"
+        theme="dark"
+        icons={{ info: null }}
         offset={insets.top + HEADER_HEIGHT}
         toastOptions={TOAST_LOOK}
       />

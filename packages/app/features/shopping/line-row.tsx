@@ -8,6 +8,7 @@ import { type ReactElement, useMemo } from "react";
 import { Pressable, View } from "react-native";
 import { shoppingListAtom } from "../../atoms/shopping";
 import { useLanguage, useMessages } from "../../messages/bilingual";
+import { commonMessages } from "../../messages/common";
 import { shoppingMessages } from "../../messages/shopping";
 import { offerUndo } from "../../notify";
 import { createLineAtom, showsRecipesAtom } from "./atoms";
@@ -15,6 +16,7 @@ import { amountText, lineText, shortfallText } from "./line-text";
 
 export function LineRow({ lineKey }: { lineKey: string }): ReactElement | null {
   const messages = useMessages(shoppingMessages);
+  const { undo } = useMessages(commonMessages);
   const language = useLanguage();
   const store = useStore();
   const showsRecipes = useAtomValue(showsRecipesAtom);
@@ -28,7 +30,7 @@ export function LineRow({ lineKey }: { lineKey: string }): ReactElement | null {
   function remove(): void {
     const { list, deletion } = deleteLine(store.get(shoppingListAtom), lineKey, createId());
     if (!store.set(shoppingListAtom, () => list)) return;
-    offerUndo(messages.deleted(name), messages.undo, () =>
+    offerUndo(messages.deleted(name), undo, () =>
       store.set(shoppingListAtom, (latest) => undoDeletion(latest, deletion)),
     );
   }
