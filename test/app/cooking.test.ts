@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { AccessibilityInfo } from "react-native";
 import { videoPlayer } from "../fakes/expo-video";
@@ -46,6 +46,19 @@ test("a finished recipe is not offered again", async () => {
   for (const button of ["Next", "Next", "Next", "Finish", "Leave Cooking mode"])
     await press(button);
   expect(screen.queryByText(/Resume/)).toBeNull();
+});
+
+test("a finished recipe leads straight to Home", async () => {
+  await launch("/recipe/sables");
+  for (const button of ["Start cooking", "Finish", "Return to Home"]) await press(button);
+  expect(screen.getByRole("heading", { name: "Categories" })).toBeOnTheScreen();
+});
+
+test("a recipe put away by mistake comes back at its step", async () => {
+  await launch("/recipe/cake/cook");
+  for (const button of ["Next", "Leave Cooking mode", "Put away: Cake"]) await press(button);
+  await fireEvent.press(screen.getByText("Undo"));
+  expect(screen.getByText("Resume at step 2")).toBeOnTheScreen();
 });
 
 test("a one-step recipe opened by a link can be finished", async () => {

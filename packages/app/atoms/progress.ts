@@ -12,7 +12,7 @@ export const underWayAtom = atom((get) =>
   get(progressAtom).filter(({ isFinished }) => !isFinished),
 );
 
-type Place = ForRecipe & { batch: Batch; stepIndex: number; isFinished?: boolean };
+export type Place = ForRecipe & { batch: Batch; stepIndex: number; isFinished?: boolean };
 
 export const keepPlaceAtom = atom(null, (_get, set, place: Place): void => {
   const { recipeId, title, batch, stepIndex, isFinished = false } = place;

@@ -16,6 +16,7 @@ export const cookingMessages = bilingual({
     finished: "Terminé",
     wellDone: "Bravo, et bonne dégustation !",
     addNote: "Ajouter une note",
+    backHome: "Revenir à l'accueil",
   },
   en: {
     step: (step, count) => `Step ${step}/${count}`,
@@ -32,5 +33,6 @@ export const cookingMessages = bilingual({
     finished: "Finished",
     wellDone: "Well done, and enjoy!",
     addNote: "Add note",
+    backHome: "Return to Home",
   },
 });

@@ -10,7 +10,7 @@ import { Hero } from "../../components/media/hero";
 import { useMessages } from "../../messages/bilingual";
 import { cookingMessages } from "../../messages/cooking";
 import { recipeMessages } from "../../messages/recipe";
-import { openNote } from "../../navigation";
+import { goHome, openNote } from "../../navigation";
 
 export function FinishedPanel({ recipe }: { recipe: Recipe }): ReactElement {
   const messages = useMessages(cookingMessages);
@@ -43,6 +43,7 @@ export function FinishedPanel({ recipe }: { recipe: Recipe }): ReactElement {
         />
       </Wrap>
       <Keeping recipe={recipe} />
+      <Button look="outline" label={messages.backHome} onPress={goHome} />
     </>
   );
 }

@@ -28,7 +28,7 @@ export function StepView({ session, step, visibleHeight }: Props): ReactElement 
   const lesson = useAtomValue(lessonsByIdAtom).get(step.techniqueId ?? "");
   const isLayingOut = step.index === 0;
 
-  // Floury hands cannot scroll, so the picture gives way to the text and its amounts.
+  // Floury hands cannot scroll, so the picture gives way to the text, its amounts and its timer.
   const [essentialsHeight, setEssentialsHeight] = useState(0);
   const roomForPicture =
     visibleHeight && Math.max(SMALLEST_PICTURE, visibleHeight - essentialsHeight - SPACING);
@@ -55,10 +55,10 @@ export function StepView({ session, step, visibleHeight }: Props): ReactElement 
         </View>
         {isLayingOut && <BatchRemarks recipe={recipe} batch={batch} />}
         <StepAmounts recipe={recipe} lines={session.stepLines} />
+        {step.suggestedTimerSec !== null && (
+          <StepTimer origin={session.timerOrigin} seconds={step.suggestedTimerSec} />
+        )}
       </View>
-      {step.suggestedTimerSec !== null && (
-        <StepTimer origin={session.timerOrigin} seconds={step.suggestedTimerSec} />
-      )}
       {step.tip !== null && (
         <Panel icon={LightbulbIcon} title={messages.tip}>
           <Text className="text-lg">{step.tip}</Text>
