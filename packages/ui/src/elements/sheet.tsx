@@ -25,6 +25,8 @@ import { RoundButton } from "./button";
 import { BAR_FONT_SCALE, Heading } from "./text";
 
 const CLOSED = -1;
+const OPEN = 0;
+const DOUBLE_TAP_MS = 400;
 
 export const InsideSheet = createContext(false);
 const SetOpenCount = createContext<Dispatch<SetStateAction<number>>>(() => {});
@@ -126,6 +128,13 @@ export function SheetFrame({
 // The library's own backdrop, background and handle speak English to screen readers.
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  // The second half of a double tap lands here, and would close what the first half opened.
+  const [closesOnPress, setClosesOnPress] = useState(false);
+  useEffect(() => {
+    const timeout = setTimeout(() => setClosesOnPress(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
   return (
     <BottomSheetBackdrop
       {...props}
@@ -133,8 +142,9 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       accessibilityRole={null}
       accessibilityLabel={null}
       accessibilityHint={null}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
+      appearsOnIndex={OPEN}
+      disappearsOnIndex={CLOSED}
+      pressBehavior={closesOnPress ? "close" : OPEN}
     />
   );
 }
