@@ -1,5 +1,5 @@
 import { sortByTitle } from "@mitron/domain/search";
-import { Button, RuledCard, Section } from "@mitron/ui";
+import { Button, RuledCard, TitledSection } from "@mitron/ui";
 import { useAtomValue } from "jotai";
 import { type ReactElement, useState } from "react";
 import { summariesByIdAtom } from "../atoms/catalogue";
@@ -28,7 +28,7 @@ export function RecipeLinks({
   if (recipes.length === 0) return null;
 
   return (
-    <Section title={title}>
+    <TitledSection title={title}>
       <RuledCard>
         {recipes.slice(0, shownCount).map((recipe) => (
           <RecordRow
@@ -45,6 +45,6 @@ export function RecipeLinks({
           onPress={() => setShownCount(recipes.length)}
         />
       )}
-    </Section>
+    </TitledSection>
   );
 }

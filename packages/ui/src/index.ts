@@ -1,7 +1,7 @@
 export { announce, useAnnouncedChanges } from "./elements/announce";
 export { Button, RoundButton } from "./elements/button";
 export { Card, RuledCard, SOFT_SHADOW } from "./elements/card";
-export { Badge, Chip, Wrap } from "./elements/chip";
+export { Chip, Tag, Wrap } from "./elements/chip";
 export { Confirmation } from "./elements/confirmation";
 export { EmptyNotice } from "./elements/empty-notice";
 export { Field, FieldError, TextBox } from "./elements/field";
@@ -9,7 +9,7 @@ export { type Glyph, Icon } from "./elements/icon";
 export { Panel } from "./elements/panel";
 export { ProgressBar } from "./elements/progress-bar";
 export { LinkRow, SwitchRow } from "./elements/rows";
-export { Group, Section } from "./elements/section";
+export { Group, TitledSection } from "./elements/section";
 export { SheetFrame, type SheetFrameProps, SheetHost } from "./elements/sheet";
 export { Stepper } from "./elements/stepper";
 export { BAR_FONT_SCALE, Heading, Text } from "./elements/text";

@@ -2,10 +2,10 @@ import { Button } from "@mitron/ui";
 import type { ReactElement } from "react";
 import { useMessages } from "../../messages/bilingual";
 import { cookingMessages } from "../../messages/cooking";
-import type { Session } from "./use-session";
+import type { CookingSession } from "./use-session";
 import { MicSwitch } from "./voice/mic-switch";
 
-type Props = { session: Session; onRetryListening: () => void };
+type Props = { session: CookingSession; onRetryListening: () => void };
 
 export function Controls({
   session: { recipe, step, position, goTo },

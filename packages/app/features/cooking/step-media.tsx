@@ -7,9 +7,9 @@ import { Thumbnail } from "../../components/media/thumbnail";
 import { Video } from "../../components/media/video";
 import { useMessages } from "../../messages/bilingual";
 import { cookingMessages } from "../../messages/cooking";
-import type { Session } from "./use-session";
+import type { CookingSession } from "./use-session";
 
-type Props = { session: Session; step: Step; posterKey?: string; maxHeight?: number };
+type Props = { session: CookingSession; step: Step; posterKey?: string; maxHeight?: number };
 
 /** A step with a video shows its own picture in a corner, and a tap there swaps the two. */
 export function StepMedia({

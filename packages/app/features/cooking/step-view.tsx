@@ -14,12 +14,12 @@ import { cookingMessages } from "../../messages/cooking";
 import { StepAmounts } from "./step-amounts";
 import { StepMedia } from "./step-media";
 import { StepTimer } from "./step-timer";
-import type { Session } from "./use-session";
+import type { CookingSession } from "./use-session";
 
 const SMALLEST_PICTURE = 112;
 const SPACING = 36;
 
-type Props = { session: Session; step: Step; visibleHeight?: number };
+type Props = { session: CookingSession; step: Step; visibleHeight?: number };
 
 export function StepView({ session, step, visibleHeight }: Props): ReactElement {
   const { recipe, batch } = session;

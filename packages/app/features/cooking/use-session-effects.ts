@@ -7,7 +7,7 @@ import { useIsOnScreen } from "../../hooks/use-is-on-screen";
 import { useMessages } from "../../messages/bilingual";
 import { cookingMessages } from "../../messages/cooking";
 import { useServices } from "../../provider/services";
-import type { Session } from "./use-session";
+import type { CookingSession } from "./use-session";
 
 const STEPS_FETCHED_AHEAD = 3;
 
@@ -18,7 +18,7 @@ export function useStayAwake(): void {
 }
 
 /** Tells the Timers panel which step a new timer belongs to. */
-export function useTimerOrigin({ timerOrigin }: Session): void {
+export function useTimerOrigin({ timerOrigin }: CookingSession): void {
   const setTimerOrigin = useSetAtom(timerOriginAtom);
   const isOnScreen = useIsOnScreen();
   useEffect(() => {
@@ -28,12 +28,12 @@ export function useTimerOrigin({ timerOrigin }: Session): void {
   }, [setTimerOrigin, timerOrigin, isOnScreen]);
 }
 
-export function useStepAnnouncement({ step }: Session): void {
+export function useStepAnnouncement({ step }: CookingSession): void {
   const { finished } = useMessages(cookingMessages);
   useEffect(() => announce(step?.text ?? finished), [step, finished]);
 }
 
-export function usePicturesAhead({ recipe, position }: Session): void {
+export function usePicturesAhead({ recipe, position }: CookingSession): void {
   const { catalogueApi, mediaFiles } = useServices();
   useEffect(() => {
     if (!catalogueApi) return;

@@ -11,7 +11,7 @@ import { useMessages } from "../../messages/bilingual";
 import { timerMessages } from "../../messages/timers";
 
 /** Where the cook is, and the moves that buttons, swipes and voice all share. */
-export type Session = {
+export type CookingSession = {
   recipe: Recipe;
   batch: Batch;
   /** The step's index, or the number of steps once finished. */
@@ -27,7 +27,7 @@ export type Session = {
   goTo(position: number): void;
 };
 
-export function useSession(open: OpenRecipe): Session {
+export function useSession(open: OpenRecipe): CookingSession {
   const { recipe } = open;
   const { id: recipeId, title, steps } = recipe;
   const { stepLabel } = useMessages(timerMessages);

@@ -1,4 +1,4 @@
-import { Panel, Section, Text } from "@mitron/ui";
+import { Panel, Text, TitledSection } from "@mitron/ui";
 import { CheckIcon, LifeBuoyIcon, TriangleAlertIcon } from "@mitron/ui/icons";
 import { useAtomValue } from "jotai";
 import { type ReactElement, useState } from "react";
@@ -38,13 +38,13 @@ export function LessonScreen({ lessonId }: { lessonId: string }): ReactElement {
           </MediaFrame>
         )}
         <Text className="text-lg">{lesson.summary}</Text>
-        <Section title={messages.method}>
+        <TitledSection title={messages.method}>
           <Timeline>
             {lesson.method.map((movement, position) => (
               <NumberedBubble key={movement} number={position + 1} text={movement} />
             ))}
           </Timeline>
-        </Section>
+        </TitledSection>
         <Panel icon={CheckIcon} title={messages.success}>
           <Text>{lesson.success}</Text>
         </Panel>

@@ -1,4 +1,4 @@
-import { Card, Section, Text } from "@mitron/ui";
+import { Card, Text, TitledSection } from "@mitron/ui";
 import type { ReactElement } from "react";
 import { Page, PageScroll, TabHeader } from "../../components/page";
 import { RecogniserNotice, VoiceSwitches } from "../../components/voice-settings";
@@ -16,17 +16,17 @@ export function SettingsScreen(): ReactElement {
     <Page>
       <TabHeader title={tabs.settings} />
       <PageScroll>
-        <Section title={messages.voice}>
+        <TitledSection title={messages.voice}>
           <VoiceSwitches />
           <RecogniserNotice />
-        </Section>
+        </TitledSection>
         <TimerSoundChoice />
         <OfflineMedia />
-        <Section title={messages.units}>
+        <TitledSection title={messages.units}>
           <Card className="p-4">
             <Text>{messages.metric}</Text>
           </Card>
-        </Section>
+        </TitledSection>
         <MyData />
         <Text look="detail" className="text-center">
           {messages.about}

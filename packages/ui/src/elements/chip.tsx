@@ -27,7 +27,7 @@ export function Chip({ label, checked, className, ...props }: Props): ReactEleme
   );
 }
 
-export function Badge({ label }: { label: string }): ReactElement {
+export function Tag({ label }: { label: string }): ReactElement {
   return (
     <View className="max-w-full rounded-full border border-wash bg-card px-3 py-1.5">
       <Text look="detail" className="font-medium">

@@ -4,7 +4,7 @@ import { Heading, Text } from "./text";
 
 type Props = { title: string; caption?: string; children: ReactNode };
 
-export function Section({ title, caption, children }: Props): ReactElement {
+export function TitledSection({ title, caption, children }: Props): ReactElement {
   return (
     <View className="gap-3">
       <View>

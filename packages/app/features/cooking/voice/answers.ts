@@ -3,14 +3,14 @@ import type { Language } from "@mitron/domain/text";
 import { findNamed } from "@mitron/domain/voice";
 import type { ScaledLine } from "../../../catalogue/scaled-lines";
 import { replyMessages } from "../../../messages/replies";
-import type { Session } from "../use-session";
+import type { CookingSession } from "../use-session";
 import { type Reply, reply } from "./reply";
 
-export function readStep({ step }: Session): Reply {
+export function readStep({ step }: CookingSession): Reply {
   return { spoken: step?.text ?? replyMessages.fr.finished };
 }
 
-export function readTips({ step }: Session): Reply {
+export function readTips({ step }: CookingSession): Reply {
   const tips = [step?.tip, step?.rescue].filter(Boolean).join(" ");
   return reply((messages) => tips || messages.noTip);
 }
@@ -20,7 +20,7 @@ export function readAmounts(lines: ScaledLine[]): Reply {
   return { spoken: spokenAmounts(lines), shown: (language) => shownAmounts(lines, language) };
 }
 
-export function answerHowMuch(name: string, { lines, stepLines }: Session): Reply {
+export function answerHowMuch(name: string, { lines, stepLines }: CookingSession): Reply {
   const named = (among: ScaledLine[]): ScaledLine[] =>
     findNamed(name, among, (line) => line.ingredient.name);
   const inStep = named(stepLines);

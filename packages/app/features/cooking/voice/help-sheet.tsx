@@ -1,4 +1,4 @@
-import { Badge, Group, Wrap } from "@mitron/ui";
+import { Group, Tag, Wrap } from "@mitron/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Sheet } from "../../../components/sheet";
@@ -23,7 +23,7 @@ export function HelpSheet({ onClose }: { onClose: () => void }): ReactElement {
           <View accessible>
             <Wrap>
               {phrases.map((phrase) => (
-                <Badge key={phrase} label={phrase} />
+                <Tag key={phrase} label={phrase} />
               ))}
             </Wrap>
           </View>

@@ -1,13 +1,13 @@
 import type { Command } from "@mitron/domain/voice";
 import type { AppStore } from "../../../atoms/services";
-import type { Session } from "../use-session";
+import type { CookingSession } from "../use-session";
 import { answerHowMuch, readAmounts, readStep, readTips } from "./answers";
 import { isHelpOpenAtom } from "./atoms";
 import { type Reply, reply } from "./reply";
 import { controlTimers, silenceTimers, startByVoice, stopTimers } from "./timer-commands";
 
 /** Carries a command out. There is no reply when the screen makes the result plain. */
-export function obey(command: Command, session: Session, store: AppStore): Reply | null {
+export function obey(command: Command, session: CookingSession, store: AppStore): Reply | null {
   const { recipe, step, position, timerOrigin } = session;
   // Any other command closes the help, so that it needs no touch either.
   store.set(isHelpOpenAtom, command.type === "help");

@@ -14,7 +14,7 @@ import { useSlice } from "../../../hooks/use-slice";
 import { useLanguage, useMessages } from "../../../messages/bilingual";
 import { voiceMessages } from "../../../messages/voice";
 import { useServices } from "../../../provider/services";
-import type { Session } from "../use-session";
+import type { CookingSession } from "../use-session";
 import { readStep } from "./answers";
 import { shownReplyAtom } from "./atoms";
 import { obey } from "./obey";
@@ -28,7 +28,7 @@ const ANSWER_WINDOW_MS = 15_000;
 type Question = { command: TimerCommand; askedAt: number };
 
 /** Obeys what the cook says. Returns a function that tries to listen again after a failure. */
-export function useVoiceControl(session: Session): () => Promise<void> {
+export function useVoiceControl(session: CookingSession): () => Promise<void> {
   const messages = useMessages(voiceMessages);
   const language = useLanguage();
   const store = useStore();

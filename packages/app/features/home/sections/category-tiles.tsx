@@ -1,4 +1,4 @@
-import { Section, SOFT_SHADOW, Text } from "@mitron/ui";
+import { SOFT_SHADOW, Text, TitledSection } from "@mitron/ui";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
@@ -29,7 +29,7 @@ export function CategoryTiles(): ReactElement {
   const inOrder = [...categories].sort((first, second) => first.sortOrder - second.sortOrder);
 
   return (
-    <Section title={messages.categories}>
+    <TitledSection title={messages.categories}>
       <View className="-m-1.5 flex-row flex-wrap">
         {inOrder.map(({ id, name, coverImageKey }, position) => {
           const tint = TINTS[position % TINTS.length];
@@ -56,7 +56,7 @@ export function CategoryTiles(): ReactElement {
           );
         })}
       </View>
-    </Section>
+    </TitledSection>
   );
 }
 

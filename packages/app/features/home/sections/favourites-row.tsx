@@ -1,4 +1,4 @@
-import { Section, SOFT_SHADOW, Text } from "@mitron/ui";
+import { SOFT_SHADOW, Text, TitledSection } from "@mitron/ui";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { FlatList, Pressable, View } from "react-native";
@@ -18,7 +18,7 @@ export function FavouritesRow(): ReactElement | null {
   if (favourites.length === 0) return null;
 
   return (
-    <Section title={messages.favourites}>
+    <TitledSection title={messages.favourites}>
       <View className="-mx-4 -mb-4">
         <FlatList
           horizontal
@@ -29,7 +29,7 @@ export function FavouritesRow(): ReactElement | null {
           renderItem={({ item }) => <FavouriteTile recipeId={item.recipeId} title={item.title} />}
         />
       </View>
-    </Section>
+    </TitledSection>
   );
 }
 

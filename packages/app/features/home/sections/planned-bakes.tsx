@@ -1,4 +1,4 @@
-import { RuledCard, Section } from "@mitron/ui";
+import { RuledCard, TitledSection } from "@mitron/ui";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { comingPlansAtom } from "../../../atoms/plans";
@@ -15,7 +15,7 @@ export function PlannedBakes(): ReactElement | null {
   if (plans.length === 0) return null;
 
   return (
-    <Section title={messages.plans}>
+    <TitledSection title={messages.plans}>
       <RuledCard>
         {plans.map((plan) => (
           <RecordRow
@@ -26,6 +26,6 @@ export function PlannedBakes(): ReactElement | null {
           />
         ))}
       </RuledCard>
-    </Section>
+    </TitledSection>
   );
 }

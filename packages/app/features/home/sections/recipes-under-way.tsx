@@ -1,4 +1,4 @@
-import { RoundButton, RuledCard, Section } from "@mitron/ui";
+import { RoundButton, RuledCard, TitledSection } from "@mitron/ui";
 import { XIcon } from "@mitron/ui/icons";
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactElement } from "react";
@@ -23,7 +23,7 @@ export function RecipesUnderWay(): ReactElement | null {
   }
 
   return (
-    <Section title={messages.underWay}>
+    <TitledSection title={messages.underWay}>
       <RuledCard>
         {underWay.map((progress) => (
           <RecordRow
@@ -41,6 +41,6 @@ export function RecipesUnderWay(): ReactElement | null {
           />
         ))}
       </RuledCard>
-    </Section>
+    </TitledSection>
   );
 }

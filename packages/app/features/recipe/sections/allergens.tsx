@@ -1,5 +1,5 @@
 import { ALLERGENS, type Allergen } from "@mitron/domain/catalogue";
-import { Badge, Section, Text, Wrap } from "@mitron/ui";
+import { Tag, Text, TitledSection, Wrap } from "@mitron/ui";
 import type { ReactElement } from "react";
 import { useMessages } from "../../../messages/bilingual";
 import { recipeMessages } from "../../../messages/recipe";
@@ -10,15 +10,15 @@ export function Allergens({ present }: { present: Allergen[] }): ReactElement {
     (allergen) => allergenNames[allergen],
   );
   return (
-    <Section title={allergens}>
+    <TitledSection title={allergens}>
       {present.length > 0 && (
         <Wrap>
           {present.map((allergen) => (
-            <Badge key={allergen} label={allergenNames[allergen]} />
+            <Tag key={allergen} label={allergenNames[allergen]} />
           ))}
         </Wrap>
       )}
       {absent.length > 0 && <Text look="detail">{noneContains(absent.join(", "))}</Text>}
-    </Section>
+    </TitledSection>
   );
 }

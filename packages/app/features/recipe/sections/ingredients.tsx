@@ -1,6 +1,6 @@
 import type { Ingredient } from "@mitron/domain/catalogue";
 import { type Batch, describeLine, formatAmount, nameFor } from "@mitron/domain/quantities";
-import { Group, RuledCard, Section, Text } from "@mitron/ui";
+import { Group, RuledCard, Text, TitledSection } from "@mitron/ui";
 import { type ReactElement, useState } from "react";
 import { Pressable, View } from "react-native";
 import { byPreparation } from "../../../catalogue/by-preparation";
@@ -20,7 +20,7 @@ export function Ingredients({ open, batch, onChange }: Props): ReactElement {
   const messages = useMessages(recipeMessages);
   const [tapped, setTapped] = useState<Ingredient | null>(null);
   return (
-    <Section title={messages.ingredients} caption={messages.ingredientsHint}>
+    <TitledSection title={messages.ingredients} caption={messages.ingredientsHint}>
       {byPreparation(open.recipe, scaledLines(open, batch)).map(
         ({ title, preparationIndex, items }) => (
           <Group key={preparationIndex} title={title}>
@@ -44,7 +44,7 @@ export function Ingredients({ open, batch, onChange }: Props): ReactElement {
           onClose={() => setTapped(null)}
         />
       )}
-    </Section>
+    </TitledSection>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Recipe } from "@mitron/domain/catalogue";
-import { Group, Section } from "@mitron/ui";
+import { Group, TitledSection } from "@mitron/ui";
 import type { ReactElement } from "react";
 import { Pressable } from "react-native";
 import { byPreparation } from "../../../catalogue/by-preparation";
@@ -12,7 +12,7 @@ type Props = { recipe: Recipe; onStartAt: (stepIndex: number) => void };
 export function Steps({ recipe, onStartAt }: Props): ReactElement {
   const messages = useMessages(recipeMessages);
   return (
-    <Section title={messages.stepCount(recipe.steps.length)} caption={messages.stepsHint}>
+    <TitledSection title={messages.stepCount(recipe.steps.length)} caption={messages.stepsHint}>
       {byPreparation(recipe, recipe.steps).map(({ title, preparationIndex, items }) => (
         <Group key={preparationIndex} title={title}>
           <Timeline>
@@ -29,6 +29,6 @@ export function Steps({ recipe, onStartAt }: Props): ReactElement {
           </Timeline>
         </Group>
       ))}
-    </Section>
+    </TitledSection>
   );
 }

@@ -1,4 +1,4 @@
-import { Button, Card, Confirmation, Section, Text } from "@mitron/ui";
+import { Button, Card, Confirmation, Text, TitledSection } from "@mitron/ui";
 import { useSetAtom } from "jotai";
 import { type ReactElement, useState } from "react";
 import { deleteUserDataAtom } from "../../../atoms/user-data";
@@ -20,7 +20,7 @@ export function MyData(): ReactElement {
   }
 
   return (
-    <Section title={messages.data}>
+    <TitledSection title={messages.data}>
       <Card className="gap-3 p-4">
         <Text>{messages.privacy}</Text>
         <Button look="danger-soft" label={messages.deleteAll} onPress={() => setConfirming(true)} />
@@ -32,6 +32,6 @@ export function MyData(): ReactElement {
           onCancel={() => setConfirming(false)}
         />
       )}
-    </Section>
+    </TitledSection>
   );
 }

@@ -1,4 +1,4 @@
-import { Button, Card, FieldError, ProgressBar, Section, Text } from "@mitron/ui";
+import { Button, Card, FieldError, ProgressBar, Text, TitledSection } from "@mitron/ui";
 import { DownloadIcon } from "@mitron/ui/icons";
 import { useFocusEffect } from "expo-router";
 import { useAtomValue, useSetAtom } from "jotai";
@@ -34,14 +34,14 @@ export function OfflineMedia(): ReactElement {
   );
 
   return (
-    <Section
+    <TitledSection
       title={messages.offline}
       caption={messages.catalogue(version, common.recipeCount(recipes.length))}
     >
       <Card className="gap-3 p-4">
         {catalogueApi ? stock && <DownloadControls {...stock} /> : <Text>{messages.noServer}</Text>}
       </Card>
-    </Section>
+    </TitledSection>
   );
 }
 

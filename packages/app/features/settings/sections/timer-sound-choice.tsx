@@ -1,5 +1,5 @@
 import { TIMER_SOUNDS, type TimerSound } from "@mitron/domain/services";
-import { Chip, Section, Text, Wrap } from "@mitron/ui";
+import { Chip, Text, TitledSection, Wrap } from "@mitron/ui";
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
@@ -21,7 +21,7 @@ export function TimerSoundChoice(): ReactElement {
   }
 
   return (
-    <Section title={messages.sound}>
+    <TitledSection title={messages.sound}>
       <Wrap>
         {TIMER_SOUNDS.map((sound) => (
           <Chip
@@ -38,6 +38,6 @@ export function TimerSoundChoice(): ReactElement {
         {Platform.OS === "ios" ? messages.iphoneSilence : messages.androidVolume}
       </Text>
       <AlertAccessNotice />
-    </Section>
+    </TitledSection>
   );
 }
