@@ -3,17 +3,24 @@ import { foldText } from "../text";
 /** By the start of a title, what the same pastry is called in another region or another book. */
 const OTHER_NAMES: [titleStart: string, names: string][] = [
   ["biscuits à la cuillère", "boudoirs"],
+  ["bruns de Bâle", "brunsli, bredele"],
   ["bugnes", "oreillettes, merveilles"],
   ["cannelés", "canelés bordelais, de Bordeaux"],
+  ["croissants de lune", "vanillekipferl, bredele"],
   ["crème au citron", "lemon curd"],
+  ["étoiles à la cannelle", "zimtsterne, bredele"],
   ["flan pâtissier", "flan parisien"],
   ["kouglof", "kougelhopf, kugelhopf, gugelhupf"],
+  ["leckerlis", "bredele"],
   ["mannele", "manala, mannala"],
   ["mi-cuits au chocolat", "moelleux, cœur coulant"],
   ["œufs à la neige", "îles flottantes"],
   ["pains au chocolat", "chocolatines"],
   ["pains aux raisins", "escargots"],
   ["rochers à la noix de coco", "congolais"],
+  ["sablés en damier", "bredele"],
+  ["spitzbuben", "lunettes, bredele"],
+  ["springerle", "bredele"],
   ["tarte de Linz", "linzertorte"],
 ];
 
