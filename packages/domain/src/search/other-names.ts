@@ -2,9 +2,11 @@ import { foldText } from "../text";
 
 /** By the start of a title, what the same pastry is called in another region or another book. */
 const OTHER_NAMES: [titleStart: string, names: string][] = [
+  ["anisbredele", "bredele"],
   ["biscuits à la cuillère", "boudoirs"],
   ["bruns de Bâle", "brunsli, bredele"],
   ["bugnes", "oreillettes, merveilles"],
+  ["butterbredele", "bredele"],
   ["cannelés", "canelés bordelais, de Bordeaux"],
   ["croissants de lune", "vanillekipferl, bredele"],
   ["crème au citron", "lemon curd"],
@@ -19,8 +21,10 @@ const OTHER_NAMES: [titleStart: string, names: string][] = [
   ["pains aux raisins", "escargots"],
   ["rochers à la noix de coco", "congolais"],
   ["sablés en damier", "bredele"],
+  ["schwowebredele", "bredele"],
   ["spitzbuben", "lunettes, bredele"],
   ["springerle", "bredele"],
+  ["spritzbredele", "bredele"],
   ["tarte de Linz", "linzertorte"],
 ];
 
