@@ -34,6 +34,13 @@ test("a time that needs night work says so", async () => {
   expect(screen.getByText("This time means working at night")).toBeOnTheScreen();
 });
 
+test("a plan with night work still says so once it is kept", async () => {
+  await planSundayAtNine();
+  for (let quarter = 0; quarter < 8; quarter += 1) await press("A quarter of an hour earlier");
+  await press("Keep this plan");
+  expect(screen.getByText("This time means working at night")).toBeOnTheScreen();
+});
+
 test("a kept plan shows on Home after a restart", async () => {
   await planSundayAtNine();
   await press("Keep this plan");

@@ -1,5 +1,5 @@
 import type { Recipe } from "@mitron/domain/catalogue";
-import { MAX_PLANS_WITH_REMINDERS, type Plan, planBake } from "@mitron/domain/planning";
+import { MAX_PLANS_WITH_REMINDERS, type Plan, planBake, statusOf } from "@mitron/domain/planning";
 import type { Batch } from "@mitron/domain/quantities";
 import { announce } from "@mitron/ui";
 import dayjs from "dayjs";
@@ -36,7 +36,7 @@ export function usePlanning(recipe: Recipe, batch: Batch): Planning {
   // A plan that is under way keeps its times: made afresh, it would be too late.
   const isKeptTime = kept?.serveAt === serveAt;
   const plan: Plan = isKeptTime
-    ? { status: "fine", blocks: kept.blocks, earliestServeAt: null }
+    ? { status: statusOf(kept.blocks), blocks: kept.blocks, earliestServeAt: null }
     : planBake(recipe, serveAt, Date.now());
 
   function keep(hasReminders: boolean): void {

@@ -36,9 +36,12 @@ export function planBake(recipe: Recipe, serveAt: number, now: number): Plan {
   }
 
   const blocks = schedule(tasks, serveAt, now).map(toBlock);
-  if (!blocks.some(({ atNight }) => atNight))
-    return { status: "fine", blocks, earliestServeAt: null };
+  if (statusOf(blocks) === "fine") return { status: "fine", blocks, earliestServeAt: null };
   return { status: "nightWork", blocks, earliestServeAt: firstRestfulServing(tasks, serveAt, now) };
+}
+
+export function statusOf(blocks: PlanBlock[]): "fine" | "nightWork" {
+  return blocks.some(({ atNight }) => atNight) ? "nightWork" : "fine";
 }
 
 function toBlock({ task, start, until, atNight }: ScheduledTask): PlanBlock {
