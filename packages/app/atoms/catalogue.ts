@@ -1,3 +1,4 @@
+import type { Recipe } from "@mitron/domain/catalogue";
 import { atom } from "jotai";
 import { openNewestShelf, type Shelf, storeCatalogue } from "../catalogue/shelf";
 import { servicesAtom } from "./services";
@@ -20,6 +21,13 @@ export const summariesByIdAtom = atom((get) => byId(get(overviewAtom).recipes));
 export const categoriesByIdAtom = atom((get) => byId(get(overviewAtom).categories));
 export const lessonsByIdAtom = atom((get) => byId(get(lessonsAtom)));
 export const ingredientsByIdAtom = atom((get) => byId(get(shelfAtom).read("ingredients")));
+
+/** Loads a recipe's steps. Null for one that is not in the catalogue. */
+export const findRecipeAtom = atom((get) => {
+  const shelf = get(shelfAtom);
+  const summaries = get(summariesByIdAtom);
+  return (id: string): Recipe | null => (summaries.has(id) ? shelf.read(`recipes/${id}`) : null);
+});
 
 export const updateCatalogueAtom = atom(null, async (get, set): Promise<void> => {
   const { catalogueApi, catalogueStorage } = get(servicesAtom);

@@ -1,10 +1,9 @@
-import type { Recipe } from "@mitron/domain/catalogue";
 import { refreshChips } from "@mitron/domain/shopping";
 import { atom } from "jotai";
 import { atomWithReset } from "jotai/utils";
 import { COLLECTIONS } from "../storage/collections";
 import { storedAtom } from "../storage/stored-atom";
-import { overviewAtom, shelfAtom, summariesByIdAtom } from "./catalogue";
+import { findRecipeAtom, overviewAtom, shelfAtom } from "./catalogue";
 import { changeSettingsAtom, settingsAtom } from "./settings";
 
 export const shoppingListAtom = storedAtom(COLLECTIONS.shopping);
@@ -17,11 +16,8 @@ export const refreshShoppingListAtom = atom(null, (get, set): void => {
   const { version } = get(overviewAtom);
   if (version === get(settingsAtom).catalogueVersion) return;
 
-  const shelf = get(shelfAtom);
-  const findRecipe = (id: string): Recipe | null =>
-    get(summariesByIdAtom).has(id) ? shelf.read(`recipes/${id}`) : null;
   const isSaved = set(shoppingListAtom, (list) =>
-    refreshChips(list, findRecipe, shelf.read("ingredients")),
+    refreshChips(list, get(findRecipeAtom), get(shelfAtom).read("ingredients")),
   );
   if (isSaved) set(changeSettingsAtom, { catalogueVersion: version });
 });

@@ -2,7 +2,7 @@ import { EmptyNotice } from "@mitron/ui";
 import { CakeSliceIcon } from "@mitron/ui/icons";
 import { useAtomValue, useStore } from "jotai";
 import { type ReactElement, useMemo, useState } from "react";
-import { ingredientsByIdAtom, shelfAtom, summariesByIdAtom } from "../atoms/catalogue";
+import { findRecipeAtom, ingredientsByIdAtom } from "../atoms/catalogue";
 import { keptTitlesAtom } from "../atoms/user-data";
 import type { OpenRecipe } from "../catalogue/scaled-lines";
 import { useMessages } from "../messages/bilingual";
@@ -20,11 +20,8 @@ type Props = { recipeId: string; screen: (open: OpenRecipe) => ReactElement };
 export function WithRecipe({ recipeId, screen: Screen }: Props): ReactElement {
   const store = useStore();
   const open = useMemo((): OpenRecipe | null => {
-    if (!store.get(summariesByIdAtom).has(recipeId)) return null;
-    return {
-      recipe: store.get(shelfAtom).read(`recipes/${recipeId}`),
-      ingredients: store.get(ingredientsByIdAtom),
-    };
+    const recipe = store.get(findRecipeAtom)(recipeId);
+    return recipe && { recipe, ingredients: store.get(ingredientsByIdAtom) };
   }, [store, recipeId]);
 
   return open ? (
