@@ -1,8 +1,6 @@
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { mediaUri } from "../../catalogue/media-source";
-import { useServices } from "../../provider/services";
 import { AvailableOnline } from "./available-online";
 import { useLoading } from "./use-loading";
 
@@ -10,8 +8,7 @@ type Props = { mediaKey: string; thumbnailKey: string; alt: string };
 
 /** Fills its frame. Mount a new one for another key. */
 export function Picture({ mediaKey, thumbnailKey, alt }: Props): ReactElement {
-  const uri = mediaUri(useServices(), mediaKey);
-  const [state, setState] = useLoading(uri);
+  const { uri, state, setState } = useLoading(mediaKey);
   return (
     <>
       <Image

@@ -1,12 +1,19 @@
 import { useEffect, useState } from "react";
+import { mediaUri } from "../../catalogue/media-source";
+import { useServices } from "../../provider/services";
 
 /** Neither expo-image nor expo-video gives up on a weak signal. */
 const DEADLINE_MS = 5000;
 
 type LoadingState = "loading" | "loaded" | "missing";
 
+type Loading = { uri: string | null; state: LoadingState; setState(state: LoadingState): void };
+
 /** Media that turns up after its deadline is still shown. */
-export function useLoading(uri: string | null): [LoadingState, (state: LoadingState) => void] {
+export function useLoading(mediaKey: string): Loading {
+  const services = useServices();
+  // Once, since it asks the file system.
+  const [uri] = useState(() => mediaUri(services, mediaKey));
   const [state, setState] = useState<LoadingState>(uri ? "loading" : "missing");
 
   useEffect(() => {
@@ -15,5 +22,5 @@ export function useLoading(uri: string | null): [LoadingState, (state: LoadingSt
     return () => clearTimeout(deadline);
   }, [state]);
 
-  return [state, setState];
+  return { uri, state, setState };
 }

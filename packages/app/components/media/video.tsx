@@ -1,13 +1,11 @@
 import { RoundButton } from "@mitron/ui";
 import { PauseIcon, PlayIcon } from "@mitron/ui/icons";
 import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus, VideoView } from "expo-video";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
-import { mediaUri } from "../../catalogue/media-source";
 import { useIsOnScreen } from "../../hooks/use-is-on-screen";
 import { useMessages } from "../../messages/bilingual";
 import { commonMessages } from "../../messages/common";
-import { useServices } from "../../provider/services";
 import { AvailableOnline } from "./available-online";
 import { Thumbnail } from "./thumbnail";
 import { useLoading } from "./use-loading";
@@ -29,9 +27,7 @@ export function Video({
   onPlayingChange,
 }: Props): ReactElement {
   const messages = useMessages(commonMessages);
-  const services = useServices();
-  const [uri] = useState(() => mediaUri(services, mediaKey));
-  const [state, setState] = useLoading(uri);
+  const { uri, state, setState } = useLoading(mediaKey);
   const player = useVideoPlayer(
     uri ? { uri, useCaching: uri.startsWith("http") } : null,
     setUpPlayer,
