@@ -7,7 +7,9 @@ const TYPICAL_PICTURE_BYTES = 30_000;
 /** The download must leave the phone enough room to go on saving notes. */
 const SPARE_BYTES = 50_000_000;
 
-export type MediaStock = { missing: MediaFile[]; missingBytes: number; totalBytes: number };
+export type MediaStock = { missingBytes: number; totalBytes: number };
+
+type Inventory = MediaStock & { missing: MediaFile[] };
 
 export type DownloadOutcome = "complete" | "no-space" | "failed";
 
@@ -18,7 +20,7 @@ type Download = {
   onProgress(stock: MediaStock): void;
 };
 
-export async function takeStock(files: MediaFile[], mediaFiles: MediaFiles): Promise<MediaStock> {
+export async function takeStock(files: MediaFile[], mediaFiles: MediaFiles): Promise<Inventory> {
   const present = new Set(await mediaFiles.keys());
   const missing = files.filter(({ key }) => !present.has(key));
   return { missing, missingBytes: sizeOf(missing), totalBytes: sizeOf(files) };
@@ -43,15 +45,15 @@ export async function downloadMedia(
 }
 
 async function fetchMissing(
-  { missing, missingBytes, totalBytes }: MediaStock,
+  { missing, missingBytes, totalBytes }: Inventory,
   download: Download,
 ): Promise<void> {
   const { catalogueApi, mediaFiles, signal, onProgress } = download;
   let bytesLeft = missingBytes;
-  for (const [position, file] of missing.entries()) {
+  for (const file of missing) {
     await mediaFiles.download({ ...file, url: catalogueApi.mediaUrl(file.key) }, signal);
     bytesLeft -= sizeOf([file]);
-    onProgress({ missing: missing.slice(position + 1), missingBytes: bytesLeft, totalBytes });
+    onProgress({ missingBytes: bytesLeft, totalBytes });
   }
 }
 
