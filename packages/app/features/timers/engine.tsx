@@ -15,6 +15,9 @@ import { useServices } from "../../provider/services";
 
 const CHECK_EVERY_MS = 250;
 
+/** Apart, so that no other setting makes the phone schedule its alerts again. */
+const timerSoundAtom = atom((get) => get(settingsAtom).timerSound);
+
 const timerAlertsAtom = atom((get): Alert[] =>
   get(timersAtom)
     .filter(isRunning)
@@ -24,7 +27,7 @@ const timerAlertsAtom = atom((get): Alert[] =>
       at: endsAt,
       title: timerMessages[get(languageAtom)].doneAlert,
       body: label,
-      sound: get(settingsAtom).timerSound,
+      sound: get(timerSoundAtom),
       target: recipeId === null || stepIndex === null ? null : { recipeId, stepIndex },
     })),
 );
@@ -55,7 +58,7 @@ function useRinging(): void {
   const { doneAlert } = useMessages(timerMessages);
   const { alarm, system } = useServices();
   const { isAllowed } = useAtomValue(alertAccessAtom);
-  const { timerSound } = useAtomValue(settingsAtom);
+  const timerSound = useAtomValue(timerSoundAtom);
   const ringing = ringingTimers(
     useAtomValue(timersAtom),
     useAtomValue(foregroundSinceAtom),
